@@ -1,0 +1,61 @@
+const path = require('node:path');
+
+/** Dependencies that ship only ES modules. */
+const ES_MODULE_PACKAGES = 'uuid|@noble|p-queue|p-timeout|react-error-boundary';
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        presets: ['@babel/preset-typescript'],
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+};
+
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    rootDir: 'mobile',
+    roots: ['<rootDir>/src'],
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: require.resolve('react-native-reanimated/jest/resolver.js'),
+    setupFiles: [
+      require.resolve('react-native-gesture-handler/jestSetup.js'),
+      path.join(__dirname, 'test/support/setupNativeMocks.js'),
+    ],
+    transformIgnorePatterns: [
+      `/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|${ES_MODULE_PACKAGES})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      roots: ['mobile', 'server', 'shared', 'dev', 'test'].map((name) => `<rootDir>/${name}`),
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/test/interop/'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+    {
+      ...nodeProject,
+      displayName: 'interop',
+      roots: ['<rootDir>/test/interop'],
+      testMatch: ['**/*.test.ts'],
+    },
+  ],
+};

@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromium } from './test/support/chromium';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  reporter: 'list',
+  use: {
+    viewport: PHONE_VIEWPORT,
+    hasTouch: true,
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  projects: [
+    { name: 'preview-export', testDir: 'test/support', testMatch: 'exportPreview.ts' },
+    { name: 'page', testDir: 'test/page' },
+    { name: 'acceptance', testDir: 'test/acceptance', dependencies: ['preview-export'] },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      dependencies: ['preview-export'],
+      timeout: 240_000,
+    },
+  ],
+});
