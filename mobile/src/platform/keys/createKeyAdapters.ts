@@ -1,0 +1,5 @@
+import type { KeyAdapters } from '../../types/keyAdapters';
+
+export function createKeyAdapters(): KeyAdapters {
+  return {};
+}

@@ -1,0 +1,89 @@
+import type TcpSocket from 'react-native-tcp-socket';
+import { Duplex } from 'readable-stream';
+
+type WriteCallback = (error?: Error | null) => void;
+
+// Each pause and resume is a native call, so buffer several 16 KiB reads between them.
+const HIGH_WATER_MARK = 256 * 1024;
+
+/**
+ * A Node stream over a connected react-native-tcp-socket socket. On Android, `write`, `pause`
+ * and `resume` throw natively on a closed socket, so every call is guarded.
+ */
+export class NativeSocketDuplex extends Duplex {
+  private isNativeOpen = true;
+  private isCorkedUntilMicrotask = false;
+
+  constructor(private readonly socket: TcpSocket.Socket) {
+    super({ allowHalfOpen: false, highWaterMark: HIGH_WATER_MARK });
+    socket.setNoDelay(true);
+    socket.on('data', (data) => {
+      if (!this.push(data) && this.isNativeOpen) socket.pause();
+    });
+    socket.on('error', (error) => {
+      this.isNativeOpen = false;
+      this.destroy(error);
+    });
+    // The library closes both directions when the peer sends EOF.
+    socket.on('end', () => this.handleNativeClose());
+    socket.on('close', () => this.handleNativeClose());
+  }
+
+  /** ssh2 makes three writes per packet; corking sends them in one native call. */
+  override write(chunk: Buffer, encoding?: string | WriteCallback, callback?: WriteCallback) {
+    if (!this.isCorkedUntilMicrotask) {
+      this.isCorkedUntilMicrotask = true;
+      this.cork();
+      queueMicrotask(() => {
+        this.isCorkedUntilMicrotask = false;
+        this.uncork();
+      });
+    }
+    return super.write(chunk, typeof encoding === 'function' ? encoding : callback);
+  }
+
+  override _read(): void {
+    if (this.isNativeOpen) this.socket.resume();
+  }
+
+  override _writev(entries: { chunk: Buffer }[], callback: WriteCallback): void {
+    if (!this.isNativeOpen) {
+      callback();
+      return;
+    }
+    // The library drops its pending write callbacks when the socket closes.
+    const completeWrite = (error?: Error) => {
+      this.off('nativeClose', completeWrite);
+      callback(error);
+    };
+    this.once('nativeClose', completeWrite);
+    this.socket.write(Buffer.concat(entries.map(({ chunk }) => chunk)), undefined, (error) => {
+      if (this.isNativeOpen) completeWrite(error);
+    });
+  }
+
+  /** Runs after every write callback: the native `end` does not flush on Android. */
+  override _final(callback: WriteCallback): void {
+    this.closeNativeSocket();
+    callback();
+  }
+
+  override _destroy(error: Error | null, callback: (error: Error | null) => void): void {
+    this.closeNativeSocket();
+    callback(error);
+  }
+
+  private closeNativeSocket(): void {
+    if (!this.isNativeOpen) return;
+    this.socket.destroy();
+    this.handleNativeClose();
+  }
+
+  private handleNativeClose(): void {
+    if (!this.isNativeOpen) return;
+    this.isNativeOpen = false;
+    this.emit('nativeClose');
+    this.socket.removeAllListeners('data');
+    this.push(null);
+  }
+}

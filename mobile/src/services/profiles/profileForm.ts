@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { serverProfileSchema, type ProfileFields } from '../../types/profile';
+
+const HOST_NAME = /^[\p{L}\p{N}_][\p{L}\p{N}_.-]*$/u;
+const IPV6_ADDRESS = /^[\da-f]*:[\da-f]*:[\da-f:.]*(%[\w.-]+)?$/i;
+
+/** A port as typed in a text field. */
+export const portInputSchema = z
+  .string()
+  .trim()
+  .refine(
+    (text) => /^\d{1,5}$/.test(text) && Number(text) >= 1 && Number(text) <= 65_535,
+    'Use a number from 1 to 65535',
+  )
+  .transform(Number);
+
+export const profileFormSchema = serverProfileSchema
+  .omit({ id: true, createdAt: true, updatedAt: true })
+  .extend({
+    name: z.string().trim().max(80, 'Use at most 80 characters'),
+    host: z
+      .string()
+      .trim()
+      .min(1, 'Enter a host name or IP address')
+      .max(253, 'Use at most 253 characters')
+      .refine(
+        (host) => HOST_NAME.test(host) || IPV6_ADDRESS.test(host),
+        'This is not a host name or IP address',
+      ),
+    port: portInputSchema,
+    username: z
+      .string()
+      .trim()
+      .min(1, 'Enter the username you sign in with')
+      .regex(/^\P{Cc}*$/u, 'A username cannot contain line breaks'),
+    /** Empty keeps the saved password. */
+    password: z.string(),
+    startupCommand: z.string().trim(),
+  })
+  .refine((form) => form.startupMode !== 'command' || form.startupCommand !== '', {
+    path: ['startupCommand'],
+    error: 'Enter the command to run',
+  })
+  .transform((form) => ({ ...form, name: form.name || form.host }));
+
+export type ProfileFormInput = z.input<typeof profileFormSchema>;
+export type ProfileFormOutput = z.output<typeof profileFormSchema>;
+
+export function createProfileFormInput(fields: ProfileFields): ProfileFormInput {
+  return { ...fields, port: String(fields.port), password: '' };
+}

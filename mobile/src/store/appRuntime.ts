@@ -1,0 +1,42 @@
+import type { PlatformAdapters } from '../types/adapters';
+import { createCoreStores } from './coreStores';
+import { createMonitorStores } from './monitorStores';
+import { createSecurityStores } from './securityStores';
+import { createSessionStore } from './sessionStore';
+import { createTerminalStores } from './terminalStores';
+
+/** Every store of the app. It lives outside React, and all windows share it. */
+export type AppRuntime = ReturnType<typeof createAppRuntime>;
+
+function createAppRuntime(adapters: PlatformAdapters) {
+  const core = createCoreStores(adapters);
+  const security = createSecurityStores(core);
+  const sessions = createSessionStore(
+    {
+      transport: adapters.sshTransport,
+      prompter: core.prompts,
+      passwords: core.passwords,
+      trustedHosts: core.trustedHosts,
+      keyProvider: security.keyProvider,
+      getProfiles: () => core.profiles.record.getValue(),
+    },
+    core.profiles,
+    core.device,
+  );
+  const context = { ...core, sessions };
+  const terminal = createTerminalStores(context);
+  const monitor = createMonitorStores(context);
+
+  core.secrets.deleteSecretsOfPreviousInstallation(adapters.storage).catch(core.notices.showError);
+  const loaded = core.records.loadRecords();
+  return { ...context, ...security, ...terminal, ...monitor, loaded };
+}
+
+const runtimes = new WeakMap<PlatformAdapters, AppRuntime>();
+
+/** Returns the one runtime of `adapters`, and starts it on the first call. */
+export function getAppRuntime(adapters: PlatformAdapters): AppRuntime {
+  const runtime = runtimes.get(adapters) ?? createAppRuntime(adapters);
+  runtimes.set(adapters, runtime);
+  return runtime;
+}

@@ -1,0 +1,12 @@
+import type { KeyProvider } from '../services/sessions/connectionTypes';
+import { CodedError } from '../types/errors';
+import type { CoreStores } from './coreStores';
+
+export function createSecurityStores(_core: CoreStores) {
+  const keyProvider: KeyProvider = {
+    authorizeChain: () => Promise.resolve(),
+    loadPrivateKey: ({ keyId }) =>
+      Promise.reject(new CodedError('keyMissing', `No key: keyId=${keyId}`)),
+  };
+  return { keyProvider };
+}

@@ -1,0 +1,5 @@
+import type { FeatureContext } from './coreStores';
+
+export function createTerminalStores(_context: FeatureContext) {
+  return {};
+}

@@ -1,0 +1,48 @@
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
+import { getNextUpdatedAt, upsertById } from '../services/storage/records';
+import type { HostKey } from '../types/ssh';
+import {
+  isSameHostAddress,
+  trustedHostSchema,
+  type HostAddress,
+  type TrustedHost,
+} from '../types/trustedHost';
+
+export function createTrustedHostStore(records: RecordRegistry) {
+  const record = records.defineRecord<TrustedHost[]>({
+    key: 'trustedHosts',
+    label: 'trusted hosts',
+    version: 1,
+    schema: z.array(trustedHostSchema),
+    defaultValue: [],
+  });
+
+  function findTrustedHost(address: HostAddress): TrustedHost | undefined {
+    return record.getValue().find((trustedHost) => isSameHostAddress(trustedHost, address));
+  }
+
+  /** Replaces any key that was trusted for `address`. */
+  function trustHostKey(address: HostAddress, hostKey: HostKey): Promise<void> {
+    return record.updateValue((trustedHosts) => {
+      const previous = findTrustedHost(address);
+      return upsertById(trustedHosts, {
+        ...address,
+        ...hostKey,
+        id: previous?.id ?? createUuid(),
+        addedAt: Date.now(),
+        updatedAt: getNextUpdatedAt(previous?.updatedAt),
+      });
+    });
+  }
+
+  function removeTrustedHost(trustedHostId: string): Promise<void> {
+    return record.updateValue((trustedHosts) =>
+      trustedHosts.filter(({ id }) => id !== trustedHostId),
+    );
+  }
+
+  return { record, findTrustedHost, trustHostKey, removeTrustedHost };
+}

@@ -1,0 +1,31 @@
+import type { ComponentType } from 'react';
+
+import type { HtmlViewProps } from './htmlView';
+import type { KeyAdapters } from './keyAdapters';
+import type { SshTransport } from './ssh';
+
+export type Unsubscribe = () => void;
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Keys may contain only letters, digits, `.`, `-` and `_`. */
+export type Keychain = KeyValueStorage;
+
+export interface DeviceEvents {
+  /** Reports each change of connectivity or of network interface. */
+  onNetworkChange(listener: (isOnline: boolean) => void): Unsubscribe;
+  onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+/** Everything that differs between the phone and the dev entry point. */
+export interface PlatformAdapters extends KeyAdapters {
+  sshTransport: SshTransport;
+  storage: KeyValueStorage;
+  keychain: Keychain;
+  deviceEvents: DeviceEvents;
+  HtmlView: ComponentType<HtmlViewProps>;
+}

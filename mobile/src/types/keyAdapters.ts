@@ -1,0 +1,1 @@
+export type KeyAdapters = Record<never, never>;

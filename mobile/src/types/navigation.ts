@@ -1,0 +1,22 @@
+export type ServerTool = 'Terminal' | 'Monitor' | 'Files' | 'Web' | 'Ports';
+
+export type RootStackParams = {
+  Sessions: undefined;
+  ProfileEditor: { profileId?: string };
+  Server: { profileId: string; screen?: ServerTool };
+  Alerts: { profileId: string };
+  FreeGpus: undefined;
+  Snippets: undefined;
+  Keys: undefined;
+  KeyDetails: { keyId: string };
+  SshConfigImport: undefined;
+  TrustedHosts: undefined;
+  AppSettings: undefined;
+};
+
+/** Props of a tool, which a phone shows as a tab and the Workspace as a panel. */
+export interface ServerToolProps {
+  profileId: string;
+  /** False while the tool is mounted but hidden. */
+  isVisible: boolean;
+}

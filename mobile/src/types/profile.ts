@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+/** Milliseconds since the Unix epoch. */
+export const timestampSchema = z.number().int().nonnegative();
+export const portSchema = z.number().int().min(1).max(65_535);
+
+export const serverProfileSchema = z.object({
+  id: z.uuid(),
+  name: z.string().min(1),
+  host: z.string().min(1),
+  port: portSchema,
+  username: z.string().min(1),
+  authType: z.enum(['password', 'key']),
+  keyId: z.uuid().nullable(),
+  jumpHostId: z.uuid().nullable(),
+  requireBiometric: z.boolean(),
+  pinnedServicePorts: z.array(portSchema),
+  /** What the first terminal pane runs. */
+  startupMode: z.enum(['shell', 'tmux', 'command']),
+  startupCommand: z.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type ServerProfile = z.infer<typeof serverProfileSchema>;
+export type ProfileFields = Omit<ServerProfile, 'id' | 'createdAt' | 'updatedAt'>;
+
+export const DEFAULT_PROFILE_FIELDS: ProfileFields = {
+  name: '',
+  host: '',
+  port: 22,
+  username: '',
+  authType: 'password',
+  keyId: null,
+  jumpHostId: null,
+  requireBiometric: false,
+  pinnedServicePorts: [],
+  startupMode: 'shell',
+  startupCommand: '',
+};

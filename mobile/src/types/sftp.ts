@@ -1,0 +1,3 @@
+export interface SftpClient {
+  close(): void;
+}

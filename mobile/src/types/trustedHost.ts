@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { portSchema, timestampSchema } from './profile';
+
+export const trustedHostSchema = z.object({
+  id: z.uuid(),
+  host: z.string().min(1),
+  port: portSchema,
+  /** `host:port` of each jump host, nearest to the device first. */
+  jumpChain: z.array(z.string()),
+  keyType: z.string(),
+  fingerprint: z.string(),
+  addedAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type TrustedHost = z.infer<typeof trustedHostSchema>;
+export type HostAddress = Pick<TrustedHost, 'host' | 'port' | 'jumpChain'>;
+
+export function isSameHostAddress(first: HostAddress, second: HostAddress): boolean {
+  return (
+    first.host === second.host &&
+    first.port === second.port &&
+    first.jumpChain.join() === second.jumpChain.join()
+  );
+}
