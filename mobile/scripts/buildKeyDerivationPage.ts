@@ -1,0 +1,1 @@
+export async function buildKeyDerivationPage(_outputDirectory: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function buildTerminalPage(_outputDirectory: string): Promise<void> {}

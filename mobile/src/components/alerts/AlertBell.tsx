@@ -1,0 +1,3 @@
+export function AlertBell(_props: { profileId: string }) {
+  return null;
+}

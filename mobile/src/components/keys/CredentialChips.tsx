@@ -1,0 +1,5 @@
+import type { ServerProfile } from '../../types/profile';
+
+export function CredentialChips(_props: { profile: ServerProfile }) {
+  return null;
+}

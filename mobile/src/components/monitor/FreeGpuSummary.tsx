@@ -1,0 +1,3 @@
+export function FreeGpuSummary() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileGpuCells(_props: { profileId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileMonitorChips(_props: { profileId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SinceLastVisitCard(_props: { profileId: string }) {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { parseHostInput } from '../../services/profiles/parseHostInput';
+import type { ProfileFormInput } from '../../services/profiles/profileForm';
+import { Card } from '../ui/Card';
+import { FormTextField } from '../ui/FormTextField';
+import { Section } from '../ui/ListSection';
+import { Column, Row } from '../ui/Stack';
+
+/** Moves a username and port that were typed or pasted with the host into their own fields. */
+export function splitHostInput({
+  getValues,
+  setValue,
+}: Pick<ReturnType<typeof useFormContext<ProfileFormInput>>, 'getValues' | 'setValue'>): void {
+  const parsed = parseHostInput(getValues('host'));
+  for (const name of ['host', 'port', 'username'] as const) {
+    const value = parsed[name];
+    if (value !== undefined && value !== getValues(name))
+      setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  }
+}
+
+export function AddressFields() {
+  const form = useFormContext<ProfileFormInput>();
+  return (
+    <Section title="Server">
+      <Card>
+        <FormTextField
+          name="host"
+          label="Host"
+          placeholder="gpu.example.org"
+          hint="You can paste user@host:port or a whole ssh command."
+          inputMode="url"
+          isMonospace
+          returnKeyType="next"
+          onBlur={() => splitHostInput(form)}
+          onSubmitEditing={() => form.setFocus('username')}
+        />
+        <Row gap="md" style={styles.row}>
+          <Column isFlexible>
+            <FormTextField name="username" label="Username" isMonospace />
+          </Column>
+          <View style={styles.port}>
+            <FormTextField name="port" label="Port" inputMode="numeric" isMonospace />
+          </View>
+        </Row>
+        <FormTextField name="name" label="Name" placeholder="Same as the host" />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  port: { width: 96 },
+});

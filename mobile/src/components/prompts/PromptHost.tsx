@@ -1,0 +1,22 @@
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { HostKeyDialog } from './HostKeyDialog';
+import { InputDialog } from './InputDialog';
+
+export function PromptHost() {
+  const prompt = useStore(useRuntime().prompts.store, ({ prompts }) => prompts[0]);
+  switch (prompt?.kind) {
+    case 'confirmation':
+      return (
+        <ConfirmationDialog key={prompt.id} request={prompt.request} respond={prompt.respond} />
+      );
+    case 'hostKey':
+      return <HostKeyDialog key={prompt.id} request={prompt.request} respond={prompt.respond} />;
+    case 'input':
+      return <InputDialog key={prompt.id} request={prompt.request} respond={prompt.respond} />;
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,99 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useProfile } from '../../hooks/useRecord';
+import { useSessionState } from '../../hooks/useSession';
+import { formatLogin } from '../../services/profiles/formatAddress';
+import { radius, space } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import type { ServerProfile } from '../../types/profile';
+import { CredentialChips } from '../keys/CredentialChips';
+import { ProfileGpuCells } from '../monitor/ProfileGpuCells';
+import { ProfileMonitorChips } from '../monitor/ProfileMonitorChips';
+import { OpenPanesChip } from '../terminal/OpenPanesChip';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { ProfileAvatar } from './ProfileAvatar';
+import { STATUS_APPEARANCE, StatusPill } from './StatusPill';
+
+interface ProfileCardProps {
+  profile: ServerProfile;
+  isSelected?: boolean;
+  onOpen(profileId: string): void;
+  onShowMenu(profileId: string): void;
+}
+
+export const ProfileCard = memo(function ProfileCard({
+  profile,
+  isSelected,
+  onOpen,
+  onShowMenu,
+}: ProfileCardProps) {
+  const styles = useStyles();
+  const status = useSessionState(profile.id, (state) => state.status);
+  const jumpHost = useProfile(profile.jumpHostId);
+
+  return (
+    <View
+      style={[
+        styles.card,
+        isSelected && styles.selected,
+        status === 'connected' && styles.connected,
+      ]}
+    >
+      <Touchable
+        label={`${profile.name}, ${STATUS_APPEARANCE[status].label}`}
+        accessibilityHint={`Opens ${formatLogin(profile)}`}
+        onPress={() => onOpen(profile.id)}
+        onLongPress={() => onShowMenu(profile.id)}
+        style={styles.content}
+      >
+        <Row gap="md">
+          <ProfileAvatar name={profile.name} />
+          <Column isFlexible>
+            <AppText variant="heading" numberOfLines={1}>
+              {profile.name}
+            </AppText>
+            <AppText variant="caption" tone="muted" isMonospace numberOfLines={1}>
+              {formatLogin(profile)}
+            </AppText>
+          </Column>
+          <StatusPill profileId={profile.id} />
+        </Row>
+        <ProfileGpuCells profileId={profile.id} />
+        <Row isWrapping style={styles.chips}>
+          <ProfileMonitorChips profileId={profile.id} />
+          <OpenPanesChip profileId={profile.id} />
+          {jumpHost && <Chip icon="corner-down-right" label={`via ${jumpHost.name}`} />}
+          <CredentialChips profile={profile} />
+        </Row>
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          icon="more-horizontal"
+          label={`Actions for ${profile.name}`}
+          tone="muted"
+          onPress={() => onShowMenu(profile.id)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    borderWidth: 1,
+    borderLeftWidth: 4,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary },
+  connected: { borderLeftColor: colors.success },
+  content: { gap: space.sm + 2, padding: space.md + 2 },
+  chips: { minHeight: 24, gap: 6, paddingRight: 32 },
+  menuButton: { position: 'absolute', right: space.xs, bottom: space.xs },
+}));

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
+import { useProfile, useProfiles } from '../../hooks/useRecord';
+import { formatLogin } from '../../services/profiles/formatAddress';
+import { space } from '../../theme/tokens';
+import { FreeGpuSummary } from '../monitor/FreeGpuSummary';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import { SearchField } from '../ui/SearchField';
+import { Column } from '../ui/Stack';
+import { StateView } from '../ui/StateView';
+import { ProfileCard } from './ProfileCard';
+import { ProfileMenu } from './ProfileMenu';
+
+const MIN_PROFILE_COUNT_FOR_SEARCH = 6;
+
+export function ProfileList({ selectedProfileId }: { selectedProfileId?: string }) {
+  const navigation = useAppNavigation();
+  const openServer = useOpenServer();
+  const { bottom } = useSafeAreaInsets();
+  const profiles = useProfiles();
+  const [query, setQuery] = useState('');
+  const [menuProfileId, setMenuProfileId] = useState<string | null>(null);
+  const menuProfile = useProfile(menuProfileId);
+  const isSearchable = profiles.length >= MIN_PROFILE_COUNT_FOR_SEARCH;
+
+  const matchingProfiles = useMemo(() => {
+    const searchText = isSearchable ? query.trim().toLowerCase() : '';
+    return profiles.filter((profile) =>
+      `${profile.name} ${formatLogin(profile)}`.toLowerCase().includes(searchText),
+    );
+  }, [profiles, query, isSearchable]);
+
+  if (profiles.length === 0) {
+    return (
+      <StateView
+        icon="server"
+        title="Add your first server"
+        message="Get a shell, watch your GPUs and open your notebooks. All you need is SSH access."
+      >
+        <Button
+          label="Add server"
+          icon="plus"
+          onPress={() => navigation.navigate('ProfileEditor', {})}
+        />
+        <Button
+          label="Import from ssh_config"
+          icon="download"
+          variant="secondary"
+          onPress={() => navigation.navigate('SshConfigImport')}
+        />
+      </StateView>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={matchingProfiles}
+        keyExtractor={({ id }) => id}
+        extraData={selectedProfileId}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: space.lg,
+          paddingBottom: bottom + FLOATING_BUTTON_CLEARANCE,
+        }}
+        ListHeaderComponent={
+          <Column gap="md">
+            {isSearchable && (
+              <SearchField label="Search servers" value={query} onChangeText={setQuery} />
+            )}
+            <FreeGpuSummary />
+          </Column>
+        }
+        ListEmptyComponent={
+          <AppText tone="muted" style={styles.noMatch}>
+            No server matches “{query.trim()}”.
+          </AppText>
+        }
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ProfileCard
+              profile={item}
+              isSelected={item.id === selectedProfileId}
+              onOpen={openServer}
+              onShowMenu={setMenuProfileId}
+            />
+          </View>
+        )}
+      />
+      {menuProfile && (
+        <ProfileMenu profile={menuProfile} onDismiss={() => setMenuProfileId(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingTop: space.md },
+  noMatch: { padding: space.xxl, textAlign: 'center' },
+});

@@ -1,0 +1,78 @@
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useScoped } from '../../hooks/useSession';
+import { formatLogin } from '../../services/profiles/formatAddress';
+import type { ServerProfile } from '../../types/profile';
+import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
+
+interface ProfileMenuProps {
+  profile: ServerProfile;
+  /** Shown first. */
+  extraItems?: (MenuItem | false)[];
+  onDismiss(): void;
+}
+
+export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenuProps) {
+  const navigation = useAppNavigation();
+  const { profiles, sessions, prompts, notices } = useRuntime();
+  const authorizeProfile = useProfileAuthorization();
+  const hasSession = useScoped(sessions.store, profile.id) !== undefined;
+
+  async function duplicateProfile() {
+    if (!(await authorizeProfile(profile))) return;
+    const copy = await profiles.duplicateProfile(profile);
+    notices.showNotice({ text: `Added ${copy.name}`, tone: 'success' });
+  }
+
+  async function deleteProfile() {
+    const dependantNames = profiles.record
+      .getValue()
+      .filter(({ jumpHostId }) => jumpHostId === profile.id)
+      .map(({ name }) => name);
+    const dependantWarning =
+      dependantNames.length > 0
+        ? ` It is the jump host of ${dependantNames.join(', ')}, which cannot connect until you choose another.`
+        : '';
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `Delete ${profile.name}?`,
+      message: `Its saved password and settings are removed. Nothing changes on the server.${dependantWarning}`,
+      detail: formatLogin(profile),
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await profiles.deleteProfile(profile.id);
+  }
+
+  return (
+    <MenuSheet
+      title={profile.name}
+      subtitle={formatLogin(profile)}
+      onDismiss={onDismiss}
+      items={[
+        ...extraItems,
+        {
+          label: 'Edit',
+          icon: 'edit-2',
+          onPress: () => navigation.navigate('ProfileEditor', { profileId: profile.id }),
+        },
+        {
+          label: 'Duplicate',
+          icon: 'copy',
+          onPress: () => duplicateProfile().catch(notices.showError),
+        },
+        hasSession && {
+          label: 'Disconnect',
+          icon: 'log-out',
+          onPress: () => sessions.closeSession(profile.id),
+        },
+        {
+          label: 'Delete',
+          icon: 'trash-2',
+          isDestructive: true,
+          onPress: () => deleteProfile().catch(notices.showError),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+
+import { useSystemLabel } from '../../hooks/useSystemLabel';
+import { formatLogin } from '../../services/profiles/formatAddress';
+import type { ServerProfile } from '../../types/profile';
+import { AlertBell } from '../alerts/AlertBell';
+import { IconButton } from '../ui/IconButton';
+import { ScreenHeader } from '../ui/Screen';
+import { ProfileMenu } from './ProfileMenu';
+import { StatusPill } from './StatusPill';
+
+export function ServerHeader({
+  profile,
+  leading,
+}: {
+  profile: ServerProfile;
+  leading?: ReactNode;
+}) {
+  const systemLabel = useSystemLabel(profile.id);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <ScreenHeader
+      title={profile.name}
+      subtitle={systemLabel ?? formatLogin(profile)}
+      leading={leading}
+    >
+      <StatusPill profileId={profile.id} />
+      <AlertBell profileId={profile.id} />
+      <IconButton icon="more-vertical" label="Server actions" onPress={() => setIsMenuOpen(true)} />
+      {isMenuOpen && <ProfileMenu profile={profile} onDismiss={() => setIsMenuOpen(false)} />}
+    </ScreenHeader>
+  );
+}

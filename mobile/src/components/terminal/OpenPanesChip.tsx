@@ -1,0 +1,3 @@
+export function OpenPanesChip(_props: { profileId: string }) {
+  return null;
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import { radius } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { BottomSheet } from './BottomSheet';
+import { Icon, type IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Column } from './Stack';
+
+export interface MenuItem {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  /** Shows a check mark, for a menu that picks one value. */
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  subtitle?: string;
+  /** False entries are omitted, so that an item can be conditional. */
+  items: (MenuItem | false)[];
+  onDismiss(): void;
+}
+
+/** A sheet of actions or choices. It dismisses itself before the chosen item runs. */
+export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheet {...sheetProps}>
+      <Column gap="xs">
+        {items.map(
+          (item, index) =>
+            item && (
+              <View key={index} style={styles.item}>
+                <ListRow
+                  title={item.label}
+                  subtitle={item.description}
+                  icon={item.icon}
+                  tone={item.isDestructive ? 'error' : undefined}
+                  accessory={item.isSelected ? <Icon name="check" tone="primary" /> : null}
+                  onPress={() => {
+                    sheetProps.onDismiss();
+                    item.onPress();
+                  }}
+                />
+              </View>
+            ),
+        )}
+      </Column>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  item: { borderRadius: radius.card, backgroundColor: colors.raised },
+}));

@@ -1,0 +1,117 @@
+import { useState, type ComponentRef, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { MIN_TOUCH_SIZE, MONOSPACE_FONT, radius, space, textVariants } from '../../theme/tokens';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column } from './Stack';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  label: string;
+  error?: string;
+  hint?: string;
+  isMonospace?: boolean;
+  isSecret?: boolean;
+}
+
+/** Autocorrection and capitalisation are off by default: most input here is technical. */
+export function TextField({
+  label,
+  error,
+  hint,
+  isMonospace,
+  isSecret,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <Column gap="xs">
+      <AppText variant="caption" tone="muted" isBold>
+        {label}
+      </AppText>
+      <View
+        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        <TextInput
+          aria-label={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          spellCheck={false}
+          smartInsertDelete={false}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          secureTextEntry={isSecret && !isRevealed}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            isMonospace && styles.monospace,
+            inputProps.multiline && styles.multiline,
+          ]}
+        />
+        {isSecret && (
+          <IconButton
+            icon={isRevealed ? 'eye-off' : 'eye'}
+            label={isRevealed ? 'Hide text' : 'Show text'}
+            tone="muted"
+            size={18}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      {(error ?? hint) !== undefined && (
+        <AppText
+          variant="caption"
+          tone={error ? 'error' : 'muted'}
+          role={error ? 'alert' : undefined}
+        >
+          {error ?? hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.input,
+    backgroundColor: colors.background,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: space.md,
+    fontSize: textVariants.body.fontSize,
+    color: colors.text,
+  },
+  monospace: { fontFamily: MONOSPACE_FONT },
+  multiline: {
+    minHeight: 112,
+    maxHeight: 240,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
+}));

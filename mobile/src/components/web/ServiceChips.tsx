@@ -1,0 +1,3 @@
+export function ServiceChips(_props: { profileId: string }) {
+  return null;
+}

@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AlertsScreen } from '../screens/AlertsScreen';
+import { AppSettingsScreen } from '../screens/AppSettingsScreen';
+import { FreeGpusScreen } from '../screens/FreeGpusScreen';
+import { KeyDetailsScreen } from '../screens/KeyDetailsScreen';
+import { KeysScreen } from '../screens/KeysScreen';
+import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
+import { SessionsScreen } from '../screens/SessionsScreen';
+import { SnippetsScreen } from '../screens/SnippetsScreen';
+import { SshConfigImportScreen } from '../screens/SshConfigImportScreen';
+import { TrustedHostsScreen } from '../screens/TrustedHostsScreen';
+import type { RootStackParams } from '../types/navigation';
+import { ServerRoute } from './ServerRoute';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** No route is a native modal: one would cover the portal that holds dialogs and the app lock. */
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="Server" component={ServerRoute} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="FreeGpus" component={FreeGpusScreen} />
+      <Stack.Screen name="Snippets" component={SnippetsScreen} />
+      <Stack.Screen name="Keys" component={KeysScreen} />
+      <Stack.Screen name="KeyDetails" component={KeyDetailsScreen} />
+      <Stack.Screen name="SshConfigImport" component={SshConfigImportScreen} />
+      <Stack.Screen name="TrustedHosts" component={TrustedHostsScreen} />
+      <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
+    </Stack.Navigator>
+  );
+}

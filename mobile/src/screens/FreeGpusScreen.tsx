@@ -1,0 +1,3 @@
+export function FreeGpusScreen() {
+  return null;
+}

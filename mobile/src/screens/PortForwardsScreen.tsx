@@ -1,0 +1,5 @@
+import type { ServerToolProps } from '../types/navigation';
+
+export function PortForwardsScreen(_props: ServerToolProps) {
+  return null;
+}

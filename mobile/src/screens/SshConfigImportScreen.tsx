@@ -1,0 +1,3 @@
+export function SshConfigImportScreen() {
+  return null;
+}

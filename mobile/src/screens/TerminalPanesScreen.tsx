@@ -1,0 +1,5 @@
+import type { ServerToolProps } from '../types/navigation';
+
+export function TerminalPanesScreen(_props: ServerToolProps) {
+  return null;
+}
