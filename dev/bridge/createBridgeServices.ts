@@ -1,0 +1,14 @@
+import { createSshTransport } from '../../mobile/src/platform/ssh/createSshTransport';
+import { openNodeSocket } from '../network';
+import type { BridgeServices } from './bridgeServices';
+
+/** The services of one preview page. `signal` aborts when that page goes away. */
+export function createBridgeServices(signal: AbortSignal): BridgeServices {
+  return {
+    sshTransport: createSshTransport(async (host, port, timeoutMs) => {
+      const socket = await openNodeSocket(host, port, timeoutMs);
+      signal.addEventListener('abort', () => socket.destroy());
+      return socket;
+    }),
+  };
+}

@@ -1,0 +1,45 @@
+import type {
+  DeviceEvents,
+  KeyValueStorage,
+  PlatformAdapters,
+} from '../../mobile/src/types/adapters';
+import type { BridgeServices } from '../bridge/bridgeServices';
+import type { PreviewParameters } from '../previewParameters';
+import { createKeyStandIns } from './createKeyStandIns';
+import { IframeHtmlView } from './IframeHtmlView';
+
+/** Survives a reload of the tab, and nothing else. */
+function createTabStorage(keyPrefix: string): KeyValueStorage {
+  return {
+    getItem: async (key) => sessionStorage.getItem(keyPrefix + key),
+    setItem: async (key, value) => sessionStorage.setItem(keyPrefix + key, value),
+    removeItem: async (key) => sessionStorage.removeItem(keyPrefix + key),
+  };
+}
+
+/** Dispatch `new CustomEvent('stand-in:network', { detail: false })` on `window` to go offline. */
+function subscribeToStandInEvent(name: string, listener: (value: boolean) => void) {
+  const handleEvent = (event: Event) => listener((event as CustomEvent<boolean>).detail);
+  window.addEventListener(`stand-in:${name}`, handleEvent);
+  return () => window.removeEventListener(`stand-in:${name}`, handleEvent);
+}
+
+const deviceEvents: DeviceEvents = {
+  onNetworkChange: (listener) => subscribeToStandInEvent('network', listener),
+  onForegroundChange: (listener) => subscribeToStandInEvent('foreground', listener),
+};
+
+export function createStandIns(
+  services: BridgeServices,
+  parameters: PreviewParameters,
+): PlatformAdapters {
+  const installationId = parameters.bridgeUrl + location.search;
+  return {
+    ...createKeyStandIns(services),
+    sshTransport: services.sshTransport,
+    storage: createTabStorage(`${installationId} storage `),
+    keychain: createTabStorage(`${installationId} keychain `),
+    deviceEvents,
+    HtmlView: IframeHtmlView,
+  };
+}

@@ -1,0 +1,41 @@
+import { newWebSocketRpcSession } from 'capnweb';
+import { registerRootComponent } from 'expo';
+
+import { App } from '../../mobile/src/App';
+import { getAppRuntime, type AppRuntime } from '../../mobile/src/store/appRuntime';
+import { DEFAULT_PROFILE_FIELDS } from '../../mobile/src/types/profile';
+import type { BridgeServices } from '../bridge/bridgeServices';
+import { importValue } from '../bridge/marshal';
+import { decodePreviewParameters, type DemoLogin } from '../previewParameters';
+import { createStandIns } from './createStandIns';
+
+async function saveDemoProfiles(
+  { loaded, records, profiles }: AppRuntime,
+  logins: DemoLogin[],
+): Promise<void> {
+  await loaded;
+  if (records.store.getState().status !== 'ready' || profiles.record.getValue().length > 0) return;
+  for (const { password, ...fields } of logins) {
+    await profiles.saveProfile({ ...DEFAULT_PROFILE_FIELDS, ...fields }, { password });
+  }
+}
+
+async function main(): Promise<void> {
+  const parameters = decodePreviewParameters(location.hash);
+  const bridge = newWebSocketRpcSession<{ getServices(): object }>(parameters.bridgeUrl);
+  const services = importValue(await bridge.getServices()) as BridgeServices;
+  const adapters = createStandIns(services, parameters);
+  const runtime = getAppRuntime(adapters);
+  if (!new URLSearchParams(location.search).has('empty'))
+    await saveDemoProfiles(runtime, parameters.logins);
+
+  // A phone draws no focus ring around a text field.
+  document.head.insertAdjacentHTML('beforeend', '<style>input,textarea{outline:none}</style>');
+  // For the browser console, and for tests that set up a state before they look at it.
+  Object.assign(window, { runtime });
+  registerRootComponent(() => <App adapters={adapters} />);
+}
+
+main().catch((error: unknown) => {
+  document.body.textContent = `Open the full preview address that "npm run dev" printed. (${error})`;
+});

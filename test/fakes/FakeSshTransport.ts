@@ -1,0 +1,179 @@
+import { CodedError } from '../../mobile/src/types/errors';
+import type { SftpClient } from '../../mobile/src/types/sftp';
+import type {
+  AuthenticationAttempt,
+  Authenticator,
+  HostKey,
+  ShellChannel,
+  SshConnection,
+  SshConnectionListener,
+  SshErrorCode,
+  SshTarget,
+  SshTransport,
+  TerminalSize,
+} from '../../mobile/src/types/ssh';
+import type { ByteStreamListener } from '../../mobile/src/types/stream';
+
+export const FAKE_PASSWORD = 'fake-password';
+
+/** A channel whose server side the test plays. */
+export class FakeChannel implements ShellChannel {
+  /** Everything the app has written, decoded as UTF-8. */
+  input = '';
+  isPaused = false;
+  isClosed = false;
+  onInput?: (text: string) => void;
+  onInputEnd?: () => void;
+  private listener: ByteStreamListener | null = null;
+  private readonly pendingEvents: ((listener: ByteStreamListener) => void)[] = [];
+
+  /** `request` is the command, `host:port`, or undefined for a login shell. */
+  constructor(
+    readonly kind: 'shell' | 'exec' | 'tcp',
+    readonly request?: string,
+    public size?: TerminalSize,
+  ) {}
+
+  emitOutput(output: string | Uint8Array): void {
+    const data = typeof output === 'string' ? new TextEncoder().encode(output) : output;
+    this.emitEvent((listener) => listener.onData(data));
+  }
+
+  emitClose(exitCode: number | null = null): void {
+    if (this.isClosed) return;
+    this.emitEvent((listener) => {
+      listener.onEnd?.();
+      listener.onClose(exitCode);
+    });
+    this.isClosed = true;
+  }
+
+  listen(listener: ByteStreamListener): void {
+    this.listener = listener;
+    this.pendingEvents.splice(0).forEach((deliver) => deliver(listener));
+  }
+
+  async write(data: Uint8Array): Promise<void> {
+    const text = new TextDecoder().decode(data);
+    this.input += text;
+    await Promise.resolve();
+    this.onInput?.(text);
+  }
+
+  resize(size: TerminalSize): void {
+    this.size = size;
+  }
+
+  pause(): void {
+    this.isPaused = true;
+  }
+
+  resume(): void {
+    this.isPaused = false;
+  }
+
+  end(): void {
+    void Promise.resolve().then(() => this.onInputEnd?.());
+  }
+
+  close(): void {
+    void Promise.resolve().then(() => this.emitClose());
+  }
+
+  private emitEvent(deliver: (listener: ByteStreamListener) => void): void {
+    if (this.isClosed) return;
+    if (this.listener) deliver(this.listener);
+    else this.pendingEvents.push(deliver);
+  }
+}
+
+/** An in-memory server that replays canned output and drops its connections on demand. */
+export class FakeSshTransport implements SshTransport {
+  hostKey: HostKey = { keyType: 'ssh-ed25519', fingerprint: 'SHA256:first' };
+  password = FAKE_PASSWORD;
+  /** Makes `readHostKey` fail with this code. */
+  connectErrorCode: SshErrorCode | null = null;
+  /** Called for each new channel. Throw to refuse it. */
+  onChannel?: (channel: FakeChannel) => void;
+  sftpClient: SftpClient | null = null;
+  readonly targets: SshTarget[] = [];
+  readonly attempts: AuthenticationAttempt[] = [];
+  readonly channels: FakeChannel[] = [];
+  private readonly scriptReplies: { pattern: RegExp; stdout: string; exitCode: number }[] = [];
+  private readonly closeFunctions = new Set<() => void>();
+
+  get openConnectionCount(): number {
+    return this.closeFunctions.size;
+  }
+
+  /** Answers `runScript` calls whose script matches. Any other script exits with 127. */
+  replyToScript(pattern: RegExp, stdout: string, exitCode = 0): void {
+    this.scriptReplies.unshift({ pattern, stdout, exitCode });
+  }
+
+  dropConnections(): void {
+    this.closeFunctions.forEach((closeConnection) => closeConnection());
+  }
+
+  async createConnection(
+    target: SshTarget,
+    listener: SshConnectionListener,
+  ): Promise<SshConnection> {
+    const channels: FakeChannel[] = [];
+    const lostError = new CodedError('connectionLost', 'Fake connection closed');
+    const closeConnection = () => {
+      if (!this.closeFunctions.delete(closeConnection)) return;
+      listener.onClose(lostError);
+      channels.forEach((channel) => channel.close());
+    };
+    const openChannel = async (channel: FakeChannel) => {
+      if (!this.closeFunctions.has(closeConnection)) throw lostError;
+      if (channel.kind === 'exec') channel.onInputEnd = () => this.replayScript(channel);
+      this.onChannel?.(channel);
+      channels.push(channel);
+      this.channels.push(channel);
+      return channel;
+    };
+    this.closeFunctions.add(closeConnection);
+
+    return {
+      id: String(this.targets.push(target)),
+      readHostKey: async () => {
+        if (this.connectErrorCode)
+          throw new CodedError(this.connectErrorCode, 'Fake connect failed');
+        return this.hostKey;
+      },
+      authenticate: async (authenticator) => {
+        await this.runAuthentication(authenticator);
+        listener.onLatency(24);
+      },
+      openShell: (size, command) => openChannel(new FakeChannel('shell', command, size)),
+      openExec: (command) => openChannel(new FakeChannel('exec', command)),
+      openTcp: (host, port) => openChannel(new FakeChannel('tcp', `${host}:${port}`)),
+      listenRemote: async (port) => ({ port, close: () => {} }),
+      openSftp: async () => {
+        if (this.sftpClient) return this.sftpClient;
+        throw new CodedError('requestRefused', 'Fake server has no SFTP subsystem');
+      },
+      close: closeConnection,
+    };
+  }
+
+  private replayScript(channel: FakeChannel): void {
+    const reply = this.scriptReplies.find(({ pattern }) => pattern.test(channel.input));
+    const startMarker = /^printf %s '([^']*)'/.exec(channel.input)?.[1] ?? '';
+    channel.emitOutput(startMarker + (reply?.stdout ?? ''));
+    channel.emitClose(reply?.exitCode ?? 127);
+  }
+
+  /** Accepts `password` and any key. */
+  private async runAuthentication(authenticator: Authenticator): Promise<void> {
+    for (let methods: string[] | null = null; ; methods = ['password', 'publickey']) {
+      const attempt = await authenticator.getNextAttempt({ methods, isPartialSuccess: false });
+      if (!attempt) throw new CodedError('authenticationFailed', 'Fake server rejected the login');
+      this.attempts.push(attempt);
+      if (attempt.method === 'publickey') return;
+      if (attempt.method === 'password' && attempt.password === this.password) return;
+    }
+  }
+}

@@ -1,0 +1,81 @@
+import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
+import { getAppRuntime, type AppRuntime } from '../../mobile/src/store/appRuntime';
+import type { PlatformAdapters } from '../../mobile/src/types/adapters';
+import {
+  DEFAULT_PROFILE_FIELDS,
+  type ProfileFields,
+  type ServerProfile,
+} from '../../mobile/src/types/profile';
+import { createFakeKeyAdapters } from './createFakeKeyAdapters';
+import { FAKE_PASSWORD, FakeSshTransport } from './FakeSshTransport';
+import { MemoryStorage } from './MemoryStorage';
+
+type Listener = (value: boolean) => void;
+
+function createFakeAdapters() {
+  const listeners = { network: new Set<Listener>(), foreground: new Set<Listener>() };
+  const createSubscriber = (listenerSet: Set<Listener>) => (listener: Listener) => {
+    listenerSet.add(listener);
+    return () => void listenerSet.delete(listener);
+  };
+  return {
+    ...createFakeKeyAdapters(),
+    sshTransport: new FakeSshTransport(),
+    storage: new MemoryStorage(),
+    keychain: new MemoryStorage(),
+    deviceEvents: {
+      onNetworkChange: createSubscriber(listeners.network),
+      onForegroundChange: createSubscriber(listeners.foreground),
+      setOnline: (isOnline: boolean) => listeners.network.forEach((listener) => listener(isOnline)),
+      setForeground: (isForeground: boolean) =>
+        listeners.foreground.forEach((listener) => listener(isForeground)),
+    },
+    HtmlView: () => null,
+  };
+}
+
+export type FakeRuntime = AppRuntime & { adapters: ReturnType<typeof createFakeAdapters> };
+
+/** The app's real stores on in-memory adapters. End a test with `closeSessions`. */
+export async function createFakeRuntime(
+  overrides: Partial<PlatformAdapters> = {},
+): Promise<FakeRuntime> {
+  const runtime = getAppRuntime({ ...createFakeAdapters(), ...overrides });
+  await runtime.loaded;
+  return runtime as FakeRuntime;
+}
+
+export function addProfile(
+  runtime: AppRuntime,
+  fields: Partial<ProfileFields> = {},
+  password = FAKE_PASSWORD,
+): Promise<ServerProfile> {
+  const defaults = {
+    ...DEFAULT_PROFILE_FIELDS,
+    name: 'train-01',
+    host: 'gpu.example',
+    username: 'ml',
+  };
+  return runtime.profiles.saveProfile({ ...defaults, ...fields }, { password });
+}
+
+/** Connects, trusting each new host key. Throws the session's error on failure. */
+export async function connectProfile(
+  runtime: AppRuntime,
+  profileId: string,
+): Promise<ServerSession> {
+  const unsubscribe = runtime.prompts.store.subscribe(({ prompts }) => {
+    for (const prompt of prompts)
+      if (prompt.kind === 'hostKey') prompt.respond(prompt.request.trustedKey === null);
+  });
+  const session = runtime.sessions.openSession(profileId);
+  await session.connect();
+  unsubscribe();
+  const { error } = session.store.getState();
+  if (error) throw error;
+  return session;
+}
+
+export function closeSessions({ sessions }: AppRuntime): void {
+  for (const { profileId } of sessions.getSessions()) sessions.closeSession(profileId);
+}

@@ -1,0 +1,45 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const LAYOUT_SETTLE_MS = 450;
+
+export const VIEWPORTS = {
+  320: { width: 320, height: 640 },
+  390: { width: 390, height: 844 },
+  820: { width: 820, height: 1180 },
+  1366: { width: 1366, height: 1024 },
+};
+type ViewportWidth = keyof typeof VIEWPORTS;
+
+/** SCREENSHOT_VARIANTS=390-slate,320-solarizedLight limits a run to those pictures. */
+const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',');
+
+async function applyTheme(page: Page, theme: string): Promise<void> {
+  await page.evaluate(`runtime.settings.updateSettings({ theme: '${theme}' })`);
+}
+
+/**
+ * Saves the current state as screenshots/<width>-<theme>/<name>.png, in a dark and the light
+ * theme. A server screen changes layout at 700 points, so pass only widths of one layout there.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  widths: ViewportWidth[] = [320, 390],
+): Promise<void> {
+  const originalViewport = page.viewportSize() ?? VIEWPORTS[390];
+  for (const width of widths) {
+    for (const theme of ['solarizedLight', 'slate']) {
+      const variant = `${width}-${theme}`;
+      if (selectedVariants && !selectedVariants.includes(variant)) continue;
+      await page.setViewportSize(VIEWPORTS[width]);
+      await applyTheme(page, theme);
+      await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
+    }
+  }
+  await applyTheme(page, 'slate');
+  await page.setViewportSize(originalViewport);
+}

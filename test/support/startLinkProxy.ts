@@ -1,0 +1,96 @@
+import net from 'node:net';
+
+import { listenOnLoopback, LOOPBACK_ADDRESS } from '../../dev/network';
+
+export interface LinkOptions {
+  roundTripMs?: number;
+  /** Per direction and per connection. */
+  bitsPerSecond?: number;
+}
+
+export interface LinkProxy {
+  port: number;
+  /** Bytes forwarded so far. */
+  byteCounts: { toServer: number; toClient: number };
+  /** Resets every open connection. New connections still work. */
+  cutConnections(): void;
+  /** Cuts once this many more bytes have crossed, in either direction. */
+  cutAfterBytes(byteCount: number): void;
+  /** While silent, the link drops all data and resets nothing. */
+  setSilent(isSilent: boolean): void;
+  stop(): void;
+}
+
+/** A TCP proxy to a loopback port that adds latency and a bandwidth cap. */
+export async function startLinkProxy(
+  targetPort: number,
+  { roundTripMs = 0, bitsPerSecond = Infinity }: LinkOptions = {},
+): Promise<LinkProxy> {
+  const sockets = new Set<net.Socket>();
+  const byteCounts = { toServer: 0, toClient: 0 };
+  let isSilent = false;
+  let remainingByteCount = Infinity;
+  const cutConnections = () => sockets.forEach((socket) => socket.destroy());
+  // A capped link delivers a large read gradually, in pieces of 10 ms.
+  const segmentSize = Math.ceil(bitsPerSecond / 8 / 100);
+
+  function forwardData(
+    source: net.Socket,
+    destination: net.Socket,
+    direction: keyof typeof byteCounts,
+  ) {
+    const queue: { deliveryTime: number; data: Buffer | null }[] = [];
+    let linkFreeTime = 0;
+
+    function deliverDueData() {
+      for (let entry = queue[0]; entry && !destination.destroyed; entry = queue[0]) {
+        const delayMs = entry.deliveryTime - performance.now();
+        if (delayMs > 0) return void setTimeout(deliverDueData, delayMs);
+        queue.shift();
+        if (entry.data === null) return void destination.end();
+        destination.write(entry.data);
+        byteCounts[direction] += entry.data.length;
+        remainingByteCount -= entry.data.length;
+        if (remainingByteCount <= 0) {
+          remainingByteCount = Infinity;
+          cutConnections();
+        }
+      }
+    }
+    function enqueueData(data: Buffer | null) {
+      if (isSilent) return;
+      linkFreeTime =
+        Math.max(linkFreeTime, performance.now()) + ((data?.length ?? 0) * 8000) / bitsPerSecond;
+      if (queue.push({ deliveryTime: linkFreeTime + roundTripMs / 2, data }) === 1)
+        deliverDueData();
+    }
+
+    sockets.add(source);
+    source.on('data', (data: Buffer) => {
+      for (let offset = 0; offset < data.length; offset += segmentSize)
+        enqueueData(data.subarray(offset, offset + segmentSize));
+    });
+    source.on('end', () => enqueueData(null));
+    source.on('error', () => destination.destroy());
+    source.on('close', () => sockets.delete(source));
+  }
+
+  const socketOptions = { noDelay: true, allowHalfOpen: true };
+  const server = net.createServer(socketOptions, (client) => {
+    const target = net.connect({ ...socketOptions, host: LOOPBACK_ADDRESS, port: targetPort });
+    forwardData(client, target, 'toServer');
+    forwardData(target, client, 'toClient');
+  });
+
+  return {
+    port: await listenOnLoopback(server),
+    byteCounts,
+    cutConnections,
+    cutAfterBytes: (byteCount) => void (remainingByteCount = byteCount),
+    setSilent: (value) => void (isSilent = value),
+    stop() {
+      server.close();
+      cutConnections();
+    },
+  };
+}
