@@ -1,5 +1,12 @@
 import type { KeyAdapters } from '../../mobile/src/types/keyAdapters';
 
 export function createFakeKeyAdapters(): KeyAdapters {
-  return {};
+  return {
+    biometrics: {
+      getKinds: async () => ['face'],
+      hasScreenLock: async () => true,
+      authenticate: async () => true,
+    },
+    setAppSwitcherPrivacy: async () => {},
+  };
 }

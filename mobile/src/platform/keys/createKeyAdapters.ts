@@ -1,5 +1,7 @@
 import type { KeyAdapters } from '../../types/keyAdapters';
+import { deviceBiometrics } from './deviceBiometrics';
+import { setAppSwitcherPrivacy } from './setAppSwitcherPrivacy';
 
 export function createKeyAdapters(): KeyAdapters {
-  return {};
+  return { biometrics: deviceBiometrics, setAppSwitcherPrivacy };
 }
