@@ -1,6 +1,8 @@
+import type { KeyCodec } from '../../mobile/src/types/keyAdapters';
 import type { SshTransport } from '../../mobile/src/types/ssh';
 
 /** What the bridge serves. In the preview, every method is asynchronous. */
 export interface BridgeServices {
+  keyCodec: KeyCodec;
   sshTransport: SshTransport;
 }

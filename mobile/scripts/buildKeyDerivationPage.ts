@@ -1,1 +1,11 @@
-export async function buildKeyDerivationPage(_outputDirectory: string): Promise<void> {}
+import path from 'node:path';
+
+import { writePageModule } from './writePageModule';
+
+export function buildKeyDerivationPage(outputDirectory: string): Promise<void> {
+  return writePageModule({
+    entryFile: path.join(__dirname, '../key-derivation-page/main.ts'),
+    outputFile: path.join(outputDirectory, 'keyDerivationPage.ts'),
+    exportName: 'KEY_DERIVATION_PAGE_HTML',
+  });
+}

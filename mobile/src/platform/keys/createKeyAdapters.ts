@@ -1,7 +1,16 @@
 import type { KeyAdapters } from '../../types/keyAdapters';
+import { createTextFileExchange } from './createTextFileExchange';
 import { deviceBiometrics } from './deviceBiometrics';
+import { privateKeyFiles } from './privateKeyFiles';
 import { setAppSwitcherPrivacy } from './setAppSwitcherPrivacy';
+import { sshKeyCodec } from './sshKeyCodec';
 
 export function createKeyAdapters(): KeyAdapters {
-  return { biometrics: deviceBiometrics, setAppSwitcherPrivacy };
+  return {
+    keyCodec: sshKeyCodec,
+    biometrics: deviceBiometrics,
+    keyFiles: privateKeyFiles,
+    textFiles: createTextFileExchange(),
+    setAppSwitcherPrivacy,
+  };
 }

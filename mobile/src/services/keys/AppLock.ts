@@ -1,5 +1,7 @@
+import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
+import { CodedError } from '../../types/errors';
 import type { Biometrics } from '../../types/keyAdapters';
 import type { AppSettings } from '../../types/settings';
 
@@ -21,6 +23,7 @@ interface BackgroundPeriod {
 export class AppLock {
   /** Locked until the settings have been read. */
   readonly store = createStore<AppLockState>(() => ({ isLocked: true, isPromptDue: true }));
+  private readonly promptQueue = new PQueue({ concurrency: 1 });
   private systemUiCount = 0;
   private isUnlocking = false;
   private backgroundPeriod: BackgroundPeriod | null = null;
@@ -40,22 +43,38 @@ export class AppLock {
     }
   };
 
-  /**
-   * Resolves true when the device owner confirms. A device without a screen lock has no owner to
-   * ask, and refusing there would lock the user out of their own data.
-   */
+  /** Resolves true when the device owner confirms. Waits until the app is unlocked. */
   async verifyOwner(reason: string): Promise<boolean> {
-    if (!(await this.biometrics.hasScreenLock())) return true;
-    return this.runWithoutLocking(() => this.biometrics.authenticate(reason));
+    await this.waitUntilUnlocked();
+    if (!(await this.biometrics.hasScreenLock())) {
+      throw new CodedError('screenLockMissing', 'Device has no passcode or biometrics');
+    }
+    return this.showSystemPrompt(reason);
+  }
+
+  /** Await this before acting on a deep link or a shortcut. */
+  waitUntilUnlocked(): Promise<void> {
+    if (!this.store.getState().isLocked) return Promise.resolve();
+    return new Promise((resolve) => {
+      const unsubscribe = this.store.subscribe(({ isLocked }) => {
+        if (isLocked) return;
+        unsubscribe();
+        resolve();
+      });
+    });
   }
 
   /** Does nothing while its prompt is open, which every window asks for at once. */
   async unlockApp(): Promise<void> {
+    this.store.setState({ isPromptDue: false });
     if (this.isUnlocking) return;
     this.isUnlocking = true;
-    this.store.setState({ isPromptDue: false });
     try {
-      if (await this.verifyOwner('Unlock Tensorside')) this.store.setState({ isLocked: false });
+      // Only the owner can remove the device's screen lock, and then there is no prompt to show.
+      const canPrompt = await this.biometrics.hasScreenLock();
+      if (!canPrompt || (await this.showSystemPrompt('Unlock Tensorside'))) {
+        this.store.setState({ isLocked: false, isPromptDue: false });
+      }
     } finally {
       this.isUnlocking = false;
     }
@@ -87,5 +106,12 @@ export class AppLock {
     // A return from the cancelled passcode screen must not open that screen again.
     const isStillLocked = this.store.getState().isLocked && !period.isCausedBySystemUi;
     if (isExpired || isStillLocked) this.store.setState({ isLocked: true, isPromptDue: true });
+  }
+
+  /** Prompts run one at a time, because a second one cancels the first. */
+  private showSystemPrompt(reason: string): Promise<boolean> {
+    return this.promptQueue.add(() =>
+      this.runWithoutLocking(() => this.biometrics.authenticate(reason)),
+    );
   }
 }

@@ -31,6 +31,8 @@ export interface ConnectionOptions {
 export interface EstablishedConnection {
   connection: SshConnection;
   canReconnectUnattended: boolean;
+  /** False when the last hop signed in without its key, as a server without key sign-in makes it. */
+  isKeyAccepted: boolean;
 }
 
 /** Connects to `profile` through its jump hosts. Rejects with a `ConnectionError`. */
@@ -46,6 +48,7 @@ class ChainConnector implements Interaction {
   private readonly abortController = new AbortController();
   readonly signal = this.abortController.signal;
   private readonly connections: SshConnection[] = [];
+  private readonly privateKeys = new Map<ServerProfile['keyId'], PrivateKeyText>();
   private currentHop: ServerProfile;
   private firstError: ConnectionError | null = null;
   private isEstablished = false;
@@ -74,30 +77,36 @@ class ChainConnector implements Interaction {
       const chain = resolveJumpChain(this.profile, getProfiles());
       await keyProvider.authorizeChain(chain, this);
       // Unlocked before connecting, so that a passphrase prompt cannot outlast LoginGraceTime.
-      const privateKeys = new Map<ServerProfile, PrivateKeyText>();
-      for (const hop of chain.filter(({ authType }) => authType === 'key')) {
-        this.currentHop = hop;
-        privateKeys.set(hop, await keyProvider.loadPrivateKey(hop, this));
-      }
+      await this.loadPrivateKeys(chain);
       const jumpHosts = chain.slice(0, -1);
       for (const [index, hop] of jumpHosts.entries()) {
-        await this.connectHop(hop, chain.slice(0, index), privateKeys.get(hop) ?? null);
+        await this.connectHop(hop, chain.slice(0, index));
       }
-      const privateKey = privateKeys.get(this.profile) ?? null;
-      const connection = await this.connectHop(this.profile, jumpHosts, privateKey);
+      const lastHop = await this.connectHop(this.profile, jumpHosts);
       this.throwIfClosed();
       this.isEstablished = true;
-      return { connection, canReconnectUnattended: this.canReconnectUnattended };
+      return { ...lastHop, canReconnectUnattended: this.canReconnectUnattended };
     } catch (error) {
       throw this.closeChain(error, this.currentHop);
+    }
+  }
+
+  /** A key that several hops share is unlocked once. */
+  private async loadPrivateKeys(chain: ServerProfile[]): Promise<void> {
+    for (const hop of chain) {
+      if (hop.authType !== 'key' || this.privateKeys.has(hop.keyId)) continue;
+      this.currentHop = hop;
+      this.privateKeys.set(
+        hop.keyId,
+        await this.dependencies.keyProvider.loadPrivateKey(hop, this),
+      );
     }
   }
 
   private async connectHop(
     hop: ServerProfile,
     jumpHosts: ServerProfile[],
-    privateKey: PrivateKeyText | null,
-  ): Promise<SshConnection> {
+  ): Promise<Pick<EstablishedConnection, 'connection' | 'isKeyAccepted'>> {
     const { dependencies, options } = this;
     const address = getHostAddress(hop, jumpHosts);
     this.currentHop = hop;
@@ -128,13 +137,21 @@ class ChainConnector implements Interaction {
 
     this.startStep('authenticating');
     const chain = [...jumpHosts, hop];
+    const privateKey = hop.authType === 'key' ? (this.privateKeys.get(hop.keyId) ?? null) : null;
     const authenticator = new HopAuthenticator(dependencies, hop, chain, privateKey, this);
+    let isKeyPending = false;
+    let isKeyAccepted = false;
     await connection.authenticate({
-      getNextAttempt: (status) => authenticator.getNextAttempt(status),
+      async getNextAttempt(status) {
+        isKeyAccepted ||= isKeyPending && status.isPartialSuccess;
+        const attempt = await authenticator.getNextAttempt(status);
+        isKeyPending = attempt?.method === 'publickey';
+        return attempt;
+      },
       answerChallenge: (challenge) => authenticator.answerChallenge(challenge),
     });
     await authenticator.saveAcceptedPassword();
-    return connection;
+    return { connection, isKeyAccepted: isKeyAccepted || isKeyPending };
   }
 
   private startStep(step: ConnectionStep): void {
