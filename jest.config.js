@@ -5,6 +5,8 @@ const ES_MODULE_PACKAGES = 'uuid|@noble|p-queue|p-timeout|react-error-boundary';
 
 const nodeProject = {
   testEnvironment: 'node',
+  // p-queue and streams advance on these.
+  fakeTimers: { doNotFake: ['queueMicrotask', 'nextTick'] },
   transform: {
     '\\.[jt]s$': [
       'babel-jest',
@@ -17,7 +19,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+  transformIgnorePatterns: [`/node_modules/(?!react-native-tcp-socket|${ES_MODULE_PACKAGES})`],
 };
 
 function createScreenProject(platform) {

@@ -10,6 +10,10 @@ const SHARED_MESSAGES: Record<string, string> = {
   requestRefused: 'The server refused the request.',
   outputLimit: 'The server sent more output than the app can read.',
   storageFailed: 'Could not save on this device. Check that it has free space, then try again.',
+  screenLockMissing:
+    'This needs a screen lock. Set a passcode in the device settings, then try again.',
+  keyDerivationFailed: 'The key could not be unlocked. Try again.',
+  keyDamaged: 'This key is damaged or incomplete. Copy it again from its source.',
   keychainFailed: 'Could not use the keychain. Unlock the device and try again.',
 };
 

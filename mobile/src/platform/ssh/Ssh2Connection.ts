@@ -22,6 +22,8 @@ const WINDOW_SIZES = {
   sftp: 8 * 1024 * 1024,
 };
 
+const BROWSER_SIGN_IN_TIMEOUT_MS = 10 * 60_000;
+
 /** Additions from patches/ssh2+2.1.0.patch. */
 type PatchedClient = Client & { ping(onReply: () => void): void };
 type PatchedConfig = ConnectConfig & { windowSizes: typeof WINDOW_SIZES };
@@ -42,7 +44,7 @@ export class Ssh2Connection {
   constructor(
     private readonly target: SshTarget,
     private readonly listener: SshConnectionListener,
-    private readonly timeoutMs: number,
+    private timeoutMs: number,
   ) {
     this.requests = new RequestTracker(timeoutMs);
   }
@@ -176,7 +178,10 @@ export class Ssh2Connection {
 
   private handleBanner(text: string): void {
     // The server may hold its reply until the user has signed in at this URL.
-    if (/https?:\/\//.test(text)) clearTimeout(this.stepTimer);
+    if (/https?:\/\//.test(text) && !this.stopKeepalive) {
+      this.timeoutMs = BROWSER_SIGN_IN_TIMEOUT_MS;
+      this.startStepTimer('Authentication');
+    }
     this.listener.onBanner(text);
   }
 

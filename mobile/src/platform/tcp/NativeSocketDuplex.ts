@@ -12,21 +12,26 @@ const HIGH_WATER_MARK = 256 * 1024;
  */
 export class NativeSocketDuplex extends Duplex {
   private isNativeOpen = true;
+  private isReadEnded = false;
   private isCorkedUntilMicrotask = false;
 
   constructor(private readonly socket: TcpSocket.Socket) {
-    super({ allowHalfOpen: false, highWaterMark: HIGH_WATER_MARK });
+    super({ allowHalfOpen: true, highWaterMark: HIGH_WATER_MARK });
+    // Otherwise the library closes natively at EOF, before its paused data can be resumed.
+    socket.allowHalfOpen = true;
     socket.setNoDelay(true);
     socket.on('data', (data) => {
-      if (!this.push(data) && this.isNativeOpen) socket.pause();
+      if (!this.push(data) && this.isNativeOpen && !this.isReadEnded) socket.pause();
     });
     socket.on('error', (error) => {
       this.isNativeOpen = false;
       this.destroy(error);
     });
-    // The library closes both directions when the peer sends EOF.
-    socket.on('end', () => this.handleNativeClose());
-    socket.on('close', () => this.handleNativeClose());
+    socket.on('end', () => this.endReadSide());
+    socket.on('close', () => {
+      this.endReadSide();
+      this.handleNativeClose();
+    });
   }
 
   /** ssh2 makes three writes per packet; corking sends them in one native call. */
@@ -43,7 +48,7 @@ export class NativeSocketDuplex extends Duplex {
   }
 
   override _read(): void {
-    if (this.isNativeOpen) this.socket.resume();
+    if (this.isNativeOpen && !this.isReadEnded) this.socket.resume();
   }
 
   override _writev(entries: { chunk: Buffer }[], callback: WriteCallback): void {
@@ -79,11 +84,20 @@ export class NativeSocketDuplex extends Duplex {
     this.handleNativeClose();
   }
 
+  private endReadSide(): void {
+    if (this.isReadEnded) return;
+    this.isReadEnded = true;
+    // Synchronously delivers the data that the library queued while paused.
+    if (this.isNativeOpen) this.socket.resume();
+    this.socket.removeAllListeners('data');
+    this.push(null);
+  }
+
   private handleNativeClose(): void {
     if (!this.isNativeOpen) return;
     this.isNativeOpen = false;
     this.emit('nativeClose');
-    this.socket.removeAllListeners('data');
-    this.push(null);
+    this.endReadSide();
+    if (this.writable) this.end();
   }
 }

@@ -1,0 +1,134 @@
+import net from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import SshServer from 'ssh2/lib/server.js';
+
+import { generateKeyPair, generatePassword } from '../../../../dev/credentials';
+import {
+  findFreePort,
+  listenOnLoopback,
+  LOOPBACK_ADDRESS,
+  openNodeSocket,
+} from '../../../../dev/network';
+import { closeSessions } from '../../../../test/fakes/createFakeRuntime';
+import { connectLogin, createSshRuntime } from '../../../../test/support/testRuntime';
+import { waitUntil } from '../../../../test/support/waitUntil';
+import { createSshTransport } from './createSshTransport';
+
+const TIMEOUT_MS = 1000;
+const ONE_TIME_CODE = '492817';
+const password = generatePassword();
+const hostKeys = [generateKeyPair().private];
+
+let runtime;
+let server;
+
+beforeEach(async () => {
+  runtime = await createSshRuntime({
+    sshTransport: createSshTransport(openNodeSocket, TIMEOUT_MS),
+  });
+});
+afterEach(() => {
+  closeSessions(runtime);
+  server?.close();
+});
+
+function connectToPort(port) {
+  return connectLogin(runtime, {
+    name: 'test',
+    host: LOOPBACK_ADDRESS,
+    port,
+    username: 'ml',
+    password,
+  });
+}
+
+async function connectToServer(onAuthentication, banner?) {
+  server = new SshServer({ hostKeys, banner }, (connection) =>
+    connection
+      .on('error', () => {})
+      .on('authentication', onAuthentication)
+      .on('session', () => {})
+      .on('tcpip', () => {}),
+  );
+  return connectToPort(await listenOnLoopback(server));
+}
+
+function requirePasswordAndCode(context) {
+  if (context.method !== 'keyboard-interactive') return context.reject(['keyboard-interactive']);
+  context.prompt([{ prompt: 'Password: ', echo: false }], ([passwordAnswer]) =>
+    context.prompt([{ prompt: 'Verification code: ', echo: false }], ([codeAnswer]) =>
+      passwordAnswer === password && codeAnswer === ONE_TIME_CODE
+        ? context.accept()
+        : context.reject(),
+    ),
+  );
+}
+
+function waitForInputPrompt() {
+  return waitUntil(() =>
+    runtime.prompts.store.getState().prompts.find(({ kind }) => kind === 'input'),
+  );
+}
+
+test('reports a refused connection', async () => {
+  await expect(connectToPort(await findFreePort())).rejects.toMatchObject({
+    code: 'connectionRefused',
+  });
+});
+
+test('times out when the server sends no identification', async () => {
+  server = net.createServer((socket) => socket.resume());
+  await expect(connectToPort(await listenOnLoopback(server))).rejects.toMatchObject({
+    code: 'timeout',
+  });
+});
+
+test('times out when the server does not answer a login', async () => {
+  await expect(connectToServer(() => {})).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test.each([
+  ['exec', (connection) => connection.openExec('true')],
+  ['SFTP', (connection) => connection.openSftp()],
+  ['direct-tcpip', (connection) => connection.openTcp(LOOPBACK_ADDRESS, 1)],
+])('times out an unanswered %s request', async (_name, sendRequest) => {
+  const session = await connectToServer((context) => context.accept());
+  await expect(sendRequest(session.getConnection())).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test('answers the password challenge from the keychain and asks only for the code', async () => {
+  const connecting = connectToServer(requirePasswordAndCode);
+  const prompt = await waitForInputPrompt();
+  prompt.respond({ values: [ONE_TIME_CODE] });
+  await connecting;
+  expect(prompt.request.fields).toEqual([{ label: 'Verification code', isSecret: true }]);
+});
+
+test('runs no timeout during a prompt', async () => {
+  const connecting = connectToServer(requirePasswordAndCode);
+  const prompt = await waitForInputPrompt();
+  await sleep(TIMEOUT_MS * 1.5);
+  prompt.respond({ values: [ONE_TIME_CODE] });
+  expect((await connecting).store.getState().status).toBe('connected');
+});
+
+test('schedules no retry for a login that needs a one-time code', async () => {
+  const connecting = connectToServer(requirePasswordAndCode);
+  (await waitForInputPrompt()).respond({ values: [ONE_TIME_CODE] });
+  const session = await connecting;
+  runtime.adapters.deviceEvents.setOnline(false);
+  expect(session.store.getState()).toMatchObject({
+    status: 'disconnected',
+    isRetryScheduled: false,
+  });
+});
+
+test('waits past the timeout after a banner with a sign-in URL', async () => {
+  const banner = 'Sign in at https://login.example/a1\r\n';
+  const session = await connectToServer(
+    (context) => setTimeout(() => context.accept(), TIMEOUT_MS * 1.5),
+    banner,
+  );
+  expect(session.store.getState()).toMatchObject({ status: 'connected', banner });
+});
