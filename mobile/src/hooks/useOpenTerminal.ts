@@ -1,13 +1,22 @@
-import { useOpenServer } from './useAppNavigation';
+import { useCallback } from 'react';
 
-export interface TerminalRequest {
-  title: string;
-  /** A POSIX `sh` script that the new pane runs on its pty. */
-  script: string;
-}
+import type { TerminalRequest } from '../services/terminal/paneLaunch';
+import { useOpenServer } from './useAppNavigation';
+import { useRuntime } from './useRuntime';
+import { useWindowId } from './useWindowId';
+
+export type { TerminalRequest };
 
 /** Returns a function that shows the server's terminal with a new pane that runs the request. */
 export function useOpenTerminal(): (profileId: string, request: TerminalRequest) => void {
   const openServer = useOpenServer();
-  return (profileId) => openServer(profileId, 'Terminal');
+  const { terminals } = useRuntime();
+  const windowId = useWindowId();
+  return useCallback(
+    (profileId, request) => {
+      openServer(profileId, 'Terminal');
+      void terminals.openPaneGroup(profileId, windowId)?.openLaunch({ kind: 'script', ...request });
+    },
+    [openServer, terminals, windowId],
+  );
 }

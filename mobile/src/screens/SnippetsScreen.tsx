@@ -1,3 +1,44 @@
+import { useState } from 'react';
+
+import { SnippetEditor } from '../components/snippets/SnippetEditor';
+import { SnippetList } from '../components/snippets/SnippetList';
+import { Button } from '../components/ui/Button';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../components/ui/FloatingButton';
+import { Section } from '../components/ui/ListSection';
+import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { StateView } from '../components/ui/StateView';
+import { useRecord } from '../hooks/useRecord';
+import { useRuntime } from '../hooks/useRuntime';
+import { sortSnippets } from '../services/snippets/snippetLists';
+import type { Snippet } from '../types/snippet';
+
 export function SnippetsScreen() {
-  return null;
+  const snippets = sortSnippets(useRecord(useRuntime().snippets.record));
+  const [editor, setEditor] = useState<{ snippet?: Snippet } | null>(null);
+  const addSnippet = () => setEditor({});
+
+  return (
+    <Screen>
+      <ScreenHeader title="Snippets" />
+      {snippets.length === 0 ? (
+        <StateView
+          icon="zap"
+          title="Save your first snippet"
+          message="Keep the commands that you type often, for every server or just one. Run them from the terminal’s key bar."
+        >
+          <Button label="Add snippet" icon="plus" onPress={addSnippet} />
+        </StateView>
+      ) : (
+        <>
+          <ScreenScrollView bottomPadding={FLOATING_BUTTON_CLEARANCE}>
+            <Section footer="Drag a handle to change the order in the terminal.">
+              <SnippetList snippets={snippets} onEdit={(snippet) => setEditor({ snippet })} />
+            </Section>
+          </ScreenScrollView>
+          <FloatingButton icon="plus" label="Add snippet" onPress={addSnippet} />
+        </>
+      )}
+      {editor && <SnippetEditor snippet={editor.snippet} onDismiss={() => setEditor(null)} />}
+    </Screen>
+  );
 }

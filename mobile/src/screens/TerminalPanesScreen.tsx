@@ -1,5 +1,76 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { KeyBar } from '../components/terminal/KeyBar';
+import { PaneGrid } from '../components/terminal/PaneGrid';
+import { TerminalSheets } from '../components/terminal/TerminalSheets';
+import { Button } from '../components/ui/Button';
+import { StateView } from '../components/ui/StateView';
+import { ServiceChips } from '../components/web/ServiceChips';
+import { useRuntime } from '../hooks/useRuntime';
+import { useScoped } from '../hooks/useSession';
+import { useWindowId } from '../hooks/useWindowId';
+import type { PaneGroup } from '../services/terminal/PaneGroup';
+import type { ServerTerminals } from '../services/terminal/ServerTerminals';
 import type { ServerToolProps } from '../types/navigation';
 
-export function TerminalPanesScreen(_props: ServerToolProps) {
-  return null;
+type ServerPanesProps = ServerToolProps & { server: ServerTerminals };
+
+function GroupPanes({
+  profileId,
+  isVisible,
+  server,
+  group,
+}: ServerPanesProps & { group: PaneGroup }) {
+  const pane = useStore(group.store, () => group.getFocusedPane());
+  if (!pane) {
+    return (
+      <StateView
+        icon="terminal"
+        title="No open terminals"
+        message="Open a shell to work on this server."
+      >
+        <Button label="New terminal" icon="plus" onPress={() => group.splitPane('column')} />
+      </StateView>
+    );
+  }
+  return (
+    <>
+      <PaneGrid group={group} isVisible={isVisible} />
+      <KeyBar group={group} pane={pane} tmux={server.tmux} />
+      {isVisible && (
+        <TerminalSheets profileId={profileId} group={group} pane={pane} tmux={server.tmux} />
+      )}
+    </>
+  );
 }
+
+function WindowPanes(props: ServerPanesProps) {
+  const { server } = props;
+  const windowId = useWindowId();
+  const group = useStore(server.store, ({ groups }) => groups[windowId]);
+  useEffect(() => void server.openGroup(windowId), [server, windowId]);
+  return group ? <GroupPanes {...props} group={group} /> : null;
+}
+
+/** Only a view: the shells belong to the session and keep running while this is unmounted. */
+export function TerminalPanesScreen({ profileId, isVisible }: ServerToolProps) {
+  const server = useScoped(useRuntime().terminals.scope, profileId);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      enabled={isVisible}
+      style={styles.screen}
+    >
+      <ServiceChips profileId={profileId} />
+      {server && <WindowPanes profileId={profileId} isVisible={isVisible} server={server} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

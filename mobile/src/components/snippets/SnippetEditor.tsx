@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+
+import { playHaptic } from '../../hooks/playHaptic';
+import { useProfiles } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import { snippetFormSchema } from '../../services/snippets/snippetForm';
+import { GLOBAL_SCOPE, type Snippet, type SnippetFields } from '../../types/snippet';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { ListRow } from '../ui/ListRow';
+import { ListSection } from '../ui/ListSection';
+import { MenuSheet } from '../ui/MenuSheet';
+import { useScopeLabel } from './SnippetSummary';
+
+interface SnippetEditorProps {
+  /** Omitted for a new snippet. */
+  snippet?: Snippet;
+  defaultScope?: string;
+  onDismiss(): void;
+}
+
+export function SnippetEditor({
+  snippet,
+  defaultScope = GLOBAL_SCOPE,
+  onDismiss,
+}: SnippetEditorProps) {
+  const { snippets, prompts, notices } = useRuntime();
+  const scopes = [{ id: GLOBAL_SCOPE, name: 'All servers' }, ...useProfiles()];
+  const [isChoosingScope, setIsChoosingScope] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(snippetFormSchema),
+    defaultValues: {
+      title: snippet?.title ?? '',
+      command: snippet?.command ?? '',
+      scope: snippet?.scope ?? defaultScope,
+    },
+  });
+  const { field: scopeField } = useController({ control: form.control, name: 'scope' });
+  const scopeLabel = useScopeLabel(scopeField.value);
+  const { isDirty, isSubmitting } = form.formState;
+
+  async function saveSnippet(fields: SnippetFields) {
+    await snippets.saveSnippet(fields, snippet?.id);
+    onDismiss();
+  }
+
+  async function deleteSnippet({ id, title, command }: Snippet) {
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `Delete ${title}?`,
+      message: 'This cannot be undone.',
+      detail: command,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    playHaptic('destructive');
+    await snippets.deleteSnippet(id);
+    onDismiss();
+  }
+
+  async function requestDismissal() {
+    const canDismiss =
+      !isDirty ||
+      (await prompts.requestConfirmation({
+        title: 'Discard changes?',
+        message: 'This snippet has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canDismiss) onDismiss();
+  }
+
+  return (
+    <>
+      <BottomSheet
+        title={snippet ? 'Edit snippet' : 'New snippet'}
+        onDismiss={() => void requestDismissal()}
+        footer={
+          <Button
+            label="Save"
+            isBusy={isSubmitting}
+            onPress={() => void form.handleSubmit(saveSnippet)().catch(notices.showError)}
+          />
+        }
+      >
+        <FormProvider {...form}>
+          <FormTextField
+            name="title"
+            label="Title"
+            placeholder="Watch the GPUs"
+            autoCapitalize="sentences"
+          />
+          <FormTextField
+            name="command"
+            label="Command"
+            placeholder="watch -n 1 nvidia-smi"
+            isMonospace
+            multiline
+          />
+        </FormProvider>
+        <ListSection>
+          <ListRow
+            icon="server"
+            title="Show on"
+            value={scopeLabel}
+            onPress={() => setIsChoosingScope(true)}
+          />
+          {snippet && (
+            <ListRow
+              icon="trash-2"
+              tone="error"
+              title="Delete snippet"
+              accessory={null}
+              onPress={() => void deleteSnippet(snippet).catch(notices.showError)}
+            />
+          )}
+        </ListSection>
+      </BottomSheet>
+      {isChoosingScope && (
+        <MenuSheet
+          title="Show on"
+          onDismiss={() => setIsChoosingScope(false)}
+          items={scopes.map(({ id, name }) => ({
+            label: name,
+            icon: id === GLOBAL_SCOPE ? 'globe' : 'server',
+            isSelected: id === scopeField.value,
+            onPress: () => scopeField.onChange(id),
+          }))}
+        />
+      )}
+    </>
+  );
+}

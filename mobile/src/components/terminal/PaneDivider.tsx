@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Divider } from '../../services/terminal/paneLayout';
+import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+
+const ACCESSIBILITY_STEP = 0.1;
+
+interface PaneDividerProps {
+  divider: Divider;
+  onResize(ratio: number): void;
+}
+
+/** The grip on the boundary between two panes. */
+export function PaneDivider({ divider: { direction, ratio, frame }, onResize }: PaneDividerProps) {
+  const styles = useStyles();
+  const isRow = direction === 'row';
+  // The grip moves with the finger, so the drag is measured in window coordinates.
+  const dragStart = useSharedValue({ ratio, position: 0 });
+  const dragGesture = usePanGesture({
+    minDistance: 1,
+    onBegin: ({ absoluteX, absoluteY }) => {
+      'worklet';
+      dragStart.set({ ratio, position: isRow ? absoluteX : absoluteY });
+    },
+    onUpdate: ({ absoluteX, absoluteY }) => {
+      'worklet';
+      const distance = (isRow ? absoluteX : absoluteY) - dragStart.get().position;
+      scheduleOnRN(
+        onResize,
+        dragStart.get().ratio + distance / (isRow ? frame.width : frame.height),
+      );
+    },
+  });
+
+  // Off centre, so that the grips of nested splits do not coincide with a header's buttons.
+  const left = frame.left + frame.width * (isRow ? ratio : 0.45) - MIN_TOUCH_SIZE / 2;
+  const top = frame.top + frame.height * (isRow ? 0.45 : ratio) - MIN_TOUCH_SIZE / 2;
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label="Pane divider"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(ratio * 100)}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          onResize(ratio + (actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP))
+        }
+        style={[styles.target, { left, top }]}
+      >
+        <View style={[styles.grip, isRow ? styles.verticalGrip : styles.horizontalGrip]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  target: {
+    position: 'absolute',
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  grip: { borderRadius: radius.pill, backgroundColor: colors.muted },
+  verticalGrip: { width: 5, height: 36 },
+  horizontalGrip: { width: 36, height: 5 },
+}));

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { PaneGroup } from '../../services/terminal/PaneGroup';
+import type { Frame } from '../../services/terminal/paneLayout';
+import type { TerminalPane } from '../../services/terminal/TerminalPane';
+import { applyOpacity } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { PaneHeader } from './PaneHeader';
+import { PaneStatusBar } from './PaneStatusBar';
+import { PaneTerminal } from './PaneTerminal';
+import { SelectionMenu } from './SelectionMenu';
+
+interface PaneFrameProps {
+  group: PaneGroup;
+  pane: TerminalPane;
+  frame: Frame;
+  isFocused: boolean;
+  /** True while another pane is maximised. */
+  isCovered: boolean;
+  isScreenVisible: boolean;
+  acceptsKeys: boolean;
+}
+
+export function PaneFrame({
+  group,
+  pane,
+  frame,
+  isFocused,
+  isCovered,
+  isScreenVisible,
+  acceptsKeys,
+}: PaneFrameProps) {
+  const styles = useStyles();
+  const paneNumber = useStore(group.store, () => group.getPaneNumber(pane.id));
+  const isWaiting = useStore(pane.shell.store, ({ status }) => status === 'waiting');
+  return (
+    <View
+      aria-hidden={isCovered}
+      style={[styles.pane, frame, frame.left > 0 && styles.rightPane, isCovered && styles.covered]}
+    >
+      <PaneHeader
+        group={group}
+        pane={pane}
+        paneNumber={paneNumber}
+        width={frame.width}
+        isFocused={isFocused}
+      />
+      <View style={styles.content}>
+        <PaneTerminal
+          pane={pane}
+          label={`Terminal ${paneNumber}`}
+          isVisible={isScreenVisible && !isCovered}
+          acceptsKeys={acceptsKeys}
+        />
+        {(!isFocused || isWaiting) && <View style={styles.dimmer} />}
+        <SelectionMenu pane={pane} />
+      </View>
+      <PaneStatusBar shell={pane.shell} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  pane: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.background },
+  rightPane: { borderLeftWidth: 1, borderLeftColor: colors.strongBorder },
+  covered: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
+  content: { flex: 1 },
+  dimmer: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    backgroundColor: applyOpacity(colors.background, 0.3),
+  },
+}));

@@ -1,0 +1,132 @@
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import type { PaneGroup } from '../../services/terminal/PaneGroup';
+import type { TerminalPane } from '../../services/terminal/TerminalPane';
+import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+const HEADER_HEIGHT = 34;
+const MIN_TITLE_WIDTH = 90;
+
+interface PaneHeaderProps {
+  group: PaneGroup;
+  pane: TerminalPane;
+  paneNumber: number;
+  width: number;
+  isFocused: boolean;
+}
+
+interface HeaderAction {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+export function usePaneTitle({ shell, store }: TerminalPane): string {
+  const remoteTitle = useStore(store, (state) => state.title);
+  const tmuxSessionName = useStore(shell.store, (state) => state.tmuxSessionName);
+  if (tmuxSessionName !== null) return `tmux · ${tmuxSessionName}`;
+  return shell.launch.kind === 'script' ? shell.launch.title : remoteTitle || 'shell';
+}
+
+export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHeaderProps) {
+  const styles = useStyles();
+  const title = usePaneTitle(pane);
+  const paneCount = useStore(group.store, (state) => state.panes.length);
+  const isMaximized = useStore(group.store, (state) => state.isMaximized);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const tone = isFocused ? 'text' : 'muted';
+
+  const allActions: (HeaderAction | false)[] = [
+    isFocused &&
+      isKeyboardVisible && {
+        icon: 'chevrons-down',
+        label: 'Hide keyboard',
+        onPress: () => pane.focusInput('hide'),
+      },
+    {
+      icon: 'columns',
+      label: `Split and other actions for pane ${paneNumber}`,
+      onPress: () => group.showSheet({ kind: 'paneMenu' }),
+    },
+    isMaximized && {
+      icon: 'chevron-right',
+      label: 'Next pane',
+      onPress: () => group.focusAdjacentPane(1),
+    },
+    paneCount > 1 && {
+      icon: isMaximized ? 'minimize-2' : 'maximize-2',
+      label: isMaximized ? 'Show all panes' : `Maximise pane ${paneNumber}`,
+      onPress: () => group.toggleMaximized(),
+    },
+    { icon: 'x', label: `Close pane ${paneNumber}`, onPress: () => void group.closePane(pane.id) },
+  ];
+  // The pane menu has whatever does not fit. The width is 0 before the first layout.
+  const capacity =
+    width > 0 ? Math.max(1, Math.floor((width - MIN_TITLE_WIDTH) / MIN_TOUCH_SIZE)) : undefined;
+  const actions = allActions.filter((action) => action !== false).slice(0, capacity);
+
+  return (
+    <View style={[styles.header, isFocused && styles.focused]}>
+      <Touchable
+        label={`Pane ${paneNumber}, ${title}`}
+        accessibilityHint="Opens the keyboard"
+        aria-selected={isFocused}
+        onPress={() => {
+          group.focusPane(pane.id);
+          pane.focusInput('show');
+        }}
+        style={[styles.control, styles.title]}
+      >
+        <AppText
+          variant="micro"
+          tone={tone}
+          isMonospace
+          isBold={isFocused}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
+        >
+          {isMaximized ? `${paneNumber}/${paneCount}` : paneNumber} {title}
+        </AppText>
+      </Touchable>
+      {actions.map(({ icon, label, onPress }) => (
+        <Touchable
+          key={icon}
+          label={label}
+          onPress={() => {
+            group.focusPane(pane.id);
+            onPress();
+          }}
+          style={[styles.control, styles.button]}
+        >
+          <Icon name={icon} size={15} tone={tone} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    zIndex: 1,
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    borderBottomWidth: 2,
+    borderBottomColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  focused: { borderBottomColor: colors.primary },
+  // Each target extends over the terminal's top padding, so that the header can stay slim.
+  control: {
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingBottom: MIN_TOUCH_SIZE - HEADER_HEIGHT,
+  },
+  title: { flex: 1, paddingLeft: space.sm },
+  button: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
+}));

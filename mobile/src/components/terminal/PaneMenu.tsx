@@ -1,0 +1,50 @@
+import { useStore } from 'zustand';
+
+import { MAX_PANE_COUNT, type PaneGroup } from '../../services/terminal/PaneGroup';
+import type { TerminalPane } from '../../services/terminal/TerminalPane';
+import { MenuSheet } from '../ui/MenuSheet';
+import { usePaneTitle } from './PaneHeader';
+
+interface PaneMenuProps {
+  group: PaneGroup;
+  pane: TerminalPane;
+  onDismiss(): void;
+}
+
+export function PaneMenu({ group, pane, onDismiss }: PaneMenuProps) {
+  const { panes, isMaximized } = useStore(group.store);
+  const title = usePaneTitle(pane);
+  const canSplit = panes.length < MAX_PANE_COUNT;
+  return (
+    <MenuSheet
+      title={`Pane ${group.getPaneNumber(pane.id)} of ${panes.length}${canSplit ? '' : ', the most that fit'}`}
+      subtitle={title}
+      onDismiss={onDismiss}
+      items={[
+        canSplit && {
+          label: 'Split down',
+          icon: 'server',
+          onPress: () => group.splitPane('column'),
+        },
+        canSplit && {
+          label: 'Split right',
+          icon: 'columns',
+          onPress: () => group.splitPane('row'),
+        },
+        panes.length > 1 && {
+          label: isMaximized ? 'Show all panes' : 'Maximise',
+          icon: isMaximized ? 'minimize-2' : 'maximize-2',
+          onPress: () => group.toggleMaximized(),
+        },
+        { label: 'Paste', icon: 'clipboard', onPress: () => pane.pasteClipboard() },
+        { label: 'Select all', icon: 'align-left', onPress: () => pane.selectAll() },
+        {
+          label: 'Close pane',
+          icon: 'x',
+          isDestructive: true,
+          onPress: () => void group.closePane(pane.id),
+        },
+      ]}
+    />
+  );
+}

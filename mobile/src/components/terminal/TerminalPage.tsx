@@ -1,0 +1,91 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { TERMINAL_PAGE_HTML } from '../../generated/terminalPage';
+import { useSetting } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import { getTerminalColors } from '../../theme/terminalColors';
+import { useTheme } from '../../theme/useTheme';
+import type { HtmlViewHandle } from '../../types/htmlView';
+import type { HostMessage, PageMessage, TerminalOptions } from '../../types/terminalPage';
+
+/** One load of the page. */
+export interface PageHandle {
+  postMessage(message: HostMessage): void;
+  requestFocus(): void;
+}
+
+interface TerminalPageProps {
+  accessibilityLabel: string;
+  /** Called with each newly loaded and configured page, and with null when its process ends. */
+  onPageChange(page: PageHandle | null): void;
+  onMessage?(message: PageMessage): void;
+}
+
+function useTerminalOptions(): TerminalOptions {
+  const theme = useTheme();
+  const typeface = useSetting('typeface');
+  const fontSize = useSetting('fontSize');
+  const optionAsMeta = useSetting('optionAsMeta');
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(
+      (isEnabled) => isEnabled && setIsScreenReaderEnabled(true),
+    );
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      setIsScreenReaderEnabled,
+    );
+    return () => subscription?.remove();
+  }, []);
+  return useMemo(
+    () => ({
+      colors: getTerminalColors(theme),
+      typeface,
+      fontSize,
+      optionAsMeta,
+      isScreenReaderEnabled,
+    }),
+    [theme, typeface, fontSize, optionAsMeta, isScreenReaderEnabled],
+  );
+}
+
+/** The xterm.js page in the user's appearance. It reloads when the OS ends its process. */
+export function TerminalPage({ accessibilityLabel, onPageChange, onMessage }: TerminalPageProps) {
+  const { HtmlView } = useRuntime().adapters;
+  const options = useTerminalOptions();
+  const htmlViewRef = useRef<HtmlViewHandle>(null);
+  const pageRef = useRef<PageHandle | null>(null);
+  const [terminationCount, setTerminationCount] = useState(0);
+
+  useEffect(() => pageRef.current?.postMessage({ type: 'configure', options }), [options]);
+
+  function handleMessage(text: string) {
+    const message: PageMessage = JSON.parse(text);
+    if (message.type !== 'ready') return onMessage?.(message);
+    pageRef.current = {
+      postMessage: (hostMessage) => htmlViewRef.current?.postMessage(JSON.stringify(hostMessage)),
+      requestFocus: () => htmlViewRef.current?.requestFocus(),
+    };
+    pageRef.current.postMessage({ type: 'configure', options });
+    onPageChange(pageRef.current);
+  }
+
+  function handleTermination() {
+    pageRef.current = null;
+    onPageChange(null);
+    setTerminationCount((count) => count + 1);
+  }
+
+  return (
+    <HtmlView
+      key={terminationCount}
+      ref={htmlViewRef}
+      html={TERMINAL_PAGE_HTML}
+      accessibilityLabel={accessibilityLabel}
+      backgroundColor={options.colors.background}
+      onMessage={handleMessage}
+      onProcessTerminated={handleTermination}
+    />
+  );
+}

@@ -1,0 +1,221 @@
+import { v4 as createUuid } from 'uuid';
+import { createStore } from 'zustand/vanilla';
+
+import type { Prompter } from '../../types/prompt';
+import type { TerminalSize } from '../../types/ssh';
+import type { KeyModifiers } from '../../types/terminalPage';
+import { NO_MODIFIERS } from './encodeKeys';
+import { SHELL_LAUNCH, type PaneLaunch } from './paneLaunch';
+import {
+  listPaneIds,
+  removeFromLayout,
+  replaceInLayout,
+  resizeSplit,
+  splitLayout,
+  type PaneLayout,
+  type SplitDirection,
+} from './paneLayout';
+import type { PaneShell } from './PaneShell';
+import { TerminalPane } from './TerminalPane';
+
+export const MAX_PANE_COUNT = 4;
+
+export type TerminalSheet =
+  { kind: 'snippets' | 'tmuxSessions' | 'paneMenu' } | { kind: 'link'; url: string };
+
+/** The row above the keys. */
+export type TerminalAccessory = 'search' | 'tmux' | 'functionKeys';
+
+export interface PaneGroupState {
+  /** In creation order, which keeps each pane's view mounted when the layout changes. */
+  panes: TerminalPane[];
+  layout: PaneLayout | null;
+  focusedPaneId: string | null;
+  isMaximized: boolean;
+  modifiers: KeyModifiers;
+  accessory: TerminalAccessory | null;
+  sheet: TerminalSheet | null;
+}
+
+export interface PaneGroupOwner {
+  prompter: Prompter;
+  openShell(launch: PaneLaunch): PaneShell;
+  closeShell(shell: PaneShell): void;
+  onResize(size: TerminalSize): void;
+  onInput(shell: PaneShell): void;
+}
+
+/** The panes of one server in one window. Touch controls and hardware shortcuts both call it. */
+export class PaneGroup {
+  readonly store = createStore<PaneGroupState>(() => ({
+    panes: [],
+    layout: null,
+    focusedPaneId: null,
+    isMaximized: false,
+    modifiers: NO_MODIFIERS,
+    accessory: null,
+    sheet: null,
+  }));
+
+  constructor(private readonly owner: PaneGroupOwner) {}
+
+  getFocusedPane(): TerminalPane | undefined {
+    const { panes, focusedPaneId } = this.store.getState();
+    return panes.find(({ id }) => id === focusedPaneId);
+  }
+
+  /** Splits the focused pane, or opens the first one. Does nothing at `MAX_PANE_COUNT`. */
+  splitPane(direction: SplitDirection, launch = SHELL_LAUNCH): void {
+    const { panes, layout, focusedPaneId } = this.store.getState();
+    if (panes.length >= MAX_PANE_COUNT) return;
+    const pane = this.createPane(launch);
+    this.store.setState({
+      panes: [...panes, pane],
+      layout:
+        layout && focusedPaneId ? splitLayout(layout, focusedPaneId, pane.id, direction) : pane.id,
+      focusedPaneId: pane.id,
+      isMaximized: false,
+    });
+  }
+
+  /** Shows `launch` in a pane of its own. It asks before it ends a program to make room. */
+  async openLaunch(launch: PaneLaunch): Promise<void> {
+    const { panes } = this.store.getState();
+    const focusedPane = this.getFocusedPane();
+    if (!focusedPane) return this.splitPane('column', launch);
+    if (panes.length === 1 && isUnusedShell(focusedPane))
+      return this.replacePane(focusedPane, launch);
+    if (panes.length < MAX_PANE_COUNT) {
+      this.splitPane('column', launch);
+      // A third pane would be too small to work in.
+      return this.store.setState({ isMaximized: panes.length > 1 });
+    }
+    const exitedPane = panes.find(({ shell }) => shell.store.getState().status === 'exited');
+    if (exitedPane) return this.replacePane(exitedPane, launch);
+    const isConfirmed = await this.owner.prompter.requestConfirmation({
+      title: `Replace pane ${this.getPaneNumber(focusedPane.id)}?`,
+      message: 'All four panes are open. Whatever runs in this one outside tmux will end.',
+      confirmLabel: 'Replace',
+      isDestructive: true,
+    });
+    if (isConfirmed) this.replacePane(focusedPane, launch);
+  }
+
+  /** Asks first when closing could end the user's work. */
+  async closePane(paneId = this.store.getState().focusedPaneId): Promise<void> {
+    const pane = this.store.getState().panes.find(({ id }) => id === paneId);
+    if (!pane) return;
+    const { status, tmuxSessionName } = pane.shell.store.getState();
+    const needsConfirmation =
+      status === 'running' && tmuxSessionName === null && !isUnusedShell(pane);
+    const isConfirmed =
+      !needsConfirmation ||
+      (await this.owner.prompter.requestConfirmation({
+        title: `Close pane ${this.getPaneNumber(pane.id)}?`,
+        message: 'Its shell and whatever runs in it will end.',
+        confirmLabel: 'Close',
+        isDestructive: true,
+      }));
+    if (isConfirmed) this.removePane(pane);
+  }
+
+  /** From 1, in reading order. */
+  getPaneNumber(paneId: string): number {
+    return this.getOrderedIds().indexOf(paneId) + 1;
+  }
+
+  focusPane(paneId: string): void {
+    if (paneId !== this.store.getState().focusedPaneId)
+      this.store.setState({ focusedPaneId: paneId, modifiers: NO_MODIFIERS });
+  }
+
+  focusAdjacentPane(step: 1 | -1): void {
+    const paneIds = this.getOrderedIds();
+    const index = paneIds.indexOf(this.store.getState().focusedPaneId ?? '');
+    const paneId = paneIds.at((index + step) % paneIds.length);
+    if (paneId) this.focusPane(paneId);
+  }
+
+  toggleMaximized(): void {
+    this.store.setState(({ isMaximized, panes }) => ({
+      isMaximized: !isMaximized && panes.length > 1,
+    }));
+  }
+
+  resizeSplit(splitId: string, ratio: number): void {
+    this.store.setState(({ layout }) => ({
+      layout: layout && resizeSplit(layout, splitId, ratio),
+    }));
+  }
+
+  toggleModifier(name: keyof KeyModifiers): void {
+    this.store.setState(({ modifiers }) => ({
+      modifiers: { ...modifiers, [name]: !modifiers[name] },
+    }));
+  }
+
+  toggleAccessory(accessory: TerminalAccessory): void {
+    this.store.setState((state) => ({
+      accessory: state.accessory === accessory ? null : accessory,
+    }));
+  }
+
+  /** Pass null to dismiss. */
+  showSheet(sheet: TerminalSheet | null): void {
+    this.store.setState({ sheet });
+  }
+
+  private getOrderedIds(): string[] {
+    const { layout } = this.store.getState();
+    return layout ? listPaneIds(layout) : [];
+  }
+
+  private takeModifiers(): KeyModifiers {
+    const { modifiers } = this.store.getState();
+    if (modifiers !== NO_MODIFIERS) this.store.setState({ modifiers: NO_MODIFIERS });
+    return modifiers;
+  }
+
+  private createPane(launch: PaneLaunch): TerminalPane {
+    const { owner } = this;
+    const id = createUuid();
+    const shell = owner.openShell(launch);
+    return new TerminalPane(id, shell, {
+      prompter: owner.prompter,
+      takeModifiers: () => this.takeModifiers(),
+      onTouched: () => this.focusPane(id),
+      onLink: (url) => this.showSheet({ kind: 'link', url }),
+      onResize: owner.onResize,
+      onInput: () => owner.onInput(shell),
+    });
+  }
+
+  private replacePane(previousPane: TerminalPane, launch: PaneLaunch): void {
+    const { panes, layout } = this.store.getState();
+    if (!layout || !panes.includes(previousPane)) return;
+    this.owner.closeShell(previousPane.shell);
+    const pane = this.createPane(launch);
+    this.store.setState({
+      panes: [...panes.filter((candidate) => candidate !== previousPane), pane],
+      layout: replaceInLayout(layout, previousPane.id, pane.id),
+      focusedPaneId: pane.id,
+    });
+  }
+
+  private removePane(pane: TerminalPane): void {
+    const { panes, layout, focusedPaneId } = this.store.getState();
+    const remainingPanes = panes.filter((candidate) => candidate !== pane);
+    this.owner.closeShell(pane.shell);
+    this.store.setState({
+      panes: remainingPanes,
+      layout: layout && removeFromLayout(layout, pane.id),
+      focusedPaneId:
+        focusedPaneId === pane.id ? (remainingPanes.at(-1)?.id ?? null) : focusedPaneId,
+      isMaximized: false,
+    });
+  }
+}
+
+function isUnusedShell({ shell, hasReceivedInput }: TerminalPane): boolean {
+  return shell.launch === SHELL_LAUNCH && !hasReceivedInput;
+}

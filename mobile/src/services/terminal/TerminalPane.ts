@@ -1,0 +1,185 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Prompter } from '../../types/prompt';
+import type { TerminalSize } from '../../types/ssh';
+import type {
+  HostMessage,
+  KeyModifiers,
+  PageMessage,
+  SearchResult,
+  SelectionMenuState,
+  SoftKeyboardRequest,
+  SpecialKey,
+} from '../../types/terminalPage';
+import { encodeUtf8 } from './binaryText';
+import { applyModifiers } from './encodeKeys';
+import type { PaneShell } from './PaneShell';
+
+const MAX_TITLE_LENGTH = 200;
+const PASTE_PREVIEW_LINE_COUNT = 6;
+const PASTE_PREVIEW_LENGTH = 400;
+
+/** A mounted terminal page, with the device functions that go with it. */
+export interface PaneView {
+  postMessage(message: HostMessage): void;
+  requestFocus(): void;
+  pasteClipboard(): void;
+  copyText(text: string, isFromServer: boolean): void;
+}
+
+/** What a pane needs from the group that contains it. */
+export interface PaneOwner {
+  prompter: Prompter;
+  /** Returns the latched modifiers and releases them. */
+  takeModifiers(): KeyModifiers;
+  onTouched(): void;
+  onLink(url: string): void;
+  onResize(size: TerminalSize): void;
+  onInput(): void;
+}
+
+interface PaneState {
+  /** As the remote program set it. */
+  title: string;
+  searchResult: SearchResult | null;
+  selectionMenu: SelectionMenuState | null;
+}
+
+/** Connects a shell to the page that shows it, and offers the actions on one pane. */
+export class TerminalPane {
+  readonly store = createStore<PaneState>(() => ({
+    title: '',
+    searchResult: null,
+    selectionMenu: null,
+  }));
+  hasReceivedInput = false;
+  private view: PaneView | null = null;
+
+  constructor(
+    readonly id: string,
+    readonly shell: PaneShell,
+    private readonly owner: PaneOwner,
+  ) {}
+
+  /** Call once the page is configured. The pane restores its screen there. */
+  attachView(view: PaneView): void {
+    this.view = view;
+    this.store.setState({ searchResult: null, selectionMenu: null });
+    this.shell.output.attachPage(view.postMessage);
+  }
+
+  detachView(view: PaneView): void {
+    if (view !== this.view) return;
+    this.view = null;
+    this.shell.output.detachPage();
+  }
+
+  setVisible(isVisible: boolean): void {
+    this.shell.output.setWatched(isVisible);
+    this.view?.postMessage({ type: 'setVisible', isVisible });
+  }
+
+  focusInput(softKeyboard: SoftKeyboardRequest): void {
+    this.view?.requestFocus();
+    this.view?.postMessage({ type: 'focus', softKeyboard });
+  }
+
+  blurInput(): void {
+    this.view?.postMessage({ type: 'blur' });
+  }
+
+  pressKey(key: SpecialKey): void {
+    this.view?.postMessage({ type: 'pressKey', key, modifiers: this.owner.takeModifiers() });
+  }
+
+  /** Applies the latched modifiers. */
+  typeText(text: string): void {
+    this.view?.postMessage({
+      type: 'typeText',
+      text: applyModifiers(text, this.owner.takeModifiers()),
+    });
+  }
+
+  /** Asks first when `text` would run commands. */
+  pasteText(text: string): void {
+    this.view?.postMessage({ type: 'paste', text });
+  }
+
+  runCommand(command: string): void {
+    this.view?.postMessage({ type: 'paste', text: command, isConfirmed: true, pressesEnter: true });
+  }
+
+  pasteClipboard(): void {
+    this.view?.pasteClipboard();
+  }
+
+  copySelection(): void {
+    this.view?.postMessage({ type: 'copySelection' });
+  }
+
+  selectAll(): void {
+    this.view?.postMessage({ type: 'selectAll' });
+  }
+
+  /** An empty `query` ends the search. */
+  findMatch(query: string, direction: 'next' | 'previous'): void {
+    if (query === '') this.store.setState({ searchResult: null });
+    this.view?.postMessage({ type: 'search', query, direction });
+  }
+
+  /** Writes to the pty directly, without the page or the latched modifiers. */
+  sendInput(text: string): void {
+    this.hasReceivedInput = true;
+    this.shell.writeInput(encodeUtf8(text));
+    this.owner.onInput();
+  }
+
+  handleMessage(view: PaneView, message: PageMessage): void {
+    if (view !== this.view) return;
+    const { shell, owner } = this;
+    switch (message.type) {
+      case 'acknowledge':
+        return shell.output.acknowledgeOutput(message.endOffset);
+      case 'snapshot':
+        return shell.output.saveSnapshot(message.snapshot, message.size);
+      case 'resize':
+        owner.onResize(message.size);
+        return shell.resizePty(message.size);
+      case 'keystroke':
+        return this.sendInput(applyModifiers(message.text, owner.takeModifiers()));
+      case 'input':
+        return this.sendInput(message.text);
+      case 'binaryInput':
+        return shell.writeInput(Uint8Array.from(message.bytes, (byte) => byte.charCodeAt(0)));
+      case 'confirmPaste':
+        return void this.confirmPaste(message.text);
+      case 'copy':
+        return view.copyText(message.text, message.isFromServer);
+      case 'touched':
+        return owner.onTouched();
+      case 'link':
+        return owner.onLink(message.url);
+      case 'title':
+        return this.store.setState({ title: message.title.slice(0, MAX_TITLE_LENGTH) });
+      case 'searchResult':
+        return this.store.setState({ searchResult: message.result });
+      case 'selectionMenu':
+        return this.store.setState({ selectionMenu: message.menu });
+    }
+  }
+
+  private async confirmPaste(text: string): Promise<void> {
+    const lines = text.trimEnd().split(/\r\n|\r|\n/);
+    const preview = lines
+      .slice(0, PASTE_PREVIEW_LINE_COUNT)
+      .join('\n')
+      .slice(0, PASTE_PREVIEW_LENGTH);
+    const isConfirmed = await this.owner.prompter.requestConfirmation({
+      title: lines.length === 1 ? 'Paste and run this line?' : `Paste ${lines.length} lines?`,
+      message: 'This program treats each line break as Enter, so the text may run at once.',
+      detail: preview.length < lines.join('\n').length ? `${preview}\n…` : preview,
+      confirmLabel: 'Paste',
+    });
+    if (isConfirmed) this.view?.postMessage({ type: 'paste', text, isConfirmed });
+  }
+}

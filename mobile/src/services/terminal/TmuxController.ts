@@ -1,0 +1,142 @@
+import { createStore } from 'zustand/vanilla';
+
+import { CodedError } from '../../types/errors';
+import type { ServerSession } from '../sessions/ServerSession';
+import { quoteShellArgument } from '../shell/quoteShellArgument';
+import { runScript } from '../shell/runScript';
+import type { PaneGroup } from './PaneGroup';
+import { quoteTmuxArgument } from './paneLaunch';
+import type { PaneShell } from './PaneShell';
+import type { TerminalPane } from './TerminalPane';
+import {
+  encodeTmuxAction,
+  parseTmuxStatus,
+  TMUX_STATUS_SCRIPT,
+  type TmuxAction,
+  type TmuxClient,
+  type TmuxStatus,
+} from './tmuxStatus';
+
+const COMMAND_NOT_FOUND = 127;
+// Lets a starting tmux client read the terminal's name first.
+const ATTACH_REFRESH_DELAY_MS = 300;
+// Any key can switch or rename the session. Each check costs a channel, so it is infrequent.
+const INPUT_REFRESH_DELAY_MS = 10_000;
+
+export const TMUX_ERROR_MESSAGES = {
+  toolNotFound: 'tmux: tool not found on server.',
+  tmuxKeyUnbound: 'Your tmux configuration has no key for this action.',
+  tmuxCommandFailed: 'tmux could not open that session. It may have just ended.',
+};
+
+/** Returns why tmux would change or reject `name`, in the user's words. */
+export function validateSessionName(name: string): string | undefined {
+  if (name === '') return 'Enter a name.';
+  return /^[^.:#$\\\0-\x1f]+$/.test(name) ? undefined : 'A name cannot contain . : # $ or \\';
+}
+
+/** Knows which tmux session each pane of a server shows, and drives tmux with its own keys. */
+export class TmuxController {
+  readonly store = createStore<{ status: TmuxStatus | null; error: unknown }>(() => ({
+    status: null,
+    error: null,
+  }));
+  private refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly session: ServerSession,
+    private readonly getShells: () => PaneShell[],
+  ) {}
+
+  /** Never rejects: the result is in `store`. */
+  async refreshStatus(): Promise<void> {
+    this.cancelRefresh();
+    // A pane that changes while the script runs is newer than the script's result.
+    const previousStates = new Map(
+      this.getShells().map((shell) => [shell, shell.store.getState()]),
+    );
+    try {
+      const { exitCode, stdout } = await runScript(
+        this.session.getConnection(),
+        TMUX_STATUS_SCRIPT,
+      );
+      if (exitCode === COMMAND_NOT_FOUND)
+        throw new CodedError('toolNotFound', 'tmux is not on PATH');
+      if (exitCode === null)
+        throw new CodedError('connectionLost', 'tmux status script was interrupted');
+      this.store.setState({ status: parseTmuxStatus(stdout), error: null });
+    } catch (error) {
+      return this.store.setState({ error });
+    }
+    for (const [shell, state] of previousStates) {
+      if (state.status === 'running' && state === shell.store.getState())
+        shell.store.setState({ tmuxSessionName: this.findClient(shell)?.sessionName ?? null });
+    }
+  }
+
+  /** A tmux client asks for the terminal's version when it starts. */
+  handleVersionQuery(): void {
+    this.cancelRefresh();
+    this.scheduleRefresh(ATTACH_REFRESH_DELAY_MS);
+  }
+
+  handleInput(shell: PaneShell): void {
+    if (shell.store.getState().tmuxSessionName !== null)
+      this.scheduleRefresh(INPUT_REFRESH_DELAY_MS);
+  }
+
+  /** Runs a scheduled refresh now, before the OS suspends the app. */
+  flushRefresh(): void {
+    if (this.refreshTimer !== undefined) void this.refreshStatus();
+  }
+
+  cancelRefresh(): void {
+    clearTimeout(this.refreshTimer);
+    this.refreshTimer = undefined;
+  }
+
+  async runAction(pane: TerminalPane, action: TmuxAction): Promise<void> {
+    if (!this.store.getState().status?.sessions.length) await this.refreshStatus();
+    const { status, error } = this.store.getState();
+    if (!status) throw error;
+    const prefix = this.findClient(pane.shell)?.prefix || status.globalPrefix;
+    const keystrokes = encodeTmuxAction(status, prefix, action);
+    if (!keystrokes)
+      throw new CodedError('tmuxKeyUnbound', `No tmux binding: action=${action} prefix=${prefix}`);
+    pane.sendInput(keystrokes);
+  }
+
+  /** Switches the focused pane's tmux client to the session, or attaches in another pane. */
+  async openSession(group: PaneGroup, sessionName: string, createsSession: boolean): Promise<void> {
+    const shell = group.getFocusedPane()?.shell;
+    const client = shell?.store.getState().tmuxSessionName ? this.findClient(shell) : undefined;
+    if (!client?.terminalName)
+      return group.openLaunch({ kind: 'tmux', sessionName, createsSession });
+
+    const target = quoteTmuxArgument(`=${sessionName}`);
+    const createCommand = `tmux has-session -t ${target} || tmux -u new-session -d -s ${quoteTmuxArgument(sessionName)}\n`;
+    const switchCommand = `tmux switch-client -c ${quoteShellArgument(client.tty)} -t ${target}`;
+    const { exitCode, stderr } = await runScript(
+      this.session.getConnection(),
+      (createsSession ? createCommand : '') + switchCommand,
+    );
+    await this.refreshStatus();
+    if (exitCode !== 0)
+      throw new CodedError('tmuxCommandFailed', `switch-client failed: stderr=${stderr}`);
+  }
+
+  private scheduleRefresh(delayMs: number): void {
+    this.refreshTimer ??= setTimeout(() => void this.refreshStatus(), delayMs);
+  }
+
+  private findClient(shell: PaneShell): TmuxClient | undefined {
+    const clients = this.store.getState().status?.clients ?? [];
+    const { tmuxSessionName } = shell.store.getState();
+    return (
+      clients.find(({ terminalName }) => terminalName === shell.terminalName) ??
+      clients.find(
+        ({ terminalName, sessionName }) => terminalName === '' && sessionName === tmuxSessionName,
+      )
+    );
+  }
+}

@@ -1,0 +1,72 @@
+import type { Terminal } from '@xterm/xterm';
+
+import { encodeSpecialKey } from '../src/services/terminal/encodeKeys';
+import type { KeyModifiers, SpecialKey } from '../src/types/terminalPage';
+import { postToHost } from './hostBridge';
+import type { OutputWriter } from './OutputWriter';
+import { SoftKeyboardReader } from './SoftKeyboardReader';
+
+// An ESC in pasted text could end the bracketed paste early and run the remainder.
+const UNSAFE_PASTE_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]/g;
+
+/** Sends keystrokes, key bar presses, pastes and the terminal's own reports to the host. */
+export class KeyboardInput {
+  private readonly softKeyboard: SoftKeyboardReader;
+  /** The origin of the `onData` event that is being dispatched. */
+  private dataSource: 'keystroke' | 'command' | 'terminal' = 'terminal';
+
+  constructor(
+    private readonly terminal: Terminal,
+    container: HTMLElement,
+    output: OutputWriter,
+  ) {
+    this.softKeyboard = new SoftKeyboardReader(terminal, container, (text) =>
+      this.sendText(text, 'keystroke'),
+    );
+    terminal.onKey(() => (this.dataSource = 'keystroke'));
+    terminal.onData((text) => {
+      const source = this.dataSource;
+      this.dataSource = 'terminal';
+      if (source === 'keystroke') postToHost({ type: 'keystroke', text });
+      else if (source === 'command' || !output.isReplaying) postToHost({ type: 'input', text });
+    });
+    terminal.onBinary((bytes) => postToHost({ type: 'binaryInput', bytes }));
+    container.addEventListener(
+      'paste',
+      (event) => {
+        event.preventDefault();
+        event.stopPropagation();
+        this.pasteText(event.clipboardData?.getData('text/plain') ?? '', {});
+      },
+      true,
+    );
+  }
+
+  pressKey(key: SpecialKey, modifiers: KeyModifiers): void {
+    this.softKeyboard.resetField();
+    const { applicationCursorKeysMode } = this.terminal.modes;
+    this.sendText(encodeSpecialKey(key, modifiers, applicationCursorKeysMode), 'command');
+  }
+
+  typeText(text: string): void {
+    this.softKeyboard.resetField();
+    this.sendText(text, 'command');
+  }
+
+  pasteText(text: string, options: { isConfirmed?: boolean; pressesEnter?: boolean }): void {
+    const safeText = text.replace(UNSAFE_PASTE_CHARACTERS, '');
+    if (safeText === '') return;
+    const runsCommands = /[\r\n]/.test(safeText) && !this.terminal.modes.bracketedPasteMode;
+    if (runsCommands && !options.isConfirmed)
+      return postToHost({ type: 'confirmPaste', text: safeText });
+    this.softKeyboard.resetField();
+    this.dataSource = 'command';
+    this.terminal.paste(safeText);
+    if (options.pressesEnter) this.sendText('\r', 'command');
+  }
+
+  private sendText(text: string, source: 'keystroke' | 'command'): void {
+    this.dataSource = source;
+    this.terminal.input(text);
+  }
+}
