@@ -1,3 +1,109 @@
-export function KeyDetailsScreen() {
-  return null;
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { StyleSheet } from 'react-native';
+
+import { KeyServers } from '../components/keys/KeyServers';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Callout } from '../components/ui/Callout';
+import { Card } from '../components/ui/Card';
+import { CodeBlock } from '../components/ui/CodeBlock';
+import { IconButton } from '../components/ui/IconButton';
+import { ListRow } from '../components/ui/ListRow';
+import { ListSection, Section } from '../components/ui/ListSection';
+import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { Row } from '../components/ui/Stack';
+import { StateView } from '../components/ui/StateView';
+import { useIsKeyMissing } from '../hooks/useCredentialStatus';
+import { useKeyActions } from '../hooks/useKeyActions';
+import { useRecord } from '../hooks/useRecord';
+import { useRuntime } from '../hooks/useRuntime';
+import { formatDate } from '../services/formatValues';
+import { formatKeyType } from '../services/keys/describeKey';
+import type { RootStackParams } from '../types/navigation';
+import type { SshKey } from '../types/sshKey';
+
+function describeStorage({ storage, isEncrypted }: SshKey): string {
+  if (storage === 'keychain') return 'Kept in this device’s keychain, and never synced.';
+  const passphraseNote = isEncrypted ? ' It asks for its passphrase each time.' : '';
+  return `Kept encrypted in this app’s storage, and never synced.${passphraseNote}`;
 }
+
+function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }) {
+  const actions = useKeyActions(sshKey, onDeleted);
+  const isMissing = useIsKeyMissing(sshKey.id);
+  const origin = sshKey.origin === 'created' ? 'Created' : 'Imported';
+  return (
+    <Screen>
+      <ScreenHeader
+        title={sshKey.name}
+        subtitle={`${formatKeyType(sshKey)} · ${origin} ${formatDate(sshKey.createdAt)}`}
+      >
+        <IconButton icon="edit-2" label="Rename key" size={18} onPress={actions.renameKey} />
+      </ScreenHeader>
+      <ScreenScrollView>
+        {isMissing && (
+          <Callout
+            tone="warning"
+            title="Not on this device"
+            message="Backups do not carry private keys. Import this key again to use it here."
+          />
+        )}
+        <Section title="Public key">
+          <Card>
+            <AppText variant="caption" isMonospace numberOfLines={4} ellipsizeMode="middle">
+              {sshKey.publicKey}
+            </AppText>
+            <CodeBlock label="Fingerprint" text={sshKey.fingerprint} />
+            <Row>
+              <Button
+                label="Copy"
+                icon="copy"
+                variant="secondary"
+                style={styles.action}
+                onPress={actions.copyPublicKey}
+              />
+              <Button
+                label="Share"
+                icon="share"
+                variant="secondary"
+                style={styles.action}
+                onPress={actions.sharePublicKey}
+              />
+            </Row>
+          </Card>
+        </Section>
+        <KeyServers sshKey={sshKey} />
+        <ListSection title="Private key" footer={isMissing ? undefined : describeStorage(sshKey)}>
+          {!isMissing && (
+            <ListRow icon="log-out" title="Export private key" onPress={actions.exportPrivateKey} />
+          )}
+          <ListRow
+            icon="trash-2"
+            title="Delete key"
+            tone="error"
+            accessory={null}
+            onPress={actions.deleteKey}
+          />
+        </ListSection>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function KeyDetailsScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParams, 'KeyDetails'>) {
+  const sshKey = useRecord(useRuntime().keys.record).find(({ id }) => id === route.params.keyId);
+  if (sshKey) return <KeyDetails sshKey={sshKey} onDeleted={navigation.goBack} />;
+  return (
+    <Screen>
+      <ScreenHeader title="Key" />
+      <StateView icon="key" title="This key was deleted" />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+});

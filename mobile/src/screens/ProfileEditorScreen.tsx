@@ -1,75 +1,62 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { AddressFields, splitHostInput } from '../components/profileEditor/AddressFields';
-import { SignInFields } from '../components/profileEditor/SignInFields';
-import { StartupFields } from '../components/profileEditor/StartupFields';
+import { ProfileForm } from '../components/profileEditor/ProfileForm';
 import { Button } from '../components/ui/Button';
-import { ListRow } from '../components/ui/ListRow';
-import { ListSection } from '../components/ui/ListSection';
-import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
+import { StateView } from '../components/ui/StateView';
+import { useBiometricLabel } from '../hooks/useBiometricLabel';
+import { useProfileAuthorization } from '../hooks/useProfileAuthorization';
 import { useProfile } from '../hooks/useRecord';
-import { useRuntime } from '../hooks/useRuntime';
-import {
-  createProfileFormInput,
-  profileFormSchema,
-  type ProfileFormOutput,
-} from '../services/profiles/profileForm';
 import type { RootStackParams } from '../types/navigation';
-import { DEFAULT_PROFILE_FIELDS } from '../types/profile';
+import type { ServerProfile } from '../types/profile';
 
-export function ProfileEditorScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<RootStackParams, 'ProfileEditor'>) {
-  const { profiles, notices } = useRuntime();
-  const profile = useProfile(route.params.profileId);
-  const form = useForm({
-    resolver: zodResolver(profileFormSchema),
-    defaultValues: createProfileFormInput(profile ?? DEFAULT_PROFILE_FIELDS),
-    mode: 'onTouched',
-  });
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+function ProtectedProfilePrompt({
+  profile,
+  onAuthorized,
+}: {
+  profile: ServerProfile;
+  onAuthorized(): void;
+}) {
+  const authorizeProfile = useProfileAuthorization();
+  const biometricLabel = useBiometricLabel();
 
-  async function saveProfile({ password, ...fields }: ProfileFormOutput) {
-    await profiles.saveProfile(fields, { profileId: profile?.id, password });
-    leaveScreen();
+  async function requestAuthorization() {
+    if (await authorizeProfile(profile)) onAuthorized();
   }
-
-  function submitForm() {
-    // Save does not blur the host field on a phone.
-    splitHostInput(form);
-    form.handleSubmit(saveProfile)().catch(notices.showError);
-  }
+  const handleMount = useEffectEvent(requestAuthorization);
+  useEffect(() => void handleMount(), []);
 
   return (
     <Screen>
-      <ScreenHeader title={profile ? 'Edit server' : 'Add server'}>
+      <ScreenHeader title="Edit server" />
+      <StateView
+        icon="lock"
+        title={`${profile.name} is protected`}
+        message="Confirm that it is you to see or change its settings."
+      >
         <Button
-          label="Save"
-          variant="plain"
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
+          label={`Unlock with ${biometricLabel}`}
+          icon="unlock"
+          onPress={requestAuthorization}
         />
-      </ScreenHeader>
-      <FormProvider {...form}>
-        <ScreenScrollView>
-          <AddressFields />
-          <SignInFields profile={profile} />
-          <StartupFields />
-          {profile && (
-            <ListSection title="Monitoring">
-              <ListRow
-                icon="bell"
-                title="Alert thresholds"
-                onPress={() => navigation.navigate('Alerts', { profileId: profile.id })}
-              />
-            </ListSection>
-          )}
-        </ScreenScrollView>
-      </FormProvider>
+      </StateView>
     </Screen>
   );
+}
+
+function ProfileEditor({ profile }: { profile: ServerProfile | undefined }) {
+  const [isAuthorized, setIsAuthorized] = useState(!profile?.requireBiometric);
+  if (profile && !isAuthorized) {
+    return <ProtectedProfilePrompt profile={profile} onAuthorized={() => setIsAuthorized(true)} />;
+  }
+  return <ProfileForm profile={profile} />;
+}
+
+export function ProfileEditorScreen({
+  route,
+}: NativeStackScreenProps<RootStackParams, 'ProfileEditor'>) {
+  const { profileId } = route.params;
+  // The key keeps one profile's authorisation from carrying over when the route's params change.
+  return <ProfileEditor key={profileId} profile={useProfile(profileId)} />;
 }

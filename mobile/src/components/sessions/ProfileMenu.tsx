@@ -2,6 +2,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScoped } from '../../hooks/useSession';
+import { findDependants } from '../../services/profiles/findJumpChain';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import type { ServerProfile } from '../../types/profile';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
@@ -26,10 +27,9 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
   }
 
   async function deleteProfile() {
-    const dependantNames = profiles.record
-      .getValue()
-      .filter(({ jumpHostId }) => jumpHostId === profile.id)
-      .map(({ name }) => name);
+    const dependantNames = findDependants(profile.id, profiles.record.getValue()).map(
+      ({ name }) => name,
+    );
     const dependantWarning =
       dependantNames.length > 0
         ? ` It is the jump host of ${dependantNames.join(', ')}, which cannot connect until you choose another.`
@@ -41,7 +41,8 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await profiles.deleteProfile(profile.id);
+    // Deleting a protected profile would lift the protection of its key.
+    if (isConfirmed && (await authorizeProfile(profile))) await profiles.deleteProfile(profile.id);
   }
 
   return (

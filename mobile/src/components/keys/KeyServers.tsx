@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKeyInstallation } from '../../hooks/useKeyInstallation';
+import { useProfiles } from '../../hooks/useRecord';
+import { findProfilesUsingKey } from '../../services/keys/keyUsage';
+import { formatLogin } from '../../services/profiles/formatAddress';
+import type { SshKey } from '../../types/sshKey';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { ListSection, Section } from '../ui/ListSection';
+import { MenuSheet } from '../ui/MenuSheet';
+import { InstallationStatus } from './InstallationStatus';
+
+/** The servers that use a key, and its installation on another. */
+export function KeyServers({ sshKey }: { sshKey: SshKey }) {
+  const navigation = useAppNavigation();
+  const profiles = useProfiles();
+  const usingProfiles = findProfilesUsingKey(profiles, sshKey.id);
+  const { installation, startInstallation, dismissInstallation } = useKeyInstallation(sshKey);
+  const [isChoosingServer, setIsChoosingServer] = useState(false);
+
+  return (
+    <Section
+      title="Servers"
+      footer={usingProfiles.length === 0 ? 'No server uses this key yet.' : undefined}
+    >
+      {usingProfiles.length > 0 && (
+        <ListSection>
+          {usingProfiles.map((profile) => (
+            <ListRow
+              key={profile.id}
+              icon="server"
+              title={profile.name}
+              subtitle={formatLogin(profile)}
+              isSubtitleMonospace
+              onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
+            />
+          ))}
+        </ListSection>
+      )}
+      {installation ? (
+        <InstallationStatus
+          installation={installation}
+          onRetry={() => startInstallation(installation.profile)}
+          onDismiss={dismissInstallation}
+        />
+      ) : (
+        <Button label="Install on server" icon="upload" onPress={() => setIsChoosingServer(true)} />
+      )}
+      {isChoosingServer && (
+        <MenuSheet
+          title={`Install ${sshKey.name} on`}
+          subtitle="~/.ssh/authorized_keys"
+          onDismiss={() => setIsChoosingServer(false)}
+          items={[
+            ...profiles.map((profile) => ({
+              label: profile.name,
+              description: formatLogin(profile),
+              icon: 'server' as const,
+              onPress: () => startInstallation(profile),
+            })),
+            {
+              label: 'Add a server',
+              icon: 'plus',
+              onPress: () => navigation.navigate('ProfileEditor', {}),
+            },
+          ]}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+
+import type { ImportEntry } from '../../hooks/useConfigImport';
+import { formatHostAndPort, formatLogin } from '../../services/profiles/formatAddress';
+import { getFileName, getHops } from '../../services/sshConfig/planImport';
+import { space } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+
+export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onToggle(): void }) {
+  const { host, isSelected, duplicateNote, key } = entry;
+  const isSelectable = host.problem === null && duplicateNote === null;
+  const jumpAliases = host.jumpHost ? getHops(host.jumpHost).map(({ alias }) => alias) : [];
+  const [identityFile] = host.identityFiles;
+  const note = host.problem ?? duplicateNote ?? host.caution;
+  const checkIcon = isSelected ? 'check-square' : 'square';
+  const statusIcon = host.problem ? 'slash' : 'check';
+
+  const content = (
+    <Card style={styles.card}>
+      <Icon name={isSelectable ? checkIcon : statusIcon} tone={isSelected ? 'primary' : 'muted'} />
+      <Column isFlexible gap="xs">
+        <AppText isBold numberOfLines={1}>
+          {host.alias}
+        </AppText>
+        {host.problem === null && (
+          <AppText variant="caption" tone="muted" isMonospace numberOfLines={1}>
+            {host.username ? formatLogin(host) : formatHostAndPort(host)}
+          </AppText>
+        )}
+        {isSelectable && (jumpAliases.length > 0 || identityFile !== undefined) && (
+          <Row isWrapping gap="xs">
+            {jumpAliases.length > 0 && (
+              <Chip icon="corner-down-right" label={`via ${jumpAliases.join(', ')}`} />
+            )}
+            {key && <Chip icon="key" label={key.name} />}
+            {!key && identityFile !== undefined && (
+              <Chip icon="key" tone="warning" label={`${getFileName(identityFile)} missing`} />
+            )}
+          </Row>
+        )}
+        {note !== null && (
+          <AppText variant="caption" tone={note === duplicateNote ? 'muted' : 'warning'}>
+            {note}
+          </AppText>
+        )}
+      </Column>
+    </Card>
+  );
+  if (!isSelectable) return content;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={host.alias}
+      accessibilityHint={note ?? undefined}
+      onPress={() => onToggle()}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: space.md },
+});

@@ -1,0 +1,156 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { playHaptic } from '../../hooks/playHaptic';
+import { useConfigImport } from '../../hooks/useConfigImport';
+import { useRuntime } from '../../hooks/useRuntime';
+import { formatCount } from '../../services/formatValues';
+import type { SshConfig } from '../../services/sshConfig/parseSshConfig';
+import { getFileName } from '../../services/sshConfig/planImport';
+import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { ImportKeySheet } from '../keys/ImportKeySheet';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { ListRow } from '../ui/ListRow';
+import { ListSection } from '../ui/ListSection';
+import { Column, Row } from '../ui/Stack';
+import { TextField } from '../ui/TextField';
+import { ConfigHostCard } from './ConfigHostCard';
+import { ConfigWarnings } from './ConfigWarnings';
+
+const MAX_MISSING_KEY_ROW_COUNT = 10;
+
+export function ConfigReview({ config, onImported }: { config: SshConfig; onImported(): void }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { notices } = useRuntime();
+  const selection = useConfigImport(config.hosts);
+  const { selectedCount, missingIdentityFiles, isUsernameMissing } = selection;
+  const [identityFileToImport, setIdentityFileToImport] = useState<string>();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  async function importHosts() {
+    setHasSubmitted(true);
+    if (isUsernameMissing) {
+      notices.showNotice({
+        text: 'Enter a username at the top for the hosts that have none.',
+        tone: 'error',
+      });
+      return;
+    }
+    const addedCount = await selection.importHosts();
+    playHaptic('success');
+    notices.showNotice({ text: `Added ${formatCount(addedCount, 'server')}`, tone: 'success' });
+    onImported();
+  }
+
+  const header = (
+    <Column gap="lg">
+      {config.warnings.length > 0 && (
+        <Callout
+          tone="warning"
+          message={`${formatCount(config.warnings.length, 'line')} could not be imported, so a host may lack settings such as its jump host. See the end of this list.`}
+        />
+      )}
+      {selection.hasHostWithoutUsername && (
+        <TextField
+          label="Username for hosts without one"
+          hint="ssh uses the name of your account on your computer."
+          error={
+            hasSubmitted && isUsernameMissing ? 'Enter the username you sign in with' : undefined
+          }
+          value={selection.usernameText}
+          onChangeText={selection.setUsernameText}
+          isMonospace
+        />
+      )}
+      <Row>
+        <AppText role="heading" isBold style={styles.count}>
+          {formatCount(config.hosts.length, 'host')} found
+        </AppText>
+        <Button
+          label={selectedCount > 0 ? 'Select none' : 'Select all'}
+          variant="plain"
+          onPress={() => selection.setAllSelected(selectedCount === 0)}
+        />
+      </Row>
+    </Column>
+  );
+  const footer = (
+    <Column gap="xl" style={styles.listFooter}>
+      {missingIdentityFiles.length > 0 && (
+        <ListSection
+          title="Missing keys"
+          footer="You can also add them later, in each server’s settings."
+        >
+          {missingIdentityFiles.slice(0, MAX_MISSING_KEY_ROW_COUNT).map((identityFile) => (
+            <ListRow
+              key={identityFile}
+              icon="key"
+              title={`Import ${getFileName(identityFile)}`}
+              subtitle={identityFile}
+              isSubtitleMonospace
+              onPress={() => setIdentityFileToImport(identityFile)}
+            />
+          ))}
+        </ListSection>
+      )}
+      <ConfigWarnings warnings={config.warnings} />
+    </Column>
+  );
+
+  return (
+    <Column isFlexible style={styles.content}>
+      <FlashList
+        data={selection.entries}
+        keyExtractor={({ host }) => host.alias}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ConfigHostCard
+              entry={item}
+              onToggle={() => selection.setHostSelected(item.host, !item.isSelected)}
+            />
+          </View>
+        )}
+      />
+      <View style={[styles.actionBar, { paddingBottom: bottom + space.md }]}>
+        <Button
+          label={selectedCount > 0 ? `Import ${formatCount(selectedCount, 'host')}` : 'Import'}
+          isDisabled={selectedCount === 0}
+          onPress={() => importHosts().catch(notices.showError)}
+        />
+      </View>
+      {identityFileToImport !== undefined && (
+        <ImportKeySheet
+          expectedFileName={getFileName(identityFileToImport)}
+          onAdded={(key) => selection.assignKey(identityFileToImport, key)}
+          onDismiss={() => setIdentityFileToImport(undefined)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  list: { padding: space.lg },
+  count: { flex: 1 },
+  item: { paddingTop: space.sm },
+  listFooter: { paddingTop: space.xl },
+  actionBar: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

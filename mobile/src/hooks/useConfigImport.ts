@@ -1,0 +1,87 @@
+import { useMemo, useState } from 'react';
+
+import type { ConfigHost } from '../services/sshConfig/HostResolver';
+import {
+  getFileName,
+  getHops,
+  getProfileIdsByRoute,
+  getRouteKey,
+  planImport,
+} from '../services/sshConfig/planImport';
+import type { SshKey } from '../types/sshKey';
+import { useProfiles, useRecord } from './useRecord';
+import { useRuntime } from './useRuntime';
+
+export interface ImportEntry {
+  host: ConfigHost;
+  isSelected: boolean;
+  /** Set when a profile or an earlier alias is the same server. */
+  duplicateNote: string | null;
+  key: SshKey | undefined;
+}
+
+/** The user's choices for the hosts of one ssh_config file. */
+export function useConfigImport(hosts: ConfigHost[]) {
+  const runtime = useRuntime();
+  const profiles = useProfiles();
+  const keys = useRecord(runtime.keys.record);
+  const [usernameText, setUsernameText] = useState('');
+  const [choices, setChoices] = useState(new Map<ConfigHost, boolean>());
+  const [importedKeys, setImportedKeys] = useState(new Map<string, SshKey>());
+  const defaultUsername = usernameText.trim();
+  const profileIdsByRoute = useMemo(() => getProfileIdsByRoute(profiles), [profiles]);
+
+  /** An imported key is named after its file. */
+  function findKey(identityFile: string): SshKey | undefined {
+    return (
+      importedKeys.get(identityFile) ?? keys.find(({ name }) => name === getFileName(identityFile))
+    );
+  }
+
+  const aliasesByRoute = new Map<string, string>();
+  const entries = hosts.map((host): ImportEntry => {
+    const routeKey = getRouteKey(getHops(host), defaultUsername);
+    const earlierAlias = aliasesByRoute.get(routeKey);
+    if (!earlierAlias && !host.problem) aliasesByRoute.set(routeKey, host.alias);
+    const sameAsNote = earlierAlias ? `Same server as ${earlierAlias}` : null;
+    const duplicateNote = profileIdsByRoute.has(routeKey) ? 'Already added' : sameAsNote;
+    const isSelected = !host.problem && !duplicateNote && (choices.get(host) ?? !host.caution);
+    return { host, isSelected, duplicateNote, key: host.identityFiles.map(findKey).find(Boolean) };
+  });
+  const selectedHosts = entries.filter(({ isSelected }) => isSelected).map(({ host }) => host);
+  const selectedHops = selectedHosts.flatMap(getHops);
+  const missingFiles = selectedHops.flatMap(({ identityFiles }) =>
+    identityFiles.some(findKey) ? [] : identityFiles.slice(0, 1),
+  );
+
+  /** Resolves with the number of profiles added, including jump hosts. */
+  async function importHosts(): Promise<number> {
+    let addedCount = 0;
+    await runtime.profiles.record.updateValue((currentProfiles) => {
+      const newProfiles = planImport(selectedHosts, currentProfiles, { defaultUsername, findKey });
+      addedCount = newProfiles.length;
+      return [...currentProfiles, ...newProfiles];
+    });
+    return addedCount;
+  }
+
+  return {
+    entries,
+    selectedCount: selectedHosts.length,
+    missingIdentityFiles: [...new Set(missingFiles)],
+    usernameText,
+    setUsernameText,
+    hasHostWithoutUsername: hosts.some(
+      (host) => !host.problem && getHops(host).some(({ username }) => !username),
+    ),
+    isUsernameMissing: defaultUsername === '' && selectedHops.some(({ username }) => !username),
+    setHostSelected: (host: ConfigHost, isSelected: boolean) =>
+      setChoices(new Map(choices).set(host, isSelected)),
+    /** A host with a caution is selected only by its own checkbox. */
+    setAllSelected: (isSelected: boolean) =>
+      setChoices(new Map(hosts.map((host) => [host, isSelected && !host.caution]))),
+    assignKey: (identityFile: string, key: SshKey) =>
+      setImportedKeys(new Map(importedKeys).set(identityFile, key)),
+    importHosts,
+  };
+}

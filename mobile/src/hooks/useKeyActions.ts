@@ -1,0 +1,82 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { describeKeyError, getKeyFileName } from '../services/keys/describeKey';
+import { findProfilesUsingKey } from '../services/keys/keyUsage';
+import { getErrorCode } from '../types/errors';
+import type { SshKey } from '../types/sshKey';
+import { playHaptic } from './playHaptic';
+import { useRuntime } from './useRuntime';
+
+/** The actions on one key. Each reports its own failure. */
+export function useKeyActions(key: SshKey, onDeleted: () => void) {
+  const { adapters, appLock, keys, profiles, prompts, notices } = useRuntime();
+  const fileName = getKeyFileName(key);
+
+  function reportErrors(action: () => Promise<void>): () => void {
+    return () =>
+      void action().catch((error: unknown) => {
+        if (getErrorCode(error) === 'cancelled') return;
+        notices.showNotice({ text: describeKeyError(error), tone: 'error' });
+      });
+  }
+
+  function shareFile(name: string, text: string): Promise<void> {
+    return appLock.runWithoutLocking(() => adapters.textFiles.shareTextFile(name, text));
+  }
+
+  async function copyPublicKey() {
+    await setStringAsync(key.publicKey);
+    playHaptic('success');
+    notices.showNotice({ text: 'Public key copied', tone: 'success' });
+  }
+
+  async function renameKey() {
+    const response = await prompts.requestInput({
+      title: 'Rename key',
+      fields: [{ label: 'Name', isSecret: false, initialValue: key.name }],
+      submitLabel: 'Rename',
+    });
+    const name = response?.values[0]?.trim();
+    if (name) await keys.renameKey(key, name);
+  }
+
+  async function exportPrivateKey() {
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `Export ${key.name}?`,
+      message: key.isEncrypted
+        ? 'The private key leaves this device. Anyone with the file and its passphrase can sign in to your servers.'
+        : 'The private key leaves this device without a passphrase. Anyone with the file can sign in to your servers.',
+      detail: key.fingerprint,
+      confirmLabel: 'Export',
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await appLock.verifyOwner(`Export ${key.name}`))) return;
+    await shareFile(fileName, await keys.readKeyFile(key));
+  }
+
+  async function deleteKey() {
+    const names = findProfilesUsingKey(profiles.record.getValue(), key.id).map(({ name }) => name);
+    const usageWarning =
+      names.length > 0
+        ? `It signs in to ${names.join(', ')}, which cannot connect until you choose another key. `
+        : '';
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `Delete ${key.name}?`,
+      message: `${usageWarning}The private key is removed from this device for good. Servers keep the public key.`,
+      detail: key.fingerprint,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await keys.deleteKey(key);
+    onDeleted();
+  }
+
+  return {
+    copyPublicKey: reportErrors(copyPublicKey),
+    sharePublicKey: reportErrors(() => shareFile(`${fileName}.pub`, `${key.publicKey}\n`)),
+    renameKey: reportErrors(renameKey),
+    exportPrivateKey: reportErrors(exportPrivateKey),
+    deleteKey: reportErrors(deleteKey),
+  };
+}

@@ -1,0 +1,176 @@
+import { hostInputSchema, portInputSchema } from '../profiles/profileForm';
+import { evaluateMatch } from './matchCriteria';
+import { isAlias, matchPatternList } from './matchPattern';
+import { parseProxyLine, type HostReference } from './parseProxyLine';
+import type { ConfigBlock, ConfigLine } from './readConfigBlocks';
+
+export interface ConfigHost {
+  alias: string;
+  host: string;
+  port: number;
+  /** Empty when the file sets none; ssh then uses the name of the local account. */
+  username: string;
+  identityFiles: string[];
+  /** The hop before this host, which has its own `jumpHost`. */
+  jumpHost: ConfigHost | null;
+  /** Why the host cannot be imported, in the user's words. */
+  problem: string | null;
+  /** Why the host's route may differ from the one that ssh takes, in the user's words. */
+  caution: string | null;
+}
+
+interface HostSettings {
+  /** The first line of each setting. ProxyJump and ProxyCommand compete for `proxy`. */
+  lines: Partial<Record<'hostname' | 'port' | 'user' | 'proxy', ConfigLine>>;
+  identityFiles: string[];
+  caution: string | null;
+}
+
+/** No real route is this long, so reaching it means that the jump hosts form a loop. */
+const MAX_HOP_COUNT = 32;
+
+export function isProxyLine({ keyword }: ConfigLine): boolean {
+  return keyword === 'proxyjump' || keyword === 'proxycommand';
+}
+
+function expandTokens(text: string, values: Record<string, string>): string {
+  return text.replace(/%(.)/g, (token, name: string) =>
+    name === '%' ? '%' : (values[name] ?? token),
+  );
+}
+
+function getHostName({ lines }: HostSettings, alias: string): string {
+  const hostName = lines.hostname?.words[0];
+  return hostName === undefined ? alias : expandTokens(hostName, { h: alias });
+}
+
+function applyLine(settings: HostSettings, line: ConfigLine, header: ConfigLine | null): void {
+  const { keyword, words, lineNumber } = line;
+  if (keyword === 'hostname' || keyword === 'port' || keyword === 'user') {
+    settings.lines[keyword] ??= line;
+  } else if (isProxyLine(line)) {
+    settings.lines.proxy ??= line;
+  } else if (keyword === 'identityfile' && words[0] && words[0].toLowerCase() !== 'none') {
+    settings.identityFiles.push(words[0]);
+  } else if (keyword === 'include' && header && !['*', 'all'].includes(header.words.join())) {
+    // An Include for every host is reported once, for the whole file.
+    if (!settings.lines.proxy)
+      settings.caution ??= `The Include on line ${lineNumber} may give it a jump host.`;
+  }
+}
+
+function findProblem({ lines }: HostSettings, host: string, port: string): string | null {
+  const invalidLine = Object.values(lines).find(
+    (line) =>
+      line.hasUnclosedQuote ||
+      line.words.length === 0 ||
+      (line.words.length > 1 && !isProxyLine(line)),
+  );
+  if (invalidLine)
+    return `Line ${invalidLine.lineNumber} needs exactly one value, with matching quotes.`;
+  if (!hostInputSchema.safeParse(host).success)
+    return `“${host}” is not a host name or IP address.`;
+  if (!portInputSchema.safeParse(port).success) return `“${port}” is not a port from 1 to 65535.`;
+  return null;
+}
+
+/** Resolves an alias as `ssh -G` does: for each setting, the first value that applies wins. */
+export class HostResolver {
+  /** Indexing the blocks that list only aliases keeps a file of many hosts linear in cost. */
+  private readonly blocksByAlias = new Map<string, ConfigBlock[]>();
+  private readonly patternBlocks: ConfigBlock[] = [];
+  private readonly settingsCache = new Map<string, HostSettings>();
+
+  constructor(blocks: ConfigBlock[]) {
+    for (const block of blocks) {
+      const { header } = block;
+      if (header?.keyword !== 'host' || !header.words.every(isAlias)) {
+        this.patternBlocks.push(block);
+        continue;
+      }
+      for (const alias of header.words) {
+        const aliasBlocks = this.blocksByAlias.get(alias) ?? [];
+        aliasBlocks.push(block);
+        this.blocksByAlias.set(alias, aliasBlocks);
+      }
+    }
+  }
+
+  /** `route` replaces the host's own proxy, as it does for each later hop of a ProxyJump list. */
+  resolveHost(reference: HostReference, route: HostReference[] = [], hopCount = 0): ConfigHost {
+    const { alias } = reference;
+    const settings = this.getSettings(reference);
+    const { proxy, port: portLine, user: userLine } = settings.lines;
+    const host = getHostName(settings, alias).toLowerCase();
+    const port = reference.port ?? portLine?.words[0] ?? '22';
+    const username = reference.username ?? userLine?.words[0] ?? '';
+    const identityFiles = [reference.identityFile ?? [], settings.identityFiles].flat();
+    const resolved: ConfigHost = {
+      alias,
+      host,
+      port: Number(port),
+      username,
+      identityFiles: [...new Set(identityFiles)],
+      jumpHost: null,
+      problem: findProblem(settings, host, port),
+      caution: route.length > 0 ? null : settings.caution,
+    };
+    if (resolved.problem) return resolved;
+    if (hopCount > MAX_HOP_COUNT) return { ...resolved, problem: 'Its jump hosts form a loop.' };
+
+    const hops = route.length > 0 || !proxy ? route : parseProxyLine(proxy);
+    if (!hops) {
+      return {
+        ...resolved,
+        problem: `It needs the proxy on line ${proxy?.lineNumber}, which a phone cannot run.`,
+      };
+    }
+    const lastHop = hops.at(-1);
+    if (!lastHop) return resolved;
+    const tokens = { h: host, n: alias, p: port, r: username };
+    const hopReference = {
+      ...lastHop,
+      alias: expandTokens(lastHop.alias, tokens),
+      username: (lastHop.username && expandTokens(lastHop.username, tokens)) || undefined,
+    };
+    const jumpHost = this.resolveHost(hopReference, hops.slice(0, -1), hopCount + 1);
+    return {
+      ...resolved,
+      jumpHost,
+      problem: jumpHost.problem,
+      caution: resolved.caution ?? jumpHost.caution,
+    };
+  }
+
+  private getSettings({ alias, username }: HostReference): HostSettings {
+    const cacheKey = JSON.stringify([alias, username]);
+    const settings = this.settingsCache.get(cacheKey) ?? this.collectSettings(alias, username);
+    this.settingsCache.set(cacheKey, settings);
+    return settings;
+  }
+
+  private collectSettings(alias: string, username: string | undefined): HostSettings {
+    const settings: HostSettings = { lines: {}, identityFiles: [], caution: null };
+    const blocks = [...this.patternBlocks, ...(this.blocksByAlias.get(alias) ?? [])].sort(
+      (first, second) => (first.header?.lineNumber ?? 0) - (second.header?.lineNumber ?? 0),
+    );
+    const testHeader = ({ keyword, words }: ConfigLine) =>
+      keyword === 'host'
+        ? matchPatternList(alias, words)
+        : evaluateMatch(words, {
+            host: getHostName(settings, alias),
+            originalhost: alias,
+            user: username ?? settings.lines.user?.words[0],
+          });
+
+    for (const { header, lines } of blocks) {
+      const isMatch = header ? testHeader(header) : true;
+      if (isMatch) {
+        for (const line of lines) applyLine(settings, line, header);
+      } else if (isMatch === undefined && !settings.lines.proxy && lines.some(isProxyLine)) {
+        settings.caution ??= `The Match on line ${header?.lineNumber} may give it a jump host.`;
+      }
+    }
+    return settings;
+  }
+}

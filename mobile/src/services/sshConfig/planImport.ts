@@ -1,0 +1,75 @@
+import { v4 as createUuid } from 'uuid';
+
+import { DEFAULT_PROFILE_FIELDS, type ServerProfile } from '../../types/profile';
+import type { SshKey } from '../../types/sshKey';
+import { findJumpChain } from '../profiles/findJumpChain';
+import type { ConfigHost } from './HostResolver';
+
+export interface ImportOptions {
+  /** For hosts without a User line. */
+  defaultUsername: string;
+  /** The key that stands for each IdentityFile path, where there is one. */
+  findKey(identityFile: string): SshKey | undefined;
+}
+
+type Login = Pick<ServerProfile, 'host' | 'port' | 'username'>;
+
+/** `host` and its jump hosts, nearest to the device first. */
+export function getHops(host: ConfigHost): ConfigHost[] {
+  return host.jumpHost ? [...getHops(host.jumpHost), host] : [host];
+}
+
+export function getFileName(filePath: string): string {
+  return filePath.split(/[/\\]/).at(-1) ?? filePath;
+}
+
+/** Two entries are the same server when every hop has the same login, whatever their names. */
+export function getRouteKey(hops: Login[], defaultUsername = ''): string {
+  return hops
+    .map(
+      ({ host, port, username }) => `${username || defaultUsername}@${host.toLowerCase()}:${port}`,
+    )
+    .join('\n');
+}
+
+export function getProfileIdsByRoute(profiles: ServerProfile[]): Map<string, string> {
+  return new Map(
+    profiles.map((profile) => [getRouteKey(findJumpChain(profile, profiles) ?? []), profile.id]),
+  );
+}
+
+/** The profiles that `hosts` and their jump hosts need, except those that `profiles` already has. */
+export function planImport(
+  hosts: ConfigHost[],
+  profiles: ServerProfile[],
+  { defaultUsername, findKey }: ImportOptions,
+): ServerProfile[] {
+  const profileIdsByRoute = getProfileIdsByRoute(profiles);
+  const newProfiles: ServerProfile[] = [];
+  const now = Date.now();
+
+  function addProfile(hop: ConfigHost): string {
+    const routeKey = getRouteKey(getHops(hop), defaultUsername);
+    const existingId = profileIdsByRoute.get(routeKey);
+    if (existingId) return existingId;
+    const profile: ServerProfile = {
+      ...DEFAULT_PROFILE_FIELDS,
+      id: createUuid(),
+      name: hop.alias,
+      host: hop.host,
+      port: hop.port,
+      username: hop.username || defaultUsername,
+      authType: hop.identityFiles.length > 0 ? 'key' : 'password',
+      keyId: hop.identityFiles.map(findKey).find(Boolean)?.id ?? null,
+      jumpHostId: hop.jumpHost && addProfile(hop.jumpHost),
+      createdAt: now,
+      updatedAt: now,
+    };
+    profileIdsByRoute.set(routeKey, profile.id);
+    newProfiles.push(profile);
+    return profile.id;
+  }
+
+  for (const host of hosts) if (host.problem === null) addProfile(host);
+  return newProfiles;
+}
