@@ -1,0 +1,280 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import {
+  addProfile,
+  closeSessions,
+  connectProfile,
+  createFakeRuntime,
+  type FakeRuntime,
+} from '../../../test/fakes/createFakeRuntime';
+import { addKey, generateOpenSshKey } from '../../../test/support/keyFixtures';
+import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+
+// One file, because each screen test file loads the whole app.
+
+let runtime: FakeRuntime;
+beforeEach(async () => {
+  runtime = await createFakeRuntime();
+});
+afterEach(() => act(() => closeSessions(runtime)));
+
+const getProfiles = () => runtime.profiles.record.getValue();
+const expectText = async (text: string | RegExp) =>
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+const setForeground = (isForeground: boolean) =>
+  act(async () => runtime.adapters.deviceEvents.setForeground(isForeground));
+
+async function openScreen(...buttonNames: (string | RegExp)[]) {
+  await renderApp(runtime);
+  for (const name of buttonNames) await pressControl(name);
+}
+
+describe('server editor', () => {
+  const openEditor = (name = 'train-01') => openScreen(`Actions for ${name}`, 'Edit');
+
+  test('saves a pasted ssh command, with the password in the keychain', async () => {
+    await openScreen('Add server');
+    await fillField('Host', 'ssh -p 2222 ml@gpu.example');
+    await fillField('Password', 'secret');
+    await pressControl('Save');
+    await expectText('ml@gpu.example:2222');
+    expect(await runtime.passwords.readPassword(getProfiles())).toBe('secret');
+  });
+
+  test('shows each error beside its field', async () => {
+    await openScreen('Add server');
+    await fillField('Port', '65536');
+    await pressControl('Save');
+    await expectText('Use a number from 1 to 65535');
+    await expectText('Enter a host name or IP address');
+  });
+
+  test('asks before discarding typed text', async () => {
+    await openScreen('Add server');
+    await fillField('Host', 'gpu.example');
+    await pressControl('Back');
+    await expectText('Discard changes?');
+  });
+
+  test('saves a key, a jump host and a pinned port', async () => {
+    const key = await addKey(runtime);
+    const bastion = await addProfile(runtime, { name: 'bastion' });
+    await addProfile(runtime);
+    await openEditor();
+    await pressControl('Key', 'radio');
+    for (const name of ['Key, Choose a key', 'phone', 'Jump host, None', 'bastion', 'Pin a port'])
+      await pressControl(name);
+    await fillField('Port on the server', '8888');
+    await pressControl('Pin');
+    await pressControl('Save');
+    expect(getProfiles()[1]).toMatchObject({
+      authType: 'key',
+      keyId: key.id,
+      jumpHostId: bastion.id,
+      pinnedServicePorts: [8888],
+    });
+  });
+
+  test('refuses a jump host cycle', async () => {
+    const { id } = await addProfile(runtime);
+    await addProfile(runtime, { name: 'inner', jumpHostId: id });
+    await openEditor();
+    for (const name of ['Jump host, None', 'inner', 'Save']) await pressControl(name);
+    await expectText(/that would be a loop/);
+    expect(getProfiles()[0].jumpHostId).toBeNull();
+  });
+
+  test('names the servers whose passwords a new address drops', async () => {
+    const { id } = await addProfile(runtime);
+    await addProfile(runtime, { name: 'inner', jumpHostId: id });
+    await openEditor();
+    await fillField('Host', 'other.example');
+    await pressControl('Save');
+    await expectText(/asked for it again on train-01, inner/);
+  });
+
+  test('hides a protected profile after a failed prompt', async () => {
+    await addProfile(runtime, { requireBiometric: true });
+    runtime.adapters.biometrics.isMatch = false;
+    await openEditor();
+    await expectText('train-01 is protected');
+    expect(screen.queryByLabelText('Host')).toBeNull();
+  });
+
+  test('keeps the protection on after a failed prompt', async () => {
+    await addProfile(runtime, { requireBiometric: true });
+    await openEditor();
+    runtime.adapters.biometrics.isMatch = false;
+    await pressControl(/^Require/, 'switch');
+    expect(screen.getByRole('switch', { name: /^Require/ })).toBeChecked();
+  });
+
+  test.each([
+    ['face', { ios: 'Face ID', android: 'face unlock' }],
+    ['fingerprint', { ios: 'Touch ID', android: 'fingerprint' }],
+  ])('labels a %s sensor for the platform', async (kind, labels) => {
+    runtime.adapters.biometrics.kinds = [kind];
+    await openScreen('Add server');
+    await expectText(`Require ${labels[Platform.OS]}`);
+  });
+});
+
+describe('profile card', () => {
+  test('flags a missing key and a missing password', async () => {
+    await addProfile(runtime, { authType: 'key' });
+    await addProfile(runtime, { name: 'other' }, '');
+    await openScreen();
+    await expectText('Key needed');
+    await expectText('No saved password');
+  });
+
+  test('does not duplicate a protected profile after a failed prompt', async () => {
+    await addProfile(runtime, { requireBiometric: true });
+    runtime.adapters.biometrics.isMatch = false;
+    await openScreen('Actions for train-01', 'Duplicate');
+    expect(getProfiles()).toHaveLength(1);
+  });
+
+  test('names the dependants of a jump host before deleting it', async () => {
+    await addProfile(runtime, { name: 'inner', jumpHostId: (await addProfile(runtime)).id });
+    await openScreen('Actions for train-01', 'Delete');
+    await expectText(/jump host of inner/);
+  });
+});
+
+describe('keys', () => {
+  const openKey = (...buttonNames: string[]) =>
+    openScreen('Keys', 'phone, Ed25519', ...buttonNames);
+
+  test('creates a key with the chosen curve', async () => {
+    await openScreen('Keys', 'Create key');
+    await pressControl('ECDSA', 'radio');
+    await pressControl('P-384', 'radio');
+    await pressControl('Create');
+    await expectText(/^ecdsa-sha2-nistp384 /);
+  });
+
+  test('says that a .pub file is the public half', async () => {
+    runtime.adapters.textFiles.pickedFile = { name: 'id.pub', text: generateOpenSshKey().public };
+    await openScreen('Keys', 'Import key', 'Choose key file');
+    await expectText(/public half/);
+  });
+
+  test('shares only the public key from Share', async () => {
+    const { publicKey } = await addKey(runtime);
+    await openKey('Share');
+    expect(runtime.adapters.textFiles.sharedFiles).toEqual([
+      { name: 'phone.pub', text: `${publicKey}\n` },
+    ]);
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('with isMatch=%s exports %i files after the confirmation', async (isMatch, fileCount) => {
+    await addKey(runtime);
+    runtime.adapters.biometrics.isMatch = isMatch;
+    await openKey('Export private key', 'Export');
+    expect(runtime.adapters.textFiles.sharedFiles).toHaveLength(fileCount);
+  });
+
+  test('names the affected servers before deleting a key', async () => {
+    await addProfile(runtime, { authType: 'key', keyId: (await addKey(runtime)).id });
+    await openKey('Delete key');
+    await expectText(/It signs in to train-01/);
+  });
+
+  test('shows why an installation failed', async () => {
+    await addKey(runtime);
+    await addProfile(runtime);
+    runtime.adapters.sshTransport.replyToScript(/authorized_keys/, '', 1);
+    await openKey('Install on server', 'train-01', 'Trust');
+    await expectText(/could not write to/);
+  });
+});
+
+describe('ssh_config import', () => {
+  async function chooseConfig(text: string | null) {
+    runtime.adapters.textFiles.pickedFile = { name: 'config', text };
+    await openScreen('Import ssh_config', 'Choose file');
+  }
+
+  test('imports only the ticked hosts', async () => {
+    await chooseConfig('Host a b\n User ml');
+    await pressControl('a', 'checkbox');
+    await pressControl('Import 1 host');
+    expect(getProfiles()).toMatchObject([{ name: 'b' }]);
+  });
+
+  test('asks for a username that the file lacks', async () => {
+    await chooseConfig('Host a');
+    await pressControl('Import 1 host');
+    await expectText('Enter the username you sign in with');
+  });
+
+  test('imports a missing key on the spot', async () => {
+    await chooseConfig('Host a\n User ml\n IdentityFile ~/.ssh/lab');
+    await expectText('lab missing');
+    runtime.adapters.textFiles.pickedFile = { name: 'lab (1)', text: generateOpenSshKey().private };
+    for (const name of ['Import lab', 'Choose key file', 'Import 1 host']) await pressControl(name);
+    expect(getProfiles()[0].keyId).toBe(runtime.keys.record.getValue()[0].id);
+  });
+
+  test('marks a host that is already added', async () => {
+    await addProfile(runtime);
+    await chooseConfig('Host gpu.example\n User ml');
+    await expectText('Already added');
+  });
+
+  test('leaves a host with an uncertain route unticked', async () => {
+    await chooseConfig('Host a\n Include proxy.conf');
+    expect(await screen.findByRole('checkbox', { name: 'a' })).not.toBeChecked();
+  });
+
+  test('refuses a file over 1 MB', async () => {
+    await chooseConfig(null);
+    await expectText(/larger than 1 MB/);
+  });
+});
+
+test('removes a trusted host after confirmation', async () => {
+  await connectProfile(runtime, (await addProfile(runtime)).id);
+  closeSessions(runtime);
+  await openScreen('Settings', 'Trusted hosts, 1', 'Remove gpu.example:22', 'Remove');
+  await expectText('No trusted hosts yet');
+});
+
+describe('app lock', () => {
+  test('is turned on in Settings', async () => {
+    await openScreen('Settings');
+    await pressControl('App lock', 'switch');
+    await waitFor(() => expect(runtime.settings.record.getValue().appLock).toBe(true));
+  });
+
+  test('mounts nothing before the first unlock', async () => {
+    await runtime.settings.updateSettings({ appLock: true });
+    runtime = await createFakeRuntime({ storage: runtime.adapters.storage });
+    runtime.adapters.biometrics.isMatch = false;
+    await openScreen();
+    await expectText('Tensorside is locked');
+    expect(screen.queryByText('Sessions', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('hides an open dialog from screen readers', async () => {
+    await runtime.settings.updateSettings({ appLock: true });
+    await addProfile(runtime);
+    await openScreen('Actions for train-01', 'Delete');
+    await setForeground(false);
+    expect(screen.queryByText('Delete train-01?')).toBeNull();
+  });
+
+  test('keeps typed text across a lock', async () => {
+    await runtime.settings.updateSettings({ appLock: true });
+    await openScreen('Add server');
+    await fillField('Host', 'gpu.example');
+    await setForeground(false);
+    await setForeground(true);
+    expect(await screen.findByDisplayValue('gpu.example')).toBeOnTheScreen();
+  });
+});
