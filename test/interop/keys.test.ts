@@ -98,6 +98,7 @@ describe('an imported key', () => {
     ['-t ed25519', PASSPHRASE],
     ['-t ecdsa -b 521 -a 2 -Z aes256-gcm@openssh.com', PASSPHRASE],
     ['-t rsa -b 2048 -a 2 -Z aes256-cbc', PASSPHRASE],
+    ['-t ed25519 -a 2 -Z 3des-cbc', PASSPHRASE],
     ['-t rsa -b 2048 -m PEM', PASSPHRASE],
     ['-t ecdsa -m PEM', ''],
     ['-t rsa -b 2048 -m PKCS8', ''],
@@ -115,6 +116,24 @@ describe('an imported key', () => {
       await writeExportFile(key),
     );
     expect(readFileSync(`${keyFile}.pub`, 'utf8')).toContain(exportedPublicKey);
+  });
+
+  test('that is encrypted with ChaCha20 is refused as unsupported', async () => {
+    const keyFile = path.join(daemon.directory, 'generated');
+    runSshKeygen(
+      '-q',
+      '-t',
+      'ed25519',
+      '-Z',
+      'chacha20-poly1305@openssh.com',
+      '-N',
+      PASSPHRASE,
+      '-f',
+      keyFile,
+    );
+    await expect(runtime.keys.importKey('id', readFileSync(keyFile, 'utf8'))).rejects.toMatchObject(
+      { code: 'keyUnsupported' },
+    );
   });
 
   test('of type Ed25519 in PKCS#8 signs in', async () => {

@@ -50,7 +50,7 @@ function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }
         )}
         <Section title="Public key">
           <Card>
-            <AppText variant="caption" isMonospace numberOfLines={4} ellipsizeMode="middle">
+            <AppText variant="caption" isMonospace numberOfLines={4}>
               {sshKey.publicKey}
             </AppText>
             <CodeBlock label="Fingerprint" text={sshKey.fingerprint} />

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { useSetting } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { KeyDerivationHost } from '../keys/KeyDerivationHost';
 import { AppLockScreen } from './AppLockScreen';
 
 /**
@@ -27,7 +29,10 @@ export function AppLockGate({ children }: { children: ReactNode }) {
         aria-hidden={isHidden}
         style={[styles.content, isHidden && styles.hidden]}
       >
-        {hasUnlocked && children}
+        <Portal.Host>
+          {hasUnlocked && children}
+          <KeyDerivationHost />
+        </Portal.Host>
       </View>
       {isLocked && (
         <View aria-modal style={StyleSheet.absoluteFill}>

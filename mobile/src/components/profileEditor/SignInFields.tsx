@@ -35,7 +35,7 @@ function ProtectionSwitch() {
       <SwitchRow
         icon="lock"
         title={`Require ${biometricLabel}`}
-        subtitle="Each time you connect to or edit this server"
+        subtitle="To connect to or edit this server"
         value={field.value}
         onChange={(isProtected) => changeProtection(isProtected).catch(notices.showError)}
       />

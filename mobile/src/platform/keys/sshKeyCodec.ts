@@ -74,6 +74,12 @@ function readKeyObject(pem: string, passphrase?: string): KeyObject | undefined 
   }
 }
 
+/** The length-prefixed cipher name follows the 15-byte magic string of an OpenSSH key. */
+function getCipherName(pem: string): string {
+  const header = Buffer.from(pem.split('\n')[1] ?? '', 'base64');
+  return header.toString('latin1', 19, 19 + header.readUInt32BE(15));
+}
+
 function decodeOpenSshKey(pem: string, secret?: KeySecret): DecodeResult {
   const derivedKey = secret?.derivedKey && Buffer.from(secret.derivedKey);
   const parsed = patchedUtils.parseKey(pem, undefined, derivedKey);
@@ -83,6 +89,8 @@ function decodeOpenSshKey(pem: string, secret?: KeySecret): DecodeResult {
     return privateKey ? convertKeyObject(privateKey, parsed.comment) : { status: 'damaged' };
   }
   if (parsed.kdf) {
+    // ssh2 accepts this cipher's name but cannot decrypt with it, so no passphrase would work.
+    if (getCipherName(pem).startsWith('chacha20')) return { status: 'unsupported' };
     return { status: 'encrypted', bcrypt: { ...parsed.kdf, salt: Array.from(parsed.kdf.salt) } };
   }
   if (parsed.message.startsWith('Unsupported')) return { status: 'unsupported' };

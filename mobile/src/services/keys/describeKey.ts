@@ -4,6 +4,7 @@ import { describeError } from '../describeError';
 const KEY_MESSAGES: Record<string, string> = {
   keyIsPublic:
     'This is the public half of a key. Choose the private one: usually the file of the same name without “.pub”.',
+  keyDamaged: 'This key is damaged or incomplete. Copy it again from its source.',
   keyIsPutty:
     'This is a PuTTY key. In PuTTYgen, choose Conversions, then Export OpenSSH key, and import that file.',
   keyNotFound: 'No private key was found. A key starts with a “BEGIN … PRIVATE KEY” line.',
