@@ -8,6 +8,7 @@ import SshServer from 'ssh2/lib/server.js';
 import { generateKeyPair, generatePassword } from '../credentials';
 import { listenOnLoopback, LOOPBACK_ADDRESS } from '../network';
 import type { DemoLogin } from '../previewParameters';
+import { createDemoFiles } from './createDemoFiles';
 import { createDemoHost } from './createDemoHost';
 import type { DemoHost } from './demoHost';
 import { handleAuthentication } from './handleAuthentication';
@@ -38,6 +39,7 @@ export async function startDemoServer({
   workloads = 'training',
 }: DemoServerOptions = {}): Promise<DemoServer> {
   const host = await createDemoHost(name, username);
+  await createDemoFiles(host.homeDirectory);
   const stopWorkloads = await simulateWorkloads(host, workloads);
   const account = { username, password: generatePassword(), homeDirectory: host.homeDirectory };
   const sockets = new Set<net.Socket>();

@@ -5,6 +5,7 @@ import type {
 } from '../../mobile/src/types/adapters';
 import type { BridgeServices } from '../bridge/bridgeServices';
 import type { PreviewParameters } from '../previewParameters';
+import { createFileStandIns } from './createFileStandIns';
 import { createKeyStandIns } from './createKeyStandIns';
 import { IframeHtmlView } from './IframeHtmlView';
 
@@ -36,6 +37,7 @@ export function createStandIns(
   const installationId = parameters.bridgeUrl + location.search;
   return {
     ...createKeyStandIns(services),
+    ...createFileStandIns(),
     sshTransport: services.sshTransport,
     storage: createTabStorage(`${installationId} storage `),
     keychain: createTabStorage(`${installationId} keychain `),

@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { AlertBannerHost } from './components/alerts/AlertBannerHost';
 import { AppErrorFallback } from './components/app/AppErrorFallback';
+import { ConflictHost } from './components/files/ConflictHost';
 import { AppLockGate } from './components/lock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
 import { PromptHost } from './components/prompts/PromptHost';
@@ -43,6 +44,7 @@ function ThemedApp() {
                   {storageStatus === 'ready' ? <RootNavigator /> : <StorageErrorScreen />}
                   <AlertBannerHost />
                   <NoticeHost />
+                  <ConflictHost />
                   <PromptHost />
                 </PaperProvider>
               </NavigationContainer>

@@ -1,5 +1,5 @@
 import { CodedError } from '../../mobile/src/types/errors';
-import type { SftpClient } from '../../mobile/src/types/sftp';
+import type { SftpClient } from '../../mobile/src/types/files';
 import type {
   AuthenticationAttempt,
   Authenticator,

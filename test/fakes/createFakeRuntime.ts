@@ -1,3 +1,4 @@
+import { MemoryFileSystem } from '../../dev/MemoryFileSystem';
 import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
 import { getAppRuntime, type AppRuntime } from '../../mobile/src/store/appRuntime';
 import type { PlatformAdapters } from '../../mobile/src/types/adapters';
@@ -30,6 +31,10 @@ function createFakeAdapters() {
       setForeground: (isForeground: boolean) =>
         listeners.foreground.forEach((listener) => listener(isForeground)),
     },
+    localFiles: new MemoryFileSystem(),
+    cacheFiles: new MemoryFileSystem(),
+    pickFiles: async () => [],
+    shareFile: async () => {},
     HtmlView: () => null,
   };
 }

@@ -17,6 +17,8 @@ export interface SshDaemonOptions {
   /** Variables for every session, such as PATH. */
   environment?: Record<string, string>;
   hostKeyTypes?: string[];
+  /** An external SFTP server, which sshd starts through the login shell. */
+  sftpServer?: string;
   /** Reuses the host keys, home directory and password of a daemon. */
   account?: TestAccount;
   port?: number;
@@ -155,7 +157,8 @@ export async function startOpenSsh(options: SshDaemonOptions = {}): Promise<SshD
       'PrintMotd no',
       'PrintLastLog no',
     ],
-    ...['MaxStartups 100', 'Subsystem sftp internal-sftp'],
+    'MaxStartups 100',
+    `Subsystem sftp ${options.sftpServer ?? 'internal-sftp'}`,
   ];
   writeFileSync(configFile, configLines.join('\n'));
   if (process.getuid?.() === 0) mkdirSync('/run/sshd', { recursive: true });

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { AppSettingsScreen } from '../screens/AppSettingsScreen';
+import { FileViewerScreen } from '../screens/FileViewerScreen';
 import { FreeGpusScreen } from '../screens/FreeGpusScreen';
 import { KeyDetailsScreen } from '../screens/KeyDetailsScreen';
 import { KeysScreen } from '../screens/KeysScreen';
@@ -23,6 +24,7 @@ export function RootNavigator() {
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="Server" component={ServerRoute} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="FileViewer" component={FileViewerScreen} />
       <Stack.Screen name="FreeGpus" component={FreeGpusScreen} />
       <Stack.Screen name="Snippets" component={SnippetsScreen} />
       <Stack.Screen name="Keys" component={KeysScreen} />

@@ -1,5 +1,42 @@
+import { useEffect } from 'react';
+
+import { FilePanels } from '../components/files/FilePanels';
+import { SelectionBar } from '../components/files/SelectionBar';
+import { TransferTray } from '../components/files/TransferTray';
+import { Column } from '../components/ui/Stack';
+import { useFileActions } from '../hooks/useFileActions';
+import { useRuntime } from '../hooks/useRuntime';
+import { useIsConnected, useScoped } from '../hooks/useSession';
+import type { FileWorkspace } from '../store/fileStores';
 import type { ServerToolProps } from '../types/navigation';
 
-export function FilesScreen(_props: ServerToolProps) {
-  return null;
+function FileBrowser({
+  profileId,
+  isVisible,
+  workspace,
+}: ServerToolProps & { workspace: FileWorkspace }) {
+  const actions = useFileActions(profileId, workspace);
+  const isConnected = useIsConnected(profileId);
+  const { remote, local } = workspace.panels;
+
+  useEffect(() => {
+    if (isVisible) void local.reloadEntries();
+  }, [isVisible, local]);
+  useEffect(() => {
+    if (isVisible) void remote.reloadEntries();
+  }, [isVisible, isConnected, remote]);
+
+  return (
+    <Column isFlexible>
+      <FilePanels workspace={workspace} actions={actions} isConnected={isConnected} />
+      <TransferTray queue={workspace.transferQueue} />
+      <SelectionBar panel={remote} actions={actions} />
+      <SelectionBar panel={local} actions={actions} />
+    </Column>
+  );
+}
+
+export function FilesScreen(props: ServerToolProps) {
+  const workspace = useScoped(useRuntime().files.workspaces, props.profileId);
+  return workspace ? <FileBrowser {...props} workspace={workspace} /> : null;
 }

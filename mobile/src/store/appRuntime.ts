@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from '../types/adapters';
 import { createCoreStores } from './coreStores';
+import { createFileStores } from './fileStores';
 import { createMonitorStores } from './monitorStores';
 import { createSecurityStores } from './securityStores';
 import { createSessionStore } from './sessionStore';
@@ -26,10 +27,11 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const context = { ...core, sessions };
   const terminal = createTerminalStores(context);
   const monitor = createMonitorStores(context);
+  const files = createFileStores(context);
 
   core.secrets.deleteSecretsOfPreviousInstallation(adapters.storage).catch(core.notices.showError);
   const loaded = core.records.loadRecords();
-  return { ...context, ...security, ...terminal, ...monitor, loaded };
+  return { ...context, ...security, ...terminal, ...monitor, ...files, loaded };
 }
 
 const runtimes = new WeakMap<PlatformAdapters, AppRuntime>();

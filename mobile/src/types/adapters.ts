@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { FileAdapters } from './files';
 import type { HtmlViewProps } from './htmlView';
 import type { KeyAdapters } from './keyAdapters';
 import type { SshTransport } from './ssh';
@@ -22,7 +23,7 @@ export interface DeviceEvents {
 }
 
 /** Everything that differs between the phone and the dev entry point. */
-export interface PlatformAdapters extends KeyAdapters {
+export interface PlatformAdapters extends KeyAdapters, FileAdapters {
   sshTransport: SshTransport;
   storage: KeyValueStorage;
   keychain: Keychain;

@@ -1,3 +1,5 @@
+import type { FileSide } from './files';
+
 export type ServerTool = 'Terminal' | 'Monitor' | 'Files' | 'Web' | 'Ports';
 
 export type RootStackParams = {
@@ -5,6 +7,7 @@ export type RootStackParams = {
   ProfileEditor: { profileId?: string };
   Server: { profileId: string; screen?: ServerTool };
   Alerts: { profileId: string };
+  FileViewer: { profileId: string; side: FileSide; path: string };
   FreeGpus: undefined;
   Snippets: undefined;
   Keys: undefined;

@@ -1,4 +1,4 @@
-import type { SftpClient } from './sftp';
+import type { SftpClient } from './files';
 import type { ByteStream } from './stream';
 
 /** Limit for each network step of a connection and for each later request. */

@@ -30,7 +30,7 @@ export function wrapDuplex(duplex: Duplex & { stderr?: Readable }): ByteStream {
       });
       duplex.stderr?.on('data', (data: Buffer) => listener.onErrorData?.(data));
       duplex.once('end', () => listener.onEnd?.());
-      void exitCodePromise.then((exitCode) => listener.onClose(exitCode));
+      void exitCodePromise.then((exitCode) => void listener.onClose(exitCode));
     },
     write(data) {
       if (isClosed || !duplex.writable) return Promise.resolve();

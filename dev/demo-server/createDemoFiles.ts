@@ -1,0 +1,36 @@
+import { mkdir, readFile, truncate, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const STEP_COUNT = 6000;
+
+function getLoss(step: number): string {
+  return (1.8 + 2.4 * Math.exp(-step / 900) + 0.02 * Math.sin(step)).toFixed(3);
+}
+
+/** A small training project to browse, preview and download. */
+export async function createDemoFiles(homeDirectory: string): Promise<void> {
+  const steps = Array.from({ length: STEP_COUNT }, (_, index) => index + 1);
+  const files: Record<string, string | Buffer> = {
+    'llm/configs/7b.yaml':
+      'model: decoder-7b\nprecision: bf16\nbatch_size: 256\nlearning_rate: 1.1e-4\nmax_steps: 20000\n',
+    'llm/runs/metrics.csv': `step,loss\n${steps.map((step) => `${step},${getLoss(step)}\n`).join('')}`,
+    'llm/runs/train.log': steps
+      .map((step) => `step ${step} loss ${getLoss(step)} lr 1.1e-4\n`)
+      .join(''),
+    'llm/runs/sample.png': await readFile(path.join(__dirname, '../../mobile/assets/icon.png')),
+    'llm/runs/adapter.safetensors': '',
+    ...Object.fromEntries(
+      steps
+        .slice(0, 12)
+        .map((step) => [`llm/runs/eval-samples/step-${step}.txt`, `loss ${getLoss(step)}\n`]),
+    ),
+  };
+  for (const [relativePath, content] of Object.entries(files)) {
+    const filePath = path.join(homeDirectory, relativePath);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, content);
+  }
+  // Sparse, so that it takes no disk space.
+  await truncate(path.join(homeDirectory, 'llm/runs/adapter.safetensors'), 320_000_000);
+  await mkdir(path.join(homeDirectory, 'llm/runs/tensorboard'), { recursive: true });
+}

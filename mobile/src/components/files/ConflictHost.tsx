@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { formatBytes, formatDate } from '../../services/formatValues';
+import { getConflictKind } from '../../services/transfers/ConflictResolver';
+import type {
+  Conflict,
+  ConflictAnswer,
+  ConflictResolution,
+} from '../../services/transfers/transferTypes';
+import type { FileStatus } from '../../types/files';
+import { AppDialog } from '../ui/AppDialog';
+import { AppText } from '../ui/AppText';
+import type { ButtonProps } from '../ui/Button';
+import { CodeBlock } from '../ui/CodeBlock';
+import { CheckboxRow } from '../ui/ListRow';
+
+const EXPLANATIONS = {
+  files: 'Replace keeps the old file until the new one is complete.',
+  directories: 'Merge adds to the folder, and asks about files that are in both.',
+  mixed: 'One is a file and the other a folder, so neither can replace the other.',
+};
+
+function describeStatus({ kind, size, modifiedAt }: FileStatus): string {
+  return [
+    kind === 'directory' ? 'Folder' : formatBytes(size),
+    ...(modifiedAt > 0 ? [formatDate(modifiedAt)] : []),
+  ].join(' · ');
+}
+
+function ConflictDialog({
+  conflict,
+  respond,
+}: {
+  conflict: Conflict;
+  respond(answer: ConflictAnswer): void;
+}) {
+  const [isAppliedToAll, setIsAppliedToAll] = useState(false);
+  const kind = getConflictKind(conflict);
+  const createAction = (
+    label: string,
+    resolution: ConflictResolution,
+    variant: ButtonProps['variant'],
+  ): ButtonProps => ({
+    label,
+    variant,
+    onPress: () => respond({ resolution, isAppliedToAll }),
+  });
+  const skipAction = createAction('Skip', 'skip', 'secondary');
+  const replaceActions = {
+    files: [createAction('Replace', 'replace', 'destructive')],
+    directories: [createAction('Merge', 'replace', 'primary')],
+    mixed: [],
+  };
+
+  return (
+    <AppDialog
+      title={`${conflict.name} already exists`}
+      subtitle={conflict.destinationDirectory}
+      onDismiss={skipAction.onPress}
+      actions={[
+        skipAction,
+        createAction('Keep both', 'keepBoth', 'secondary'),
+        ...replaceActions[kind],
+      ]}
+    >
+      <CodeBlock label="Already there" text={describeStatus(conflict.existing)} />
+      <CodeBlock label="New" text={describeStatus(conflict.incoming)} />
+      <AppText variant="caption" tone="muted">
+        {EXPLANATIONS[kind]}
+      </AppText>
+      <CheckboxRow
+        isFlush
+        title="Apply to all"
+        value={isAppliedToAll}
+        onChange={setIsAppliedToAll}
+      />
+    </AppDialog>
+  );
+}
+
+/** At the root, because a transfer can meet a conflict while another screen is open. */
+export function ConflictHost() {
+  const request = useStore(useRuntime().files.conflicts.store, ({ requests }) => requests[0]);
+  return request ? (
+    <ConflictDialog key={request.id} conflict={request.question} respond={request.respond} />
+  ) : null;
+}

@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { getOppositeSide, type FileActions } from '../../hooks/useFileActions';
+import { useFileDrag, type PanelHitTester } from '../../hooks/useFileDrag';
+import { useRecord } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { FileWorkspace } from '../../store/fileStores';
+import { createThemedStyles } from '../../theme/useTheme';
+import type { FileSide } from '../../types/files';
+import { DragPreview } from './DragPreview';
+import { FilePanelView } from './FilePanelView';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 520;
+
+interface FilePanelsProps {
+  workspace: FileWorkspace;
+  actions: FileActions;
+  isConnected: boolean;
+}
+
+export function FilePanels({ workspace, actions, isConnected }: FilePanelsProps) {
+  const styles = useStyles();
+  const settings = useRecord(useRuntime().files.settings);
+  const [canStack, setCanStack] = useState(true);
+  const isSideBySide = !canStack || settings.isSideBySide;
+  const remoteRef = useRef<PanelHitTester>(null);
+  const localRef = useRef<PanelHitTester>(null);
+  const { gesture, drag, pointer } = useFileDrag(workspace, actions, {
+    remote: remoteRef,
+    local: localRef,
+  });
+
+  const getPanelProps = (side: FileSide) => ({
+    panel: workspace.panels[side],
+    actions,
+    canStack,
+    isDragging: drag !== null,
+    dropTarget: drag?.target ?? null,
+    // Only one panel has a selection, so the selection bar is never ambiguous.
+    onSelect: () => workspace.panels[getOppositeSide(side)].setSelection([]),
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={[styles.panels, isSideBySide && styles.sideBySide]}
+        onLayout={({ nativeEvent }) =>
+          setCanStack(nativeEvent.layout.width < MIN_SIDE_BY_SIDE_WIDTH)
+        }
+      >
+        <FilePanelView ref={remoteRef} isStale={!isConnected} {...getPanelProps('remote')} />
+        {isSideBySide && <View style={styles.separator} />}
+        <FilePanelView ref={localRef} isStale={false} {...getPanelProps('local')} />
+        {drag && <DragPreview drag={drag} pointer={pointer} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panels: { flex: 1, minHeight: 0 },
+  sideBySide: { flexDirection: 'row' },
+  separator: { width: 1, backgroundColor: colors.border },
+}));

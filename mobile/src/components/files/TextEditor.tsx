@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRuntime } from '../../hooks/useRuntime';
+import { describeFileError } from '../../services/files/describeFileError';
+import { getEntryName } from '../../services/files/paths';
+import type { StagingArea } from '../../services/files/StagingArea';
+import { convertToEditor, saveTextFile } from '../../services/files/textFiles';
+import { MONOSPACE_FONT, space, textVariants } from '../../theme/tokens';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { getErrorCode } from '../../types/errors';
+import { Button } from '../ui/Button';
+import { ScreenHeader } from '../ui/Screen';
+
+interface TextEditorProps {
+  staging: StagingArea;
+  path: string;
+  originalContent: string;
+  onSaved(): void;
+}
+
+export function TextEditor({ staging, path, originalContent, onSaved }: TextEditorProps) {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { prompts, notices } = useRuntime();
+  const [initialText] = useState(() => convertToEditor(originalContent));
+  const [text, setText] = useState(initialText);
+  const [isSaving, setIsSaving] = useState(false);
+  const name = getEntryName(path);
+  useDiscardGuard(text !== initialText);
+
+  async function saveText(isForced: boolean): Promise<void> {
+    setIsSaving(true);
+    try {
+      await saveTextFile(staging, path, { text, originalContent, isForced });
+      notices.showNotice({ text: `Saved ${name}`, tone: 'success' });
+      onSaved();
+    } catch (error) {
+      setIsSaving(false);
+      if (getErrorCode(error) !== 'fileChanged')
+        return notices.showNotice({ text: describeFileError(error), tone: 'error' });
+      const isConfirmed = await prompts.requestConfirmation({
+        title: `${name} has changed`,
+        message: `${describeFileError(error)} Saving now discards that change.`,
+        confirmLabel: 'Overwrite',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      });
+      if (isConfirmed) await saveText(true);
+    }
+  }
+
+  return (
+    <>
+      <ScreenHeader title={name} subtitle="Editing">
+        <Button
+          label="Save"
+          variant="plain"
+          isBusy={isSaving}
+          isDisabled={text === initialText}
+          onPress={() => saveText(false)}
+        />
+      </ScreenHeader>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
+        <TextInput
+          aria-label="File contents"
+          multiline
+          defaultValue={initialText}
+          onChangeText={setText}
+          editable={!isSaving}
+          autoCapitalize="none"
+          autoCorrect={false}
+          spellCheck={false}
+          smartInsertDelete={false}
+          // Turns off iOS smart punctuation, which would replace quotes in code.
+          keyboardType="ascii-capable"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          style={[styles.input, { paddingBottom: bottom + space.lg }]}
+        />
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  input: {
+    ...textVariants.caption,
+    flex: 1,
+    padding: space.lg,
+    fontFamily: MONOSPACE_FONT,
+    color: colors.text,
+    backgroundColor: colors.card,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,123 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import { TextEditor } from '../components/files/TextEditor';
+import { TextPreview } from '../components/files/TextPreview';
+import { Button } from '../components/ui/Button';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
+import { LoadingView, StateView } from '../components/ui/StateView';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useFileActions } from '../hooks/useFileActions';
+import { useFilePreview } from '../hooks/useFilePreview';
+import { useRuntime } from '../hooks/useRuntime';
+import { useScoped } from '../hooks/useSession';
+import { describeFileError } from '../services/files/describeFileError';
+import { getEntryName } from '../services/files/paths';
+import { formatBytes, formatDate } from '../services/formatValues';
+import type { FileWorkspace } from '../store/fileStores';
+import type { RootStackParams } from '../types/navigation';
+
+function FileViewer({
+  workspace,
+  profileId,
+  side,
+  path,
+}: RootStackParams['FileViewer'] & { workspace: FileWorkspace }) {
+  const navigation = useAppNavigation();
+  const actions = useFileActions(profileId, workspace);
+  const staging = workspace.stagingAreas[side];
+  const { preview, reloadPreview } = useFilePreview(staging.fileSystem, path);
+  const [isEditing, setIsEditing] = useState(false);
+  const [isImageBroken, setIsImageBroken] = useState(false);
+  const name = getEntryName(path);
+  const entry = 'status' in preview ? { name, ...preview.status } : null;
+
+  function exportFile() {
+    if (!entry) return;
+    if (side === 'local') return void actions.shareLocalFile(entry);
+    actions.transferEntries(side, [entry]);
+    navigation.goBack();
+  }
+
+  function finishEditing() {
+    setIsEditing(false);
+    reloadPreview();
+    void workspace.panels[side].reloadEntries();
+  }
+
+  if (isEditing && preview.kind === 'text') {
+    return (
+      <TextEditor
+        staging={staging}
+        path={path}
+        originalContent={preview.file.content}
+        onSaved={finishEditing}
+      />
+    );
+  }
+
+  const exportAction =
+    side === 'local'
+      ? ({ label: 'Share', icon: 'share' } as const)
+      : ({ label: 'Download', icon: 'download' } as const);
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        subtitle={
+          entry ? `${formatBytes(entry.size)} · ${formatDate(entry.modifiedAt)}` : undefined
+        }
+      >
+        {preview.kind === 'text' && (
+          <IconButton icon="refresh-cw" label="Reload" onPress={reloadPreview} />
+        )}
+        {preview.kind === 'text' && preview.file.isEditable && (
+          <IconButton icon="edit-2" label="Edit" onPress={() => setIsEditing(true)} />
+        )}
+        {entry && <IconButton {...exportAction} onPress={exportFile} />}
+      </ScreenHeader>
+      {preview.kind === 'loading' && <LoadingView label="Opening the file" />}
+      {preview.kind === 'text' && <TextPreview file={preview.file} />}
+      {preview.kind === 'image' && !isImageBroken && (
+        <Image
+          alt={name}
+          source={{ uri: preview.uri }}
+          resizeMode="contain"
+          onError={() => setIsImageBroken(true)}
+          style={styles.image}
+        />
+      )}
+      {(preview.kind === 'none' || isImageBroken) && (
+        <StateView
+          icon="file"
+          tone="muted"
+          title="No preview"
+          message="Text files and images up to 25 MB can be shown here."
+        >
+          <Button {...exportAction} onPress={exportFile} />
+        </StateView>
+      )}
+      {preview.kind === 'error' && (
+        <StateView
+          icon="alert-triangle"
+          tone="error"
+          title="Could not open the file"
+          message={describeFileError(preview.error)}
+        >
+          <Button label="Try again" icon="refresh-cw" onPress={reloadPreview} />
+        </StateView>
+      )}
+    </>
+  );
+}
+
+export function FileViewerScreen({ route }: NativeStackScreenProps<RootStackParams, 'FileViewer'>) {
+  const workspace = useScoped(useRuntime().files.workspaces, route.params.profileId);
+  return <Screen>{workspace && <FileViewer workspace={workspace} {...route.params} />}</Screen>;
+}
+
+const styles = StyleSheet.create({
+  image: { flex: 1 },
+});

@@ -1,0 +1,145 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { FileEntry, FileSide, FileSystem } from '../../types/files';
+import { isValidEntryName, joinPath } from './paths';
+import { sortEntries, type SortOrder } from './sortEntries';
+
+/** For a symlink, the status is its target's. */
+export type PanelEntry = FileEntry & { isLink?: boolean };
+
+interface FilePanelState {
+  homePath: string;
+  /** Null until the home directory is known. */
+  path: string | null;
+  entries: PanelEntry[];
+  status: 'loading' | 'refreshing' | 'ready' | 'error';
+  error: unknown;
+  selectedNames: ReadonlySet<string>;
+  /** Null while the filter field is hidden. */
+  filter: string | null;
+}
+
+// Each one costs a request. Further links are resolved when they are opened.
+const MAX_RESOLVED_LINK_COUNT = 500;
+
+/** The directory, listing and selection of one panel. */
+export class FilePanel {
+  readonly store = createStore<FilePanelState>(() => ({
+    homePath: '/',
+    path: null,
+    entries: [],
+    status: 'loading',
+    error: null,
+    selectedNames: new Set(),
+    filter: null,
+  }));
+  private requestCount = 0;
+
+  constructor(
+    readonly side: FileSide,
+    readonly fileSystem: FileSystem,
+    private readonly getSortOrder: () => SortOrder,
+  ) {}
+
+  openDirectory(path: string): Promise<void> {
+    this.store.setState({
+      path,
+      entries: [],
+      status: 'loading',
+      selectedNames: new Set(),
+      filter: null,
+    });
+    return this.reloadEntries();
+  }
+
+  /** For pull to refresh, which shows a spinner. */
+  refreshEntries(): Promise<void> {
+    this.store.setState({ status: 'refreshing' });
+    return this.reloadEntries();
+  }
+
+  /** Keeps the old listing on screen meanwhile. Never rejects: the result is in `store`. */
+  async reloadEntries(): Promise<void> {
+    this.requestCount += 1;
+    const requestId = this.requestCount;
+    try {
+      const path = this.store.getState().path ?? (await this.findHomePath());
+      const entries = await sortEntries(await this.listEntries(path), this.getSortOrder());
+      if (requestId !== this.requestCount) return;
+      const { selectedNames } = this.store.getState();
+      const remainingNames = entries
+        .filter(({ name }) => selectedNames.has(name))
+        .map(({ name }) => name);
+      this.store.setState({
+        entries,
+        status: 'ready',
+        error: null,
+        selectedNames: new Set(remainingNames),
+      });
+    } catch (error) {
+      if (requestId === this.requestCount) this.store.setState({ status: 'error', error });
+    }
+  }
+
+  async applySortOrder(): Promise<void> {
+    const { entries } = this.store.getState();
+    const sortedEntries = await sortEntries(entries, this.getSortOrder());
+    if (this.store.getState().entries === entries) this.store.setState({ entries: sortedEntries });
+  }
+
+  toggleSelection(name: string): void {
+    const selectedNames = new Set(this.store.getState().selectedNames);
+    if (!selectedNames.delete(name)) selectedNames.add(name);
+    this.store.setState({ selectedNames });
+  }
+
+  setSelection(names: string[]): void {
+    this.store.setState({ selectedNames: new Set(names) });
+  }
+
+  setFilter(filter: string | null): void {
+    this.store.setState({ filter });
+  }
+
+  getSelectedEntries(): PanelEntry[] {
+    const { entries, selectedNames } = this.store.getState();
+    return entries.filter(({ name }) => selectedNames.has(name));
+  }
+
+  private async findHomePath(): Promise<string> {
+    const homePath = await this.fileSystem.getRealPath('.');
+    this.store.setState(({ path }) => ({ homePath, path: path ?? homePath }));
+    return homePath;
+  }
+
+  private async listEntries(path: string): Promise<PanelEntry[]> {
+    const entries: PanelEntry[] = (await this.fileSystem.listDirectory(path)).filter(({ name }) =>
+      isValidEntryName(name),
+    );
+    const links = entries
+      .filter(({ kind }) => kind === 'symlink')
+      .slice(0, MAX_RESOLVED_LINK_COUNT);
+    await Promise.all(
+      links.map(async (link) => {
+        const targetStatus = await this.fileSystem
+          .getStatus(joinPath(path, link.name))
+          .catch(() => null);
+        Object.assign(link, targetStatus, { isLink: true });
+      }),
+    );
+    return entries;
+  }
+}
+
+export function filterEntries(
+  entries: PanelEntry[],
+  filter: string | null,
+  isHiddenShown: boolean,
+): PanelEntry[] {
+  const searchText = filter?.trim().toLowerCase() ?? '';
+  return entries.filter(
+    ({ name }) =>
+      (isHiddenShown || name[0] !== '.') &&
+      (searchText === '' || name.toLowerCase().includes(searchText)),
+  );
+}

@@ -1,0 +1,89 @@
+import { CodedError } from '../../types/errors';
+import type { FileSystem } from '../../types/files';
+import { readRange, runWithHandle } from './fileOperations';
+import type { StagingArea } from './StagingArea';
+
+/** A larger file shows only its end, and cannot be edited. */
+export const MAX_TEXT_BYTES = 128 * 1024;
+
+export interface TextFile {
+  /** Exactly as stored, or the end of the file when `isTruncated`. */
+  content: string;
+  isTruncated: boolean;
+  /** False when saving could not reproduce the bytes that were not edited. */
+  isEditable: boolean;
+}
+
+/** Returns null for a binary file. */
+export async function readTextFile(fileSystem: FileSystem, path: string): Promise<TextFile | null> {
+  const status = await fileSystem.getStatus(path);
+  if (!status) throw new CodedError('notFound', `File does not exist: path=${path}`);
+  // Opening a FIFO would block the SFTP channel.
+  if (status.kind !== 'file') return null;
+
+  const offset = Math.max(0, status.size - MAX_TEXT_BYTES);
+  const data = await runWithHandle(await fileSystem.openFile(path, 'read'), (handle) =>
+    readRange(handle, offset, MAX_TEXT_BYTES),
+  );
+  if (data.includes(0)) return null;
+  const isTruncated = offset > 0;
+  const text = new TextDecoder('utf-8', { ignoreBOM: true }).decode(data);
+  return {
+    content: isTruncated ? text.slice(text.indexOf('\n') + 1) : text,
+    isTruncated,
+    isEditable:
+      !isTruncated &&
+      !text.includes('\uFFFD') &&
+      convertFromEditor(convertToEditor(text), text) === text,
+  };
+}
+
+/** A text field keeps neither carriage returns nor a byte order mark. */
+export function convertToEditor(content: string): string {
+  return content.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+}
+
+function convertFromEditor(text: string, originalContent: string): string {
+  const byteOrderMark = originalContent.startsWith('\uFEFF') ? '\uFEFF' : '';
+  return byteOrderMark + (originalContent.includes('\r\n') ? text.replace(/\r?\n/g, '\r\n') : text);
+}
+
+/** The lines as a terminal would leave them: no colour codes, and only the last state of a progress bar. */
+export function splitDisplayLines(content: string): string[] {
+  return content
+    .replace(/\u001b\[[\d;?]*[A-Za-z]/g, '')
+    .replace(/\r*\n?$/, '')
+    .split(/\r*\n/)
+    .map((line) => line.slice(line.lastIndexOf('\r') + 1));
+}
+
+/** Rejects with `fileChanged` when the file no longer holds `originalContent`, unless `isForced`. */
+export async function saveTextFile(
+  staging: StagingArea,
+  path: string,
+  { text, originalContent, isForced }: { text: string; originalContent: string; isForced: boolean },
+): Promise<void> {
+  const { fileSystem } = staging;
+  // The target of a symlink is replaced, so that the link keeps working.
+  const realPath = await fileSystem.getRealPath(path);
+  // A rename would succeed even for a read-only file.
+  await (await fileSystem.openFile(realPath, 'write')).close();
+  const mode = (await fileSystem.getStatus(realPath))?.mode ?? null;
+
+  const temporaryPath = staging.reservePath(realPath);
+  try {
+    const data = new TextEncoder().encode(convertFromEditor(text, originalContent));
+    await runWithHandle(await fileSystem.createFile(temporaryPath, mode), (handle) =>
+      handle.write(0, data),
+    );
+    // Contents are compared because SFTP timestamps have a resolution of one second.
+    if (!isForced && (await readTextFile(fileSystem, realPath))?.content !== originalContent) {
+      throw new CodedError('fileChanged', `File changed after it was opened: path=${path}`);
+    }
+    await staging.replaceFile(temporaryPath, realPath);
+    await staging.releasePath(temporaryPath);
+  } catch (error) {
+    await staging.discardFile(temporaryPath);
+    throw error;
+  }
+}

@@ -1,0 +1,70 @@
+export type FileErrorCode =
+  'notFound' | 'permissionDenied' | 'alreadyExists' | 'diskFull' | 'fileOperationFailed';
+
+export type FileSide = 'remote' | 'local';
+
+export interface FileStatus {
+  kind: 'file' | 'directory' | 'symlink' | 'other';
+  size: number;
+  modifiedAt: number;
+  /** Permission bits; null where the file system has none. */
+  mode: number | null;
+}
+
+export interface FileEntry extends FileStatus {
+  name: string;
+}
+
+export interface FileHandle {
+  /** May return fewer than `length` bytes. Returns none at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  write(offset: number, data: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Paths are absolute and use `/`. Methods reject with a `CodedError<FileErrorCode>`. */
+export interface FileSystem {
+  /** Resolves symlinks. `.` is the home directory. */
+  getRealPath(path: string): Promise<string>;
+  /** Follows symlinks. Null when nothing exists at `path`. */
+  getStatus(path: string): Promise<FileStatus | null>;
+  /** Does not follow symlinks. Names are as the file system gave them, and may be hostile. */
+  listDirectory(path: string): Promise<FileEntry[]>;
+  /** Opens an existing file without truncating it. */
+  openFile(path: string, access: 'read' | 'write'): Promise<FileHandle>;
+  /** Creates or truncates a file. A `mode` is applied exactly, whatever the umask. */
+  createFile(path: string, mode: number | null): Promise<FileHandle>;
+  createDirectory(path: string): Promise<void>;
+  /** Removes a file or a symlink. */
+  removeFile(path: string): Promise<void>;
+  /** Removes an empty directory. */
+  removeDirectory(path: string): Promise<void>;
+  /** Never overwrites: rejects with `alreadyExists`. */
+  renameEntry(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Renames over `destinationPath` in one step. Returns false, and does nothing, if unsupported. */
+  overwriteAtomically(sourcePath: string, destinationPath: string): Promise<boolean>;
+}
+
+export interface SftpClient extends FileSystem {
+  close(): void;
+}
+
+export interface LocalFileSystem extends FileSystem {
+  /** A URI that an `Image` or the share sheet can read. */
+  getUri(path: string): string;
+}
+
+export interface PickedFile {
+  name: string;
+  /** Moves the picker's copy to `path` in `localFiles`. */
+  moveTo(path: string): Promise<void>;
+}
+
+export interface FileAdapters {
+  /** The user's files on the device. */
+  localFiles: LocalFileSystem;
+  /** Temporary files, which the OS may delete. */
+  cacheFiles: LocalFileSystem;
+  pickFiles(): Promise<PickedFile[]>;
+  shareFile(uri: string): Promise<void>;
+}
