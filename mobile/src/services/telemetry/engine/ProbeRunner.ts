@@ -1,0 +1,145 @@
+import { CodedError, getErrorCode } from '../../../types/errors';
+import { SSH_TIMEOUT_MS, type SshConnection } from '../../../types/ssh';
+import type { CommandResult, Probe } from './probe';
+import { ProbeShell } from './ProbeShell';
+
+// sshd allows ten session channels by default. Panes, SFTP and actions need the rest.
+const MAX_CHANNEL_COUNT = 4;
+// Most commands end within this time, so a probe that waits longer is behind a slow one.
+const EXTRA_CHANNEL_DELAY_MS = 300;
+// Lets the server report its own kill before the app stops waiting.
+const TIMEOUT_GRACE_MS = 2000;
+const MAX_QUEUE_WAIT_MS = 30_000;
+
+interface Job {
+  probe: Probe<unknown>;
+  queuedAt: number;
+  timer: ReturnType<typeof setTimeout>;
+  resolve(results: CommandResult[]): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Runs probes on up to four channels of one connection, opened on demand. With two or more, the
+ * first is reserved for inline probes. Pass `maxChannelCount` 1 for a one-off scan.
+ */
+export class ProbeRunner {
+  private shells: ProbeShell[] = [];
+  private queue: Job[] = [];
+  private readonly runningJobs = new Map<ProbeShell, Job>();
+  private readonly overdueNames = new Set<string>();
+  private isOpening = false;
+  private isDisposed = false;
+  private dispatchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly connection: SshConnection,
+    private maxChannelCount = MAX_CHANNEL_COUNT,
+  ) {}
+
+  async runProbe<Value>(probe: Probe<Value>): Promise<Value> {
+    if (this.isDisposed) throw createDisposedError();
+    if (this.overdueNames.has(probe.name)) throw createTimeoutError(probe);
+    const results = await new Promise<CommandResult[]>((resolve, reject) => {
+      const timer = setTimeout(() => {
+        this.queue = this.queue.filter((job) => job.timer !== timer);
+        reject(createTimeoutError(probe));
+      }, MAX_QUEUE_WAIT_MS);
+      this.queue.push({ probe, queuedAt: Date.now(), timer, resolve, reject });
+      this.dispatchJobs();
+    });
+    return probe.parse(...results);
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+    clearTimeout(this.dispatchTimer);
+    this.rejectQueue(createDisposedError());
+    this.runningJobs.forEach((job) => clearTimeout(job.timer));
+    this.shells.forEach((shell) => shell.close(createDisposedError()));
+  }
+
+  private dispatchJobs(): void {
+    clearTimeout(this.dispatchTimer);
+    if (this.isDisposed) return;
+    this.closeExcessShells();
+    this.queue = this.queue.filter((job) => {
+      const shell = this.getEligibleShells(job).find((shell) => !this.runningJobs.has(shell));
+      if (shell) this.startJob(shell, job);
+      return !shell;
+    });
+
+    const job = this.queue.find((job) => !job.probe.isInline || this.shells.length === 0);
+    if (!job || this.isOpening || this.shells.length >= this.maxChannelCount) return;
+    const hasEligibleShell = this.getEligibleShells(job).length > 0;
+    const delayMs = hasEligibleShell ? job.queuedAt + EXTRA_CHANNEL_DELAY_MS - Date.now() : 0;
+    if (delayMs > 0) this.dispatchTimer = setTimeout(() => this.dispatchJobs(), delayMs);
+    else void this.openShell();
+  }
+
+  private getEligibleShells({ probe }: Job): ProbeShell[] {
+    return probe.isInline || this.maxChannelCount === 1
+      ? this.shells.slice(0, 1)
+      : this.shells.slice(1);
+  }
+
+  private closeExcessShells(): void {
+    for (const shell of this.shells.slice(this.maxChannelCount)) {
+      if (!this.runningJobs.has(shell)) shell.close(createDisposedError());
+    }
+    this.shells = this.shells.filter((shell) => !shell.isClosed);
+  }
+
+  private async openShell(): Promise<void> {
+    this.isOpening = true;
+    try {
+      const channel = await this.connection.openExec('exec sh');
+      if (this.isDisposed) channel.close();
+      else this.shells.push(new ProbeShell(channel));
+    } catch (error) {
+      if (getErrorCode(error) === 'sessionLimit' && this.shells.length > 0) {
+        // The server is at its limit. Releasing one channel leaves room for a terminal pane.
+        this.maxChannelCount = Math.max(1, this.shells.length - 1);
+      } else {
+        this.rejectQueue(error);
+      }
+    }
+    this.isOpening = false;
+    this.dispatchJobs();
+  }
+
+  private startJob(shell: ProbeShell, job: Job): void {
+    const { name, timeoutMs = SSH_TIMEOUT_MS } = job.probe;
+    let isOverdue = false;
+    clearTimeout(job.timer);
+    job.timer = setTimeout(() => {
+      isOverdue = true;
+      this.overdueNames.add(name);
+      job.reject(createTimeoutError(job.probe));
+    }, timeoutMs + TIMEOUT_GRACE_MS);
+
+    const releaseShell = () => {
+      clearTimeout(job.timer);
+      if (isOverdue) this.overdueNames.delete(name);
+      this.runningJobs.delete(shell);
+      this.dispatchJobs();
+    };
+    this.runningJobs.set(shell, job);
+    shell.runCommands(job.probe).finally(releaseShell).then(job.resolve, job.reject);
+  }
+
+  private rejectQueue(error: unknown): void {
+    for (const job of this.queue.splice(0)) {
+      clearTimeout(job.timer);
+      job.reject(error);
+    }
+  }
+}
+
+function createTimeoutError({ name }: Probe<unknown>): CodedError {
+  return new CodedError('timeout', `Probe did not end in time: name=${name}`);
+}
+
+function createDisposedError(): CodedError {
+  return new CodedError('connectionLost', 'Probe runner is disposed');
+}

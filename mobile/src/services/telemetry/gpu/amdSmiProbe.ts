@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import { createToolError, type CommandResult, type ErrorPatterns, type Probe } from '../engine/probe';
+import { MEBIBYTE, parseJson, parseNumber, scaleValue } from '../parseValues';
+import { createGpu, GPU_TIMEOUT_MS, type GpuProcess, type GpuReport } from './gpu';
+
+export const AMD_ERROR_PATTERNS: ErrorPatterns = [
+  [/Permission (needed|denied)/i, 'gpuPermissionDenied'],
+  [/driver not (initialized|loaded)|not found in modules/i, 'driverNotLoaded'],
+];
+
+const deviceListSchema = z.array(z.looseObject({ gpu: z.number() }));
+// ROCm 7 wraps the list.
+const documentSchema = z.union([
+  deviceListSchema,
+  z.object({ gpu_data: deviceListSchema }).transform((document) => document.gpu_data),
+]);
+
+/** "N/A" can replace a value, an object or a whole section, so no fixed schema fits. */
+function getField(source: unknown, path: string): unknown {
+  return path
+    .split('.')
+    .reduce<unknown>(
+      (value, key) =>
+        typeof value === 'object' && value ? (value as Record<string, unknown>)[key] : undefined,
+      source,
+    );
+}
+
+/** ROCm 6.0 prints bare numbers, and later versions `{ value, unit }`. */
+function getNumber(source: unknown, path: string): number | null {
+  return parseNumber(getField(source, `${path}.value`) ?? getField(source, path));
+}
+
+function getText(source: unknown, path: string): string | null {
+  const value = getField(source, path);
+  return typeof value === 'string' && value !== 'N/A' ? value : null;
+}
+
+function parseOptionalDevices({ output }: CommandResult): z.infer<typeof deviceListSchema> {
+  try {
+    return parseJson(output, documentSchema);
+  } catch {
+    // Older versions lack the subcommand. The readings are still worth showing.
+    return [];
+  }
+}
+
+function parseProcesses(device: unknown): GpuProcess[] | null {
+  const entries = getField(device, 'process_list');
+  if (!Array.isArray(entries)) return null;
+  return entries.flatMap((entry: unknown) => {
+    const pid = getNumber(entry, 'process_info.pid');
+    if (pid === null) return [];
+    const memUsed =
+      getNumber(entry, 'process_info.memory_usage.vram_mem') ??
+      getNumber(entry, 'process_info.mem_usage');
+    return { pid, memUsed, name: getText(entry, 'process_info.name') };
+  });
+}
+
+/** `static` is slow and constant, so its fields are taken from `previous` when there is one. */
+export function createAmdSmiProbe(previous: GpuReport | null): Probe<GpuReport> {
+  return {
+    name: 'amdSmi',
+    timeoutMs: GPU_TIMEOUT_MS,
+    commands: [
+      previous ? ':' : 'amd-smi static --json',
+      'amd-smi process --json',
+      'exec amd-smi metric --usage --mem-usage --temperature --power --json',
+    ],
+    parse(staticResult, processResult, metricResult) {
+      const staticDevices = parseOptionalDevices(staticResult);
+      const processDevices = parseOptionalDevices(processResult);
+      const gpus = parseOptionalDevices(metricResult).map((metrics) => {
+        const facts = staticDevices.find(({ gpu }) => gpu === metrics.gpu);
+        const earlier = previous?.gpus.find(({ index }) => index === metrics.gpu);
+        return createGpu(metrics.gpu, {
+          name: earlier?.name ?? getText(facts, 'asic.market_name') ?? 'AMD GPU',
+          busId: earlier?.busId ?? getText(facts, 'bus.bdf'),
+          powerLimitWatts:
+            earlier?.powerLimitWatts ??
+            getNumber(facts, 'limit.ppt0.socket_power_limit') ??
+            getNumber(facts, 'limit.socket_power') ??
+            getNumber(facts, 'limit.max_power'),
+          util: getNumber(metrics, 'usage.gfx_activity'),
+          // Labelled MB, but counted in MiB.
+          memUsed: scaleValue(getNumber(metrics, 'mem_usage.used_vram'), MEBIBYTE),
+          memTotal: scaleValue(getNumber(metrics, 'mem_usage.total_vram'), MEBIBYTE),
+          tempC:
+            getNumber(metrics, 'temperature.edge') ?? getNumber(metrics, 'temperature.hotspot'),
+          powerWatts: getNumber(metrics, 'power.socket_power'),
+          throttleReasons:
+            getText(metrics, 'power.throttle_status') === 'THROTTLED' ? ['hardware'] : [],
+          processes: parseProcesses(processDevices.find(({ gpu }) => gpu === metrics.gpu)),
+        });
+      });
+      if (gpus.every(({ util, memTotal, tempC }) => (util ?? memTotal ?? tempC) === null)) {
+        // The advice about permissions precedes the JSON.
+        const [advice = ''] = metricResult.output.split(/^[[{]/m, 1);
+        throw createToolError({ ...metricResult, output: advice }, AMD_ERROR_PATTERNS);
+      }
+      const driverVersion = previous?.driverVersion ?? getText(staticDevices[0], 'driver.version');
+      return { tool: 'amd-smi', gpus, driverVersion, unassignedProcesses: [] };
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { Probe } from '../engine/probe';
+import type { ProbeContext } from '../engine/probeContext';
+import { splitLines } from '../parseValues';
+import { createProcessDetailsProbe, type ProcessDetails } from '../processes/processDetailsProbe';
+import type { GpuReport } from './gpu';
+
+const MAX_AGE_MS = 60_000;
+
+export interface GpuProcessDetails {
+  /** Only PIDs that are known to be the GPU's process, and so are safe to signal. */
+  byPid: Map<number, ProcessDetails>;
+  inspectedPids: number[];
+  inspectedAt: number;
+}
+
+function createDeviceHolderProbe(pids: number[]): Probe<number[]> {
+  return {
+    name: 'gpuDeviceHolders',
+    commands: [
+      `for pid in ${pids.join(' ')}; do ls -lq /proc/$pid/fd 2>/dev/null | grep -Eq '/dev/(nvidia|kfd|dri/|dxg)' && echo $pid; done`,
+    ],
+    parse: ({ output }) => splitLines(output).map(Number),
+  };
+}
+
+/** Contacts the server only when the report has a new PID, or once a minute. */
+export async function readGpuProcessDetails(
+  { runner, host }: ProbeContext,
+  report: GpuReport,
+  previous: GpuProcessDetails | null,
+): Promise<GpuProcessDetails> {
+  const processes = report.gpus.flatMap((gpu) => gpu.processes ?? []);
+  const pids = [...new Set([...processes, ...report.unassignedProcesses].map(({ pid }) => pid))].filter(
+    (pid) => pid !== null,
+  );
+  const isCurrent =
+    previous &&
+    Date.now() - previous.inspectedAt < MAX_AGE_MS &&
+    pids.every((pid) => previous.inspectedPids.includes(pid));
+  if (isCurrent) return previous;
+
+  // In a container the driver reports PIDs of the host, which can match unrelated local ones.
+  const localPids =
+    host.isInPidNamespace && pids.length > 0
+      ? await runner.runProbe(createDeviceHolderProbe(pids))
+      : pids;
+  const details =
+    localPids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(localPids)) : [];
+  return {
+    byPid: new Map(details.map((entry) => [entry.pid, entry])),
+    inspectedPids: pids,
+    inspectedAt: Date.now(),
+  };
+}
