@@ -2,5 +2,8 @@ import { startDemoServer, type DemoServer } from './demo-server/startDemoServer'
 
 /** The servers that `npm run dev` lists in the preview. */
 export function startDemoServers(): Promise<DemoServer[]> {
-  return Promise.all([startDemoServer()]);
+  return Promise.all([
+    startDemoServer(),
+    startDemoServer({ name: 'inference', username: 'ops', workloads: 'inference' }),
+  ]);
 }

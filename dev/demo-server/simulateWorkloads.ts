@@ -1,12 +1,109 @@
-import type { DemoHost } from './demoHost';
+import { mkdir } from 'node:fs/promises';
 
-/** 'training' has eight GPUs, two of them free. 'none' has no GPU tool. */
-export type WorkloadPreset = 'training' | 'none';
+import type { DemoHost } from './demoHost';
+import { isolateMachine } from './workloads/isolateMachine';
+import { simulateCluster } from './workloads/simulateCluster';
+import { simulateDatabases } from './workloads/simulateDatabases';
+import { simulateDocker, type SimulatedContainer } from './workloads/simulateDocker';
+import { simulateGpus, type GpuFleet } from './workloads/simulateGpus';
+import { simulateLlmServers } from './workloads/simulateLlmServers';
+import { getStateDirectory, SIMULATION_TICK_MS } from './workloads/toolFiles';
+
+/** 'training' has eight GPUs, two of them free. 'inference' has two. 'none' has no tool at all. */
+export type WorkloadPreset = 'training' | 'inference' | 'none';
+
+const VLLM_JOB = { command: 'VLLM::EngineCore', utilisation: 78, memoryMebibytes: 41_250 };
+
+export const GPU_FLEETS = {
+  training: {
+    name: 'NVIDIA H100 80GB HBM3',
+    memoryMebibytes: 81_559,
+    powerLimitWatts: 700,
+    jobs: [
+      ...[0, 1, 2, 3].map((rank) => ({
+        command: 'python train.py --cfg 7b.yaml',
+        utilisation: 97,
+        memoryMebibytes: 73_110 - 170 * rank,
+      })),
+      { ...VLLM_JOB, memoryMebibytes: 69_400 },
+      { command: 'python eval.py --suite mmlu', utilisation: 64, memoryMebibytes: 28_930 },
+      null,
+      null,
+    ],
+  },
+  inference: {
+    name: 'NVIDIA L40S',
+    memoryMebibytes: 46_068,
+    powerLimitWatts: 350,
+    jobs: [VLLM_JOB, { command: 'ollama runner', utilisation: 55, memoryMebibytes: 6480 }],
+  },
+} satisfies Record<string, GpuFleet>;
+
+function createContainers(vllmPort: number, ollamaPort: number): SimulatedContainer[] {
+  return [
+    {
+      name: 'vllm',
+      image: 'vllm/vllm-openai:v0.11.0',
+      project: 'serving',
+      ports: [vllmPort, 8000],
+      cpuPercent: 212,
+      memory: '18.4GiB',
+      logLines: [
+        'INFO Loading weights took 41.07 seconds',
+        'INFO GPU KV cache size: 412,688 tokens',
+        'INFO Application startup complete.',
+        'INFO Avg generation throughput: 1284.3 tokens/s, Running: 24 reqs, Waiting: 3 reqs',
+      ],
+    },
+    {
+      name: 'ollama',
+      image: 'ollama/ollama:0.12.6',
+      project: 'serving',
+      ports: [ollamaPort, 11434],
+      cpuPercent: 38,
+      memory: '2.1GiB',
+      logLines: ['level=INFO msg="llama runner started in 2.51 seconds"'],
+    },
+    {
+      name: 'redis',
+      image: 'redis:7.4',
+      cpuPercent: 0.8,
+      memory: '96.5MiB',
+      logLines: ['* Ready to accept connections tcp'],
+    },
+    {
+      name: 'tokenize-shards',
+      image: 'pytorch/pytorch:2.8.0-cuda12.8-cudnn9-runtime',
+      isStopped: true,
+      cpuPercent: 740,
+      memory: '31.2GiB',
+      logLines: ['Wrote 512 shards to /data/tokens'],
+    },
+  ];
+}
 
 /** Installs the simulated tools and starts their processes. Resolves with a function that stops them. */
 export async function simulateWorkloads(
-  _host: DemoHost,
-  _preset: WorkloadPreset,
+  host: DemoHost,
+  preset: WorkloadPreset,
 ): Promise<() => Promise<void>> {
-  return async () => {};
+  await mkdir(getStateDirectory(host));
+  isolateMachine(host);
+  if (preset === 'none') return async () => {};
+
+  const llmServers = await simulateLlmServers();
+  const simulations = [
+    llmServers,
+    simulateGpus(host, GPU_FLEETS[preset]),
+    simulateDocker(host, createContainers(llmServers.vllmPort, llmServers.ollamaPort)),
+    simulateDatabases(host),
+  ];
+  simulateCluster(host);
+  const updateSimulations = () => simulations.forEach((simulation) => simulation.update());
+  updateSimulations();
+  const timer = setInterval(updateSimulations, SIMULATION_TICK_MS);
+  return async () => {
+    clearInterval(timer);
+    simulations.forEach((simulation) => simulation.stop());
+  };
 }

@@ -1,3 +1,112 @@
-export function AlertsScreen() {
-  return null;
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import dayjs from 'dayjs';
+import { useState } from 'react';
+
+import { AlertRuleSheet } from '../components/alerts/AlertRuleSheet';
+import { StatusRow } from '../components/monitor/figures';
+import { Button } from '../components/ui/Button';
+import { Callout } from '../components/ui/Callout';
+import type { IconName } from '../components/ui/Icon';
+import { ListRow } from '../components/ui/ListRow';
+import { ListSection } from '../components/ui/ListSection';
+import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { useProfile, useRecord } from '../hooks/useRecord';
+import { useRuntime } from '../hooks/useRuntime';
+import { useIsConnected } from '../hooks/useSession';
+import {
+  ALERT_METRICS,
+  describeEvent,
+  describeRule,
+  findRule,
+  METRIC_DEFINITIONS,
+  type AlertEvent,
+  type AlertMetric,
+  type AlertRule,
+} from '../services/alerts/alertRules';
+import type { RootStackParams } from '../types/navigation';
+
+const METRIC_ICONS: Record<AlertMetric, IconName> = {
+  gpuTemp: 'thermometer',
+  vram: 'cpu',
+  gpuIdle: 'moon',
+  mem: 'layers',
+  disk: 'hard-drive',
+  llmDown: 'message-square',
+};
+
+function renderEvent(event: AlertEvent) {
+  return (
+    <StatusRow
+      key={event.id}
+      name={METRIC_DEFINITIONS[event.ruleMetric].alertTitle}
+      status={event.cleared ? 'Cleared' : 'Active'}
+      tone={event.cleared ? 'muted' : 'warning'}
+      lines={[describeEvent(event), dayjs(event.at).format('D MMM, HH:mm:ss')]}
+    />
+  );
+}
+
+export function AlertsScreen({ route }: NativeStackScreenProps<RootStackParams, 'Alerts'>) {
+  const { profileId } = route.params;
+  const { alerts, prompts, notices } = useRuntime();
+  const profile = useProfile(profileId);
+  const isConnected = useIsConnected(profileId);
+  const savedRules = useRecord(alerts.rules);
+  const events = useRecord(alerts.history).filter((event) => event.profileId === profileId);
+  const [editedRule, setEditedRule] = useState<AlertRule | null>(null);
+
+  async function deleteHistory() {
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `Delete the alert history of ${profile?.name}?`,
+      message: 'Active alerts stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await alerts.deleteHistory(profileId);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Alerts" subtitle={profile?.name} />
+      <ScreenScrollView>
+        <Callout
+          title={isConnected ? undefined : 'Not connected'}
+          message="Alerts run only while the app is open and this server is connected."
+        />
+        <ListSection title="Rules">
+          {ALERT_METRICS.map((metric) => {
+            const rule = findRule(savedRules, profileId, metric);
+            return (
+              <ListRow
+                key={metric}
+                icon={METRIC_ICONS[metric]}
+                title={METRIC_DEFINITIONS[metric].label}
+                subtitle={describeRule(rule)}
+                value={!rule.enabled ? 'Off' : rule.isMuted ? 'Muted' : 'On'}
+                onPress={() => setEditedRule(rule)}
+              />
+            );
+          })}
+        </ListSection>
+        <ListSection title="History">
+          {events.map(renderEvent)}
+          {events.length === 0 && (
+            <ListRow
+              icon="check-circle"
+              title="No alerts yet"
+              subtitle="An alert is listed here when a rule fires."
+            />
+          )}
+        </ListSection>
+        {events.some(({ cleared }) => cleared) && (
+          <Button
+            label="Delete history"
+            variant="secondary"
+            onPress={() => deleteHistory().catch(notices.showError)}
+          />
+        )}
+      </ScreenScrollView>
+      {editedRule && <AlertRuleSheet rule={editedRule} onDismiss={() => setEditedRule(null)} />}
+    </Screen>
+  );
 }

@@ -84,7 +84,15 @@ export function createAlertStore({ records, profiles, notices }: FeatureContext)
       if (transition.kind === 'cleared') return clearAlert();
       const { subjects, value } = transition;
       const at = Date.now();
-      addEvent({ id: createUuid(), profileId, ruleMetric: metric, subjects, value, at, cleared: false });
+      addEvent({
+        id: createUuid(),
+        profileId,
+        ruleMetric: metric,
+        subjects,
+        value,
+        at,
+        cleared: false,
+      });
     });
     return () => {
       stopWatching();
@@ -101,7 +109,10 @@ export function createAlertStore({ records, profiles, notices }: FeatureContext)
         const condition = [rule.enabled, rule.threshold, rule.durationSec].join();
         if (watchers.get(metric)?.condition === condition) continue;
         watchers.get(metric)?.stop?.();
-        watchers.set(metric, { condition, stop: rule.enabled ? startRule(telemetry, rule) : undefined });
+        watchers.set(metric, {
+          condition,
+          stop: rule.enabled ? startRule(telemetry, rule) : undefined,
+        });
       }
     };
     applyRules();

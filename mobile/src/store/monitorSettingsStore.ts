@@ -12,7 +12,12 @@ import type { FeatureContext } from './coreStores';
 
 const storedKeySchema = z.object({ route: z.string(), apiKey: z.string() });
 
-export function createMonitorSettingsStore({ records, profiles, secrets, notices }: FeatureContext) {
+export function createMonitorSettingsStore({
+  records,
+  profiles,
+  secrets,
+  notices,
+}: FeatureContext) {
   /** By profile id. */
   const record = records.defineRecord<Record<string, MonitorSettings>>({
     key: 'monitorSettings',

@@ -1,6 +1,7 @@
 import { createServerTelemetry } from '../services/telemetry/createServerTelemetry';
 import { createAlertStore } from './alertStore';
 import type { FeatureContext } from './coreStores';
+import { createMonitorActions } from './monitorActions';
 import { createMonitorSettingsStore } from './monitorSettingsStore';
 
 export function createMonitorStores(context: FeatureContext) {
@@ -25,5 +26,5 @@ export function createMonitorStores(context: FeatureContext) {
     };
   });
 
-  return { telemetry, monitorSettings, alerts };
+  return { telemetry, monitorSettings, alerts, monitorActions: createMonitorActions(context) };
 }

@@ -1,3 +1,84 @@
-export function ProfileGpuCells(_props: { profileId: string }) {
-  return null;
+import { View } from 'react-native';
+
+import { useIsConnected } from '../../hooks/useSession';
+import { useReading, useTelemetry } from '../../hooks/useTelemetry';
+import { formatNumber } from '../../services/telemetry/formatReadings';
+import { isGpuFree, type Gpu } from '../../services/telemetry/gpu/gpu';
+import { applyOpacity, radius, space } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+
+const CELLS_PER_ROW = 8;
+
+function GpuCell({ gpu }: { gpu: Gpu }) {
+  const styles = useStyles();
+  const isFree = isGpuFree(gpu);
+  const text = gpu.fault !== null ? '!' : isFree ? 'free' : formatNumber(gpu.util);
+  return (
+    <View style={[styles.cell, isFree && styles.freeCell]}>
+      {!isFree && <View style={[styles.fill, { height: `${Math.min(100, gpu.util ?? 0)}%` }]} />}
+      <AppText
+        variant="micro"
+        isBold={!isFree}
+        tone={gpu.fault !== null ? 'error' : isFree ? 'success' : 'text'}
+        maxFontSizeMultiplier={1}
+        numberOfLines={1}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
 }
+
+/** One cell per GPU, filled to its utilisation. */
+export function GpuCells({ gpus, isStale }: { gpus: Gpu[]; isStale: boolean }) {
+  const styles = useStyles();
+  const label = `${gpus.filter(isGpuFree).length} of ${gpus.length} GPUs free${isStale ? ' when last read' : ''}`;
+  return (
+    <View accessible role="img" aria-label={label} style={[styles.rows, isStale && styles.stale]}>
+      {Array.from({ length: Math.ceil(gpus.length / CELLS_PER_ROW) }, (_value, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {gpus.slice(rowIndex * CELLS_PER_ROW, (rowIndex + 1) * CELLS_PER_ROW).map((gpu) => (
+            <GpuCell key={gpu.index} gpu={gpu} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ProfileGpuCells({ profileId }: { profileId: string }) {
+  const { value, error } = useReading(useTelemetry(profileId)?.gpus);
+  const isConnected = useIsConnected(profileId);
+  return value && <GpuCells gpus={value.gpus} isStale={!isConnected || error !== null} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  rows: { gap: space.xs },
+  row: { flexDirection: 'row', gap: space.xs },
+  stale: { opacity: 0.6 },
+  cell: {
+    flex: 1,
+    maxWidth: 64,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.key,
+    backgroundColor: colors.raised,
+  },
+  freeCell: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.success,
+    backgroundColor: 'transparent',
+  },
+  // Translucent, so that one text colour is legible on the fill and beside it in every theme.
+  fill: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: applyOpacity(colors.primaryFill, 0.6),
+  },
+}));

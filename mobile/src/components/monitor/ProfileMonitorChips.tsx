@@ -1,3 +1,31 @@
-export function ProfileMonitorChips(_props: { profileId: string }) {
-  return null;
+import { useIsConnected } from '../../hooks/useSession';
+import { useActiveAlertCount, useReading, useTelemetry } from '../../hooks/useTelemetry';
+import { formatCount } from '../../services/formatValues';
+import { formatNumber } from '../../services/telemetry/formatReadings';
+import { summarizeGpuModels } from '../../services/telemetry/gpu/gpu';
+import { Chip } from '../ui/Chip';
+import { getLlmServerName } from './LlmServerCard';
+
+export function ProfileMonitorChips({ profileId }: { profileId: string }) {
+  const telemetry = useTelemetry(profileId);
+  const isConnected = useIsConnected(profileId);
+  const distribution = useReading(telemetry?.engine.host).value?.distribution;
+  const report = useReading(telemetry?.gpus).value;
+  const llmServer = useReading(telemetry?.llmServers).value?.find(
+    ({ metrics }) => metrics?.outputTokensPerSecond,
+  );
+  const tokenRate = formatNumber(llmServer?.metrics?.outputTokensPerSecond ?? null);
+  const alertCount = useActiveAlertCount(profileId);
+  return (
+    <>
+      {report && <Chip label={summarizeGpuModels(report.gpus)} />}
+      {distribution ? <Chip label={distribution} /> : null}
+      {isConnected && llmServer && (
+        <Chip label={`${getLlmServerName(llmServer)} ${tokenRate} tok/s`} />
+      )}
+      {alertCount > 0 && (
+        <Chip icon="bell" tone="warning" label={formatCount(alertCount, 'alert')} />
+      )}
+    </>
+  );
 }

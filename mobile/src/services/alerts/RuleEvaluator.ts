@@ -10,8 +10,7 @@ export interface Observation {
 }
 
 export type AlertTransition =
-  | { kind: 'fired'; subjects: string[]; value: number }
-  | { kind: 'cleared' };
+  { kind: 'fired'; subjects: string[]; value: number } | { kind: 'cleared' };
 
 /** Turns the samples of one rule into at most one active alert. */
 export class RuleEvaluator {

@@ -44,16 +44,57 @@ interface MetricDefinition {
 }
 
 export const METRIC_DEFINITIONS: Record<AlertMetric, MetricDefinition> = {
-  gpuTemp: { label: 'GPU temperature', alertTitle: 'GPU running hot', unit: '°C', threshold: 85, durationSec: 30 },
-  vram: { label: 'VRAM', alertTitle: 'VRAM nearly full', unit: '%', threshold: 95, durationSec: 30 },
-  gpuIdle: { label: 'Idle GPU', alertTitle: 'GPU idle', unit: '%', firesBelowThreshold: true, threshold: 5, durationSec: 600 },
-  mem: { label: 'Memory', alertTitle: 'Memory nearly full', unit: '%', threshold: 90, durationSec: 30 },
-  disk: { label: 'Disk', alertTitle: 'Disk nearly full', unit: '%', threshold: 90, durationSec: 30 },
+  gpuTemp: {
+    label: 'GPU temperature',
+    alertTitle: 'GPU running hot',
+    unit: '°C',
+    threshold: 85,
+    durationSec: 30,
+  },
+  vram: {
+    label: 'VRAM',
+    alertTitle: 'VRAM nearly full',
+    unit: '%',
+    threshold: 95,
+    durationSec: 30,
+  },
+  gpuIdle: {
+    label: 'Idle GPU',
+    alertTitle: 'GPU idle',
+    unit: '%',
+    firesBelowThreshold: true,
+    threshold: 5,
+    durationSec: 600,
+  },
+  mem: {
+    label: 'Memory',
+    alertTitle: 'Memory nearly full',
+    unit: '%',
+    threshold: 90,
+    durationSec: 30,
+  },
+  disk: {
+    label: 'Disk',
+    alertTitle: 'Disk nearly full',
+    unit: '%',
+    threshold: 90,
+    durationSec: 30,
+  },
   // Its readings are 1 for a server that is down, and 0 otherwise.
-  llmDown: { label: 'LLM server down', alertTitle: 'LLM server down', unit: null, threshold: 0, durationSec: 30 },
+  llmDown: {
+    label: 'LLM server down',
+    alertTitle: 'LLM server down',
+    unit: null,
+    threshold: 0,
+    durationSec: 30,
+  },
 };
 
-export function findRule(savedRules: AlertRule[], profileId: string, metric: AlertMetric): AlertRule {
+export function findRule(
+  savedRules: AlertRule[],
+  profileId: string,
+  metric: AlertMetric,
+): AlertRule {
   const { threshold, durationSec } = METRIC_DEFINITIONS[metric];
   return (
     savedRules.find((rule) => rule.profileId === profileId && rule.metric === metric) ?? {
@@ -77,8 +118,16 @@ export function createRuleFormSchema(metric: AlertMetric) {
       .transform((text) => Number(text.replace(',', '.')))
       .refine((value) => value <= maximum, message);
   return z.object({
-    threshold: createNumberField(/^\d+([.,]\d+)?$/, maxThreshold, `Enter a number from 0 to ${maxThreshold}`),
-    durationSec: createNumberField(/^\d+$/, MAX_DURATION_SECONDS, 'Enter whole seconds, up to 86400'),
+    threshold: createNumberField(
+      /^\d+([.,]\d+)?$/,
+      maxThreshold,
+      `Enter a number from 0 to ${maxThreshold}`,
+    ),
+    durationSec: createNumberField(
+      /^\d+$/,
+      MAX_DURATION_SECONDS,
+      'Enter whole seconds, up to 86400',
+    ),
   });
 }
 

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { getErrorCode } from '../../types/errors';
 import type { ServerSession } from '../sessions/ServerSession';
 import { readContainers } from './containers/containerListProbe';
@@ -54,7 +56,10 @@ export function createServerTelemetry(
     read: ({ runner, host }, previous) => readGpus(runner, host.tools, previous),
   });
   const listeners = engine.createPoller({ intervalMs: DISCOVERY_INTERVAL_MS, read: readListeners });
-  const containers = engine.createPoller({ intervalMs: DISCOVERY_INTERVAL_MS, read: readContainers });
+  const containers = engine.createPoller({
+    intervalMs: DISCOVERY_INTERVAL_MS,
+    read: readContainers,
+  });
   const llmReader = new LlmServerReader({
     listeners,
     containers,
@@ -113,6 +118,8 @@ export function createServerTelemetry(
       postgres: createDatabasePoller('postgres', createPostgresProbe),
       mysql: createDatabasePoller('mysql', createMysqlProbe),
     },
+    /** The action that is under way, such as "Stopping", by container id. */
+    pendingActions: createStore<Partial<Record<string, string>>>(() => ({})),
     forgetLlmServer: (port: number) => llmReader.forgetServer(port),
     dispose: () => engine.dispose(),
   };

@@ -41,7 +41,10 @@ const PROBLEMS: Record<string, [title: string, message: string]> = {
   ],
   clusterForbidden: ['Access forbidden', 'Your account may not list nodes, deployments or pods.'],
   clusterUnauthorized: ['Not signed in to the cluster', 'Renew the credentials that kubectl uses.'],
-  clusterUnreachable: ['The cluster is unreachable', 'kubectl could not connect to its API server.'],
+  clusterUnreachable: [
+    'The cluster is unreachable',
+    'kubectl could not connect to its API server.',
+  ],
   databaseDenied: [
     'Login refused',
     'The app never enters a password. Choose a user who needs none, or save it in ~/.pgpass or ~/.my.cnf on the server.',

@@ -34,7 +34,8 @@ export const DEFAULT_MONITOR_SETTINGS: MonitorSettings = {
 };
 
 const PORT_MESSAGE = 'Enter a port from 1 to 65535';
-const isPortText = (text: string) => /^\d+$/.test(text) && portSchema.safeParse(Number(text)).success;
+const isPortText = (text: string) =>
+  /^\d+$/.test(text) && portSchema.safeParse(Number(text)).success;
 const nameFieldSchema = z.string().trim().max(128, 'Use at most 128 characters');
 
 export const llmEndpointFormSchema = z.object({

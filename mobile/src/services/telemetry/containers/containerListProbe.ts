@@ -26,7 +26,9 @@ export const ENGINE_ERROR_PATTERNS: ErrorPatterns = [
 // `{{json .}}` would make Docker calculate the size of every container.
 const DOCKER_TEMPLATE = `{${['ID', 'Names', 'Image', 'Command', 'State', 'Status', 'Ports']
   .map((field) => `"${field}":{{json .${field}}}`)
-  .join(',')},"Labels":{"${COMPOSE_PROJECT_LABEL}":{{json (.Label "${COMPOSE_PROJECT_LABEL}")}} } }`;
+  .join(
+    ',',
+  )},"Labels":{"${COMPOSE_PROJECT_LABEL}":{{json (.Label "${COMPOSE_PROJECT_LABEL}")}} } }`;
 
 const LIST_FORMATS: Record<ContainerEngine, string> = {
   docker: `'${DOCKER_TEMPLATE}'`,

@@ -18,7 +18,14 @@ export interface ContainerUsage {
 export type ContainerStats = Map<string, ContainerUsage>;
 
 const entrySchema = z.record(z.string(), z.unknown());
-const SECONDS_PER_UNIT: Record<string, number> = { h: 3600, m: 60, s: 1, ms: 1e-3, µs: 1e-6, ns: 1e-9 };
+const SECONDS_PER_UNIT: Record<string, number> = {
+  h: 3600,
+  m: 60,
+  s: 1,
+  ms: 1e-3,
+  µs: 1e-6,
+  ns: 1e-9,
+};
 
 export function getShortId(id: string): string {
   return id.slice(0, 12);
@@ -64,7 +71,13 @@ export function createContainerStatsProbe(
           parseNumber(entry.CPUPerc) ??
           scaleValue(getRate(cpuSeconds, earlier?.cpuSeconds, elapsedSeconds), 100);
         const memLimit = parseSize(limit) || null;
-        stats.set(id, { cpuPct, cpuSeconds, readAt, memLimit, memUsed: memLimit && parseSize(used) });
+        stats.set(id, {
+          cpuPct,
+          cpuSeconds,
+          readAt,
+          memLimit,
+          memUsed: memLimit && parseSize(used),
+        });
       }
       return stats;
     },

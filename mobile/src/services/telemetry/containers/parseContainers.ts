@@ -42,7 +42,12 @@ const podmanPortSchema = z.object({
 });
 // Podman 3.
 const legacyPortSchema = z
-  .object({ hostIP: z.string(), hostPort: z.number(), containerPort: z.number(), protocol: z.string() })
+  .object({
+    hostIP: z.string(),
+    hostPort: z.number(),
+    containerPort: z.number(),
+    protocol: z.string(),
+  })
   .transform((port) => ({
     host_ip: port.hostIP,
     host_port: port.hostPort,
@@ -103,7 +108,10 @@ function findComposeProject(labels: Entry['Labels']): string | null {
   const prefix = `${COMPOSE_PROJECT_LABEL}=`;
   const project =
     typeof labels === 'string'
-      ? labels.split(',').find((label) => label.startsWith(prefix))?.slice(prefix.length)
+      ? labels
+          .split(',')
+          .find((label) => label.startsWith(prefix))
+          ?.slice(prefix.length)
       : labels?.[COMPOSE_PROJECT_LABEL];
   return project || null;
 }

@@ -31,7 +31,7 @@ export function createMysqlProbe(
     commands: [wrapClientScript(buildScript(settings), settings)],
     parse(result) {
       const rows = splitLines(requireOutput(result, ERROR_PATTERNS));
-      const variables = new Map(rows.map((row) => row.split('\t') as [string, string?]));
+      const variables = new Map(rows.map((row) => row.split('\t') as [string, string]));
       const getNumber = (name: string) => parseNumber(variables.get(name));
       const version = variables.get('version');
       if (!version) throw new ToolError('malformedOutput', result.output);

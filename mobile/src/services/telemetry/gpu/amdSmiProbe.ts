@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { createToolError, type CommandResult, type ErrorPatterns, type Probe } from '../engine/probe';
+import {
+  createToolError,
+  type CommandResult,
+  type ErrorPatterns,
+  type Probe,
+} from '../engine/probe';
 import { MEBIBYTE, parseJson, parseNumber, scaleValue } from '../parseValues';
 import { createGpu, GPU_TIMEOUT_MS, type GpuProcess, type GpuReport } from './gpu';
 

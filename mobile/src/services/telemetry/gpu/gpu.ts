@@ -65,7 +65,8 @@ export function createGpu(index: number, fields: Partial<Gpu>): Gpu {
 
 /** A GPU with unknown readings or any compute process is not free. */
 export function isGpuFree({ util, memUsed, memTotal, processes }: Gpu): boolean {
-  if (util === null || memUsed === null || memTotal === null || processes?.length !== 0) return false;
+  if (util === null || memUsed === null || memTotal === null || processes?.length !== 0)
+    return false;
   return util < FREE_MAX_UTILISATION && memUsed < memTotal * FREE_MAX_MEMORY_FRACTION;
 }
 

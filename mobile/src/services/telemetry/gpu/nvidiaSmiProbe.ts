@@ -7,7 +7,10 @@ const FORMAT_OPTION = '--format=csv,noheader,nounits';
 const CORRUPTED_INFOROM_EXIT_CODE = 14;
 const ERROR_PATTERNS: ErrorPatterns = [
   [/version mismatch/i, 'driverMismatch'],
-  [/couldn't communicate with the NVIDIA driver|Driver Not Loaded|libnvidia-ml/i, 'driverNotLoaded'],
+  [
+    /couldn't communicate with the NVIDIA driver|Driver Not Loaded|libnvidia-ml/i,
+    'driverNotLoaded',
+  ],
   [/Insufficient Permissions|access blocked/i, 'gpuPermissionDenied'],
   [/No devices were found/i, 'noGpus'],
 ];

@@ -30,9 +30,9 @@ export async function readGpuProcessDetails(
   previous: GpuProcessDetails | null,
 ): Promise<GpuProcessDetails> {
   const processes = report.gpus.flatMap((gpu) => gpu.processes ?? []);
-  const pids = [...new Set([...processes, ...report.unassignedProcesses].map(({ pid }) => pid))].filter(
-    (pid) => pid !== null,
-  );
+  const pids = [
+    ...new Set([...processes, ...report.unassignedProcesses].map(({ pid }) => pid)),
+  ].filter((pid) => pid !== null);
   const isCurrent =
     previous &&
     Date.now() - previous.inspectedAt < MAX_AGE_MS &&

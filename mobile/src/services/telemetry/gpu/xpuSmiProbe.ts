@@ -62,7 +62,9 @@ export function createXpuSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
         // The short device list has no memory size. Below 1 % the quotient is too coarse.
         const memTotal =
           device?.memTotal ??
-          (usedFraction !== null && usedFraction >= 0.01 ? scaleValue(memUsed, 1 / usedFraction) : null);
+          (usedFraction !== null && usedFraction >= 0.01
+            ? scaleValue(memUsed, 1 / usedFraction)
+            : null);
         gpusByIndex.set(
           index,
           createGpu(index, {

@@ -8,6 +8,12 @@ export interface ChartPoint {
   value: number;
 }
 
+interface Bucket {
+  index: number;
+  low: ChartPoint;
+  high: ChartPoint;
+}
+
 // Samples further apart than this are not joined, and a touch between them finds none.
 const MAX_SAMPLE_SPACING_MS = 15_000;
 
@@ -23,7 +29,7 @@ export function buildSegments(
 ): ChartPoint[][] {
   const segments: ChartPoint[][] = [];
   let segment: ChartPoint[] = [];
-  let bucket: { index: number; low: ChartPoint; high: ChartPoint } | null = null;
+  let bucket = null as Bucket | null;
   let previousTime = -Infinity;
 
   const flushBucket = () => {

@@ -109,17 +109,22 @@ function getPodStatus({ metadata, status = {} }: z.infer<typeof podSchema>): str
 }
 
 export function createNodesProbe() {
-  return createKubectlProbe('nodes', null, nodeSchema, ({ metadata, spec, status }): ClusterNode => {
-    const readiness = status?.conditions?.find(({ type }) => type === 'Ready')?.status;
-    const [product] = Object.values(metadata.labels ?? {});
-    return {
-      name: metadata.name,
-      status: readiness === 'True' ? 'Ready' : readiness === 'False' ? 'NotReady' : 'Unknown',
-      isCordoned: spec?.unschedulable === 'true',
-      gpuCount: sumCounts(Object.values(status?.allocatable ?? {})),
-      gpuProduct: product?.replace(/[-_]/g, ' ') ?? null,
-    };
-  });
+  return createKubectlProbe(
+    'nodes',
+    null,
+    nodeSchema,
+    ({ metadata, spec, status }): ClusterNode => {
+      const readiness = status?.conditions?.find(({ type }) => type === 'Ready')?.status;
+      const [product] = Object.values(metadata.labels ?? {});
+      return {
+        name: metadata.name,
+        status: readiness === 'True' ? 'Ready' : readiness === 'False' ? 'NotReady' : 'Unknown',
+        isCordoned: spec?.unschedulable === 'true',
+        gpuCount: sumCounts(Object.values(status?.allocatable ?? {})),
+        gpuProduct: product?.replace(/[-_]/g, ' ') ?? null,
+      };
+    },
+  );
 }
 
 export function createDeploymentsProbe(namespace: string | null) {
@@ -144,7 +149,8 @@ export function createPodsProbe(namespace: string | null) {
       name: metadata.name,
       namespace: metadata.namespace ?? '',
       status: getPodStatus(pod),
-      message: status?.conditions?.find(({ reason }) => reason === 'Unschedulable')?.message ?? null,
+      message:
+        status?.conditions?.find(({ reason }) => reason === 'Unschedulable')?.message ?? null,
       nodeName: spec.nodeName ?? null,
       readyCount: statuses.filter(({ ready }) => ready === 'true').length,
       containerCount: spec.containers.length,

@@ -53,7 +53,9 @@ export function createKubectlProbe<Item, Value>(
     parse(result) {
       // Forbidden exits with 1 and still prints a valid, empty list.
       const { items } = parseJson(requireOutput(result, ERROR_PATTERNS), listSchema.partial());
-      return flatMapInBatches(items ?? [], (item) => [convertItem(parseWithSchema(item, itemSchema))]);
+      return flatMapInBatches(items ?? [], (item) => [
+        convertItem(parseWithSchema(item, itemSchema)),
+      ]);
     },
   };
 }

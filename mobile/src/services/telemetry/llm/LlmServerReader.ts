@@ -76,7 +76,8 @@ export class LlmServerReader {
     const socketKey = sockets.map(({ inode }) => inode).join();
     if (this.processCache?.socketKey !== socketKey) {
       const pids = await runner.runProbe(candidateProbe);
-      const processes = pids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(pids)) : [];
+      const processes =
+        pids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(pids)) : [];
       this.processCache = { socketKey, processes };
     }
     return this.processCache.processes;

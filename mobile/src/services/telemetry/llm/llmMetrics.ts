@@ -95,7 +95,11 @@ function getFirstTokenMs(totals: Totals, previous: LlmMetrics | null): number | 
   return scaleValue(seconds, 1000 / requestCount);
 }
 
-export function parseLlmMetrics(text: string, previous: LlmMetrics | null, readAt: number): LlmMetrics {
+export function parseLlmMetrics(
+  text: string,
+  previous: LlmMetrics | null,
+  readAt: number,
+): LlmMetrics {
   const { totals, modelNames } = parseSeries(text);
   const elapsedSeconds = (readAt - (previous?.readAt ?? 0)) / 1000;
   const getSeriesRate = (key: SeriesKey) => {

@@ -53,7 +53,8 @@ async function readModels(
 ): Promise<Pick<LlmServer, 'health' | 'models'>> {
   const healthPath = kind && LLM_KINDS[kind].healthPath;
   const reportedHealth = healthPath ? getHealth(await readPath(healthPath)) : 'healthy';
-  if (reportedHealth !== 'healthy' || kind === 'triton') return { health: reportedHealth, models: [] };
+  if (reportedHealth !== 'healthy' || kind === 'triton')
+    return { health: reportedHealth, models: [] };
 
   const modelsPath = kind === 'ollama' ? '/api/tags' : kind === 'tgi' ? '/info' : '/v1/models';
   const response = await readPath(modelsPath);
@@ -62,7 +63,8 @@ async function readModels(
   if (kind === 'ollama') {
     return { health, models: parseOllamaModels(response.body, (await readPath('/api/ps')).body) };
   }
-  const models = kind === 'tgi' ? parseTgiModels(response.body) : parseOpenAiModels(response.body).models;
+  const models =
+    kind === 'tgi' ? parseTgiModels(response.body) : parseOpenAiModels(response.body).models;
   return { health, models };
 }
 

@@ -29,7 +29,9 @@ function parseAddress(hex: string): string {
       .map((byte) => parseInt(byte, 16))
       .join('.');
   }
-  const groups = (bytes.join('').match(/.{4}/g) ?? []).map((group) => parseInt(group, 16).toString(16));
+  const groups = (bytes.join('').match(/.{4}/g) ?? []).map((group) =>
+    parseInt(group, 16).toString(16),
+  );
   return groups.join(':').replace(/(^|:)0(:0)+(:|$)/, '::');
 }
 

@@ -27,7 +27,10 @@ const COMMAND_LINE_FILTER = String.raw`tr '\000\r\t' '   ' | awk '{
 
 function indexByPid(output: string): Map<number, string> {
   return new Map(
-    splitLines(output).map((line) => [parseInt(line, 10), line.slice(line.indexOf(' ') + 1).trim()]),
+    splitLines(output).map((line) => [
+      parseInt(line, 10),
+      line.slice(line.indexOf(' ') + 1).trim(),
+    ]),
   );
 }
 

@@ -25,10 +25,7 @@ export type ProcessSortKey = 'cpu' | 'memory' | 'pid' | 'command';
 
 export const processListProbe: Probe<{ stats: ProcessStat[]; uptimeSeconds: number }> = {
   name: 'processList',
-  commands: [
-    'cd /proc; read -r uptime _ <uptime; echo $uptime',
-    buildStatCommand('[0-9]*/stat'),
-  ],
+  commands: ['cd /proc; read -r uptime _ <uptime; echo $uptime', buildStatCommand('[0-9]*/stat')],
   parse: async (uptime, stats) => ({
     uptimeSeconds: parseNumber(uptime.output) ?? 0,
     stats: await flatMapInBatches(stats.output.split('\n'), parseStatLine, ROW_BATCH_SIZE),

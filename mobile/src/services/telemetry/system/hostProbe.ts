@@ -100,8 +100,12 @@ export function parseSensors(output: string): Sensor[] {
     return [{ label: `${chipName} ${label}`.trim(), path }];
   });
   return sensors.slice(0, MAX_SENSOR_COUNT).map((sensor, index) => {
-    const earlierCount = sensors.slice(0, index).filter(({ label }) => label === sensor.label).length;
-    return earlierCount > 0 ? { ...sensor, label: `${sensor.label} (${earlierCount + 1})` } : sensor;
+    const earlierCount = sensors
+      .slice(0, index)
+      .filter(({ label }) => label === sensor.label).length;
+    return earlierCount > 0
+      ? { ...sensor, label: `${sensor.label} (${earlierCount + 1})` }
+      : sensor;
   });
 }
 

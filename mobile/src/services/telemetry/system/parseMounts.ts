@@ -9,7 +9,8 @@ export interface Mount {
 const MAX_MOUNT_COUNT = 32;
 const NETWORK_TYPE =
   /^(nfs4?|cifs|smb3|ceph|lustre|gpfs|beegfs|wekafs|9p|virtiofs|fuse(\.(sshfs|glusterfs|juicefs|mfs|ceph-fuse|mergerfs))?)$/;
-const SYSTEM_PATH = /^\/(proc|sys|dev|etc|snap|run(?!\/media)|var\/lib\/(docker|kubelet|containers))\//;
+const SYSTEM_PATH =
+  /^\/(proc|sys|dev|etc|snap|run(?!\/media)|var\/lib\/(docker|kubelet|containers))\//;
 
 /** The writable file systems in /proc/self/mounts that hold data, each at its shortest path. */
 export function parseMounts(text: string): Mount[] {

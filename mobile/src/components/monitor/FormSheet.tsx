@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Stack';
+
+interface FormSheetProps<Input extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  /** The sheet closes when this resolves. After a rejection it stays, with its text. */
+  onSave(values: Output): Promise<void>;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet. It asks before typed text is discarded. */
+export function FormSheet<Input extends FieldValues, Output>({
+  title,
+  form,
+  onSave,
+  onDismiss,
+  children,
+}: FormSheetProps<Input, Output>) {
+  const { notices, prompts } = useRuntime();
+  const { isDirty, isSubmitting } = form.formState;
+  const submitForm = form.handleSubmit((values) => onSave(values).then(onDismiss));
+
+  async function dismissSheet() {
+    const canDismiss =
+      !isDirty ||
+      (await prompts.requestConfirmation({
+        title: 'Discard changes?',
+        message: 'Your changes have not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canDismiss) onDismiss();
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onDismiss={() => void dismissSheet()}
+      footer={
+        <Button
+          label="Save"
+          isBusy={isSubmitting}
+          onPress={() => submitForm().catch(notices.showError)}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <Column gap="md">{children}</Column>
+      </FormProvider>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,141 @@
+import type { ReactNode } from 'react';
+
+import { useRecord } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import { findRule } from '../../services/alerts/alertRules';
+import {
+  formatMemoryUsage,
+  formatNumber,
+  formatPercent,
+  formatQuantity,
+} from '../../services/telemetry/formatReadings';
+import {
+  isGpuFree,
+  shortenGpuName,
+  type Gpu,
+  type ThrottleReason,
+} from '../../services/telemetry/gpu/gpu';
+import { getVramPercent } from '../../services/telemetry/history/chartSeries';
+import type { Tone } from '../../theme/themes';
+import { createThemedStyles } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { Gauge, TitleRow } from './figures';
+
+interface GpuNote {
+  icon: IconName;
+  tone: Tone;
+  text: string;
+}
+
+const THROTTLE_NOTES: Record<ThrottleReason, GpuNote> = {
+  heat: { icon: 'thermometer', tone: 'warning', text: 'Slowed down by heat' },
+  powerSupply: { icon: 'zap-off', tone: 'warning', text: 'Slowed down by the power supply' },
+  hardware: {
+    icon: 'alert-triangle',
+    tone: 'warning',
+    text: 'Slowed down to protect the hardware',
+  },
+  powerLimit: { icon: 'zap', tone: 'muted', text: 'Held at its power limit' },
+  clockSetting: { icon: 'sliders', tone: 'muted', text: 'Held back by a clock setting' },
+};
+
+function getNotes(gpu: Gpu): GpuNote[] {
+  const notes = gpu.throttleReasons.map((reason) => THROTTLE_NOTES[reason]);
+  if (isGpuFree(gpu)) notes.push({ icon: 'check-circle', tone: 'success', text: 'Free' });
+  if (gpu.isMigEnabled) {
+    notes.push({ icon: 'grid', tone: 'muted', text: 'Split with MIG, which hides utilisation' });
+  }
+  return notes;
+}
+
+interface GpuCardProps {
+  profileId: string;
+  gpu: Gpu;
+  /** The chart shows this GPU alone. */
+  isSelected: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCardProps) {
+  const styles = useStyles();
+  const { threshold } = findRule(useRecord(useRuntime().alerts.rules), profileId, 'gpuTemp');
+  const title = `GPU ${gpu.index}`;
+  if (gpu.fault !== null) {
+    return (
+      <Callout
+        tone="error"
+        title={`${title} is not responding`}
+        message={`${gpu.busId}: ${gpu.fault}`}
+      />
+    );
+  }
+
+  const vramPercent = getVramPercent(gpu);
+  const temperature = formatQuantity(gpu.tempC, ' °C');
+  const memory =
+    gpu.memUsed === null ? 'VRAM unknown' : formatMemoryUsage(gpu.memUsed, gpu.memTotal);
+  const power =
+    gpu.powerLimitWatts === null
+      ? formatQuantity(gpu.powerWatts, ' W')
+      : `${formatNumber(gpu.powerWatts)} / ${formatQuantity(gpu.powerLimitWatts, ' W')}`;
+  const utilisation = gpu.util === null ? 'unknown' : formatPercent(gpu.util);
+  return (
+    <Card style={isSelected && styles.selected}>
+      <Touchable
+        label={`${title}, utilisation ${utilisation}, ${memory}, ${temperature}, ${power}`}
+        accessibilityHint="Shows this GPU alone in the chart"
+        aria-selected={isSelected}
+        onPress={onPress}
+      >
+        <Row gap="md">
+          <Gauge label={`${title} utilisation`} percent={gpu.util} />
+          <Column isFlexible gap="xs">
+            <TitleRow title={title} note={shortenGpuName(gpu.name)}>
+              <AppText
+                variant="caption"
+                isMonospace
+                tone={(gpu.tempC ?? 0) > threshold ? 'warning' : 'text'}
+              >
+                {temperature}
+              </AppText>
+            </TitleRow>
+            <ProgressBar
+              label={`${title} memory`}
+              tone="vram"
+              fraction={vramPercent && vramPercent / 100}
+            />
+            <Row isWrapping style={styles.figures}>
+              {[memory, power].map((text, index) => (
+                <AppText key={index} variant="micro" tone="muted" isMonospace>
+                  {text}
+                </AppText>
+              ))}
+            </Row>
+          </Column>
+        </Row>
+      </Touchable>
+      {getNotes(gpu).map(({ icon, tone, text }) => (
+        <Row key={text}>
+          <Icon name={icon} size={15} tone={tone} />
+          <AppText variant="caption" tone={tone} style={styles.noteText}>
+            {text}
+          </AppText>
+        </Row>
+      ))}
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  selected: { borderColor: colors.primary },
+  figures: { justifyContent: 'space-between', rowGap: 0 },
+  noteText: { flex: 1 },
+}));

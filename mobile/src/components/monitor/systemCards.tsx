@@ -1,0 +1,195 @@
+import { View } from 'react-native';
+
+import { usePolledReading, useReading } from '../../hooks/useTelemetry';
+import { formatBytes, formatCount, formatDuration } from '../../services/formatValues';
+import type { ServerTelemetry } from '../../services/telemetry/createServerTelemetry';
+import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
+import type { Reading } from '../../services/telemetry/engine/Poller';
+import {
+  formatMemoryUsage,
+  formatPercent,
+  formatQuantity,
+  UNKNOWN_TEXT,
+} from '../../services/telemetry/formatReadings';
+import { getPercent } from '../../services/telemetry/parseValues';
+import type { SystemSample } from '../../services/telemetry/system/systemProbe';
+import { createThemedStyles } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Stack';
+import { FactRow, Gauge, TitleRow, UsageRow } from './figures';
+
+interface TelemetryProps {
+  telemetry: ServerTelemetry;
+}
+interface SampleProps {
+  sample: SystemSample;
+}
+
+function Note({ text }: { text: string }) {
+  return (
+    <AppText variant="caption" tone="muted">
+      {text}
+    </AppText>
+  );
+}
+
+/** Says why a card has no current value. */
+function ReadingNote({ reading, subject }: { reading: Reading<unknown>; subject: string }) {
+  if (reading.error === null) return reading.value === null ? <Note text="Reading…" /> : null;
+  return (
+    <AppText variant="caption" tone="warning">
+      {subject}: {describeTelemetryError(reading.error).title.toLowerCase()}
+    </AppText>
+  );
+}
+
+export function CpuCard({ telemetry, sample }: TelemetryProps & SampleProps) {
+  const styles = useStyles();
+  const host = useReading(telemetry.engine.host).value;
+  const cores = usePolledReading(telemetry.activity).value?.cores ?? [];
+  const quota = host?.cgroup.coreCount;
+  const coreCount = quota ? Number(quota.toFixed(1)) : host?.coreCount;
+  const coreText = coreCount ? formatCount(coreCount, 'core') : undefined;
+  const loadText = sample.loadAverages.map((load) => load?.toFixed(2) ?? UNKNOWN_TEXT).join(' ');
+  return (
+    <Card>
+      <Row gap="md">
+        <Gauge label="CPU" percent={sample.cpuPct} />
+        <Column isFlexible>
+          <TitleRow title="CPU" note={quota ? `limit of ${coreText}` : coreText} />
+          <FactRow label="Load" value={loadText} />
+          <FactRow label="Uptime" value={formatDuration(sample.uptimeSeconds)} />
+        </Column>
+      </Row>
+      {cores.length > 1 && (
+        <View accessible role="img" aria-label="Use of each core" style={styles.cores}>
+          {cores.map(({ usedPct }, index) => (
+            <View key={index} style={[styles.core, cores.length > 32 && styles.smallCore]}>
+              <View style={[styles.coreFill, { height: `${usedPct ?? 0}%` }]} />
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function MemoryCard({ sample }: SampleProps) {
+  const { memUsed, memTotal, swapUsed, swapTotal, isMemoryLimited } = sample;
+  return (
+    <Card>
+      <TitleRow title="Memory" note={isMemoryLimited ? 'container limit' : undefined} />
+      <UsageRow
+        label="RAM"
+        tone="vram"
+        value={formatMemoryUsage(memUsed, memTotal)}
+        percent={getPercent(memUsed, memTotal)}
+      />
+      {swapTotal === 0 ? (
+        <FactRow label="Swap" value="off" />
+      ) : (
+        <UsageRow
+          label="Swap"
+          tone="info"
+          value={formatMemoryUsage(swapUsed, swapTotal)}
+          percent={getPercent(swapUsed, swapTotal)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function DisksCard({ telemetry }: TelemetryProps) {
+  const local = useReading(telemetry.disks);
+  const network = usePolledReading(telemetry.networkDisks);
+  const disks = [local, network].flatMap(({ value, error }) =>
+    (value ?? []).map((disk) => ({ ...disk, isKnown: error === null })),
+  );
+  return (
+    <Card>
+      <TitleRow title="Disks" />
+      {disks.map(({ path, usedBytes, totalBytes, usedPct, isKnown }) => (
+        <UsageRow
+          key={path}
+          label={path}
+          percent={isKnown ? usedPct : null}
+          value={
+            isKnown
+              ? `${formatBytes(totalBytes - usedBytes)} free · ${formatPercent(usedPct)}`
+              : UNKNOWN_TEXT
+          }
+        />
+      ))}
+      {local.value !== null && disks.length === 0 && <Note text="No writable disk is mounted." />}
+      <ReadingNote reading={local} subject="Local disks" />
+      {network.error !== null && <ReadingNote reading={network} subject="Network mounts" />}
+    </Card>
+  );
+}
+
+function formatRate(bytesPerSecond: number | null): string {
+  return bytesPerSecond === null ? UNKNOWN_TEXT : `${formatBytes(bytesPerSecond)}/s`;
+}
+
+export function NetworkCard({ telemetry }: TelemetryProps) {
+  const activity = useReading(telemetry.activity);
+  return (
+    <Card>
+      <TitleRow title="Network" />
+      {activity.value?.interfaces.map(({ name, receivedPerSecond, sentPerSecond }) => (
+        <FactRow
+          key={name}
+          label={name}
+          value={`↓ ${formatRate(receivedPerSecond)}  ↑ ${formatRate(sentPerSecond)}`}
+        />
+      ))}
+      {activity.value?.interfaces.length === 0 && <Note text="No interface has carried traffic." />}
+      <ReadingNote reading={activity} subject="Network" />
+    </Card>
+  );
+}
+
+export function SensorsCard({ sample }: SampleProps) {
+  const sensors = Object.entries(sample.temps);
+  return (
+    <Card>
+      <TitleRow title="Temperatures" />
+      {sensors.map(([label, temperature]) => (
+        <FactRow key={label} label={label} value={formatQuantity(temperature, ' °C')} />
+      ))}
+      {sensors.length === 0 && <Note text="This server exposes no thermal sensors." />}
+    </Card>
+  );
+}
+
+export function UsersCard({ telemetry }: TelemetryProps) {
+  const activity = useReading(telemetry.activity);
+  const users = activity.value?.users;
+  return (
+    <Card>
+      <TitleRow title="Logged-in users" />
+      {users?.map(({ name, sessionCount }) => (
+        <FactRow key={name} label={name} value={formatCount(sessionCount, 'session')} />
+      ))}
+      {users?.length === 0 && <Note text="No login is recorded." />}
+      {users === null && <Note text="who: tool not found on server" />}
+      <ReadingNote reading={activity} subject="Users" />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cores: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  core: {
+    flexGrow: 1,
+    minWidth: 5,
+    height: 22,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: 3,
+    backgroundColor: colors.border,
+  },
+  smallCore: { flexGrow: 0, width: 7, height: 14, borderRadius: 1 },
+  coreFill: { backgroundColor: colors.primary },
+}));

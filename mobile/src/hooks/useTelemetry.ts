@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+
+import type { AlertEvent } from '../services/alerts/alertRules';
+import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
+import { EMPTY_READING, type Reading } from '../services/telemetry/engine/Poller';
+import { useRuntime } from './useRuntime';
+import { useScoped } from './useSession';
+
+export interface ReadingSource<Value> {
+  store: StoreApi<Reading<Value>>;
+  retain(intervalMs?: number): () => void;
+  refresh(): Promise<void>;
+}
+
+const emptyStore = createStore(() => EMPTY_READING);
+
+/** Undefined while the profile has no open session. */
+export function useTelemetry(profileId: string): ServerTelemetry | undefined {
+  return useScoped(useRuntime().telemetry, profileId);
+}
+
+/** Follows a poller without causing it to poll. */
+export function useReading<Value>(poller: ReadingSource<Value> | undefined): Reading<Value> {
+  return useStore<StoreApi<Reading<Value>>>(
+    poller?.store ?? (emptyStore as StoreApi<Reading<Value>>),
+  );
+}
+
+/** Follows a poller, and keeps it polling while the component is mounted. */
+export function usePolledReading<Value>(
+  poller: ReadingSource<Value>,
+  intervalMs?: number,
+): Reading<Value> {
+  useEffect(() => poller.retain(intervalMs), [poller, intervalMs]);
+  return useReading(poller);
+}
+
+export function useActiveAlertCount(profileId: string): number {
+  const isActive = (event: AlertEvent) => event.profileId === profileId && !event.cleared;
+  return useStore(useRuntime().alerts.history.store, ({ value }) => value.filter(isActive).length);
+}

@@ -1,0 +1,121 @@
+import {
+  createContainerActionProbe,
+  type ContainerAction,
+} from '../services/telemetry/containers/containerCommands';
+import type { Container } from '../services/telemetry/containers/parseContainers';
+import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
+import { describeTelemetryError } from '../services/telemetry/describeTelemetryError';
+import type { ProcessRef } from '../services/telemetry/processes/processDetailsProbe';
+import {
+  createSignalProbe,
+  type KillSignal,
+  type SignalOutcome,
+} from '../services/telemetry/processes/signalProbe';
+import type { CoreStores } from './coreStores';
+import type { Notice } from './noticeStore';
+
+const MAX_DETAIL_LENGTH = 300;
+
+const OUTCOME_NOTICES: Record<SignalOutcome, Notice> = {
+  ended: { tone: 'success', text: 'The process has ended.' },
+  stillRunning: {
+    tone: 'error',
+    text: 'The process is still there after SIGKILL. It is probably stuck in a driver or on a disk.',
+  },
+  processChanged: {
+    tone: 'error',
+    text: 'Not killed: process changed. It has ended, or its PID now belongs to another process.',
+  },
+  notPermitted: { tone: 'error', text: 'Not killed: the process belongs to another user.' },
+};
+
+export const CONTAINER_ACTION_TEXT: Record<
+  ContainerAction,
+  { label: string; effect: string; progress: string; result: string }
+> = {
+  start: {
+    label: 'Start',
+    effect: 'It runs its command again.',
+    progress: 'Starting',
+    result: 'Started',
+  },
+  stop: {
+    label: 'Stop',
+    effect: 'It is asked to shut down, and killed if it takes too long.',
+    progress: 'Stopping',
+    result: 'Stopped',
+  },
+  restart: {
+    label: 'Restart',
+    effect: 'It stops and starts again. Requests in progress are lost.',
+    progress: 'Restarting',
+    result: 'Restarted',
+  },
+  kill: {
+    label: 'Kill',
+    effect: 'It ends at once, with no chance to save its work.',
+    progress: 'Killing',
+    result: 'Killed',
+  },
+};
+
+/** The commands that change something on a server. Each asks first, and never rejects. */
+export function createMonitorActions({ prompts, notices }: CoreStores) {
+  function showFailure(error: unknown): void {
+    const { title, message, detail } = describeTelemetryError(error);
+    notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}` });
+  }
+
+  async function signalProcess(telemetry: ServerTelemetry, target: ProcessRef, signal: KillSignal) {
+    const isFirstSignal = signal === 'TERM';
+    const isConfirmed = await prompts.requestConfirmation({
+      title: isFirstSignal
+        ? `Kill process ${target.pid}?`
+        : `Process ${target.pid} is still running`,
+      message: isFirstSignal
+        ? `This process of ${target.user} receives SIGTERM, so it can save its work and exit.`
+        : 'It may still be saving its work. SIGKILL ends it at once.',
+      detail: target.command.slice(0, MAX_DETAIL_LENGTH),
+      confirmLabel: isFirstSignal ? 'Kill' : 'Send SIGKILL',
+      cancelLabel: isFirstSignal ? 'Cancel' : 'Let it finish',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    notices.showNotice({ text: `Sending SIG${signal} to ${target.pid}…` });
+    const outcome = await telemetry.engine.runProbe(createSignalProbe(target, signal));
+    if (outcome === 'stillRunning' && isFirstSignal) await signalProcess(telemetry, target, 'KILL');
+    else notices.showNotice(OUTCOME_NOTICES[outcome]);
+  }
+
+  async function changeContainer(
+    telemetry: ServerTelemetry,
+    container: Container,
+    action: ContainerAction,
+  ): Promise<void> {
+    const { label, effect, progress, result } = CONTAINER_ACTION_TEXT[action];
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `${label} ${container.name}?`,
+      message: effect,
+      detail: container.image,
+      confirmLabel: 'Confirm',
+      isDestructive: action !== 'start',
+    });
+    if (!isConfirmed) return;
+    const { pendingActions } = telemetry;
+    pendingActions.setState({ [container.id]: progress });
+    try {
+      await telemetry.engine.runProbe(createContainerActionProbe(container, action));
+      notices.showNotice({ tone: 'success', text: `${result} ${container.name}.` });
+    } catch (error) {
+      showFailure(error);
+    }
+    await telemetry.containers.refresh();
+    pendingActions.setState({ [container.id]: undefined });
+  }
+
+  return {
+    killProcess: (telemetry: ServerTelemetry, target: ProcessRef) =>
+      signalProcess(telemetry, target, 'TERM').catch(showFailure),
+    changeContainer,
+  };
+}
