@@ -55,7 +55,7 @@ export function MonitorScreen({ profileId, isVisible }: ServerToolProps) {
   const Tab = TABS[tabName];
   return (
     <Column isFlexible>
-      <PillTabs
+      <PillTabs<TabName>
         label="Monitor sections"
         options={TAB_NAMES}
         value={tabName}

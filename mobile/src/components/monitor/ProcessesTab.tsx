@@ -82,7 +82,7 @@ function ProcessList({
     <>
       <Column gap="sm" style={styles.controls}>
         <SearchField label="Search processes" value={query} onChangeText={setQuery} />
-        <SegmentedControl
+        <SegmentedControl<ProcessSortKey>
           label="Sort by"
           options={SORT_OPTIONS}
           value={sortKey}
