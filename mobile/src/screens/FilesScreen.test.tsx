@@ -1,0 +1,72 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { MemoryFileSystem } from '../../../dev/MemoryFileSystem';
+import {
+  addProfile,
+  closeSessions,
+  connectProfile,
+  createFakeRuntime,
+} from '../../../test/fakes/createFakeRuntime';
+import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+
+let runtime;
+let remoteFiles;
+
+beforeEach(async () => {
+  runtime = await createFakeRuntime();
+  remoteFiles = runtime.adapters.sshTransport.sftpClient = new MemoryFileSystem();
+  for (const path of ['/notes.txt', '/.hidden', '/runs/log.txt'])
+    remoteFiles.writeBytes(path, new TextEncoder().encode('old'));
+});
+afterEach(() => closeSessions(runtime));
+
+async function openFiles() {
+  await connectProfile(runtime, (await addProfile(runtime)).id);
+  await renderApp(runtime);
+  await pressControl('train-01, Connected');
+  await pressControl('Files', 'tab');
+}
+
+test('shows hidden files after the switch is turned on', async () => {
+  await openFiles();
+  await screen.findByText('notes.txt');
+  expect(screen.queryByText('.hidden')).toBeNull();
+  await pressControl('Server: options');
+  await pressControl('Show hidden files', 'switch');
+  expect(await screen.findByText('.hidden', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('deletes a directory only after confirmation', async () => {
+  await openFiles();
+  await pressControl('Select runs', 'checkbox');
+  await pressControl('Delete');
+  await screen.findByText('Delete runs from the server?');
+  expect(remoteFiles.listPaths()).toContain('/runs');
+  await pressControl('Delete');
+  await waitFor(() => expect(remoteFiles.listPaths()).toEqual(['/.hidden', '/notes.txt']));
+});
+
+test('asks again when a new name is taken', async () => {
+  await openFiles();
+  await pressControl('Select notes.txt', 'checkbox');
+  await pressControl('Rename');
+  await fillField('Name', 'runs');
+  await pressControl('Save');
+  expect(await screen.findByText('Something with that name is already there.')).toBeOnTheScreen();
+});
+
+test('saves an edited text file', async () => {
+  await openFiles();
+  await pressControl('notes.txt');
+  await pressControl('Edit');
+  await fillField('File contents', 'new');
+  await pressControl('Save');
+  await screen.findByText('Saved notes.txt');
+  expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('new');
+});
+
+test('says so when the server has no SFTP', async () => {
+  runtime.adapters.sshTransport.sftpClient = null;
+  await openFiles();
+  expect(await screen.findByText(/does not offer SFTP/)).toBeOnTheScreen();
+});

@@ -1,0 +1,159 @@
+import { MemoryFileSystem } from '../../../../dev/MemoryFileSystem';
+import {
+  addProfile,
+  closeSessions,
+  connectProfile,
+  createFakeRuntime,
+} from '../../../../test/fakes/createFakeRuntime';
+import { transferNames } from '../../../../test/support/transfers';
+import { waitUntil } from '../../../../test/support/waitUntil';
+import { CodedError } from '../../types/errors';
+
+let runtime, workspace, remoteFiles, localFiles;
+
+beforeEach(async () => {
+  runtime = await createFakeRuntime();
+  localFiles = runtime.adapters.localFiles;
+  remoteFiles = runtime.adapters.sshTransport.sftpClient = new MemoryFileSystem();
+  const { profileId } = await connectProfile(runtime, (await addProfile(runtime)).id);
+  workspace = runtime.files.workspaces.getState()[profileId];
+});
+afterEach(() => closeSessions(runtime));
+
+function writeFiles(fileSystem, files) {
+  for (const [path, text] of Object.entries(files)) fileSystem.writeBytes(path, Buffer.from(text));
+}
+
+function readLocalFiles() {
+  return Object.fromEntries(
+    localFiles
+      .listPaths()
+      .map((path) => [path, Buffer.from(localFiles.readBytes(path)).toString()]),
+  );
+}
+
+function waitForConflict() {
+  return waitUntil(() => runtime.files.conflicts.store.getState().requests[0]);
+}
+
+/** Calls `onRead` before each read of a remote file. */
+function interceptReads(onRead) {
+  const openFile = remoteFiles.openFile.bind(remoteFiles);
+  remoteFiles.openFile = async (path) => {
+    const handle = await openFile(path);
+    return {
+      ...handle,
+      read: async (offset, length) => handle.read(offset, onRead({ path, offset }) ?? length),
+    };
+  };
+}
+
+test.each([
+  ['replace', { '/a.txt': 'new' }],
+  ['skip', { '/a.txt': 'old' }],
+  ['keepBoth', { '/a.txt': 'old', '/a 2.txt': 'new' }],
+])('resolves a conflict with %s', async (resolution, expectedFiles) => {
+  writeFiles(remoteFiles, { '/a.txt': 'new' });
+  writeFiles(localFiles, { '/a.txt': 'old' });
+  const transfer = transferNames(workspace, 'download', ['a.txt']);
+  (await waitForConflict()).respond({ resolution, isAppliedToAll: false });
+  await transfer;
+  expect(readLocalFiles()).toEqual(expectedFiles);
+});
+
+test('applies one answer to all conflicts', async () => {
+  writeFiles(remoteFiles, { '/a': 'new', '/b': 'new' });
+  writeFiles(localFiles, { '/a': 'old', '/b': 'old' });
+  const transfer = transferNames(workspace, 'download', ['a', 'b']);
+  (await waitForConflict()).respond({ resolution: 'replace', isAppliedToAll: true });
+  await transfer;
+  expect(readLocalFiles()).toEqual({ '/a': 'new', '/b': 'new' });
+});
+
+test('asks when two names differ only in case', async () => {
+  writeFiles(remoteFiles, { '/tree/a.txt': 'text' });
+  const [entry] = await remoteFiles.listDirectory('/tree');
+  const listDirectory = remoteFiles.listDirectory.bind(remoteFiles);
+  remoteFiles.listDirectory = async (path) =>
+    path === '/tree' ? [{ ...entry, name: 'A.txt' }, entry] : listDirectory(path);
+  const transfer = transferNames(workspace, 'download', ['tree']);
+  (await waitForConflict()).respond({ resolution: 'keepBoth', isAppliedToAll: false });
+  await transfer;
+  expect(localFiles.listPaths()).toEqual(['/tree', '/tree/A.txt', '/tree/a 2.txt']);
+});
+
+test('writes nothing for listed names that leave the directory', async () => {
+  writeFiles(remoteFiles, { '/tree/a/b': 'text', '/x': 'text' });
+  const listDirectory = remoteFiles.listDirectory.bind(remoteFiles);
+  const hostileEntries = ['../x', 'a/b', '..'].map((name) => ({ name, kind: 'file', size: 4 }));
+  remoteFiles.listDirectory = async (path) =>
+    path === '/tree' ? hostileEntries : listDirectory(path);
+  const { failures } = await transferNames(workspace, 'download', ['tree']);
+  expect([localFiles.listPaths(), failures.length]).toEqual([['/tree'], 3]);
+});
+
+test('copies the other files when one fails, and that one on retry', async () => {
+  writeFiles(remoteFiles, { '/a': 'text', '/b': 'text' });
+  let isDenied = true;
+  interceptReads(({ path }) => {
+    if (isDenied && path === '/a') throw new CodedError('permissionDenied', 'Denied');
+  });
+  const { id } = await transferNames(workspace, 'download', ['a', 'b']);
+  expect(localFiles.listPaths()).toEqual(['/b']);
+  isDenied = false;
+  await workspace.transferQueue.retryTransfer(id);
+  expect(localFiles.listPaths()).toEqual(['/a', '/b']);
+});
+
+test('deletes the partial file on cancel', async () => {
+  writeFiles(remoteFiles, { '/large': 'x'.repeat(2_000_000) });
+  interceptReads(
+    ({ offset }) => void (offset > 500_000 && workspace.transferQueue.cancelActiveTransfers()),
+  );
+  const { status } = await transferNames(workspace, 'download', ['large']);
+  expect([status, localFiles.listPaths()]).toEqual(['cancelled', []]);
+});
+
+test('completes a chunk after short reads', async () => {
+  const text = '0123456789'.repeat(3276) + '01234567';
+  writeFiles(remoteFiles, { '/a': text });
+  interceptReads(() => 4096);
+  await transferNames(workspace, 'download', ['a']);
+  expect(readLocalFiles()).toEqual({ '/a': text });
+});
+
+test.each([
+  ['rejects a source that is rewritten', 'y'.repeat(200_001), 'failed'],
+  ['accepts a source that only grows', 'x'.repeat(200_001), 'done'],
+])('%s during the transfer', async (_title, laterText, expectedStatus) => {
+  writeFiles(remoteFiles, { '/log': 'x'.repeat(200_000) });
+  const handle = await remoteFiles.openFile('/log');
+  interceptReads(
+    ({ offset }) => void (offset > 100_000 && handle.write(0, Buffer.from(laterText))),
+  );
+  expect((await transferNames(workspace, 'download', ['log'])).status).toBe(expectedStatus);
+});
+
+test('restores the old file when its replacement cannot be renamed', async () => {
+  writeFiles(remoteFiles, { '/a': 'new' });
+  writeFiles(localFiles, { '/a': 'old' });
+  const renameEntry = localFiles.renameEntry.bind(localFiles);
+  localFiles.renameEntry = (source, destination) =>
+    Buffer.from(localFiles.readBytes(source)).toString() === 'new'
+      ? Promise.reject(new Error('I/O error'))
+      : renameEntry(source, destination);
+  const transfer = transferNames(workspace, 'download', ['a']);
+  (await waitForConflict()).respond({ resolution: 'replace', isAppliedToAll: false });
+  await transfer;
+  expect(readLocalFiles()).toEqual({ '/a': 'old' });
+});
+
+test('deletes at launch the partial file of a killed app', async () => {
+  const { local } = workspace.stagingAreas;
+  const partialPath = local.reservePath('/large');
+  await local.journalPath(partialPath);
+  writeFiles(localFiles, { [partialPath]: 'partial' });
+  await createFakeRuntime({ storage: runtime.adapters.storage, localFiles });
+  await waitUntil(() => localFiles.listPaths().length === 0);
+  expect(readLocalFiles()).toEqual({});
+});

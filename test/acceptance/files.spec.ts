@@ -1,0 +1,33 @@
+import { listLocalPaths, openDemoRuns, selectEntries } from '../support/filesPage';
+import { connectToServer, expect, pressButton, test } from '../support/previewTest';
+
+test.beforeEach(async ({ page, openApp, startServer }) => {
+  await openApp([(await startServer({ workloads: 'none' })).login]);
+  await connectToServer(page);
+  await openDemoRuns(page);
+});
+
+test('acceptance check 5: a download shows progress, and cancelling leaves no partial file', async ({
+  page,
+}) => {
+  await selectEntries(page, ['eval-samples', 'metrics.csv', 'adapter.safetensors']);
+  await pressButton(page, 'Download');
+  await expect(page.getByText('Downloading 14 of 14')).toBeVisible();
+  await expect(page.getByText(/MB of 320 MB/)).toBeVisible();
+  expect((await listLocalPaths(page)).filter((path) => path.endsWith('.part'))).toHaveLength(1);
+
+  await pressButton(page, 'Cancel');
+  await expect(page.getByText('Download cancelled')).toBeVisible();
+  expect(
+    (await listLocalPaths(page)).filter((path) => !path.startsWith('/eval-samples/step')),
+  ).toEqual(['/eval-samples', '/metrics.csv']);
+});
+
+test('dragging a file to the other panel downloads it', async ({ page }) => {
+  await page.getByText('metrics.csv').hover();
+  await page.mouse.down();
+  await expect(page.getByText('metrics.csv')).toHaveCount(2);
+  await page.getByTestId('local-panel').hover({ position: { x: 100, y: 70 } });
+  await page.mouse.up();
+  await expect.poll(() => listLocalPaths(page)).toEqual(['/metrics.csv']);
+});
