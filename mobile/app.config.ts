@@ -39,6 +39,10 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  extra: {
+    syncUrl: process.env.TENSORSIDE_SYNC_URL,
+    desktopUrl: process.env.TENSORSIDE_DESKTOP_URL,
+  },
   plugins: [
     [
       'expo-splash-screen',

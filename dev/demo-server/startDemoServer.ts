@@ -14,6 +14,7 @@ import type { DemoHost } from './demoHost';
 import { handleAuthentication } from './handleAuthentication';
 import { handleForwards } from './handleForwards';
 import { handleSession } from './handleSession';
+import { simulateWebServices } from './simulateWebServices';
 import { simulateWorkloads, type WorkloadPreset } from './simulateWorkloads';
 
 export interface DemoServerOptions {
@@ -41,6 +42,7 @@ export async function startDemoServer({
   const host = await createDemoHost(name, username);
   await createDemoFiles(host.homeDirectory);
   const stopWorkloads = await simulateWorkloads(host, workloads);
+  const stopWebServices = workloads === 'training' ? await simulateWebServices(host) : undefined;
   const account = { username, password: generatePassword(), homeDirectory: host.homeDirectory };
   const sockets = new Set<net.Socket>();
   let hostKey = generateKeyPair();
@@ -69,7 +71,7 @@ export async function startDemoServer({
     async stop() {
       tcpServer.close();
       dropConnections();
-      await stopWorkloads();
+      await Promise.all([stopWorkloads(), stopWebServices?.()]);
       // TMUX_TMPDIR in the environment limits this to the demo's own tmux server.
       spawnSync('tmux', ['kill-server'], { env: host.environment });
       await rm(path.dirname(host.homeDirectory), { recursive: true, force: true, maxRetries: 5 });

@@ -7,6 +7,8 @@ import type { BridgeServices } from '../bridge/bridgeServices';
 import type { PreviewParameters } from '../previewParameters';
 import { createFileStandIns } from './createFileStandIns';
 import { createKeyStandIns } from './createKeyStandIns';
+import { createWebStandIns } from './createWebStandIns';
+import { createSystemStandIns } from './createSystemStandIns';
 import { IframeHtmlView } from './IframeHtmlView';
 
 /** Survives a reload of the tab, and nothing else. */
@@ -38,6 +40,8 @@ export function createStandIns(
   return {
     ...createKeyStandIns(services),
     ...createFileStandIns(),
+    ...createSystemStandIns(),
+    ...createWebStandIns(services),
     sshTransport: services.sshTransport,
     storage: createTabStorage(`${installationId} storage `),
     keychain: createTabStorage(`${installationId} keychain `),

@@ -15,6 +15,7 @@ import { ConflictHost } from './components/files/ConflictHost';
 import { AppLockGate } from './components/lock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
 import { PromptHost } from './components/prompts/PromptHost';
+import { WebServiceNotices } from './components/web/WebServiceNotices';
 import { useSetting } from './hooks/useRecord';
 import { RuntimeContext, useRuntime } from './hooks/useRuntime';
 import { MAIN_WINDOW_ID, WindowIdContext } from './hooks/useWindowId';
@@ -44,6 +45,7 @@ function ThemedApp() {
                   {storageStatus === 'ready' ? <RootNavigator /> : <StorageErrorScreen />}
                   <AlertBannerHost />
                   <NoticeHost />
+                  <WebServiceNotices />
                   <ConflictHost />
                   <PromptHost />
                 </PaperProvider>

@@ -8,6 +8,8 @@ import {
   type ServerProfile,
 } from '../../mobile/src/types/profile';
 import { createFakeKeyAdapters } from './createFakeKeyAdapters';
+import { createFakeWebAdapters } from './createFakeWebAdapters';
+import { createFakeSystemAdapters } from './createFakeSystemAdapters';
 import { FAKE_PASSWORD, FakeSshTransport } from './FakeSshTransport';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -21,6 +23,8 @@ function createFakeAdapters() {
   };
   return {
     ...createFakeKeyAdapters(),
+    ...createFakeSystemAdapters(),
+    ...createFakeWebAdapters(),
     sshTransport: new FakeSshTransport(),
     storage: new MemoryStorage(),
     keychain: new MemoryStorage(),

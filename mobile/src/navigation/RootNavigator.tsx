@@ -11,6 +11,11 @@ import { SessionsScreen } from '../screens/SessionsScreen';
 import { SnippetsScreen } from '../screens/SnippetsScreen';
 import { SshConfigImportScreen } from '../screens/SshConfigImportScreen';
 import { TrustedHostsScreen } from '../screens/TrustedHostsScreen';
+import { WebBrowserScreen } from '../screens/WebBrowserScreen';
+import { SyncSettingsScreen } from '../screens/SyncSettingsScreen';
+import { AboutScreen } from '../screens/AboutScreen';
+import { LicencesScreen } from '../screens/LicencesScreen';
+import { WorkspaceGuideScreen } from '../screens/WorkspaceGuideScreen';
 import type { RootStackParams } from '../types/navigation';
 import { ServerRoute } from './ServerRoute';
 
@@ -32,6 +37,11 @@ export function RootNavigator() {
       <Stack.Screen name="SshConfigImport" component={SshConfigImportScreen} />
       <Stack.Screen name="TrustedHosts" component={TrustedHostsScreen} />
       <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
+      <Stack.Screen name="WebBrowser" component={WebBrowserScreen} />
+      <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="WorkspaceGuide" component={WorkspaceGuideScreen} />
     </Stack.Navigator>
   );
 }

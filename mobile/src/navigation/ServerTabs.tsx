@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../components/ui/AppText';
+import { Badge } from '../components/ui/Badge';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
+import { useNewPortCount } from '../hooks/useNewPortCount';
 import { space } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import type { ServerTool } from '../types/navigation';
@@ -13,7 +15,13 @@ import { SERVER_TOOLS, type ServerToolDefinition } from './serverTools';
 
 const Tabs = createBottomTabNavigator<Record<ServerTool, undefined>>();
 
-function ServerTabBar({ state, navigation, insets }: BottomTabBarProps) {
+function ServerTabBar({
+  state,
+  navigation,
+  insets,
+  profileId,
+}: BottomTabBarProps & { profileId: string }) {
+  const newPortCount = useNewPortCount(profileId);
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   if (isKeyboardVisible) return null;
@@ -40,6 +48,7 @@ function ServerTabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {name}
             </AppText>
+            {name === 'Web' && <Badge count={newPortCount} />}
           </Touchable>
         );
       })}
@@ -58,7 +67,7 @@ export function ServerTabs({ profileId }: { profileId: string }) {
       backBehavior="none"
       detachInactiveScreens={false}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <ServerTabBar {...props} />}
+      tabBar={(props) => <ServerTabBar {...props} profileId={profileId} />}
     >
       {SERVER_TOOLS.map((tool) => (
         <Tabs.Screen key={tool.name} name={tool.name}>

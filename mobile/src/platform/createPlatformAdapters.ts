@@ -8,11 +8,15 @@ import { NativeHtmlView } from './NativeHtmlView';
 import { secureStoreKeychain } from './secureStoreKeychain';
 import { createSshTransport } from './ssh/createSshTransport';
 import { openNativeSocket } from './tcp/openNativeSocket';
+import { createSystemAdapters } from './system/createSystemAdapters';
+import { createWebAdapters } from './web/createWebAdapters';
 
 export function createPlatformAdapters(): PlatformAdapters {
   return {
     ...createKeyAdapters(),
     ...createFileAdapters(),
+    ...createSystemAdapters(),
+    ...createWebAdapters(),
     sshTransport: createSshTransport(openNativeSocket),
     storage: AsyncStorage,
     keychain: secureStoreKeychain,

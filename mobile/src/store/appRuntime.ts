@@ -4,7 +4,9 @@ import { createFileStores } from './fileStores';
 import { createMonitorStores } from './monitorStores';
 import { createSecurityStores } from './securityStores';
 import { createSessionStore } from './sessionStore';
+import { createSystemStores } from './systemStores';
 import { createTerminalStores } from './terminalStores';
+import { createWebStores } from './webStores';
 
 /** Every store of the app. It lives outside React, and all windows share it. */
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
@@ -28,10 +30,13 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const terminal = createTerminalStores(context);
   const monitor = createMonitorStores(context);
   const files = createFileStores(context);
+  const features = { ...context, ...security, ...terminal, ...monitor, ...files };
+  const web = createWebStores(features);
+  const system = createSystemStores(features);
 
   core.secrets.deleteSecretsOfPreviousInstallation(adapters.storage).catch(core.notices.showError);
   const loaded = core.records.loadRecords();
-  return { ...context, ...security, ...terminal, ...monitor, ...files, loaded };
+  return { ...features, ...web, ...system, loaded };
 }
 
 const runtimes = new WeakMap<PlatformAdapters, AppRuntime>();

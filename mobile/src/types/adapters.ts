@@ -4,6 +4,8 @@ import type { FileAdapters } from './files';
 import type { HtmlViewProps } from './htmlView';
 import type { KeyAdapters } from './keyAdapters';
 import type { SshTransport } from './ssh';
+import type { SystemAdapters } from './systemAdapters';
+import type { WebAdapters } from './webAdapters';
 
 export type Unsubscribe = () => void;
 
@@ -23,7 +25,7 @@ export interface DeviceEvents {
 }
 
 /** Everything that differs between the phone and the dev entry point. */
-export interface PlatformAdapters extends KeyAdapters, FileAdapters {
+export interface PlatformAdapters extends KeyAdapters, WebAdapters, SystemAdapters, FileAdapters {
   sshTransport: SshTransport;
   storage: KeyValueStorage;
   keychain: Keychain;

@@ -1,4 +1,5 @@
 import type { FileSide } from './files';
+import type { WebBrowserParams } from './webBrowser';
 
 export type ServerTool = 'Terminal' | 'Monitor' | 'Files' | 'Web' | 'Ports';
 
@@ -15,6 +16,11 @@ export type RootStackParams = {
   SshConfigImport: undefined;
   TrustedHosts: undefined;
   AppSettings: undefined;
+  WorkspaceGuide: undefined;
+  Licences: undefined;
+  About: undefined;
+  SyncSettings: undefined;
+  WebBrowser: WebBrowserParams;
 };
 
 /** Props of a tool, which a phone shows as a tab and the Workspace as a panel. */

@@ -1,9 +1,7 @@
-import { View } from 'react-native';
-
 import type { Tone } from '../../theme/themes';
 import { applyOpacity, MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -38,13 +36,7 @@ export function IconButton({
       style={[styles.button, isSelected && styles.selected]}
     >
       <Icon name={icon} size={size} tone={isSelected ? 'primary' : tone} />
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <AppText variant="micro" tone="onPrimary" isBold maxFontSizeMultiplier={1}>
-            {badgeCount > 99 ? '99+' : badgeCount}
-          </AppText>
-        </View>
-      )}
+      <Badge count={badgeCount} />
     </Touchable>
   );
 }
@@ -58,14 +50,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.input,
   },
   selected: { backgroundColor: applyOpacity(colors.primary, 0.16) },
-  badge: {
-    position: 'absolute',
-    top: 4,
-    right: 2,
-    minWidth: 16,
-    paddingHorizontal: 4,
-    alignItems: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.primaryFill,
-  },
 }));

@@ -1,0 +1,3 @@
+export function LargeScreenSettings() {
+  return null;
+}

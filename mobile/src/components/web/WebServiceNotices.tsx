@@ -1,0 +1,3 @@
+export function WebServiceNotices() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SystemAdapters } from '../../types/systemAdapters';
+
+export function createSystemAdapters(): SystemAdapters {
+  return {};
+}

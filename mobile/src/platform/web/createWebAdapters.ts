@@ -1,0 +1,5 @@
+import type { WebAdapters } from '../../types/webAdapters';
+
+export function createWebAdapters(): WebAdapters {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function SyncSettingsScreen() {
+  return null;
+}

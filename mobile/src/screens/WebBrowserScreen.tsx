@@ -1,0 +1,3 @@
+export function WebBrowserScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorkspaceGuideScreen() {
+  return null;
+}

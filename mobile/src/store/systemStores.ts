@@ -1,0 +1,15 @@
+import type { FeatureContext } from './coreStores';
+import type { createFileStores } from './fileStores';
+import type { createMonitorStores } from './monitorStores';
+import type { createSecurityStores } from './securityStores';
+import type { createTerminalStores } from './terminalStores';
+
+type SystemContext = FeatureContext &
+  ReturnType<typeof createSecurityStores> &
+  ReturnType<typeof createTerminalStores> &
+  ReturnType<typeof createMonitorStores> &
+  ReturnType<typeof createFileStores>;
+
+export function createSystemStores(_context: SystemContext) {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type SystemAdapters = Record<never, never>;

@@ -1,0 +1,1 @@
+export type WebAdapters = Record<never, never>;

@@ -1,0 +1,3 @@
+export interface WebBrowserParams {
+  profileId: string;
+}
