@@ -9,6 +9,7 @@ const TYPING_INPUT_MODE = IS_ANDROID ? 'url' : 'text';
 
 /** Focuses the terminal with or without the soft keyboard. Hardware keys arrive in both cases. */
 export class KeyboardFocus {
+  isKeyboardVisible = false;
   private readonly textarea: HTMLTextAreaElement;
   private hasHardwareKeyboard = false;
 
@@ -29,8 +30,11 @@ export class KeyboardFocus {
     const showsKeyboard = request === 'show';
     if (showsKeyboard) this.hasHardwareKeyboard = false;
     const inputMode = showsKeyboard ? TYPING_INPUT_MODE : 'none';
-    // The OS reads inputmode when the element gains focus.
-    if (inputMode !== this.textarea.inputMode) this.terminal.blur();
+    // The OS acts only when the element gains focus, and Android's Back closes the keyboard
+    // without a blur.
+    const needsNewFocus =
+      inputMode !== this.textarea.inputMode || (showsKeyboard && !this.isKeyboardVisible);
+    if (needsNewFocus) this.terminal.blur();
     this.textarea.inputMode = inputMode;
     this.terminal.focus();
   }

@@ -48,6 +48,9 @@ async function startPage(initialOptions: TerminalOptions): Promise<MessageHandle
         return;
       case 'focus':
         return focus.focusTerminal(message.softKeyboard);
+      case 'setKeyboardVisible':
+        focus.isKeyboardVisible = message.isVisible;
+        return;
       case 'blur':
         return terminal.blur();
       case 'pressKey':

@@ -59,9 +59,13 @@ main {
   background: var(--background);
 }
 
-/* iOS zooms the page when a field with a smaller font gains focus. */
 .xterm .xterm-helper-textarea {
+  /* iOS zooms the page when a field with a smaller font gains focus. */
   font-size: 16px;
+  /* In a field without area, Chromium moves the caret to the start after each edit. */
+  min-width: 2px;
+  min-height: 2px;
+  white-space: pre;
 }
 
 /* The DOM renderer replaces rows, and a touch on a removed element never ends. */

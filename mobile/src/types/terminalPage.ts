@@ -73,6 +73,7 @@ export type HostMessage =
   | { type: 'requestSnapshot' }
   | { type: 'setVisible'; isVisible: boolean }
   | { type: 'focus'; softKeyboard: SoftKeyboardRequest }
+  | { type: 'setKeyboardVisible'; isVisible: boolean }
   | { type: 'blur' }
   | { type: 'pressKey'; key: SpecialKey; modifiers: KeyModifiers }
   | { type: 'typeText'; text: string }

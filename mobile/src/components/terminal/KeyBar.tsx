@@ -7,7 +7,7 @@ import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import type { TmuxController } from '../../services/terminal/TmuxController';
 import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import type { SpecialKey } from '../../types/terminalPage';
+import type { KeyModifiers, SpecialKey } from '../../types/terminalPage';
 import type { KeyDefinition } from './KeyButton';
 import { KeyRow } from './KeyRow';
 import { SearchBar } from './SearchBar';
@@ -47,6 +47,12 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
   const accessory = useStore(group.store, (state) => state.accessory);
   const [width, setWidth] = useState(useWindowDimensions().width);
 
+  function toggleModifier(name: keyof KeyModifiers) {
+    group.toggleModifier(name);
+    // A modifier usually precedes a letter.
+    if (!modifiers[name]) pane.focusInput('show');
+  }
+
   const createKey = (key: SpecialKey, label: string = key, caption?: string): KeyDefinition => ({
     label,
     caption,
@@ -55,8 +61,8 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
   const typingKeys: KeyDefinition[] = [
     createKey('Escape', 'Escape', 'Esc'),
     createKey('Tab'),
-    { label: 'Ctrl', isSelected: modifiers.ctrl, onPress: () => group.toggleModifier('ctrl') },
-    { label: 'Alt', isSelected: modifiers.alt, onPress: () => group.toggleModifier('alt') },
+    { label: 'Ctrl', isSelected: modifiers.ctrl, onPress: () => toggleModifier('ctrl') },
+    { label: 'Alt', isSelected: modifiers.alt, onPress: () => toggleModifier('alt') },
     { label: 'Ctrl-C', caption: '^C', tone: 'error', onPress: () => pane.typeText('\x03') },
     ...['|', '~', '/'].map((label) => ({ label, onPress: () => pane.typeText(label) })),
   ];

@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
 const ACCESSIBILITY_STEP = 0.1;
+const GRIP_THICKNESS = 5;
 
 interface PaneDividerProps {
   divider: Divider;
@@ -36,9 +37,11 @@ export function PaneDivider({ divider: { direction, ratio, frame }, onResize }: 
     },
   });
 
-  // Off centre, so that the grips of nested splits do not coincide with a header's buttons.
-  const left = frame.left + frame.width * (isRow ? ratio : 0.45) - MIN_TOUCH_SIZE / 2;
-  const top = frame.top + frame.height * (isRow ? 0.45 : ratio) - MIN_TOUCH_SIZE / 2;
+  const left = frame.left + frame.width * (isRow ? ratio : 0.5) - MIN_TOUCH_SIZE / 2;
+  // Between stacked panes the target lies above the boundary, clear of the lower header's buttons.
+  const top = isRow
+    ? frame.top + (frame.height - MIN_TOUCH_SIZE) / 2
+    : frame.top + frame.height * ratio - MIN_TOUCH_SIZE + GRIP_THICKNESS / 2;
   return (
     <GestureDetector gesture={dragGesture}>
       <View
@@ -69,6 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   grip: { borderRadius: radius.pill, backgroundColor: colors.muted },
-  verticalGrip: { width: 5, height: 36 },
-  horizontalGrip: { width: 36, height: 5 },
+  verticalGrip: { width: GRIP_THICKNESS, height: 36 },
+  horizontalGrip: { width: 36, height: GRIP_THICKNESS, marginTop: 'auto' },
 }));

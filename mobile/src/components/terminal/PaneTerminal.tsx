@@ -1,6 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
 import { useEffect, useMemo, useState } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
@@ -44,8 +44,12 @@ function createPaneView(
 
 /** Attaches a terminal page to `pane` while mounted. Output bypasses React. */
 export function PaneTerminal({ pane, label, isVisible, acceptsKeys }: PaneTerminalProps) {
-  const { notices, device } = useRuntime();
+  const { notices, device, appLock } = useRuntime();
   const isForeground = useStore(device, (state) => state.isForeground);
+  const isLocked = useStore(appLock.store, (state) => state.isLocked);
+  const isShown = isVisible && isForeground && !isLocked;
+  const hasKeys = acceptsKeys && isShown;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [page, setPage] = useState<PageHandle | null>(null);
   const view = useMemo(() => page && createPaneView(page, pane, notices), [page, pane, notices]);
 
@@ -56,15 +60,19 @@ export function PaneTerminal({ pane, label, isVisible, acceptsKeys }: PaneTermin
   }, [pane, view]);
 
   useEffect(() => {
-    if (view) pane.setVisible(isVisible && isForeground);
-  }, [pane, view, isVisible, isForeground]);
+    if (view) pane.setVisible(isShown);
+  }, [pane, view, isShown]);
 
-  // A return to the foreground does not refocus, because the app lock may cover the terminal.
+  useEffect(
+    () => view?.postMessage({ type: 'setKeyboardVisible', isVisible: isKeyboardVisible }),
+    [view, isKeyboardVisible],
+  );
+
   useEffect(() => {
     if (!view) return;
-    if (!acceptsKeys) pane.blurInput();
+    if (!hasKeys) pane.blurInput();
     else pane.focusInput(KeyboardController.isVisible() ? 'show' : 'keepClosed');
-  }, [pane, view, acceptsKeys]);
+  }, [pane, view, hasKeys]);
 
   return (
     <PinchZoom>

@@ -30,7 +30,10 @@ export function TerminalSheets({ profileId, group, pane, tmux }: TerminalSheetsP
       return (
         <SnippetSheet
           profileId={profileId}
-          onInsert={(command) => pane.pasteText(command)}
+          onInsert={(command) => {
+            pane.pasteText(command);
+            pane.focusInput('show');
+          }}
           onRun={(command) => pane.runCommand(command)}
           onDismiss={dismissSheet}
         />

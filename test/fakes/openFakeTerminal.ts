@@ -1,0 +1,16 @@
+import type { ProfileFields } from '../../mobile/src/types/profile';
+import { addProfile, connectProfile, createFakeRuntime } from './createFakeRuntime';
+
+export type FakeTerminal = Awaited<ReturnType<typeof openFakeTerminal>>;
+
+/** A connected runtime on the fake transport, with its first pane and that pane's channel. */
+export async function openFakeTerminal(fields: Partial<ProfileFields> = {}) {
+  const runtime = await createFakeRuntime();
+  const { id: profileId } = await addProfile(runtime, fields);
+  const session = await connectProfile(runtime, profileId);
+  const transport = runtime.adapters.sshTransport;
+  const getShellChannels = () => transport.channels.filter(({ kind }) => kind === 'shell');
+  const group = runtime.terminals.openPaneGroup(profileId, 'main')!;
+  const [pane, channel] = [group.getFocusedPane()!, getShellChannels()[0]!];
+  return { runtime, profileId, session, transport, getShellChannels, group, pane, channel };
+}
