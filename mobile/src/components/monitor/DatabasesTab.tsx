@@ -105,15 +105,15 @@ function DatabaseCard({
     <Card>
       <Row gap="xs">
         <Column isFlexible>
-          <TitleRow title={title}>
-            {status && <StatusLabel tone="success" text={status.isReplica ? 'Replica' : 'Up'} />}
-          </TitleRow>
+          <TitleRow title={title} />
           {subtitle !== '' && (
             <AppText variant="micro" tone="muted" isMonospace numberOfLines={1}>
               {subtitle}
             </AppText>
           )}
         </Column>
+
+        {status && <StatusLabel tone="success" text={status.isReplica ? 'Replica' : 'Up'} />}
         <IconButton
           icon="sliders"
           size={18}

@@ -59,13 +59,12 @@ export function LlmServerCard({ server, onShowMenu }: { server: LlmServer; onSho
     <Card>
       <Row gap="xs">
         <Column isFlexible>
-          <TitleRow title={getLlmServerName(server)}>
-            <StatusLabel {...HEALTH_LABELS[health]} />
-          </TitleRow>
+          <TitleRow title={getLlmServerName(server)} />
           <AppText variant="micro" tone="muted" isMonospace numberOfLines={1}>
             {joinFacts(`:${port}`, containerName)}
           </AppText>
         </Column>
+        <StatusLabel {...HEALTH_LABELS[health]} />
         <IconButton
           icon="more-horizontal"
           tone="muted"

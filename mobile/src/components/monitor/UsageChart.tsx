@@ -18,6 +18,7 @@ import { Touchable } from '../ui/Touchable';
 import { ChartPlot, PLOT_HEIGHT, type ChartSeries } from './ChartPlot';
 import { Dot } from './figures';
 
+const MIN_DURATION_MS = 60_000;
 const RANGES = [
   { label: '15 min', durationMs: HISTORY_DURATION_MS / 4 },
   { label: '1 h', durationMs: HISTORY_DURATION_MS },
@@ -34,13 +35,18 @@ interface UsageChartProps {
 export function UsageChart({ label, history, series }: UsageChartProps) {
   const styles = useStyles();
   const latest = useStore(history.store, (state) => state.latest);
-  const [durationMs, setDurationMs] = useState(RANGES[0].durationMs);
+  const [rangeMs, setRangeMs] = useState(RANGES[0].durationMs);
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
 
   const endTime = latest?.t ?? 0;
+  const samples = useMemo(
+    () => history.getSamplesSince(endTime - rangeMs),
+    [history, endTime, rangeMs],
+  );
+  // The axis grows to the range, so that the first minutes after connecting fill the plot.
+  const durationMs = Math.max(MIN_DURATION_MS, endTime - (samples[0]?.t ?? endTime));
   const startTime = endTime - durationMs;
-  const samples = useMemo(() => history.getSamplesSince(startTime), [history, startTime]);
   const touchTime = touchX === null ? null : startTime + (touchX / width) * durationMs;
   const shownSample = touchTime === null ? latest : findNearestSample(samples, touchTime);
   const trackTouch = ({ nativeEvent }: GestureResponderEvent) =>
@@ -65,14 +71,14 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
         </Row>
         <View role="radiogroup" aria-label="Time range" style={styles.ranges}>
           {RANGES.map((range) => {
-            const isSelected = range.durationMs === durationMs;
+            const isSelected = range.durationMs === rangeMs;
             return (
               <Touchable
                 key={range.label}
                 role="radio"
                 label={range.label}
                 aria-checked={isSelected}
-                onPress={() => setDurationMs(range.durationMs)}
+                onPress={() => setRangeMs(range.durationMs)}
                 style={styles.rangeButton}
               >
                 <View style={[styles.range, isSelected && styles.selectedRange]}>

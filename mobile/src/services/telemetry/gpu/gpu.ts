@@ -72,7 +72,7 @@ export function isGpuFree({ util, memUsed, memTotal, processes }: Gpu): boolean 
 
 /** "NVIDIA H100 80GB HBM3" becomes "H100". */
 export function shortenGpuName(name: string): string {
-  const model = /\[(Radeon[^\]/]*)/.exec(name)?.[1] ?? name;
+  const model = /\[((?:Radeon|Instinct)[^\]/]*)/.exec(name)?.[1] ?? name;
   return model
     .replace(/^(NVIDIA |AMD |Intel\(R\) )?(GeForce |Tesla |Instinct |Data Center GPU )?/, '')
     .replace(/[ -](SXM\d?-|PCIE-)?\d+GB.*$/i, '')

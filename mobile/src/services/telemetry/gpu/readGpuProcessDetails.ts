@@ -17,7 +17,7 @@ function createDeviceHolderProbe(pids: number[]): Probe<number[]> {
   return {
     name: 'gpuDeviceHolders',
     commands: [
-      `for pid in ${pids.join(' ')}; do ls -lq /proc/$pid/fd 2>/dev/null | grep -Eq '/dev/(nvidia|kfd|dri/|dxg)' && echo $pid; done`,
+      `for pid in ${pids.join(' ')}; do ls -l /proc/$pid/fd 2>/dev/null | grep -Eq '/dev/(nvidia|kfd|dri/|dxg)' && echo $pid; done`,
     ],
     parse: ({ output }) => splitLines(output).map(Number),
   };

@@ -20,6 +20,12 @@ function parseProcesses(system: Record<string, string>): GpuProcess[] {
   });
 }
 
+/** Old versions print a PCI id in place of a name that they do not know. */
+function getCardName(card: Record<string, string>): string {
+  const name = card['Card Series'] ?? card['Card series'];
+  return name && !/^(0x|N\/A)/.test(name) ? name : 'AMD GPU';
+}
+
 export const rocmSmiProbe: Probe<GpuReport> = {
   name: 'rocmSmi',
   timeoutMs: GPU_TIMEOUT_MS,
@@ -36,7 +42,7 @@ export const rocmSmiProbe: Probe<GpuReport> = {
 
     const gpus = cards.map(([key, card]) =>
       createGpu(Number(key.slice(4)), {
-        name: card['Card Series'] ?? card['Card series'] ?? 'AMD GPU',
+        name: getCardName(card),
         busId: card['PCI Bus'] ?? null,
         util: parseNumber(card['GPU use (%)']),
         memUsed: parseNumber(card['VRAM Total Used Memory (B)']),

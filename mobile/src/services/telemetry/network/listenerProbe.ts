@@ -62,7 +62,7 @@ function createOwnerProbe(inodes: number[]): Probe<Map<number, number>> {
   return {
     name: 'listenerOwners',
     commands: [
-      String.raw`cd /proc; ls -lnq [0-9]*/fd self/fd 2>/dev/null | awk -v inodes=' ${inodes.join(' ')} ' '
+      String.raw`cd /proc; QUOTING_STYLE=escape ls -ln [0-9]*/fd self/fd 2>/dev/null | awk -v inodes=' ${inodes.join(' ')} ' '
 /^[^ ]*\/fd:$/ { pid = $0 + 0 }
 pid && NF == 11 && $NF ~ /^socket:/ {
   inode = substr($NF, 9, length($NF) - 9)

@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  addProfile,
+  closeSessions,
+  connectProfile,
+  createFakeRuntime,
+} from '../../../test/fakes/createFakeRuntime';
+import {
+  createHostReply,
+  FakeProbeServer,
+  formatGpuRow,
+} from '../../../test/fakes/FakeProbeServer';
+import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+
+let runtime, server, profileId;
+
+const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+async function openMonitor(tabName) {
+  await connectProfile(runtime, profileId);
+  await renderApp(runtime);
+  await pressControl(/^train-01, /);
+  await pressControl('Monitor', 'tab');
+  await advanceSeconds(1.1);
+  if (tabName) await pressControl(tabName, 'tab');
+  await advanceSeconds(0.1);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  runtime = await createFakeRuntime();
+  server = new FakeProbeServer(runtime.adapters.sshTransport);
+  profileId = (await addProfile(runtime)).id;
+});
+afterEach(async () => {
+  await act(() => closeSessions(runtime));
+  jest.useRealTimers();
+});
+
+test('shows unreported GPU readings as unknown', async () => {
+  server.replies.nvidiaSmi = [formatGpuRow({ util: '[N/A]', memory: '[N/A], [N/A]' }), ''];
+  await openMonitor();
+  expect(
+    screen.getByRole('button', { name: /^GPU 0, utilisation unknown, VRAM unknown, 68 °C/ }),
+  ).toBeOnTheScreen();
+});
+
+test('lists a GPU process without a /proc entry, and offers no Kill', async () => {
+  server.replies.nvidiaSmi = [formatGpuRow(), 'GPU-0, 4242, 2048, python'];
+  server.replies.processDetails = ['', '', ''];
+  await openMonitor();
+  expect(screen.getByText('PID 4242 · 2 GiB')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Kill/ })).toBeNull();
+});
+
+test('offers SIGKILL when a process survives SIGTERM', async () => {
+  server.replies.nvidiaSmi = [formatGpuRow(), 'GPU-0, 42, 2048, python'];
+  server.replies.processDetails = ['42 S 1 0 0 900 10 python', '42 1000 ml', '42 python train.py'];
+  server.replies.signal = ['stillRunning'];
+  await openMonitor();
+  await pressControl('Kill process 42');
+  await pressControl('Kill');
+  expect(await screen.findByRole('button', { name: 'Send SIGKILL' })).toBeOnTheScreen();
+});
+
+test('shows the sample under a touch on the chart', async () => {
+  await openMonitor();
+  await advanceSeconds(4);
+  const chart = screen.getByLabelText('GPU chart');
+  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  await fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 10 } });
+  expect(screen.getByText(/no reading/)).toBeOnTheScreen();
+});
+
+test('keeps the readings, with their age, after a disconnection', async () => {
+  await openMonitor('System');
+  await act(() => runtime.sessions.getSessions()[0].disconnect());
+  expect(screen.getByText(/^Not connected · last read/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('RAM: 16 / 64 GiB')).toBeOnTheScreen();
+});
+
+test('shows a notice on a server that is not Linux', async () => {
+  server.replies.host = createHostReply({ kernel: 'FreeBSD 14.2' });
+  await openMonitor();
+  expect(screen.getByText(/^This server runs FreeBSD/)).toBeOnTheScreen();
+});
+
+test('names MaxSessions when no channel opens', async () => {
+  server.maxSessionCount = 0;
+  await openMonitor();
+  expect(screen.getByText(/MaxSessions/)).toBeOnTheScreen();
+});
+
+test('shows a stopped container engine', async () => {
+  server.replies.dockerList = [{ output: 'Cannot connect to the Docker daemon', exitCode: 1 }];
+  await openMonitor('Containers');
+  expect(screen.getByText('The container engine is not running')).toBeOnTheScreen();
+});
+
+test('mutes a rule from its banner', async () => {
+  await runtime.alerts.updateRule(profileId, 'gpuTemp', { threshold: 50, durationSec: 0 });
+  await openMonitor();
+  await pressControl('Mute this rule');
+  await pressControl('Alerts, 1');
+  expect(await screen.findByRole('button', { name: 'GPU temperature, Muted' })).toBeOnTheScreen();
+});
+
+test('rejects a VRAM threshold of 101', async () => {
+  await openMonitor();
+  await pressControl('Alerts');
+  await pressControl('VRAM, On');
+  await fillField('Threshold (%)', '101');
+  await pressControl('Save');
+  expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen();
+});

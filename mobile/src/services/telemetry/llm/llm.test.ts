@@ -1,0 +1,128 @@
+import { FakeChannel } from '../../../../../test/fakes/FakeSshTransport';
+import { sendHttpGet } from '../sendHttpGet';
+import { findLlmEndpoints } from './findLlmEndpoints';
+import { parseLlmMetrics } from './llmMetrics';
+import { readLlmServer } from './readLlmServer';
+
+/** A connection whose every TCP channel answers from `routes`, by path. */
+function createHttpConnection(routes) {
+  const requests = [];
+  async function openTcp() {
+    const channel = new FakeChannel('tcp');
+    channel.onInput = (text) => {
+      requests.push(text);
+      const [status, body] = routes[text.split(' ')[1]] ?? [404, ''];
+      channel.emitOutput(`HTTP/1.1 ${status} X\r\nServer: test\r\n\r\n${body}`);
+      channel.emitClose();
+    };
+    return channel;
+  }
+  return { openTcp, requests };
+}
+
+describe('discovery', () => {
+  const findPorts = (command, ports, pid = 7) =>
+    findLlmEndpoints(
+      [{ pid: 7, uid: 1000, command }],
+      ports.map((port) => ({ address: '0.0.0.0', port, uid: 1000, pid })),
+      [],
+    ).map(({ kind, port }) => `${kind}:${port}`);
+
+  test.each([
+    ['/venv/bin/python3 /venv/bin/vllm serve m --port 9000', ['vllm:9000']],
+    ['python -u -m sglang.launch_server --port=9000', ['sglang:9000']],
+    ['vllm serve m --headless', []],
+    ['python train.py --rollout vllm serve --port 9000', []],
+    ['torchrun --rdzv-endpoint localhost:29500 train.py', []],
+  ])('never selects the NCCL or rendezvous ports of "%s"', (command, expected) => {
+    expect(findPorts(command, [29500, 41873, 9000])).toEqual(expected);
+  });
+
+  test("finds another user's Ollama by its owner and default port", () => {
+    expect(findPorts('/usr/local/bin/ollama serve', [29500, 11434], null)).toEqual([
+      'ollama:11434',
+    ]);
+  });
+
+  test('selects only the HTTP mapping of a container', () => {
+    const ports = [29500, 8000].map((containerPort) => ({
+      hostAddress: '',
+      hostPort: containerPort + 1,
+      containerPort,
+      protocol: 'tcp',
+    }));
+    const container = {
+      name: 'a',
+      image: 'vllm/vllm-openai:latest',
+      command: '',
+      state: 'running',
+      ports,
+    };
+    expect(findLlmEndpoints([], [], [container])).toMatchObject([
+      { host: '127.0.0.1', port: 8001 },
+    ]);
+  });
+});
+
+describe('metrics', () => {
+  const formatCounter = (value) =>
+    `vllm:generation_tokens_total{model_name="a b"} ${value}\nvllm:generation_tokens_created 1.7e+09`;
+
+  test.each([
+    ['growth', '1.2e+03', 100],
+    ['a reset', '40', 20],
+  ])('computes the rate across %s of the counter', (_name, value, expected) => {
+    const first = parseLlmMetrics(formatCounter(1000), null, 0);
+    expect(parseLlmMetrics(formatCounter(value), first, 2000).outputTokensPerSecond).toBe(expected);
+  });
+
+  test('averages the time to first token over the latest requests', () => {
+    const formatHistogram = (sum, count) =>
+      `vllm:time_to_first_token_seconds_sum ${sum}\nvllm:time_to_first_token_seconds_count ${count}`;
+    const first = parseLlmMetrics(formatHistogram(100, 10), null, 0);
+    expect(parseLlmMetrics(formatHistogram(101, 14), first, 2000).firstTokenMs).toBe(250);
+  });
+});
+
+describe('requests', () => {
+  const readServer = (connection, kind, apiKey = null) =>
+    readLlmServer(connection, { kind, host: '127.0.0.1', port: 9000, metricsPort: 9000 }, apiKey);
+  const sglangRoutes = { '/v1/models': [200, '{"data":[{"id":"m","owned_by":"sglang"}]}'] };
+
+  test.each(['sglang', null])('never requests /health from SGLang, known as %s', async (kind) => {
+    const connection = createHttpConnection(sglangRoutes);
+    expect(await readServer(connection, kind)).toMatchObject({ kind: 'sglang', health: 'healthy' });
+    expect(connection.requests.join()).not.toContain('/health');
+  });
+
+  test('sends HTTP/1.0 with the API key', async () => {
+    const connection = createHttpConnection(sglangRoutes);
+    await readServer(connection, 'sglang', 'key');
+    expect(connection.requests[0]).toMatch(
+      /^GET \/v1\/models HTTP\/1\.0\r\n[^]*Authorization: Bearer key\r\n\r\n$/,
+    );
+  });
+
+  test.each([
+    [503, 'notReady'],
+    [401, 'unauthorized'],
+  ])('reads status %d as %s', async (status, health) => {
+    expect(
+      await readServer(createHttpConnection({ '/health': [status, ''] }), 'llamacpp'),
+    ).toMatchObject({ health });
+  });
+
+  test('refuses a header with a line break', async () => {
+    const request = { host: '', port: 1, path: '/', headers: { Name: 'a\r\nOther: b' } };
+    await expect(sendHttpGet(createHttpConnection({}), request)).rejects.toMatchObject({
+      code: 'invalidRequest',
+    });
+  });
+
+  test('cuts off a response at its limit', async () => {
+    const connection = createHttpConnection({ '/': [200, 'x'.repeat(200)] });
+    await expect(
+      sendHttpGet(connection, { host: '', port: 1, path: '/', maxResponseBytes: 100 }),
+    ).rejects.toMatchObject({ code: 'outputLimit' });
+  });
+});

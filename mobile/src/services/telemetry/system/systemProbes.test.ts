@@ -1,0 +1,96 @@
+import { createHostReply, parseReply } from '../../../../../test/fakes/FakeProbeServer';
+import { parseListeningSockets } from '../network/listenerProbe';
+import { parseDisks } from './diskProbe';
+import { hostProbe, parseCgroupLimits, parseDistribution, parseSensors } from './hostProbe';
+import { parseMounts } from './parseMounts';
+import { createSystemProbe } from './systemProbe';
+
+async function readSample(hostFields, lines, previous = null) {
+  const host = { ...(await parseReply(hostProbe, ...createHostReply())), ...hostFields };
+  const defaults =
+    'cpu cpu 100 0 100 800 0 0 0 0\nuptime 10\nMemTotal: 1000000000\nMemAvailable: 5';
+  return parseReply(createSystemProbe(host, previous), `${defaults}\n${lines}`);
+}
+
+test.each([
+  ['ID=ubuntu\nVERSION_ID="24.04"', 'Ubuntu 24.04'],
+  ['VERSION_ID="12"\nID=debian', 'Debian 12'],
+  ['ID=fedora\nVERSION_ID=42', 'Fedora 42'],
+  ['ID="opensuse-leap"\nVERSION_ID="15.6"', 'openSUSE Leap 15.6'],
+  ['ID=arch\nVERSION_ID=20260101.0', 'Arch Linux'],
+  ["ID='gentoo'", 'Gentoo'],
+  ['NAME="Rocky Linux"\nID="rocky"\nVERSION_ID="9.5"', 'Rocky Linux 9.5'],
+])('reads os-release %j', (text, expected) => {
+  expect(parseDistribution(text)).toBe(expected);
+});
+
+test('computes CPU use from two samples, and none from one', async () => {
+  const first = await readSample({}, '');
+  const second = await readSample({}, 'cpu cpu 175 0 100 825 0 0 0 0', first);
+  expect([first.cpuPct, second.cpuPct]).toEqual([null, 75]);
+});
+
+test.each([
+  ['memory.max:90000000000', 'inactive_file'],
+  ['memory/memory.limit_in_bytes:90000000000', 'total_inactive_file'],
+])('shows the limit %s on a 1 TB host, without inactive cache', async (limits, inactiveKey) => {
+  const sample = await readSample(
+    { cgroup: parseCgroupLimits(limits) },
+    `cgroupMemory 5000\n${inactiveKey} 1000`,
+  );
+  expect(sample).toMatchObject({ memTotal: 90e9, memUsed: 4000, isMemoryLimited: true });
+});
+
+test('computes CPU use against a cgroup quota', async () => {
+  const cgroup = parseCgroupLimits('cpu.max:400000 100000');
+  const first = await readSample({ cgroup }, 'cgroupCpu usage_usec 0');
+  const second = await readSample({ cgroup }, 'uptime 12\ncgroupCpu usage_usec 4000000', first);
+  expect(second.cpuPct).toBe(50);
+});
+
+test.each([
+  'memory.max:max\ncpu.max:max 100000',
+  'memory/memory.limit_in_bytes:9223372036854771712\ncpu/cpu.cfs_quota_us:-1',
+])('reads %j as unlimited', (limits) => {
+  expect(parseCgroupLimits(limits)).toMatchObject({ memoryBytes: null, coreCount: null });
+});
+
+test('reads package sensors and omits per-core ones', async () => {
+  const sensors = parseSensors(
+    '/h/name:coretemp\n/h/temp1_label:Package id 0\n/h/temp2_label:Core 0\n/h/temp1_input:\n/h/temp2_input:',
+  );
+  expect((await readSample({ sensors }, 't0 54000')).temps).toEqual({
+    'coretemp Package id 0': 54,
+  });
+});
+
+test('keeps each data mount once and marks network mounts', () => {
+  const text = [
+    '/dev/sda1 / ext4 rw 0 0',
+    '/dev/sda1 /var/bind ext4 rw 0 0',
+    '/dev/loop0 /mnt/image iso9660 ro 0 0',
+    'proc /proc proc rw 0 0',
+    'nas:/x /mnt/my\\040data nfs4 rw 0 0',
+  ].join('\n');
+  expect(parseMounts(text)).toEqual([
+    { path: '/', isNetwork: false },
+    { path: '/mnt/my data', isNetwork: true },
+  ]);
+});
+
+test('reads a df row whose path has a space', () => {
+  expect(parseDisks('/dev/sdb 110 75 25 75% /mnt/my data')).toMatchObject([
+    { path: '/mnt/my data', usedPct: 75 },
+  ]);
+});
+
+test.each([
+  ['0100007F', '127.0.0.1'],
+  ['00000000000000000000000000000000', '::'],
+  ['00000000000000000000000001000000', '::1'],
+  ['0000000000000000FFFF00000100007F', '127.0.0.1'],
+])('reads the listening address %s', (hex, address) => {
+  expect(parseListeningSockets(`0: ${hex}:22B8 0:0 0A 0:0 00:0 0 1000 0 77`)).toMatchObject([
+    { address, port: 8888, uid: 1000, inode: 77 },
+  ]);
+});
