@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import {
   chmodSync,
-  existsSync,
   mkdirSync,
   mkdtempSync,
   openSync,
@@ -79,8 +78,14 @@ const runCommand = (command, options = {}) =>
     ...options,
   });
 const readRow = async (pid) => (await readPoller(telemetry, telemetry.processes)).rows.get(pid);
-const isRunning = (pid) =>
-  existsSync(`/proc/${pid}`) && !/\) Z /.test(readFileSync(`/proc/${pid}/stat`, 'utf8'));
+
+function isRunning(pid) {
+  try {
+    return !readFileSync(`/proc/${pid}/stat`, 'utf8').includes(') Z ');
+  } catch {
+    return false;
+  }
+}
 
 beforeEach(async () => {
   runtime = await createSshRuntime();
@@ -174,9 +179,9 @@ describe('with bash', () => {
   test('leaves no shell behind after the session closes', async () => {
     await connectDaemon();
     const pid = Number((await runCommand('echo $$', { isInline: true })).output);
+    expect(isRunning(pid)).toBe(true);
     closeSessions(runtime);
-    await waitUntil(() => !existsSync(`/proc/${pid}`) || !isRunning(pid));
-    expect(pid).toBeGreaterThan(1);
+    expect(await waitUntil(() => !isRunning(pid))).toBe(true);
   });
 
   test.each(['a) S (b c', 'x\n1 (forged'])(

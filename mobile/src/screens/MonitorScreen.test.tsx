@@ -15,27 +15,25 @@ import { fillField, pressControl, renderApp } from '../../../test/support/render
 
 let runtime, server, profileId;
 
-const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-
-async function openMonitor(tabName) {
+/** Fake timers skip the start delay. They end before rendering, where animation frames need real ones. */
+async function openMonitor(tabName?) {
+  jest.useFakeTimers();
   await connectProfile(runtime, profileId);
+  await jest.advanceTimersByTimeAsync(1100);
+  jest.useRealTimers();
   await renderApp(runtime);
   await pressControl(/^train-01, /);
   await pressControl('Monitor', 'tab');
-  await advanceSeconds(1.1);
   if (tabName) await pressControl(tabName, 'tab');
-  await advanceSeconds(0.1);
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   runtime = await createFakeRuntime();
   server = new FakeProbeServer(runtime.adapters.sshTransport);
   profileId = (await addProfile(runtime)).id;
 });
 afterEach(async () => {
   await act(() => closeSessions(runtime));
-  jest.useRealTimers();
 });
 
 test('shows unreported GPU readings as unknown', async () => {
@@ -66,7 +64,6 @@ test('offers SIGKILL when a process survives SIGTERM', async () => {
 
 test('shows the sample under a touch on the chart', async () => {
   await openMonitor();
-  await advanceSeconds(4);
   const chart = screen.getByLabelText('GPU chart');
   await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
   await fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 10 } });
@@ -95,7 +92,7 @@ test('names MaxSessions when no channel opens', async () => {
 test('shows a stopped container engine', async () => {
   server.replies.dockerList = [{ output: 'Cannot connect to the Docker daemon', exitCode: 1 }];
   await openMonitor('Containers');
-  expect(screen.getByText('The container engine is not running')).toBeOnTheScreen();
+  expect(await screen.findByText('The container engine is not running')).toBeOnTheScreen();
 });
 
 test('mutes a rule from its banner', async () => {

@@ -47,7 +47,8 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
   // The axis grows to the range, so that the first minutes after connecting fill the plot.
   const durationMs = Math.max(MIN_DURATION_MS, endTime - (samples[0]?.t ?? endTime));
   const startTime = endTime - durationMs;
-  const touchTime = touchX === null ? null : startTime + (touchX / width) * durationMs;
+  const touchTime =
+    touchX === null || width === 0 ? null : startTime + (touchX / width) * durationMs;
   const shownSample = touchTime === null ? latest : findNearestSample(samples, touchTime);
   const trackTouch = ({ nativeEvent }: GestureResponderEvent) =>
     setTouchX(Math.min(width, Math.max(0, nativeEvent.locationX)));
@@ -99,7 +100,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
             aria-label={label}
             style={styles.plot}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            onStartShouldSetResponder={() => width > 0}
+            onStartShouldSetResponder={() => true}
             onResponderGrant={trackTouch}
             onResponderMove={trackTouch}
             onResponderRelease={() => setTouchX(null)}

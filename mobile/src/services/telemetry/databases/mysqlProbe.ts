@@ -11,15 +11,20 @@ const ERROR_PATTERNS: ErrorPatterns = [
   [/ERROR (2002|2003|2013)/, 'databaseUnreachable'],
 ];
 
+// The official images keep root's password in their environment. It never leaves the container.
+const USE_CONTAINER_PASSWORD =
+  'export MYSQL_PWD="${MYSQL_PWD:-${MARIADB_ROOT_PASSWORD:-$MYSQL_ROOT_PASSWORD}}"; ';
+
 // The client prompts only when it is given -p.
-function buildScript({ user, port, database }: DatabaseSettings): string {
+function buildScript({ user, port, database, container }: DatabaseSettings): string {
   const options = ['--batch', '--skip-column-names', '--connect-timeout=3'];
   if (user) options.push(`--user=${user}`);
   if (database) options.push(`--database=${database}`);
   // For "localhost" the client uses the socket and ignores the port.
   if (port !== null) options.push('--host=127.0.0.1', `--port=${port}`);
   const clientArguments = [...options, '-e', STATUS_QUERY].map(quoteShellArgument).join(' ');
-  return `client=mysql; command -v mariadb >/dev/null && client=mariadb; exec $client ${clientArguments}`;
+  const passwordCommand = container && ['', 'root'].includes(user) ? USE_CONTAINER_PASSWORD : '';
+  return `${passwordCommand}client=mysql; command -v mariadb >/dev/null && client=mariadb; exec $client ${clientArguments}`;
 }
 
 export function createMysqlProbe(

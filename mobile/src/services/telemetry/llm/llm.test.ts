@@ -112,6 +112,17 @@ describe('requests', () => {
     ).toMatchObject({ health });
   });
 
+  test('asks for a key when llama.cpp refuses only /metrics', async () => {
+    const routes = {
+      '/health': [200, ''],
+      '/v1/models': [200, '{"data":[]}'],
+      '/metrics': [401, ''],
+    };
+    expect((await readServer(createHttpConnection(routes), 'llamacpp')).health).toBe(
+      'unauthorized',
+    );
+  });
+
   test('refuses a header with a line break', async () => {
     const request = { host: '', port: 1, path: '/', headers: { Name: 'a\r\nOther: b' } };
     await expect(sendHttpGet(createHttpConnection({}), request)).rejects.toMatchObject({

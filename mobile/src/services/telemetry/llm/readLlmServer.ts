@@ -97,7 +97,16 @@ export async function readLlmServer(
         ? parseLlmMetrics(response.body, previous?.metrics ?? null, Date.now())
         : null;
     const allModels = kind === 'triton' ? (metrics?.modelNames.map(createModel) ?? []) : models;
-    return { ...endpoint, kind, health, models: allModels, metrics, error: null };
+    // llama.cpp guards its metrics with the API key, but not its health or its models.
+    const needsKey = kind === 'llamacpp' && response?.status === 401;
+    return {
+      ...endpoint,
+      kind,
+      health: needsKey ? 'unauthorized' : health,
+      models: allModels,
+      metrics,
+      error: null,
+    };
   } catch (error) {
     const health = SERVER_FAILURE_CODES.has(getErrorCode(error) ?? '') ? 'down' : 'unknown';
     return { ...createLlmServer(endpoint, health), kind: kind ?? previous?.kind ?? null, error };
