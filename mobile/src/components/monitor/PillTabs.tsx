@@ -26,10 +26,11 @@ export function PillTabs<Value extends string>({
   const styles = useStyles();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
+  const [width, setWidth] = useState(0);
   const selectedOffset = offsets[value] ?? 0;
   useEffect(() => {
     scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+  }, [selectedOffset, width]);
 
   return (
     <ScrollView
@@ -38,6 +39,7 @@ export function PillTabs<Value extends string>({
       role="tablist"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
@@ -68,6 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: space.md },
   tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  pill: { paddingHorizontal: space.md + 2, paddingVertical: 7, borderRadius: radius.pill },
+  pill: { paddingHorizontal: space.lg + 1, paddingVertical: 7, borderRadius: radius.pill },
   selected: { backgroundColor: applyOpacity(colors.primaryFill, 0.16) },
 }));

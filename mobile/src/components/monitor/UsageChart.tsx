@@ -57,7 +57,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
   return (
     <Card style={styles.card}>
       <Row gap="xs">
-        <Row isWrapping isFlexible gap="md" style={styles.legend}>
+        <Row isWrapping isFlexible style={styles.legend}>
           {series.map(({ label, tone, selectValue }) => (
             <Row key={label} gap="xs">
               <Dot tone={tone} />
@@ -138,7 +138,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.sm + 2 },
-  legend: { rowGap: 0 },
+  legend: { paddingVertical: space.xs },
   ranges: { flexDirection: 'row', marginRight: -space.sm },
   rangeButton: {
     minWidth: MIN_TOUCH_SIZE,

@@ -132,7 +132,7 @@ export function createRuleFormSchema(metric: AlertMetric) {
 }
 
 function formatMetricValue(metric: AlertMetric, value: number): string {
-  return `${Number(value.toFixed(1))}${METRIC_DEFINITIONS[metric].unit === '%' ? '%' : ' °C'}`;
+  return `${Number(value.toFixed(1))}${METRIC_DEFINITIONS[metric].unit === '%' ? '%' : '\u00a0°C'}`;
 }
 
 /** "Above 85 °C for 30 s". */

@@ -12,24 +12,26 @@ export const EXTEND_PATH_COMMAND =
 
 const KILLED_EXIT_CODE = 137;
 
-// run_probe MARKER SECONDS SCRIPT. With 0 seconds, SCRIPT runs in this shell.
+// run_probe MARKER SECONDS SCRIPT. With 0 seconds, SCRIPT runs in this shell. A SCRIPT that is one
+// `exec` command needs no shell of its own.
 // `timeout` kills its whole process group, itself included. A member that the kernel holds in
 // state D survives that, so the loop delays the end marker until it is gone. Its `echo` ends the
 // shell with SIGPIPE once the channel has closed.
-const PRELUDE = String.raw`exec 2>&1
+const PRELUDE = `exec 2>&1
 export LC_ALL=C
 ${EXTEND_PATH_COMMAND}
 has_timeout=; timeout -s KILL 5 true 2>/dev/null && has_timeout=1
 run_probe() {
   export probe_marker="$1"
-  printf '\n%s begin\n' "$1"
+  printf '\\n%s begin\\n' "$1"
   if [ "$2" = 0 ]; then command eval "$3" </dev/null
-  elif [ -z "$has_timeout" ]; then sh -c "$3" </dev/null
-  else timeout -s KILL "$2" sh -c "$3" </dev/null & wait $!
+  else
+    case $3 in 'exec '*) program=\${3#exec };; *) program='sh -c "$3"';; esac
+    eval "exec \${has_timeout:+timeout -s KILL $2} $program" </dev/null & wait $!
   fi
   exit_code=$?
   while [ $exit_code = ${KILLED_EXIT_CODE} ] && grep -qs ") D [0-9]* $! " /proc/[0-9]*/stat; do echo; sleep 1; done
-  printf '\n%s %s\n%s end\n' "$1" $exit_code "$1"
+  printf '\\n%s %s\\n%s end\\n' "$1" $exit_code "$1"
 }
 `;
 const COMMAND_SEPARATOR = `\nprintf '\\n%s %s\\n' "$probe_marker" $?\n`;

@@ -59,31 +59,32 @@ function subtractValues(first: number | null, second: number | null): number | n
   return first === null || second === null ? null : Math.max(0, first - second);
 }
 
-// Shell builtins only: this runs every 2 s and starts no process. Each line is "key value".
+// Shell builtins only: this runs every 2 s and starts no process. The "key value" lines are
+// collected as arguments and printed in one write, which sshd sends as one packet.
 function buildScript({ cgroup, sensors }: HostInfo): string {
   const files = CGROUP_FILES[cgroup.version];
-  const printLine = (key: string, path: string) =>
-    `read -r line <${quoteShellArgument(path)} && echo "${key} $line"`;
-  const printFields = (path: string, keyPattern: string, lastKey: string) =>
-    `while read -r key value _; do case $key in ${keyPattern}) echo "$key $value";; esac; [ "$key" = ${lastKey} ] && break; done <${path}`;
+  const collectLine = (key: string, path: string) =>
+    `read -r line <${quoteShellArgument(path)} && set -- "$@" "${key} $line"`;
+  const collectFields = (path: string, keyPattern: string, lastKey: string) =>
+    `while read -r key value _; do case $key in ${keyPattern}) set -- "$@" "$key $value";; esac; [ "$key" = ${lastKey} ] && break; done <${path}`;
 
   const lines = [
-    printLine('cpu', '/proc/stat'),
-    printLine('load', '/proc/loadavg'),
-    printLine('uptime', '/proc/uptime'),
-    printFields('/proc/meminfo', 'Mem*|SwapTotal:|SwapFree:', 'SwapFree:'),
-    ...sensors.map(({ path }, index) => printLine(`t${index}`, path)),
+    collectLine('cpu', '/proc/stat'),
+    collectLine('load', '/proc/loadavg'),
+    collectLine('uptime', '/proc/uptime'),
+    collectFields('/proc/meminfo', 'Mem*|SwapTotal:|SwapFree:', 'SwapFree:'),
+    ...sensors.map(({ path }, index) => collectLine(`t${index}`, path)),
   ];
   if (cgroup.memoryBytes !== null) {
     lines.push(
-      printLine('cgroupMemory', `/sys/fs/cgroup/${files.memoryUsage}`),
-      printFields(`/sys/fs/cgroup/${files.memoryStat}`, files.inactiveKey, files.inactiveKey),
+      collectLine('cgroupMemory', `/sys/fs/cgroup/${files.memoryUsage}`),
+      collectFields(`/sys/fs/cgroup/${files.memoryStat}`, files.inactiveKey, files.inactiveKey),
     );
   }
   if (cgroup.coreCount !== null) {
-    lines.push(printLine('cgroupCpu', `/sys/fs/cgroup/${files.cpuUsage}`));
+    lines.push(collectLine('cgroupCpu', `/sys/fs/cgroup/${files.cpuUsage}`));
   }
-  return `{\n${lines.join('\n')}\n} 2>/dev/null`;
+  return `read_sample() {\n${lines.join('\n')}\nprintf '%s\\n' "$@"\n}; read_sample 2>/dev/null`;
 }
 
 function parseSample(output: string, host: HostInfo, previous: SystemSample | null): SystemSample {
