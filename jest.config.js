@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 /** Dependencies that ship only ES modules. */
-const ES_MODULE_PACKAGES = 'uuid|@noble|p-queue|p-timeout|react-error-boundary';
+const ES_MODULE_PACKAGES = 'cookie|uuid|@noble|@scure|p-queue|p-timeout|react-error-boundary';
 
 const nodeProject = {
   testEnvironment: 'node',

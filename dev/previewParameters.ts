@@ -9,6 +9,8 @@ export interface DemoLogin {
 /** Per-run values. They travel in the URL fragment, so no bundle or request contains them. */
 export interface PreviewParameters {
   bridgeUrl: string;
+  /** The real sync server, when one runs. */
+  syncUrl?: string;
   /** Saved as profiles on the first load, unless the URL has `?empty`. */
   logins: DemoLogin[];
 }

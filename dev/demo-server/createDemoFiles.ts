@@ -31,6 +31,6 @@ export async function createDemoFiles(homeDirectory: string): Promise<void> {
     await writeFile(filePath, content);
   }
   // Sparse, so that it takes no disk space.
-  await truncate(path.join(homeDirectory, 'llm/runs/adapter.safetensors'), 320_000_000);
+  await truncate(path.join(homeDirectory, 'llm/runs/adapter.safetensors'), 1_300_000_000);
   await mkdir(path.join(homeDirectory, 'llm/runs/tensorboard'), { recursive: true });
 }

@@ -8,6 +8,7 @@ import type { PreviewParameters } from '../previewParameters';
 import { createFileStandIns } from './createFileStandIns';
 import { createKeyStandIns } from './createKeyStandIns';
 import { createWebStandIns } from './createWebStandIns';
+import { createSyncStandIns } from './createSyncStandIns';
 import { createSystemStandIns } from './createSystemStandIns';
 import { IframeHtmlView } from './IframeHtmlView';
 
@@ -40,6 +41,7 @@ export function createStandIns(
   return {
     ...createKeyStandIns(services),
     ...createFileStandIns(),
+    ...createSyncStandIns(parameters.syncUrl),
     ...createSystemStandIns(),
     ...createWebStandIns(services),
     sshTransport: services.sshTransport,

@@ -2,12 +2,14 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { buildKeyDerivationPage } from './buildKeyDerivationPage';
+import { buildLicenceList } from './buildLicenceList';
 import { buildTerminalPage } from './buildTerminalPage';
 
-/** Bundles each WebView page into a TypeScript module that exports its HTML. */
+/** Generates the modules that hold each WebView page and the open-source licences. */
 async function main(): Promise<void> {
   const outputDirectory = path.join(__dirname, '../src/generated');
   await mkdir(outputDirectory, { recursive: true });
+  buildLicenceList(outputDirectory);
   await Promise.all([buildTerminalPage(outputDirectory), buildKeyDerivationPage(outputDirectory)]);
 }
 

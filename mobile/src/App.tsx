@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { AlertBannerHost } from './components/alerts/AlertBannerHost';
 import { AppErrorFallback } from './components/app/AppErrorFallback';
+import { KeepAwakeHost } from './components/app/KeepAwakeHost';
 import { ConflictHost } from './components/files/ConflictHost';
 import { AppLockGate } from './components/lock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
@@ -46,6 +47,7 @@ function ThemedApp() {
                   <AlertBannerHost />
                   <NoticeHost />
                   <WebServiceNotices />
+                  <KeepAwakeHost />
                   <ConflictHost />
                   <PromptHost />
                 </PaperProvider>

@@ -13,7 +13,7 @@ test('acceptance check 5: a download shows progress, and cancelling leaves no pa
   await selectEntries(page, ['eval-samples', 'metrics.csv', 'adapter.safetensors']);
   await pressButton(page, 'Download');
   await expect(page.getByText('Downloading 14 of 14')).toBeVisible();
-  await expect(page.getByText(/MB of 320 MB/)).toBeVisible();
+  await expect(page.getByText(/MB of 1.3 GB/)).toBeVisible();
   expect((await listLocalPaths(page)).filter((path) => path.endsWith('.part'))).toHaveLength(1);
 
   await pressButton(page, 'Cancel');

@@ -2,6 +2,7 @@ import { MemoryFileSystem } from '../../dev/MemoryFileSystem';
 import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
 import { getAppRuntime, type AppRuntime } from '../../mobile/src/store/appRuntime';
 import type { PlatformAdapters } from '../../mobile/src/types/adapters';
+import { CodedError } from '../../mobile/src/types/errors';
 import {
   DEFAULT_PROFILE_FIELDS,
   type ProfileFields,
@@ -14,6 +15,14 @@ import { FAKE_PASSWORD, FakeSshTransport } from './FakeSshTransport';
 import { MemoryStorage } from './MemoryStorage';
 
 type Listener = (value: boolean) => void;
+
+const rejectSyncRequest = () =>
+  Promise.reject(new CodedError('syncUnreachable', 'Fake store is offline'));
+const UNREACHABLE_SYNC_STORE = {
+  push: rejectSyncRequest,
+  pull: rejectSyncRequest,
+  deleteRecords: rejectSyncRequest,
+};
 
 function createFakeAdapters() {
   const listeners = { network: new Set<Listener>(), foreground: new Set<Listener>() };
@@ -39,6 +48,8 @@ function createFakeAdapters() {
     cacheFiles: new MemoryFileSystem(),
     pickFiles: async () => [],
     shareFile: async () => {},
+    buildSettings: { version: '1.0.0' },
+    createSyncStore: () => UNREACHABLE_SYNC_STORE,
     HtmlView: () => null,
   };
 }

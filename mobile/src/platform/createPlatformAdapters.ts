@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 
 import type { PlatformAdapters } from '../types/adapters';
 import { createDeviceEvents } from './createDeviceEvents';
+import { createHttpSyncStore } from './createHttpSyncStore';
 import { createFileAdapters } from './files/createFileAdapters';
 import { createKeyAdapters } from './keys/createKeyAdapters';
 import { NativeHtmlView } from './NativeHtmlView';
@@ -21,6 +23,12 @@ export function createPlatformAdapters(): PlatformAdapters {
     storage: AsyncStorage,
     keychain: secureStoreKeychain,
     deviceEvents: createDeviceEvents(),
+    buildSettings: {
+      version: Constants.expoConfig?.version ?? '',
+      syncUrl: Constants.expoConfig?.extra?.syncUrl,
+      desktopUrl: Constants.expoConfig?.extra?.desktopUrl,
+    },
+    createSyncStore: createHttpSyncStore,
     HtmlView: NativeHtmlView,
   };
 }

@@ -1,4 +1,6 @@
 import { AppearanceSettings } from '../components/settings/AppearanceSettings';
+import { GeneralSettings, KeepAwakeSettings } from '../components/settings/GeneralSettings';
+import { LargeScreenSettings } from '../components/settings/LargeScreenSettings';
 import { SecuritySettings } from '../components/settings/SecuritySettings';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 
@@ -8,7 +10,10 @@ export function AppSettingsScreen() {
       <ScreenHeader title="Settings" />
       <ScreenScrollView>
         <AppearanceSettings />
+        <KeepAwakeSettings />
         <SecuritySettings />
+        <LargeScreenSettings />
+        <GeneralSettings />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,3 +1,14 @@
+import { SyncDetails } from '../components/sync/SyncDetails';
+import { SyncSetupForm } from '../components/sync/SyncSetupForm';
+import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { useSetting } from '../hooks/useRecord';
+
 export function SyncSettingsScreen() {
-  return null;
+  const isEnabled = useSetting('syncEnabled');
+  return (
+    <Screen>
+      <ScreenHeader title="Sync" />
+      <ScreenScrollView>{isEnabled ? <SyncDetails /> : <SyncSetupForm />}</ScreenScrollView>
+    </Screen>
+  );
 }

@@ -4,6 +4,7 @@ import { createFileStores } from './fileStores';
 import { createMonitorStores } from './monitorStores';
 import { createSecurityStores } from './securityStores';
 import { createSessionStore } from './sessionStore';
+import { createSyncStore } from './syncStore';
 import { createSystemStores } from './systemStores';
 import { createTerminalStores } from './terminalStores';
 import { createWebStores } from './webStores';
@@ -31,12 +32,13 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const monitor = createMonitorStores(context);
   const files = createFileStores(context);
   const features = { ...context, ...security, ...terminal, ...monitor, ...files };
+  const sync = createSyncStore(features);
   const web = createWebStores(features);
   const system = createSystemStores(features);
 
   core.secrets.deleteSecretsOfPreviousInstallation(adapters.storage).catch(core.notices.showError);
   const loaded = core.records.loadRecords();
-  return { ...features, ...web, ...system, loaded };
+  return { ...features, ...web, ...system, sync, loaded };
 }
 
 const runtimes = new WeakMap<PlatformAdapters, AppRuntime>();

@@ -64,9 +64,13 @@ export function createProfileStore(
     );
   }
 
+  function deleteProfileSecrets(profileId: string): Promise<void> {
+    return secrets.deleteSecrets((name) => name.includes(profileId));
+  }
+
   /** Dependants keep their `jumpHostId`, so they fail instead of connecting directly. */
   async function deleteProfile(profileId: string): Promise<void> {
-    await secrets.deleteSecrets((name) => name.includes(profileId));
+    await deleteProfileSecrets(profileId);
     await record.updateValue((profiles) => profiles.filter(({ id }) => id !== profileId));
   }
 
@@ -85,6 +89,7 @@ export function createProfileStore(
     updateProfile,
     duplicateProfile,
     deleteProfile,
+    deleteProfileSecrets,
     onProfileDeleted,
   };
 }

@@ -59,6 +59,14 @@ export function createSessionStore(
     return scope;
   }
 
+  const connectedProfileIds = createStore<string[]>(() => []);
+  createScope((session) => ({
+    dispose: session.onConnected(() => {
+      connectedProfileIds.setState((ids) => [...ids, session.profileId], true);
+      return () =>
+        connectedProfileIds.setState((ids) => ids.filter((id) => id !== session.profileId), true);
+    }),
+  }));
   profiles.onProfileDeleted(closeSession);
   device.subscribe((state, previous) => {
     for (const session of getSessions()) {
@@ -67,7 +75,15 @@ export function createSessionStore(
     }
   });
 
-  return { store, dependencies, getSessions, openSession, closeSession, createScope };
+  return {
+    store,
+    connectedProfileIds,
+    dependencies,
+    getSessions,
+    openSession,
+    closeSession,
+    createScope,
+  };
 }
 
 function removeEntry<Value>(scope: SessionScope<Value>, profileId: string): void {

@@ -5,7 +5,7 @@ import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import { getNextUpdatedAt, upsertById } from '../services/storage/records';
 import type { HostKey } from '../types/ssh';
 import {
-  isSameHostAddress,
+  getHostAddressKey,
   trustedHostSchema,
   type HostAddress,
   type TrustedHost,
@@ -21,7 +21,8 @@ export function createTrustedHostStore(records: RecordRegistry) {
   });
 
   function findTrustedHost(address: HostAddress): TrustedHost | undefined {
-    return record.getValue().find((trustedHost) => isSameHostAddress(trustedHost, address));
+    const addressKey = getHostAddressKey(address);
+    return record.getValue().find((trustedHost) => getHostAddressKey(trustedHost) === addressKey);
   }
 
   /** Replaces any key that was trusted for `address`. */

@@ -4,6 +4,7 @@ import type { FileAdapters } from './files';
 import type { HtmlViewProps } from './htmlView';
 import type { KeyAdapters } from './keyAdapters';
 import type { SshTransport } from './ssh';
+import type { SyncAdapters } from './sync';
 import type { SystemAdapters } from './systemAdapters';
 import type { WebAdapters } from './webAdapters';
 
@@ -25,7 +26,8 @@ export interface DeviceEvents {
 }
 
 /** Everything that differs between the phone and the dev entry point. */
-export interface PlatformAdapters extends KeyAdapters, WebAdapters, SystemAdapters, FileAdapters {
+export interface PlatformAdapters
+  extends KeyAdapters, WebAdapters, SystemAdapters, SyncAdapters, FileAdapters {
   sshTransport: SshTransport;
   storage: KeyValueStorage;
   keychain: Keychain;

@@ -17,10 +17,6 @@ export const trustedHostSchema = z.object({
 export type TrustedHost = z.infer<typeof trustedHostSchema>;
 export type HostAddress = Pick<TrustedHost, 'host' | 'port' | 'jumpChain'>;
 
-export function isSameHostAddress(first: HostAddress, second: HostAddress): boolean {
-  return (
-    first.host === second.host &&
-    first.port === second.port &&
-    first.jumpChain.join() === second.jumpChain.join()
-  );
+export function getHostAddressKey({ host, port, jumpChain }: HostAddress): string {
+  return [host, port, ...jumpChain].join(' ');
 }

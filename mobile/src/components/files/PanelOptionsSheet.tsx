@@ -11,7 +11,7 @@ import { Row } from '../ui/Stack';
 
 const SORT_LABELS = { name: 'Name', kind: 'Kind', size: 'Size', date: 'Date' };
 const SORT_OPTIONS = SORT_FIELDS.map((value) => ({ value, label: SORT_LABELS[value] }));
-const ACTION_STYLE = { flexGrow: 1, minWidth: '45%' } as const;
+const ACTION_STYLE = { flexGrow: 1, flexBasis: '45%' } as const;
 
 interface PanelOptionsSheetProps {
   title: string;

@@ -8,12 +8,14 @@ import { useProfile, useProfiles } from '../../hooks/useRecord';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import { space } from '../../theme/tokens';
 import { FreeGpuSummary } from '../monitor/FreeGpuSummary';
+import { SyncPendingNotice } from '../sync/SyncPendingNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { SearchField } from '../ui/SearchField';
 import { Column } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
+import { DesktopCard } from './DesktopCard';
 import { ProfileCard } from './ProfileCard';
 import { ProfileMenu } from './ProfileMenu';
 
@@ -78,6 +80,12 @@ export function ProfileList({ selectedProfileId }: { selectedProfileId?: string 
             )}
             <FreeGpuSummary />
           </Column>
+        }
+        ListFooterComponent={
+          <>
+            <SyncPendingNotice />
+            {selectedProfileId === undefined && <DesktopCard />}
+          </>
         }
         ListEmptyComponent={
           <AppText tone="muted" style={styles.noMatch}>

@@ -4,7 +4,7 @@ import { readRange, runWithHandle } from './fileOperations';
 import type { StagingArea } from './StagingArea';
 
 /** A larger file shows only its end, and cannot be edited. */
-export const MAX_TEXT_BYTES = 128 * 1024;
+export const MAX_TEXT_BYTES = 128_000;
 
 export interface TextFile {
   /** Exactly as stored, or the end of the file when `isTruncated`. */

@@ -1,0 +1,55 @@
+import { useStore } from 'zustand';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSetting } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import { SYNC_PHASE_APPEARANCE } from '../sync/SyncDetails';
+import { ListRow } from '../ui/ListRow';
+import { ListSection, Section } from '../ui/ListSection';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+const KEEP_AWAKE_OPTIONS = [
+  { value: 'connected', label: 'While connected' },
+  { value: 'always', label: 'Always' },
+  { value: 'never', label: 'Never' },
+] as const;
+
+export function KeepAwakeSettings() {
+  const { settings, notices } = useRuntime();
+  return (
+    <Section
+      title="Keep the screen on"
+      footer="Readings and alerts stop when the screen turns off."
+    >
+      <SegmentedControl
+        label="Keep the screen on"
+        options={KEEP_AWAKE_OPTIONS}
+        value={useSetting('keepAwake')}
+        onChange={(keepAwake) => settings.updateSettings({ keepAwake }).catch(notices.showError)}
+      />
+    </Section>
+  );
+}
+
+export function GeneralSettings() {
+  const navigation = useAppNavigation();
+  const { sync, adapters } = useRuntime();
+  const isSyncEnabled = useSetting('syncEnabled');
+  const phase = useStore(sync.store, (state) => state.phase);
+  return (
+    <ListSection title="General">
+      <ListRow
+        icon="cloud"
+        title="Sync"
+        value={isSyncEnabled ? SYNC_PHASE_APPEARANCE[phase].title : 'Off'}
+        onPress={() => navigation.navigate('SyncSettings')}
+      />
+      <ListRow
+        icon="info"
+        title="About"
+        value={adapters.buildSettings.version}
+        onPress={() => navigation.navigate('About')}
+      />
+    </ListSection>
+  );
+}

@@ -1,0 +1,27 @@
+import { useStore } from 'zustand';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRuntime } from '../../hooks/useRuntime';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+
+const ROW_STYLE = { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } as const;
+
+export function SyncPendingNotice() {
+  const navigation = useAppNavigation();
+  const hasFailed = useStore(useRuntime().sync.store, ({ error }) => error !== null);
+  if (!hasFailed) return null;
+  return (
+    <Touchable label="Sync pending" onPress={() => navigation.navigate('SyncSettings')}>
+      <Row style={ROW_STYLE}>
+        <Icon name="cloud-off" size={16} tone="warning" />
+        <AppText variant="caption" tone="warning">
+          Sync pending
+        </AppText>
+      </Row>
+    </Touchable>
+  );
+}

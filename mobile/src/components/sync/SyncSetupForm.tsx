@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useRecord } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import { syncFormSchema } from '../../services/sync/syncForm';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Card } from '../ui/Card';
+import { FormTextField } from '../ui/FormTextField';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+const MODE_OPTIONS = [
+  { value: 'create', label: 'First device' },
+  { value: 'join', label: 'I have a code' },
+] as const;
+
+export function SyncSetupForm() {
+  const { sync, adapters, notices } = useRuntime();
+  const previousUrl = useRecord(sync.record).url;
+  const form = useForm({
+    resolver: zodResolver(syncFormSchema),
+    defaultValues: {
+      url: previousUrl ?? adapters.buildSettings.syncUrl ?? '',
+      mode: 'create' as const,
+      code: '',
+    },
+  });
+  const { field: modeField } = useController({ control: form.control, name: 'mode' });
+
+  function enableSync({ url, mode, code }: z.output<typeof syncFormSchema>) {
+    return sync.enableSync(url, mode === 'join' ? code : undefined).catch(notices.showError);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Callout
+        icon="lock"
+        title="The same servers on every device"
+        message="Servers, snippets and trusted hosts are encrypted here before they are sent, so the sync server cannot read them. Keys and passwords never sync. There is no account."
+      />
+      <Card>
+        <SegmentedControl
+          label="Set up as"
+          options={MODE_OPTIONS}
+          value={modeField.value}
+          onChange={modeField.onChange}
+        />
+        <FormTextField
+          name="url"
+          label="Sync server"
+          placeholder="https://sync.example.org"
+          hint="Use the same address on each device."
+          inputMode="url"
+          isMonospace
+        />
+        {modeField.value === 'join' && (
+          <FormTextField
+            name="code"
+            label="Sync code"
+            hint="On your other device: Settings, Sync, Copy code."
+            multiline
+            isMonospace
+          />
+        )}
+        <Button
+          label="Turn on sync"
+          isBusy={form.formState.isSubmitting}
+          onPress={form.handleSubmit(enableSync)}
+        />
+      </Card>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,288 @@
+import fc from 'fast-check';
+
+import { createFakeSyncStore } from '../../../dev/createFakeSyncStore';
+import { addProfile, createFakeRuntime } from '../../../test/fakes/createFakeRuntime';
+import { FAKE_PASSWORD } from '../../../test/fakes/FakeSshTransport';
+import { generateSyncCode } from '../services/sync/syncCode';
+
+const SYNC_URL = 'https://sync.example.org';
+const KEY_ID = '0b8f1c6e-3a1d-4c57-9f0a-5d2e7b9c4a11';
+const ADDRESS = { host: 'gpu.example', port: 22, jumpChain: [] };
+
+let log;
+let code;
+
+function resetServer() {
+  log = [];
+  code = generateSyncCode();
+}
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetServer();
+});
+afterEach(() => jest.clearAllTimers());
+
+/** A runtime whose `store` a test can intercept. */
+async function createDevice(overrides = {}) {
+  const store = createFakeSyncStore({ readLog: () => log, writeLog: (value) => (log = value) });
+  const runtime = await createFakeRuntime({ createSyncStore: () => store, ...overrides });
+  if (!overrides.storage) await runtime.sync.enableSync(SYNC_URL, code);
+  return { ...runtime, store };
+}
+
+async function syncDevices(...devices) {
+  for (const device of devices) await device.sync.syncNow();
+}
+
+async function createPairWithProfile(fields = {}) {
+  const [first, second] = [await createDevice(), await createDevice()];
+  const { id } = await addProfile(first, fields);
+  await syncDevices(first, second);
+  return { first, second, id };
+}
+
+function trustKey(device, fingerprint) {
+  return device.trustedHosts.trustHostKey(ADDRESS, { keyType: 'ssh-ed25519', fingerprint });
+}
+
+test('keeps keyId on its device', async () => {
+  const { first, second, id } = await createPairWithProfile({ authType: 'key', keyId: KEY_ID });
+  await second.profiles.updateProfile(id, { name: 'renamed' });
+  await syncDevices(second, first);
+  expect([first, second].map(({ profiles }) => profiles.findProfile(id))).toMatchObject([
+    { name: 'renamed', keyId: KEY_ID },
+    { keyId: null },
+  ]);
+});
+
+test('does not sync requireBiometric off', async () => {
+  const { first, second, id } = await createPairWithProfile({ requireBiometric: true });
+  await first.profiles.updateProfile(id, { requireBiometric: false });
+  await syncDevices(first, second, first);
+  expect([first, second].map(({ profiles }) => profiles.findProfile(id).requireBiometric)).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test.each([[[0, 1, 0]], [[1, 0, 1]]])(
+  'syncs requireBiometric on despite a later concurrent edit, in the order %j',
+  async (order) => {
+    const { first, second, id } = await createPairWithProfile();
+    await first.profiles.updateProfile(id, { requireBiometric: true });
+    jest.setSystemTime(Date.now() + 500);
+    await second.profiles.updateProfile(id, { name: 'renamed' });
+    await syncDevices(...order.map((index) => [first, second][index]));
+    const expected = { name: 'renamed', requireBiometric: true };
+    expect([first, second].map(({ profiles }) => profiles.findProfile(id))).toMatchObject([
+      expected,
+      expected,
+    ]);
+  },
+);
+
+test('does not take the saved password to a synced new host', async () => {
+  const { first, second, id } = await createPairWithProfile();
+  await second.profiles.updateProfile(id, { host: 'other.example' });
+  await syncDevices(second, first);
+  expect(await first.passwords.readPassword([first.profiles.findProfile(id)])).toBeNull();
+});
+
+test('deletes the password of a profile that another device deleted', async () => {
+  const { first, second, id } = await createPairWithProfile();
+  await second.profiles.deleteProfile(id);
+  await syncDevices(second, first, first);
+  expect([...first.adapters.keychain.items.values()].join()).not.toContain(FAKE_PASSWORD);
+});
+
+test.each([
+  ['replaced', async () => {}],
+  [
+    'removed and trusted again',
+    ({ trustedHosts }) => trustedHosts.removeTrustedHost(trustedHosts.findTrustedHost(ADDRESS).id),
+  ],
+])('keeps the local host key when another device has %s it', async (_name, prepareDevice) => {
+  const [first, second] = [await createDevice(), await createDevice()];
+  await trustKey(first, 'SHA256:old');
+  await syncDevices(first, second);
+  await prepareDevice(second);
+  await trustKey(second, 'SHA256:new');
+  await syncDevices(second, first, second);
+  expect([first, second].map(({ trustedHosts }) => trustedHosts.record.getValue())).toMatchObject([
+    [{ fingerprint: 'SHA256:old' }],
+    [{ fingerprint: 'SHA256:new' }],
+  ]);
+});
+
+test('lists a host once when two devices trusted the same key', async () => {
+  const [first, second] = [await createDevice(), await createDevice()];
+  await Promise.all([trustKey(first, 'SHA256:same'), trustKey(second, 'SHA256:same')]);
+  await syncDevices(first, second, first, second);
+  expect([first, second].map(({ trustedHosts }) => trustedHosts.record.getValue().length)).toEqual([
+    1, 1,
+  ]);
+});
+
+test('sends no host name, key id or password', async () => {
+  const { first } = await createPairWithProfile({ host: 'secret-host.example', keyId: KEY_ID });
+  await trustKey(first, 'SHA256:fingerprint');
+  await syncDevices(first);
+  const sentText = JSON.stringify(log) + log.map(({ payload }) => atob(payload)).join();
+  expect(
+    ['secret-host', 'gpu.example', 'fingerprint', KEY_ID, FAKE_PASSWORD].filter((text) =>
+      sentText.includes(text),
+    ),
+  ).toEqual([]);
+});
+
+test.each([
+  ['id', () => KEY_ID],
+  ['kind', () => 'trustedHost'],
+  ['isDeleted', () => true],
+  ['updatedAt', (updatedAt) => updatedAt + 1],
+  [
+    'payload',
+    (payload) => payload.slice(0, 40) + (payload[40] === 'A' ? 'B' : 'A') + payload.slice(41),
+  ],
+])('rejects a record with a changed %s', async (field, changeValue) => {
+  const { first } = await createPairWithProfile();
+  const profilesBefore = first.profiles.record.getValue();
+  log.push({ ...log[0], [field]: changeValue(log[0][field]) });
+  await syncDevices(first);
+  expect([first.sync.store.getState().rejectedCount, first.profiles.record.getValue()]).toEqual([
+    1,
+    profilesBefore,
+  ]);
+});
+
+test('ignores a replayed record of a deleted profile', async () => {
+  const { first, id } = await createPairWithProfile();
+  const [oldRecord] = log;
+  await first.profiles.deleteProfile(id);
+  await syncDevices(first);
+  log.push(oldRecord);
+  await syncDevices(first);
+  expect(first.profiles.record.getValue()).toEqual([]);
+});
+
+test('is pending after 8 s without an answer', async () => {
+  const device = await createDevice();
+  device.store.pull = () => new Promise(() => {});
+  void device.sync.syncNow();
+  await jest.advanceTimersByTimeAsync(8000);
+  expect(device.sync.store.getState()).toMatchObject({
+    phase: 'pending',
+    error: { code: 'timeout' },
+  });
+});
+
+test.each(['setForeground', 'setOnline'])('retries a refused push after %s', async (eventName) => {
+  const device = await createDevice();
+  jest.spyOn(device.store, 'push').mockRejectedValueOnce(new Error('Refused'));
+  await addProfile(device);
+  await syncDevices(device);
+  device.adapters.deviceEvents[eventName](true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect([log.length, device.sync.store.getState().phase]).toEqual([1, 'synced']);
+});
+
+test('keeps an edit that is made during a sync', async () => {
+  const { first, second, id } = await createPairWithProfile();
+  const { push } = first.store;
+  jest.spyOn(first.store, 'push').mockImplementationOnce(async (records) => {
+    await first.profiles.updateProfile(id, { name: 'during' });
+    await push(records);
+  });
+  await first.profiles.updateProfile(id, { name: 'before' });
+  await syncDevices(first);
+  await jest.advanceTimersByTimeAsync(1000);
+  await syncDevices(second);
+  expect(second.profiles.findProfile(id).name).toBe('during');
+});
+
+test('accepts an edit from a device whose clock is a year behind', async () => {
+  const { first, second, id } = await createPairWithProfile();
+  jest.setSystemTime(Date.now() - 365 * 86_400_000);
+  await second.profiles.updateProfile(id, { name: 'renamed' });
+  await syncDevices(second, first);
+  expect(first.profiles.findProfile(id).name).toBe('renamed');
+});
+
+test('restores profiles, and deletes none elsewhere, after unreadable data is reset', async () => {
+  const { first, second, id } = await createPairWithProfile();
+  const { storage, keychain } = first.adapters;
+  await storage.setItem('profiles', 'corrupt');
+  const relaunched = await createDevice({ storage, keychain });
+  await relaunched.records.resetUnreadableRecords();
+  await syncDevices(relaunched, second);
+  expect([relaunched, second].map(({ profiles }) => profiles.findProfile(id)?.name)).toEqual([
+    'train-01',
+    'train-01',
+  ]);
+});
+
+test('keeps local data when sync is turned off and the server copy deleted', async () => {
+  const { first, id } = await createPairWithProfile();
+  await first.sync.disableSync({ isServerCopyDeleted: true });
+  expect([first.profiles.findProfile(id).name, log.filter(Boolean)]).toEqual(['train-01', []]);
+});
+
+test('three devices converge after random edits, deletions and outages', async () => {
+  const pickItem = ({ record }, index) => record.getValue()[index % record.getValue().length];
+  const failNextCall = (store, method, isApplied) => {
+    const original = store[method];
+    store[method] = async (input) => {
+      store[method] = original;
+      if (isApplied) await original(input);
+      throw new Error('Outage');
+    };
+  };
+  const syncWithOutage = async (device, method, isApplied) => {
+    const original = device.store[method];
+    failNextCall(device.store, method, isApplied);
+    await device.sync.syncNow();
+    device.store[method] = original;
+  };
+  const actions = {
+    addProfile: (device) => addProfile(device),
+    editProfile: (device, value) =>
+      device.profiles.updateProfile(pickItem(device.profiles, value)?.id, { port: value + 1 }),
+    deleteProfile: (device, value) =>
+      device.profiles.deleteProfile(pickItem(device.profiles, value)?.id ?? KEY_ID),
+    saveSnippet: (device, value) =>
+      device.snippets.saveSnippet(
+        { title: `${value}`, command: 'ls', scope: 'global' },
+        value % 2 ? pickItem(device.snippets, value)?.id : undefined,
+      ),
+    deleteSnippet: (device, value) =>
+      device.snippets.deleteSnippet(pickItem(device.snippets, value)?.id),
+    sync: (device) => device.sync.syncNow(),
+    failPull: (device) => syncWithOutage(device, 'pull', false),
+    failPush: (device) => syncWithOutage(device, 'push', false),
+    loseAcknowledgement: (device) => syncWithOutage(device, 'push', true),
+  };
+  const stepArbitrary = fc.record({
+    action: fc.constantFrom(...Object.keys(actions), 'sync', 'sync'),
+    deviceIndex: fc.nat(2),
+    value: fc.nat(999),
+    clockChangeMs: fc.integer({ min: -3, max: 3 }),
+  });
+  const getContents = ({ profiles, snippets }) =>
+    Object.fromEntries(
+      [...profiles.record.getValue(), ...snippets.record.getValue()].map((item) => [item.id, item]),
+    );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary, { minLength: 20, maxLength: 40 }), async (steps) => {
+      resetServer();
+      const devices = [await createDevice(), await createDevice(), await createDevice()];
+      for (const { action, deviceIndex, value, clockChangeMs } of steps) {
+        jest.setSystemTime(Date.now() + clockChangeMs);
+        await actions[action](devices[deviceIndex], value);
+      }
+      await syncDevices(...devices, ...devices);
+      expect(devices.map(getContents)).toEqual(Array(3).fill(getContents(devices[0])));
+    }),
+    { seed: 8, numRuns: 100 },
+  );
+});
