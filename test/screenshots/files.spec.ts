@@ -1,0 +1,50 @@
+import { openDemoRuns, selectEntries } from '../support/filesPage';
+import { connectToServer, expect, pressButton, test } from '../support/previewTest';
+import { captureScreen } from '../support/screenshots';
+
+test.beforeEach(async ({ page, openApp, startServer }) => {
+  await openApp([(await startServer()).login]);
+  await connectToServer(page);
+  await openDemoRuns(page);
+});
+
+test('panels and transfers', async ({ page }) => {
+  await captureScreen(page, 'files-empty');
+  await selectEntries(page, ['eval-samples', 'metrics.csv']);
+  await pressButton(page, 'Download');
+  await expect(page.getByText('Downloaded 13 files').first()).toBeVisible();
+  await selectEntries(page, ['metrics.csv']);
+  await pressButton(page, 'Download');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'files-conflict');
+  await pressButton(page, 'Keep both');
+  await pressButton(page, 'Dismiss notice');
+
+  await selectEntries(page, ['adapter.safetensors']);
+  await pressButton(page, 'Download');
+  await selectEntries(page, ['eval-samples', 'metrics.csv']);
+  await captureScreen(page, 'files');
+  await pressButton(page, 'Show transfers');
+  await captureScreen(page, 'files-queue');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Server: options');
+  await captureScreen(page, 'files-options');
+  await page.getByRole('switch', { name: 'Panels side by side' }).click();
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'files-side-by-side');
+});
+
+test('previews', async ({ page }) => {
+  for (const [name, pictureName] of [['train.log', 'log'], ['sample.png', 'image'], ['adapter.safetensors', 'none']]) {
+    await pressButton(page, name);
+    await expect(page.getByLabel('Opening the file')).toBeHidden();
+    await captureScreen(page, `file-preview-${pictureName}`);
+    await pressButton(page, 'Back');
+  }
+  await pressButton(page, 'Go to llm');
+  await pressButton(page, 'configs');
+  await pressButton(page, '7b.yaml');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'file-editor');
+});

@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { installTool } from '../../dev/demo-server/workloads/toolFiles';
+import { openMonitor } from '../support/openMonitor';
+import { expect, pressButton, selectTab, test } from '../support/previewTest';
+import { captureScreen } from '../support/screenshots';
+
+/** Prepends 15 minutes of samples with a dip and a gap, so that the charts have a line. */
+const FILL_HISTORY_SCRIPT = `for (const { history } of Object.values(runtime.telemetry.getState())) {
+  const latest = history.store.getState().latest;
+  history.samples.length = history.nextIndex = 0;
+  for (let age = 450; age >= 0; age -= 1) {
+    if (age > 300 && age < 325) continue;
+    const factor = age > 120 && age < 140 ? 0.25 : 0.95 + 0.05 * Math.sin(age / 3) * Math.cos(age / 11);
+    history.addSample({ ...latest, isAfterGap: false, t: latest.t + 1 - age * 2000, cpuPct: 70 * factor,
+      gpus: latest.gpus.map((gpu) => ({ ...gpu, util: gpu.util * factor })) });
+  }
+}`;
+
+async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, `monitor-${name}`);
+}
+
+test('monitor tabs', async ({ page, startServer, openApp }) => {
+  await openApp([(await startServer()).login]);
+  await openMonitor(page, 'GPU');
+  await expect(page.getByText(/^Utilisation \d/)).toBeVisible();
+  await page.evaluate(FILL_HISTORY_SCRIPT);
+  await captureWhenShown(page, 'python train.py --cfg 7b.yaml', 'gpu');
+  await pressButton(page, /^Kill process/);
+  await captureWhenShown(page, /receives SIGTERM/, 'kill');
+  await pressButton(page, 'Cancel');
+  await selectTab(page, 'System');
+  await captureWhenShown(page, /B\/s/, 'system');
+  await selectTab(page, 'LLM');
+  await captureWhenShown(page, 'llama3.1:8b', 'llm');
+  await selectTab(page, 'Containers');
+  await captureWhenShown(page, /RAM 18.4/, 'containers');
+  await pressButton(page, 'vllm, running');
+  await captureWhenShown(page, 'Open a shell', 'container-menu');
+  await pressButton(page, 'Recent logs');
+  await captureWhenShown(page, /startup complete/, 'container-logs');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'vllm, running');
+  await pressButton(page, 'Open a shell');
+  await captureWhenShown(page, /^\d vllm|^vllm$/, 'container-shell');
+  await selectTab(page, 'Monitor');
+  await selectTab(page, 'Kubernetes');
+  await captureWhenShown(page, 'gpu-01', 'kubernetes');
+  await selectTab(page, 'Databases');
+  await captureWhenShown(page, /MariaDB 11/, 'databases');
+  await pressButton(page, 'PostgreSQL settings');
+  await captureWhenShown(page, 'Run the client in', 'database-settings');
+  await pressButton(page, 'Cancel');
+  await selectTab(page, 'Processes');
+  await page.getByRole('searchbox').fill('.py --');
+  await captureWhenShown(page, /100% is one core/, 'processes');
+
+  await pressButton(page, /^Alerts/);
+  await pressButton(page, 'GPU temperature, On');
+  await page.getByLabel('Threshold (°C)').fill('65');
+  await page.getByLabel('Duration (seconds)').fill('0');
+  await captureWhenShown(page, 'Watch this', 'alert-rule');
+  await pressButton(page, 'Save');
+  await captureWhenShown(page, 'GPU running hot', 'alerts');
+  await page.evaluate('runtime.alerts.banners.setState({ events: [] })');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await captureWhenShown(page, '8 × H100', 'profile-card');
+});
+
+test('monitor problem states', async ({ page, startServer, openApp }) => {
+  const server = await startServer({ workloads: 'none' });
+  const installFailingTool = (name: string, output: string) =>
+    installTool(server.host, name, `echo "${output}"; exit 1`);
+  installFailingTool('nvidia-smi', 'Failed to initialize NVML: Driver/library version mismatch');
+  installFailingTool('docker', 'permission denied while trying to connect to the docker API');
+  installFailingTool('psql', 'psql: error: fe_sendauth: no password supplied');
+  await openApp([server.login]);
+  await openMonitor(page, 'GPU');
+  await captureWhenShown(page, /Reboot the server/, 'driver-mismatch');
+  await selectTab(page, 'Containers');
+  await captureWhenShown(page, /docker group/, 'permission-denied');
+  await selectTab(page, 'Kubernetes');
+  await captureWhenShown(page, 'Tool not found on server', 'tool-not-found');
+  await selectTab(page, 'Databases');
+  await captureWhenShown(page, 'Login refused', 'login-refused');
+  await selectTab(page, 'LLM');
+  await captureWhenShown(page, 'Add a server', 'llm-empty');
+  await pressButton(page, 'Add a server');
+  await pressButton(page, 'Save');
+  await captureWhenShown(page, /Enter a port/, 'llm-form');
+  await pressButton(page, 'Cancel');
+  await selectTab(page, 'System');
+  await page.evaluate('runtime.sessions.getSessions()[0].disconnect()');
+  await captureWhenShown(page, /last read/, 'stale');
+  await selectTab(page, 'Processes');
+  await captureWhenShown(page, 'Reconnect to see live readings.', 'disconnected');
+});

@@ -1,0 +1,27 @@
+import { expect, pressButton, test } from '../support/previewTest';
+import { captureScreen } from '../support/screenshots';
+
+test('settings, sync and About', async ({ page, openApp }) => {
+  await openApp();
+  await pressButton(page, 'Settings');
+  await page.getByText('General').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-general', [320, 390, 820, 1366]);
+  await pressButton(page, 'Sync, Off');
+  await page.getByRole('radio', { name: 'I have a code' }).click();
+  await pressButton(page, 'Turn on sync');
+  await captureScreen(page, 'sync-setup');
+  await page.getByRole('radio', { name: 'First device' }).click();
+  await pressButton(page, 'Turn on sync');
+  await pressButton(page, 'Show code');
+  await expect(page.getByText('Synced just now')).toBeVisible();
+  await captureScreen(page, 'sync');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^About/);
+  await captureScreen(page, 'about');
+  await pressButton(page, 'Open-source licences');
+  await captureScreen(page, 'licences');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Tensorside on a big screen');
+  await captureScreen(page, 'workspace-guide', [320, 390, 820]);
+});
