@@ -14,6 +14,7 @@ import type { DemoHost } from './demoHost';
 import { handleAuthentication } from './handleAuthentication';
 import { handleForwards } from './handleForwards';
 import { handleSession } from './handleSession';
+import { isolateListeners } from './isolateListeners';
 import { simulateWebServices } from './simulateWebServices';
 import { simulateWorkloads, type WorkloadPreset } from './simulateWorkloads';
 
@@ -41,6 +42,7 @@ export async function startDemoServer({
 }: DemoServerOptions = {}): Promise<DemoServer> {
   const host = await createDemoHost(name, username);
   await createDemoFiles(host.homeDirectory);
+  isolateListeners(host);
   const stopWorkloads = await simulateWorkloads(host, workloads);
   const stopWebServices = workloads === 'training' ? await simulateWebServices(host) : undefined;
   const account = { username, password: generatePassword(), homeDirectory: host.homeDirectory };
