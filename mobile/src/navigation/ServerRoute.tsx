@@ -1,14 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
-import { SinceLastVisitCard } from '../components/monitor/SinceLastVisitCard';
-import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
-import { ConnectionProgress } from '../components/sessions/ConnectionProgress';
+import { ServerContent } from '../components/sessions/ServerContent';
 import { ServerHeader } from '../components/sessions/ServerHeader';
 import { Screen } from '../components/ui/Screen';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { useProfile } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
-import { useScoped, useSessionState } from '../hooks/useSession';
+import { useScoped } from '../hooks/useSession';
+import { ServerWorkspace } from './ServerWorkspace';
 import type { RootStackParams } from '../types/navigation';
 import { ServerTabs } from './ServerTabs';
 
@@ -19,25 +19,20 @@ export function ServerRoute({
   const { profileId } = route.params;
   const profile = useProfile(profileId);
   const isOpen = useScoped(useRuntime().sessions.store, profileId) !== undefined;
-  const hasConnected = useSessionState(profileId, (state) => state.hasConnected);
+  const isExpanded = useBreakpoint() === 'expanded';
 
   useEffect(() => {
     if (!isOpen) navigation.popTo('Sessions');
   }, [isOpen, navigation]);
 
   if (!profile || !isOpen) return null;
+  if (isExpanded) return <ServerWorkspace profile={profile} routeParams={route.params} />;
   return (
     <Screen key={profileId}>
       <ServerHeader profile={profile} />
-      {hasConnected ? (
-        <>
-          <ConnectionBanner profileId={profileId} />
-          <SinceLastVisitCard profileId={profileId} />
-          <ServerTabs profileId={profileId} />
-        </>
-      ) : (
-        <ConnectionProgress profile={profile} />
-      )}
+      <ServerContent profile={profile}>
+        <ServerTabs profileId={profileId} />
+      </ServerContent>
     </Screen>
   );
 }

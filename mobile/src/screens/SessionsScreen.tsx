@@ -1,59 +1,92 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProfileList } from '../components/sessions/ProfileList';
 import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
 import { FloatingButton } from '../components/ui/FloatingButton';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { Column, Row } from '../components/ui/Stack';
+import { SessionsSidebar, SIDEBAR_WIDTH } from '../components/workspace/SessionsSidebar';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useBreakpoint, useWindowWidth } from '../hooks/useBreakpoint';
 import { useProfiles } from '../hooks/useRecord';
-import { MAX_CONTENT_WIDTH, space } from '../theme/tokens';
+import { space } from '../theme/tokens';
+
+const MIN_GRID_COLUMN_WIDTH = 300;
+
+function SessionsTitle() {
+  return (
+    <AppText
+      role="heading"
+      variant="display"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={styles.title}
+    >
+      Sessions
+    </AppText>
+  );
+}
+
+function PhoneSessions({ onAddServer }: { onAddServer?(): void }) {
+  const navigation = useAppNavigation();
+  return (
+    <Column isFlexible>
+      <Row style={styles.header}>
+        <SessionsTitle />
+        <IconButton
+          icon="download"
+          label="Import ssh_config"
+          onPress={() => navigation.navigate('SshConfigImport')}
+        />
+        <IconButton icon="key" label="Keys" onPress={() => navigation.navigate('Keys')} />
+        <IconButton icon="zap" label="Snippets" onPress={() => navigation.navigate('Snippets')} />
+        <IconButton
+          icon="settings"
+          label="Settings"
+          onPress={() => navigation.navigate('AppSettings')}
+        />
+      </Row>
+      <ProfileList />
+      {onAddServer && <FloatingButton icon="plus" label="Add server" onPress={onAddServer} />}
+    </Column>
+  );
+}
+
+function TabletSessions({ onAddServer }: { onAddServer?(): void }) {
+  const gridWidth = useWindowWidth() - SIDEBAR_WIDTH;
+  return (
+    <View style={styles.columns}>
+      <SessionsSidebar />
+      <Column isFlexible>
+        <Row style={styles.tabletHeader}>
+          <SessionsTitle />
+          {onAddServer && <Button icon="plus" label="Add server" onPress={onAddServer} />}
+        </Row>
+        <ProfileList columnCount={Math.max(1, Math.floor(gridWidth / MIN_GRID_COLUMN_WIDTH))} />
+      </Column>
+    </View>
+  );
+}
 
 export function SessionsScreen() {
   const navigation = useAppNavigation();
   const hasProfiles = useProfiles().length > 0;
+  const Layout = useBreakpoint() === 'expanded' ? TabletSessions : PhoneSessions;
   return (
     <Screen>
-      <Column isFlexible style={styles.content}>
-        <Row style={styles.header}>
-          <AppText
-            role="heading"
-            variant="display"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={styles.title}
-          >
-            Sessions
-          </AppText>
-          <IconButton
-            icon="download"
-            label="Import ssh_config"
-            onPress={() => navigation.navigate('SshConfigImport')}
-          />
-          <IconButton icon="key" label="Keys" onPress={() => navigation.navigate('Keys')} />
-          <IconButton icon="zap" label="Snippets" onPress={() => navigation.navigate('Snippets')} />
-          <IconButton
-            icon="settings"
-            label="Settings"
-            onPress={() => navigation.navigate('AppSettings')}
-          />
-        </Row>
-        <ProfileList />
-        {hasProfiles && (
-          <FloatingButton
-            icon="plus"
-            label="Add server"
-            onPress={() => navigation.navigate('ProfileEditor', {})}
-          />
-        )}
-      </Column>
+      {/* The empty state has its own button. */}
+      <Layout
+        onAddServer={hasProfiles ? () => navigation.navigate('ProfileEditor', {}) : undefined}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { gap: 0, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  columns: { flex: 1, flexDirection: 'row' },
+  tabletHeader: { minHeight: 74, paddingHorizontal: space.lg },
   title: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import type { createFileStores } from './fileStores';
 import type { createMonitorStores } from './monitorStores';
 import type { createSecurityStores } from './securityStores';
 import type { createTerminalStores } from './terminalStores';
+import { createWindowStores } from './windowStore';
 
 type SystemContext = FeatureContext &
   ReturnType<typeof createSecurityStores> &
@@ -10,6 +11,6 @@ type SystemContext = FeatureContext &
   ReturnType<typeof createMonitorStores> &
   ReturnType<typeof createFileStores>;
 
-export function createSystemStores(_context: SystemContext) {
-  return {};
+export function createSystemStores(context: SystemContext) {
+  return { windows: createWindowStores(context) };
 }

@@ -21,7 +21,14 @@ import { ProfileMenu } from './ProfileMenu';
 
 const MIN_PROFILE_COUNT_FOR_SEARCH = 6;
 
-export function ProfileList({ selectedProfileId }: { selectedProfileId?: string }) {
+const HALF_COLUMN_GAP = space.md / 2;
+
+interface ProfileListProps {
+  selectedProfileId?: string;
+  columnCount?: number;
+}
+
+export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListProps) {
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
   const { bottom } = useSafeAreaInsets();
@@ -63,6 +70,8 @@ export function ProfileList({ selectedProfileId }: { selectedProfileId?: string 
   return (
     <>
       <FlashList
+        key={columnCount}
+        numColumns={columnCount}
         data={matchingProfiles}
         keyExtractor={({ id }) => id}
         extraData={selectedProfileId}
@@ -70,11 +79,11 @@ export function ProfileList({ selectedProfileId }: { selectedProfileId?: string 
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
-          paddingHorizontal: space.lg,
+          paddingHorizontal: space.lg - HALF_COLUMN_GAP,
           paddingBottom: bottom + FLOATING_BUTTON_CLEARANCE,
         }}
         ListHeaderComponent={
-          <Column gap="md">
+          <Column gap="md" style={styles.fullRow}>
             {isSearchable && (
               <SearchField label="Search servers" value={query} onChangeText={setQuery} />
             )}
@@ -82,10 +91,10 @@ export function ProfileList({ selectedProfileId }: { selectedProfileId?: string 
           </Column>
         }
         ListFooterComponent={
-          <>
+          <View style={styles.fullRow}>
             <SyncPendingNotice />
             {selectedProfileId === undefined && <DesktopCard />}
-          </>
+          </View>
         }
         ListEmptyComponent={
           <AppText tone="muted" style={styles.noMatch}>
@@ -111,6 +120,7 @@ export function ProfileList({ selectedProfileId }: { selectedProfileId?: string 
 }
 
 const styles = StyleSheet.create({
-  item: { paddingTop: space.md },
+  item: { paddingTop: space.md, paddingHorizontal: HALF_COLUMN_GAP },
+  fullRow: { paddingHorizontal: HALF_COLUMN_GAP },
   noMatch: { padding: space.xxl, textAlign: 'center' },
 });

@@ -12,9 +12,11 @@ import { StatusPill } from './StatusPill';
 export function ServerHeader({
   profile,
   leading,
+  hasAlertBell = true,
 }: {
   profile: ServerProfile;
   leading?: ReactNode;
+  hasAlertBell?: boolean;
 }) {
   const systemLabel = useSystemLabel(profile.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -25,7 +27,7 @@ export function ServerHeader({
       leading={leading}
     >
       <StatusPill profileId={profile.id} />
-      <AlertBell profileId={profile.id} />
+      {hasAlertBell && <AlertBell profileId={profile.id} />}
       <IconButton icon="more-vertical" label="Server actions" onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && <ProfileMenu profile={profile} onDismiss={() => setIsMenuOpen(false)} />}
     </ScreenHeader>

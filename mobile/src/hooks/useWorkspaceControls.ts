@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+
+import {
+  MIN_WIDE_WIDTH,
+  showTool,
+  toggleTool,
+  type PanelSizeName,
+  type PanelTool,
+  type WorkspaceLayout,
+} from '../services/workspace/workspaceLayout';
+import { useWindowWidth } from './useBreakpoint';
+import { useRuntime } from './useRuntime';
+import { useWindowId } from './useWindowId';
+
+/** The actions on this window's Workspace, for touch controls and hardware shortcuts. */
+export function useWorkspaceControls() {
+  const { windows } = useRuntime();
+  const windowId = useWindowId();
+  const isWide = useWindowWidth() >= MIN_WIDE_WIDTH;
+
+  return useMemo(() => {
+    const store = windows.getWindowStore(windowId);
+    const saveLayout = () => windows.saveLayout(windowId);
+    function updateLayout(getNextLayout: (layout: WorkspaceLayout) => WorkspaceLayout) {
+      store.setState(({ layout }) => ({ layout: getNextLayout(layout) }));
+      saveLayout();
+    }
+    return {
+      store,
+      isWide,
+      saveLayout,
+      showTool: (tool: PanelTool) => updateLayout((layout) => showTool(layout, tool)),
+      toggleTool: (tool: PanelTool) => updateLayout((layout) => toggleTool(layout, tool, isWide)),
+      /** Call `saveLayout` when the drag ends. */
+      resizePanel: (sizeName: PanelSizeName, size: number) =>
+        store.setState(({ layout }) => ({ layout: { ...layout, [sizeName]: size } })),
+      closeDrawer: () => store.setState({ isDrawerOpen: false }),
+      toggleSessions() {
+        if (isWide)
+          updateLayout((layout) => ({ ...layout, isSessionsOpen: !layout.isSessionsOpen }));
+        else store.setState(({ isDrawerOpen }) => ({ isDrawerOpen: !isDrawerOpen }));
+      },
+    };
+  }, [windows, windowId, isWide]);
+}
