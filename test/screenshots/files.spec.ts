@@ -36,7 +36,11 @@ test('panels and transfers', async ({ page }) => {
 });
 
 test('previews', async ({ page }) => {
-  for (const [name, pictureName] of [['train.log', 'log'], ['sample.png', 'image'], ['adapter.safetensors', 'none']]) {
+  for (const [name, pictureName] of [
+    ['train.log', 'log'],
+    ['sample.png', 'image'],
+    ['adapter.safetensors', 'none'],
+  ]) {
     await pressButton(page, name);
     await expect(page.getByLabel('Opening the file')).toBeHidden();
     await captureScreen(page, `file-preview-${pictureName}`);

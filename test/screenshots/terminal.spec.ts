@@ -5,13 +5,22 @@ import type { Page } from '@playwright/test';
 
 import { connectToServer, expect, pressButton, test } from '../support/previewTest';
 import { captureScreen } from '../support/screenshots';
-import { expectTerminalText, getTerminalFrame, runInTerminal, typeInTerminal, waitForPrompt } from '../support/terminalPage';
+import {
+  expectTerminalText,
+  getTerminalFrame,
+  runInTerminal,
+  typeInTerminal,
+  waitForPrompt,
+} from '../support/terminalPage';
 import { createFinger } from '../support/touchInput';
 import { waitUntil } from '../support/waitUntil';
 
 const TRAINING_LOG = [
   '[08:08:14] world_size=4 dtype=bf16',
-  ...[1.842, 1.835, 1.828, 1.821].map((loss, index) => `[14:1${index}:02] step 12${index + 2}00 loss \x1b[36m${loss}\x1b[0m lr 1.1e-4`),
+  ...[1.842, 1.835, 1.828, 1.821].map(
+    (loss, index) =>
+      `[14:1${index}:02] step 12${index + 2}00 loss \x1b[36m${loss}\x1b[0m lr 1.1e-4`,
+  ),
   '[14:19:40] \x1b[32msaved\x1b[0m ckpt/step-12500',
   'TensorBoard at http://localhost:6006/',
   ' 63%|\x1b[32m██████████\x1b[0m      | 12600/20000 [6:12<3:38]',
@@ -29,7 +38,9 @@ const SNIPPETS = [
 async function addSnippets(page: Page): Promise<void> {
   for (const [index, [title, command]] of SNIPPETS.entries()) {
     const scope = index === 1 ? 'runtime.profiles.record.getValue()[0].id' : '"global"';
-    await page.evaluate(`runtime.snippets.saveSnippet({ ...${JSON.stringify({ title, command })}, scope: ${scope} })`);
+    await page.evaluate(
+      `runtime.snippets.saveSnippet({ ...${JSON.stringify({ title, command })}, scope: ${scope} })`,
+    );
   }
 }
 
@@ -56,11 +67,15 @@ test('terminal panes', async ({ page, startServer, openApp }) => {
 
   const finger = await createFinger(page);
   const screen = (await (await getTerminalFrame(page)).locator('.xterm-screen').boundingBox())!;
-  await finger.pressUntil({ x: screen.x + 100, y: screen.y + 24 }, () => waitUntil(async () => (await getTerminalFrame(page)).evaluate('terminal.hasSelection()')));
+  await finger.pressUntil({ x: screen.x + 100, y: screen.y + 24 }, () =>
+    waitUntil(async () => (await getTerminalFrame(page)).evaluate('terminal.hasSelection()')),
+  );
   await expect(page.getByRole('toolbar')).toBeVisible();
   await captureScreen(page, 'terminal-selection', [390]);
   await pressButton(page, 'Copy');
-  await finger.pressUntil({ x: screen.x + 160, y: screen.y + 120 }, () => page.getByRole('dialog', { name: 'Link' }).waitFor());
+  await finger.pressUntil({ x: screen.x + 160, y: screen.y + 120 }, () =>
+    page.getByRole('dialog', { name: 'Link' }).waitFor(),
+  );
   await captureScreen(page, 'terminal-link');
   await pressButton(page, 'Cancel');
 
@@ -113,7 +128,9 @@ test('terminal sheets and states', async ({ page, startServer, openApp }) => {
   await captureScreen(page, 'terminal-tmux-sessions');
   await pressButton(page, 'Cancel');
 
-  await page.evaluate(`dispatchEvent(new CustomEvent('stand-in:network', { detail: false })); runtime.sessions.getSessions()[0].disconnect()`);
+  await page.evaluate(
+    `dispatchEvent(new CustomEvent('stand-in:network', { detail: false })); runtime.sessions.getSessions()[0].disconnect()`,
+  );
   await captureScreen(page, 'terminal-disconnected');
   await pressButton(page, 'Close pane 1');
   await captureScreen(page, 'terminal-empty');

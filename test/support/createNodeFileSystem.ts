@@ -43,12 +43,10 @@ export function createNodeFileSystem(rootDirectory: string): LocalFileSystem {
         ? convertStats(fs.statSync(resolvePath(entryPath)))
         : null,
     listDirectory: async (directory) =>
-      fs
-        .readdirSync(getExistingPath(directory))
-        .map((name) => ({
-          name,
-          ...convertStats(fs.statSync(resolvePath(`${directory}/${name}`))),
-        })),
+      fs.readdirSync(getExistingPath(directory)).map((name) => ({
+        name,
+        ...convertStats(fs.statSync(resolvePath(`${directory}/${name}`))),
+      })),
     openFile: async (filePath, access) =>
       wrapDescriptor(fs.openSync(getExistingPath(filePath), access === 'read' ? 'r' : 'r+')),
     createFile: async (filePath) => wrapDescriptor(fs.openSync(resolvePath(filePath), 'w')),

@@ -1,23 +1,35 @@
 import type {
   TransferDirection,
   TransferProgress,
+  TransferRequest,
 } from '../../mobile/src/services/transfers/transferTypes';
 import type { FileWorkspace } from '../../mobile/src/store/fileStores';
 
-/** Transfers `names` between the two home directories, as a selection in a panel does. */
-export async function transferNames(
-  { panels, transferQueue }: FileWorkspace,
+/** The request that selecting `names` in one home directory makes. */
+export async function createTransferRequest(
+  { panels }: FileWorkspace,
   direction: TransferDirection,
   names: string[],
-): Promise<TransferProgress> {
+): Promise<TransferRequest> {
   const [source, destination] =
     direction === 'download' ? [panels.remote, panels.local] : [panels.local, panels.remote];
   await Promise.all([source.reloadEntries(), destination.reloadEntries()]);
   source.setSelection(names);
-  return transferQueue.startTransfer({
+  return {
     direction,
     entries: source.getSelectedEntries(),
     sourceDirectory: source.store.getState().homePath,
     destinationDirectory: destination.store.getState().homePath,
-  });
+    existingNames: destination.getListedNames(destination.store.getState().homePath),
+  };
+}
+
+export async function transferNames(
+  workspace: FileWorkspace,
+  direction: TransferDirection,
+  names: string[],
+): Promise<TransferProgress> {
+  return workspace.transferQueue.startTransfer(
+    await createTransferRequest(workspace, direction, names),
+  );
 }

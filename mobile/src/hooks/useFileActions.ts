@@ -80,6 +80,7 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
         sourceDirectory: getDirectory(side),
         entries,
         destinationDirectory,
+        existingNames: panels[getOppositeSide(side)].getListedNames(destinationDirectory),
       });
       panels[side].setSelection([]);
     },

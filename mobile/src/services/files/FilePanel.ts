@@ -106,6 +106,14 @@ export class FilePanel {
     return entries.filter(({ name }) => selectedNames.has(name));
   }
 
+  /** The names in `directory`, if that is what the panel has listed. */
+  getListedNames(directory: string): ReadonlySet<string> | undefined {
+    const { path, status, entries } = this.store.getState();
+    return path === directory && status === 'ready'
+      ? new Set(entries.map(({ name }) => name))
+      : undefined;
+  }
+
   private async findHomePath(): Promise<string> {
     const homePath = await this.fileSystem.getRealPath('.');
     this.store.setState(({ path }) => ({ homePath, path: path ?? homePath }));

@@ -1,5 +1,5 @@
-/** Every SFTP server accepts reads and writes of this size. */
-export const CHUNK_SIZE = 32 * 1024;
+/** Every SFTP server accepts this size, and with its header it fits one 32 KiB SSH packet. */
+export const CHUNK_SIZE = 32 * 1024 - 512;
 
 const MIN_WINDOW_SIZE = 2 * CHUNK_SIZE;
 // 2.6 s of data on an 800 kbit/s link, well within the request timeout.
@@ -7,7 +7,9 @@ const INITIAL_WINDOW_SIZE = 8 * CHUNK_SIZE;
 // The size of the SFTP channel's window.
 const MAX_WINDOW_SIZE = 8 * 1024 * 1024;
 // The queueing delay that transfers may add to every keystroke on the same link.
-const TARGET_DELAY_MS = 60;
+const TARGET_DELAY_MS = 50;
+// Below the time that one chunk takes on a 50 Mbit/s link, so only a faster link stays under it.
+const IDLE_DELAY_MS = 5;
 
 /**
  * Limits the bytes in flight for all transfers on a connection. It grows while replies are
@@ -17,6 +19,7 @@ export class RequestWindow {
   private windowSize = INITIAL_WINDOW_SIZE;
   private inFlightByteCount = 0;
   private minLatencyMs = Infinity;
+  private isLinkIdle = true;
   private readonly waiters: { byteCount: number; resolve(): void }[] = [];
 
   /** Resolves, in call order, when `byteCount` more bytes may be in flight. */
@@ -32,7 +35,7 @@ export class RequestWindow {
     this.inFlightByteCount -= byteCount;
     if (latencyMs !== null) {
       this.minLatencyMs = Math.min(this.minLatencyMs, latencyMs);
-      const change = latencyMs < this.minLatencyMs + TARGET_DELAY_MS ? byteCount : -byteCount / 2;
+      const change = this.getGain(latencyMs - this.minLatencyMs) * byteCount;
       this.windowSize = Math.min(
         MAX_WINDOW_SIZE,
         Math.max(MIN_WINDOW_SIZE, this.windowSize + change),
@@ -45,6 +48,15 @@ export class RequestWindow {
   resetEstimate(): void {
     this.windowSize = INITIAL_WINDOW_SIZE;
     this.minLatencyMs = Infinity;
+    this.isLinkIdle = true;
+  }
+
+  /** The change of the window per byte of a reply that was queued for `delayMs`. */
+  private getGain(delayMs: number): number {
+    this.isLinkIdle &&= delayMs < IDLE_DELAY_MS;
+    if (this.isLinkIdle) return 3;
+    // Tapered: a full step up to the target would double the window once more after the link is full.
+    return Math.max(-0.5, 1 - delayMs / TARGET_DELAY_MS);
   }
 
   private admitWaiters(): void {

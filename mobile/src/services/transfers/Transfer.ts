@@ -43,14 +43,9 @@ export class Transfer {
 
   /** Never rejects. */
   copySelection(): Promise<void> {
-    const { entries, sourceDirectory, destinationDirectory } = this.request;
+    const { entries, direction, ...sharedFields } = this.request;
     return this.runItems(
-      entries.map((entry) => ({
-        entry,
-        sourceDirectory,
-        destinationDirectory,
-        ancestorRealPaths: [],
-      })),
+      entries.map((entry) => ({ ...sharedFields, entry, ancestorRealPaths: [] })),
     );
   }
 

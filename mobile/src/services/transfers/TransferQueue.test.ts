@@ -115,7 +115,7 @@ test('deletes the partial file on cancel', async () => {
 });
 
 test('completes a chunk after short reads', async () => {
-  const text = '0123456789'.repeat(3276) + '01234567';
+  const text = '01234567'.repeat(4000);
   writeFiles(remoteFiles, { '/a': text });
   interceptReads(() => 4096);
   await transferNames(workspace, 'download', ['a']);

@@ -73,7 +73,7 @@ export class TransferQueue {
     if (!entry || isTransferActive(this.getProgress(entry.transfer))) return;
     if (entry.abortController.signal.aborted) {
       this.entries.delete(transferId);
-      await this.startTransfer(entry.transfer.request);
+      await this.startTransfer({ ...entry.transfer.request, existingNames: undefined });
     } else {
       await this.trackRun(entry.transfer, entry.transfer.retryFailures());
     }

@@ -7,6 +7,8 @@ export interface TransferRequest {
   sourceDirectory: string;
   entries: FileEntry[];
   destinationDirectory: string;
+  /** The listing on screen, which saves a request per entry. A stale one only delays a conflict. */
+  existingNames?: ReadonlySet<string>;
 }
 
 /** One file or directory of a transfer. */
