@@ -1,5 +1,6 @@
 import { sshKeyCodec } from '../../mobile/src/platform/keys/sshKeyCodec';
 import { createSshTransport } from '../../mobile/src/platform/ssh/createSshTransport';
+import { createNodeTcpSockets } from '../createNodeTcpSockets';
 import { openNodeSocket } from '../network';
 import type { BridgeServices } from './bridgeServices';
 
@@ -7,6 +8,7 @@ import type { BridgeServices } from './bridgeServices';
 export function createBridgeServices(signal: AbortSignal): BridgeServices {
   return {
     keyCodec: sshKeyCodec,
+    tcpSockets: createNodeTcpSockets(signal),
     sshTransport: createSshTransport(async (host, port, timeoutMs) => {
       const socket = await openNodeSocket(host, port, timeoutMs);
       signal.addEventListener('abort', () => socket.destroy());

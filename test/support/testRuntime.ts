@@ -1,3 +1,4 @@
+import { createNodeTcpSockets } from '../../dev/createNodeTcpSockets';
 import { openNodeSocket } from '../../dev/network';
 import type { DemoLogin } from '../../dev/previewParameters';
 import { createSshTransport } from '../../mobile/src/platform/ssh/createSshTransport';
@@ -6,10 +7,11 @@ import type { AppRuntime } from '../../mobile/src/store/appRuntime';
 import type { PlatformAdapters } from '../../mobile/src/types/adapters';
 import type { ProfileFields } from '../../mobile/src/types/profile';
 import { addProfile, connectProfile, createFakeRuntime } from '../fakes/createFakeRuntime';
+import { restrictToOwnListeners } from './restrictToOwnListeners';
 
 /** The app's stores on the real SSH transport, with in-memory storage. */
 export function createSshRuntime(overrides: Partial<PlatformAdapters> = {}): Promise<AppRuntime> {
-  return createFakeRuntime({ sshTransport: createSshTransport(openNodeSocket), ...overrides });
+  return createFakeRuntime({ tcpSockets: createNodeTcpSockets(), ...overrides, sshTransport: restrictToOwnListeners(overrides.sshTransport ?? createSshTransport(openNodeSocket)) });
 }
 
 /** Saves `login` as a profile, trusts its host key and connects. */

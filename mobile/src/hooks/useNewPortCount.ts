@@ -1,4 +1,12 @@
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+
+import { useServerWeb } from './useWebServices';
+
+const emptyStore = createStore(() => ({ unseenPorts: [] as number[] }));
+
 /** The badge of the Web tab. */
-export function useNewPortCount(_profileId: string): number {
-  return 0;
+export function useNewPortCount(profileId: string): number {
+  const store = useServerWeb(profileId)?.discovery.store ?? emptyStore;
+  return useStore(store, ({ unseenPorts }) => unseenPorts.length);
 }

@@ -1,5 +1,109 @@
-import type { ServerToolProps } from '../types/navigation';
+import * as Clipboard from 'expo-clipboard';
+import { useState } from 'react';
 
-export function PortForwardsScreen(_props: ServerToolProps) {
-  return null;
+import { ForwardCard } from '../components/forwards/ForwardCard';
+import { ForwardSheet } from '../components/forwards/ForwardSheet';
+import { Button } from '../components/ui/Button';
+import { Callout } from '../components/ui/Callout';
+import { Section } from '../components/ui/ListSection';
+import { MenuSheet } from '../components/ui/MenuSheet';
+import { ScreenScrollView } from '../components/ui/Screen';
+import { StateView } from '../components/ui/StateView';
+import { useRecord } from '../hooks/useRecord';
+import { useRuntime } from '../hooks/useRuntime';
+import { useScoped } from '../hooks/useSession';
+import { describeForwardEnds, FORWARD_KIND_LABELS } from '../services/forwards/describeForward';
+import type { ServerToolProps } from '../types/navigation';
+import type { PortForward } from '../types/portForward';
+
+type Sheet = { type: 'menu'; forward: PortForward } | { type: 'editor'; forward?: PortForward };
+
+export function PortForwardsScreen({ profileId }: ServerToolProps) {
+  const { forwards, prompts, notices } = useRuntime();
+  const startedForwards = useScoped(forwards.scope, profileId);
+  const savedForwards = useRecord(forwards.record).filter(
+    (forward) => forward.profileId === profileId,
+  );
+  const [sheet, setSheet] = useState<Sheet | null>(null);
+  const dismissSheet = () => setSheet(null);
+
+  async function copyAddress(forward: PortForward) {
+    await Clipboard.setStringAsync(describeForwardEnds(forward).listenAddress);
+    notices.showNotice({ text: 'Address copied', tone: 'success' });
+  }
+
+  async function deleteForward(forward: PortForward) {
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `Delete the forward on port ${forward.bindPort}?`,
+      message: 'Its open connections will close.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await forwards.deleteForward(forward);
+  }
+
+  const addButton = (
+    <Button label="Add forward" icon="plus" onPress={() => setSheet({ type: 'editor' })} />
+  );
+  return (
+    <>
+      {savedForwards.length === 0 || !startedForwards ? (
+        <StateView
+          icon="share-2"
+          title="No port forwards"
+          message="Let another app on this device reach a database or an API behind the server, or use the server as a SOCKS5 proxy."
+        >
+          {addButton}
+        </StateView>
+      ) : (
+        <ScreenScrollView>
+          <Section title="Port forwards">
+            {savedForwards.map((forward) => (
+              <ForwardCard
+                key={forward.id}
+                forward={forward}
+                startedForwards={startedForwards}
+                onShowMenu={() => setSheet({ type: 'menu', forward })}
+              />
+            ))}
+            {addButton}
+          </Section>
+          <Callout
+            icon="shield"
+            title="Who can reach these"
+            message="Any app on this device can use a running local or SOCKS5 forward, even while Tensorside is locked or in the background. Any user of the server can use a remote forward. Other machines cannot."
+          />
+        </ScreenScrollView>
+      )}
+      {sheet?.type === 'editor' && (
+        <ForwardSheet
+          profileId={profileId}
+          forward={sheet.forward}
+          otherForwards={savedForwards.filter(({ id }) => id !== sheet.forward?.id)}
+          onDismiss={dismissSheet}
+        />
+      )}
+      {sheet?.type === 'menu' && (
+        <MenuSheet
+          title={`${FORWARD_KIND_LABELS[sheet.forward.kind]} forward`}
+          subtitle={describeForwardEnds(sheet.forward).listenAddress}
+          items={[
+            {
+              label: 'Copy address',
+              icon: 'copy',
+              onPress: () => copyAddress(sheet.forward).catch(notices.showError),
+            },
+            { label: 'Edit', icon: 'edit-2', onPress: () => setSheet({ ...sheet, type: 'editor' }) },
+            {
+              label: 'Delete',
+              icon: 'trash-2',
+              isDestructive: true,
+              onPress: () => deleteForward(sheet.forward).catch(notices.showError),
+            },
+          ]}
+          onDismiss={dismissSheet}
+        />
+      )}
+    </>
+  );
 }

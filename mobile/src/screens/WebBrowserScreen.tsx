@@ -1,3 +1,92 @@
-export function WebBrowserScreen() {
-  return null;
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
+import { Button } from '../components/ui/Button';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
+import { StateView } from '../components/ui/StateView';
+import { BrowserPage } from '../components/web/BrowserPage';
+import { useProfile } from '../hooks/useRecord';
+import { useRuntime } from '../hooks/useRuntime';
+import { useReading } from '../hooks/useTelemetry';
+import { useServerWeb } from '../hooks/useWebServices';
+import { getServiceName } from '../services/discovery/serviceKinds';
+import type { RootStackParams } from '../types/navigation';
+
+export function WebBrowserScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParams, 'WebBrowser'>) {
+  const { profileId, requestId } = route.params;
+  const { web, adapters, notices } = useRuntime();
+  const profile = useProfile(profileId);
+  const serverWeb = useServerWeb(profileId);
+  const ports = useReading(serverWeb?.discovery.ports).value;
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  const isActive = useStore(web.store, ({ activeRequestId }) => activeRequestId === requestId);
+  const activatePage = useCallback(
+    () => web.store.setState({ activeRequestId: requestId }),
+    [web, requestId],
+  );
+  useEffect(activatePage, [activatePage]);
+
+  const closeButton = <IconButton icon="x" label="Close page" onPress={navigation.goBack} />;
+  const request = serverWeb?.pages.findRequest(requestId);
+  if (!profile || !serverWeb || !request) {
+    return (
+      <Screen>
+        <ScreenHeader title="Web page" leading={closeButton} />
+        <StateView
+          icon="wifi-off"
+          tone="muted"
+          title="The session has ended"
+          message="Connect to the server again to open this page."
+        />
+      </Screen>
+    );
+  }
+
+  const { host, port } = request;
+  const kind = (host === null && ports?.find((entry) => entry.port === port)?.kind) || null;
+  const isPinned = profile.pinnedServicePorts.includes(port);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={host ?? getServiceName({ kind, port })}
+        subtitle={`${profile.name} · through SSH`}
+        leading={closeButton}
+      >
+        {host === null && (
+          <IconButton
+            icon="bookmark"
+            label={isPinned ? 'Unpin service' : 'Pin service'}
+            isSelected={isPinned}
+            onPress={() => web.setPortPinned(profileId, port, !isPinned).catch(notices.showError)}
+          />
+        )}
+      </ScreenHeader>
+      <ConnectionBanner profileId={profileId} />
+      {isActive || !adapters.hasSharedCookieJar ? (
+        <BrowserPage
+          key={`${requestId} ${attemptCount}`}
+          profileId={profileId}
+          serverWeb={serverWeb}
+          request={request}
+          onRestart={() => setAttemptCount(attemptCount + 1)}
+        />
+      ) : (
+        <StateView
+          icon="copy"
+          tone="muted"
+          title="Another page was opened"
+          message="One page is open at a time, so that servers never see each other’s cookies."
+        >
+          <Button label="Show this page" onPress={activatePage} />
+        </StateView>
+      )}
+    </Screen>
+  );
 }

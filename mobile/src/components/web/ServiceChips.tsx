@@ -1,3 +1,64 @@
-export function ServiceChips(_props: { profileId: string }) {
-  return null;
+import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { useListedPorts, useOpenPage } from '../../hooks/useWebServices';
+import { getServiceName } from '../../services/discovery/serviceKinds';
+import { MIN_TOUCH_SIZE, radius, space } from '../../theme/tokens';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { getServiceAppearance } from './serviceAppearance';
+
+/** One chip per web service. Hidden while the keyboard leaves the terminal few rows. */
+export function ServiceChips({ profileId }: { profileId: string }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { services } = useListedPorts(profileId);
+  const openPage = useOpenPage();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  if (services.length === 0 || isKeyboardVisible) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {services.map(({ kind, port }) => {
+        const label = kind ? `${getServiceName({ kind, port })} :${port}` : `:${port}`;
+        return (
+          <Touchable
+            key={port}
+            label={`Open ${label}`}
+            onPress={() => openPage(profileId, { host: null, port })}
+            style={styles.target}
+          >
+            <Row style={styles.chip}>
+              <View
+                style={[styles.dot, { backgroundColor: colors[getServiceAppearance(kind).tone] }]}
+              />
+              <AppText variant="caption" isMonospace maxFontSizeMultiplier={1.3}>
+                {label}
+              </AppText>
+            </Row>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: space.sm, paddingHorizontal: space.md },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.raised,
+  },
+  dot: { width: 7, height: 7, borderRadius: radius.pill },
+}));

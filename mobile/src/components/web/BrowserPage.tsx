@@ -1,0 +1,120 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { useBackButton } from '../../hooks/useBackButton';
+import { usePageAddress } from '../../hooks/usePageAddress';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useIsConnected } from '../../hooks/useSession';
+import { decideNavigation, parseWebLink } from '../../services/discovery/links';
+import { describeForwardError, formatEndpoint } from '../../services/forwards/describeForward';
+import type { ServerWeb } from '../../store/webStores';
+import { createThemedStyles } from '../../theme/useTheme';
+import type { BrowserNavigation, BrowserViewHandle } from '../../types/webAdapters';
+import type { PageRequest } from '../../types/webBrowser';
+import { LinkMenu } from '../terminal/LinkMenu';
+import { Button } from '../ui/Button';
+import { LoadingView, StateView } from '../ui/StateView';
+import { BrowserToolbar } from './BrowserToolbar';
+
+// A load starts with a visible bar.
+const MIN_PROGRESS = 0.08;
+
+interface BrowserPageProps {
+  profileId: string;
+  serverWeb: ServerWeb;
+  request: PageRequest;
+  /** Remounts this component, which forwards the port and signs in again. */
+  onRestart(): void;
+}
+
+/** One attempt to show a page, with its progress, error state and toolbar. */
+export function BrowserPage({ profileId, serverWeb, request, onRestart }: BrowserPageProps) {
+  const styles = useStyles();
+  const { BrowserView } = useRuntime().adapters;
+  const isConnected = useIsConnected(profileId);
+  const { address, error } = usePageAddress(serverWeb, request);
+  const viewRef = useRef<BrowserViewHandle>(null);
+  const [lastNavigation, setLastNavigation] = useState<BrowserNavigation | null>(null);
+  const [progress, setProgress] = useState(0);
+  const [loadError, setLoadError] = useState<string | null>(null);
+  const [offeredUrl, setOfferedUrl] = useState<string | null>(null);
+
+  const errorText = error ? describeForwardError(error) : loadError;
+  const isPageShown = address !== undefined && errorText === null;
+  const navigation = isPageShown ? lastNavigation : null;
+  useBackButton(useIsFocused() && Boolean(navigation?.canGoBack), () => viewRef.current?.goBack());
+
+  function filterNavigation(url: string, isTopFrame: boolean): boolean {
+    const decision = decideNavigation(url, address?.origin ?? '', isTopFrame);
+    if (decision === 'ask') setOfferedUrl(url);
+    return decision === 'allow';
+  }
+
+  function renderContent() {
+    if (isPageShown) {
+      return (
+        <BrowserView
+          key={address.origin}
+          ref={viewRef}
+          url={address.url}
+          onNavigationRequest={filterNavigation}
+          onNavigationChange={setLastNavigation}
+          onProgress={setProgress}
+          onError={setLoadError}
+        />
+      );
+    }
+    if (!isConnected) {
+      const message = 'Reconnect to the server to see this page.';
+      return <StateView icon="wifi-off" tone="muted" title="Not connected" message={message} />;
+    }
+    if (errorText === null) return <LoadingView label={`Forwarding port ${request.port}`} />;
+    return (
+      <StateView icon="cloud-off" tone="warning" title="The page did not load" message={errorText}>
+        <Button label="Try again" onPress={onRestart} />
+      </StateView>
+    );
+  }
+
+  // The query is left out, because it can hold a token.
+  const path = parseWebLink(navigation?.url ?? '')?.path.replace(/[?#].*/, '') ?? '';
+  const fraction = Math.max(MIN_PROGRESS, progress);
+  return (
+    <>
+      {/* iOS moves a web view's content above the keyboard by itself. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        enabled={Platform.OS === 'android'}
+        style={styles.content}
+      >
+        {renderContent()}
+        {isPageShown && progress < 1 && (
+          <View
+            accessible
+            role="progressbar"
+            aria-label="Loading page"
+            aria-valuenow={Math.round(100 * progress)}
+            style={[styles.progress, { width: `${100 * fraction}%` }]}
+          />
+        )}
+      </KeyboardAvoidingView>
+      <BrowserToolbar
+        viewRef={viewRef}
+        navigation={navigation}
+        addressText={formatEndpoint(request.host ?? 'localhost', request.port) + path}
+        onReload={() => (isPageShown ? viewRef.current?.reload() : onRestart())}
+      />
+      {offeredUrl !== null && (
+        <LinkMenu profileId={profileId} url={offeredUrl} onDismiss={() => setOfferedUrl(null)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  progress: { position: 'absolute', top: 0, left: 0, height: 3, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,109 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Unsubscribe } from '../../types/adapters';
+import { DISCOVERY_INTERVAL_MS, type ServerTelemetry } from '../telemetry/createServerTelemetry';
+import type { ProbeContext, ServerPoller } from '../telemetry/engine/probeContext';
+import { FIRST_EPHEMERAL_PORT, identifyPorts, type ServerPort } from './identifyPorts';
+import { probeService } from './probeService';
+import type { ServiceKind } from './serviceKinds';
+
+// A slower container engine must not delay the sockets, so the scan then uses its last answer.
+const CONTAINER_WAIT_MS = 2000;
+
+export interface DiscoveredPort extends ServerPort {
+  /** When the port appeared. Null if it was already open at the first scan. */
+  firstSeen: number | null;
+}
+
+function isUnidentifiedEphemeral({ kind, port, container }: ServerPort): boolean {
+  return kind === null && container === null && port >= FIRST_EPHEMERAL_PORT;
+}
+
+/** Scans one server's ports for as long as its session is open. */
+export class ServiceDiscovery {
+  readonly ports: ServerPoller<DiscoveredPort[]>;
+  /** New unidentified ephemeral ports, which get a badge and no notice. */
+  readonly store = createStore(() => ({ unseenPorts: [] as number[] }));
+  private readonly stopPolling: Unsubscribe;
+  private probedKinds = new Map<string, ServiceKind | null>();
+  private lastScan: { ports: DiscoveredPort[]; hasContainers: boolean } | null = null;
+
+  constructor(
+    private readonly telemetry: ServerTelemetry,
+    private readonly onPortsOpened: (ports: DiscoveredPort[]) => void,
+  ) {
+    this.ports = telemetry.engine.createPoller({
+      intervalMs: DISCOVERY_INTERVAL_MS,
+      read: (context) => this.scanPorts(context),
+    });
+    this.stopPolling = this.ports.retain();
+  }
+
+  findPort(port: number): DiscoveredPort | undefined {
+    return this.ports.store.getState().value?.find((entry) => entry.port === port);
+  }
+
+  markPortsSeen(): void {
+    this.store.setState({ unseenPorts: [] });
+  }
+
+  dispose(): void {
+    this.stopPolling();
+  }
+
+  private async scanPorts({ connection }: ProbeContext): Promise<DiscoveredPort[]> {
+    const { listeners, containers } = this.telemetry;
+    await Promise.all([listeners.refresh(), this.refreshContainers()]);
+    const sockets = await listeners.readRecentValue();
+    const listing = containers.store.getState().value;
+    const entries = identifyPorts(sockets, listing?.containers ?? []);
+
+    // A result lasts as long as its socket, so each listener is probed once.
+    const inodesByPort = new Map(sockets.map(({ port, inode }) => [port, inode]));
+    const probedKinds = new Map<string, ServiceKind | null>();
+    const probeEntry = async (entry: ServerPort): Promise<ServerPort> => {
+      if (!entry.probeKind) return entry;
+      const key = `${entry.port} ${inodesByPort.get(entry.port) ?? entry.container}`;
+      const knownKind = this.probedKinds.get(key);
+      const kind = knownKind === undefined ? await probeService(connection, entry) : knownKind;
+      probedKinds.set(key, kind);
+      return { ...entry, kind };
+    };
+    const probedEntries = await Promise.all(entries.map(probeEntry));
+    this.probedKinds = probedKinds;
+    return this.recordScan(probedEntries, listing !== null);
+  }
+
+  private refreshContainers(): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, CONTAINER_WAIT_MS);
+      void this.telemetry.containers.refresh().then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
+
+  private recordScan(entries: ServerPort[], hasContainers: boolean): DiscoveredPort[] {
+    const { lastScan } = this;
+    const knownPorts = new Map(lastScan?.ports.map(({ port, firstSeen }) => [port, firstSeen]));
+    const isNew = ({ port, container }: ServerPort) =>
+      lastScan !== null && !knownPorts.has(port) && (container === null || lastScan.hasContainers);
+    const ports = entries.map((entry) => ({
+      ...entry,
+      firstSeen: isNew(entry) ? Date.now() : (knownPorts.get(entry.port) ?? null),
+    }));
+    this.lastScan = { ports, hasContainers };
+
+    const unseenPorts = new Set(this.store.getState().unseenPorts);
+    this.store.setState({
+      unseenPorts: ports
+        .filter((entry) => isUnidentifiedEphemeral(entry))
+        .filter((entry) => isNew(entry) || unseenPorts.has(entry.port))
+        .map(({ port }) => port),
+    });
+    const openedPorts = ports.filter((entry) => isNew(entry) && !isUnidentifiedEphemeral(entry));
+    if (openedPorts.length > 0) this.onPortsOpened(openedPorts);
+    return ports;
+  }
+}
