@@ -41,7 +41,9 @@ export function createTensorBoardPage(): string {
     'eval/accuracy': (progress: number) => 1 - getLoss(progress / 2),
     'train/learning_rate': (progress: number) =>
       Math.min(progress * 15, 0.5 + 0.45 * Math.cos(2.6 * progress)),
-  }).map(([name, getValue]) => `<section><h2>${name}</h2>${createChart(getValue, '#f57c00')}</section>`);
+  }).map(
+    ([name, getValue]) => `<section><h2>${name}</h2>${createChart(getValue, '#f57c00')}</section>`,
+  );
   return createPage(
     'TensorBoard',
     `<header style="background:#f57c00">TensorBoard<small>Simulated</small></header><nav>TIME SERIES   SCALARS   HPARAMS</nav>${charts.join('')}`,

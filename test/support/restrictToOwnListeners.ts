@@ -41,7 +41,9 @@ export function restrictToOwnListeners(transport: SshTransport): SshTransport {
   let ownDescriptors = new Set<string>();
 
   function isForeignPort(port: number): boolean {
-    const descriptors = parseListeningSockets(readText('/proc/net/tcp') + readText('/proc/net/tcp6'))
+    const descriptors = parseListeningSockets(
+      readText('/proc/net/tcp') + readText('/proc/net/tcp6'),
+    )
       .filter((socket) => socket.port === port)
       .map(({ inode }) => `socket:[${inode}]`);
     const hasUnknownSocket = () => descriptors.some((name) => !ownDescriptors.has(name));

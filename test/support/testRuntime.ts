@@ -11,7 +11,13 @@ import { restrictToOwnListeners } from './restrictToOwnListeners';
 
 /** The app's stores on the real SSH transport, with in-memory storage. */
 export function createSshRuntime(overrides: Partial<PlatformAdapters> = {}): Promise<AppRuntime> {
-  return createFakeRuntime({ tcpSockets: createNodeTcpSockets(), ...overrides, sshTransport: restrictToOwnListeners(overrides.sshTransport ?? createSshTransport(openNodeSocket)) });
+  return createFakeRuntime({
+    tcpSockets: createNodeTcpSockets(),
+    ...overrides,
+    sshTransport: restrictToOwnListeners(
+      overrides.sshTransport ?? createSshTransport(openNodeSocket),
+    ),
+  });
 }
 
 /** Saves `login` as a profile, trusts its host key and connects. */

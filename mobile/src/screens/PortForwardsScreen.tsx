@@ -93,7 +93,11 @@ export function PortForwardsScreen({ profileId }: ServerToolProps) {
               icon: 'copy',
               onPress: () => copyAddress(sheet.forward).catch(notices.showError),
             },
-            { label: 'Edit', icon: 'edit-2', onPress: () => setSheet({ ...sheet, type: 'editor' }) },
+            {
+              label: 'Edit',
+              icon: 'edit-2',
+              onPress: () => setSheet({ ...sheet, type: 'editor' }),
+            },
             {
               label: 'Delete',
               icon: 'trash-2',

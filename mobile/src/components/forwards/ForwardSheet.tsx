@@ -74,7 +74,12 @@ export function ForwardSheet({ profileId, forward, otherForwards, onDismiss }: F
             hint={isRemote ? 'As this device reaches it' : 'As the server reaches it'}
             isMonospace
           />
-          <FormTextField name="targetPort" label="Target port" keyboardType="number-pad" isMonospace />
+          <FormTextField
+            name="targetPort"
+            label="Target port"
+            keyboardType="number-pad"
+            isMonospace
+          />
         </>
       )}
     </FormSheet>

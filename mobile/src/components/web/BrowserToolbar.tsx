@@ -18,7 +18,12 @@ interface BrowserToolbarProps {
   onReload(): void;
 }
 
-export function BrowserToolbar({ viewRef, navigation, addressText, onReload }: BrowserToolbarProps) {
+export function BrowserToolbar({
+  viewRef,
+  navigation,
+  addressText,
+  onReload,
+}: BrowserToolbarProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (

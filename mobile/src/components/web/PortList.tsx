@@ -65,7 +65,8 @@ export function PortList({ profileId, scanProblem }: PortListProps) {
   const sections = [
     {
       title: 'Web services',
-      note: services.length > 0 ? 'Pinned services are forwarded on every connect.' : DETECTION_TEXT,
+      note:
+        services.length > 0 ? 'Pinned services are forwarded on every connect.' : DETECTION_TEXT,
       data: services,
     },
     {
@@ -118,6 +119,11 @@ const styles = StyleSheet.create({
     paddingBottom: space.xxl,
   },
   header: { marginTop: space.md },
-  sectionHeader: { gap: 2, paddingHorizontal: space.xs, paddingTop: space.md, paddingBottom: space.sm },
+  sectionHeader: {
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
   sectionTitle: { letterSpacing: 0.8, textTransform: 'uppercase' },
 });

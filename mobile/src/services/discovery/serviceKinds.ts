@@ -14,7 +14,8 @@ export interface ServiceDefinition {
 const DEFINITIONS = {
   jupyter: {
     name: 'Jupyter',
-    programPattern: /^(jupyter[- ](lab|notebook|server|nbclassic)|jupyterlab|jupyter_server|notebook|jupyterhub-singleuser|start-notebook\.(py|sh))( |$)/,
+    programPattern:
+      /^(jupyter[- ](lab|notebook|server|nbclassic)|jupyterlab|jupyter_server|notebook|jupyterhub-singleuser|start-notebook\.(py|sh))( |$)/,
     imagePattern: /jupyter/,
     defaultPorts: [8888],
     probe: { path: '/api', bodyPattern: /^\{"version": ?"[^"]*"\}\s*$/ },
@@ -66,7 +67,8 @@ const DEFINITIONS = {
   },
   http: {
     name: 'Web server',
-    programPattern: /^(http\.server|uvicorn|gunicorn|hypercorn|flask|fastapi|manage\.py runserver|http-server|vite|next-server|nginx|caddy|httpd|apache2|busybox httpd)(:| |$)/,
+    programPattern:
+      /^(http\.server|uvicorn|gunicorn|hypercorn|flask|fastapi|manage\.py runserver|http-server|vite|next-server|nginx|caddy|httpd|apache2|busybox httpd)(:| |$)/,
     imagePattern: /(^|\/)(nginx|httpd|caddy)(:|@|$)/,
     defaultPorts: [],
   },

@@ -45,7 +45,7 @@ export class StreamReader {
   /** Exactly `byteCount` bytes. Data after them stays queued. */
   async readBytes(byteCount: number): Promise<Uint8Array> {
     const bytes = new Uint8Array(byteCount);
-    for (let offset = 0; offset < byteCount; ) {
+    for (let offset = 0; offset < byteCount;) {
       const [chunk, ...laterChunks] = await this.readChunks();
       if (!chunk) throw new CodedError('streamEnded', `Stream ended: byteCount=${byteCount}`);
       const part = chunk.subarray(0, byteCount - offset);

@@ -44,7 +44,9 @@ async function readHost(client: StreamReader, addressType: number | undefined): 
   if (addressType === ADDRESS_TYPES.ipv4) return (await client.readBytes(4)).join('.');
   if (addressType === ADDRESS_TYPES.ipv6) {
     const view = new DataView((await client.readBytes(16)).buffer);
-    return Array.from({ length: 8 }, (_, index) => view.getUint16(2 * index).toString(16)).join(':');
+    return Array.from({ length: 8 }, (_, index) => view.getUint16(2 * index).toString(16)).join(
+      ':',
+    );
   }
   if (addressType === ADDRESS_TYPES.domainName) {
     const [nameLength = 0] = await client.readBytes(1);
