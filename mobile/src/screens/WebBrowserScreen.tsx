@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
@@ -31,7 +31,7 @@ export function WebBrowserScreen({
     () => web.store.setState({ activeRequestId: requestId }),
     [web, requestId],
   );
-  useEffect(activatePage, [activatePage]);
+  useLayoutEffect(activatePage, [activatePage]);
 
   const closeButton = <IconButton icon="x" label="Close page" onPress={navigation.goBack} />;
   const request = serverWeb?.pages.findRequest(requestId);

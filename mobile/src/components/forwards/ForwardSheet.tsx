@@ -7,6 +7,8 @@ import { FORWARD_KIND_LABELS } from '../../services/forwards/describeForward';
 import {
   createForwardFormInput,
   createForwardFormSchema,
+  type ForwardFormInput,
+  type ForwardFormOutput,
 } from '../../services/forwards/forwardForm';
 import type { ForwardKind, PortForward } from '../../types/portForward';
 import { FormSheet } from '../monitor/FormSheet';
@@ -34,7 +36,7 @@ interface ForwardSheetProps {
 
 export function ForwardSheet({ profileId, forward, otherForwards, onDismiss }: ForwardSheetProps) {
   const { forwards } = useRuntime();
-  const form = useForm({
+  const form = useForm<ForwardFormInput, unknown, ForwardFormOutput>({
     resolver: zodResolver(createForwardFormSchema(otherForwards)),
     defaultValues: createForwardFormInput(forward),
   });

@@ -22,7 +22,8 @@ export function createForwardFormSchema(otherForwards: PortForward[]) {
         targetHost: targetHostSchema,
         targetPort: portInputSchema,
       }),
-      z.object({ kind: z.literal('socks'), bindPort: portInputSchema }),
+      // The hidden target fields are neither checked nor saved.
+z.object({ kind: z.literal('socks'), bindPort: portInputSchema, targetHost: z.string(), targetPort: z.string() }).transform(({ kind, bindPort }) => ({ kind, bindPort })),
     ])
     .refine((form) => !isPortSaved(form), {
       path: ['bindPort'],
@@ -31,6 +32,7 @@ export function createForwardFormSchema(otherForwards: PortForward[]) {
 }
 
 export type ForwardFormInput = z.input<ReturnType<typeof createForwardFormSchema>>;
+export type ForwardFormOutput = z.output<ReturnType<typeof createForwardFormSchema>>;
 
 export function createForwardFormInput(forward: PortForward | undefined): ForwardFormInput {
   const target = forward?.kind === 'socks' ? undefined : forward;

@@ -1,0 +1,37 @@
+import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
+import type { AppRuntime } from '../../mobile/src/store/appRuntime';
+import type { PortForward } from '../../mobile/src/types/portForward';
+import type { PageRequest } from '../../mobile/src/types/webBrowser';
+import { waitUntil } from './waitUntil';
+
+type ForwardFields<Forward = PortForward> = Forward extends unknown
+  ? Omit<Forward, 'id' | 'profileId'>
+  : never;
+
+export function getServerWeb(runtime: AppRuntime, { profileId }: ServerSession) {
+  const serverWeb = runtime.web.scope.getState()[profileId];
+  if (!serverWeb) throw new Error(`Session is not open: profileId=${profileId}`);
+  return serverWeb;
+}
+
+/** Saves and starts a forward, and resolves once it is running or has failed. */
+export async function addForward(
+  { forwards }: AppRuntime,
+  { profileId }: ServerSession,
+  fields: ForwardFields,
+) {
+  const forward = { ...fields, id: crypto.randomUUID(), profileId };
+  await forwards.saveForward(forward);
+  const tunnel = await waitUntil(
+    () => forwards.scope.getState()[profileId]?.store.getState()[forward.id],
+  );
+  await waitUntil(() => ['running', 'error'].includes(tunnel.store.getState().status));
+  return { forward, getState: () => tunnel.store.getState() };
+}
+
+/** Forwards a page's port until the session closes, and resolves with what the browser loads. */
+export function openPage(runtime: AppRuntime, session: ServerSession, request: PageRequest) {
+  const { tunnels, pages } = getServerWeb(runtime, session);
+  tunnels.retainTarget(request);
+  return pages.resolveAddress(request);
+}
