@@ -7,7 +7,7 @@ import { findFreePort, listenOnLoopback } from '../../dev/network';
 import { findProgram } from '../support/findProgram';
 import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
 import { expectTerminalText, runInTerminal } from '../support/terminalPage';
-import { longPressTerminalText } from '../support/longPressTerminalText';
+import { longPressLink } from '../support/longPressLink';
 
 const PAGE_FRAME = 'iframe[title="Web page"]';
 
@@ -55,8 +55,7 @@ test('a terminal link opens through a forward', async ({ page, openApp, startSer
   await openApp([(await startServer()).login]);
   await connectToServer(page);
   const label = await page.getByRole('button', { name: /^Open TensorBoard/ }).textContent();
-  await runInTerminal(page, `clear; echo http://0.0.0.0:${label?.split(':')[1]}/a?run=1`);
-  await longPressFirstRow(page, /^http/);
+  await longPressLink(page, `http://0.0.0.0:${label?.split(':')[1]}/a?run=1`);
   await pressButton(page, 'Open via forward');
   await expect(page.frameLocator(PAGE_FRAME).getByText('train/loss')).toBeVisible();
   await expect(page.locator(PAGE_FRAME)).toHaveAttribute('src', /127\.0\.0\.1:\d+\/a\?run=1$/);

@@ -44,13 +44,15 @@ export class FakeWebHost extends FakeProbeServer {
     ];
     this.replies.listenerOwners = [formatOwn(({ port }) => `${port} ${port}`)];
     this.replies.processDetails = [
-      formatOwn(({ port }) => `STATLINE`),
+      formatOwn(({ port }) => `${port} S 1 0 0 100 10 python`),
       formatOwn(({ port }) => `${port} 1000 ml`),
       formatOwn(({ port, command }) => `${port} ${command}`),
     ];
   }
 
   addJupyterRuntimeFile(port: number, token: string, baseUrl = '/'): void {
-    this.replies.jupyterServer = [JSON.stringify({ port, token, base_url: baseUrl, secure: false })];
+    this.replies.jupyterServer = [
+      JSON.stringify({ port, token, base_url: baseUrl, secure: false }),
+    ];
   }
 }

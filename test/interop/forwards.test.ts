@@ -52,7 +52,11 @@ async function startForward(kind, targetPort?: number) {
 
 async function downloadDigest(...curlArguments: string[]) {
   const options = { encoding: 'buffer', maxBuffer: 2 * BODY.length, env: {} };
-  const { stdout } = await promisify(execFile)(findProgram('curl'), ['-qsSg', ...curlArguments], options);
+  const { stdout } = await promisify(execFile)(
+    findProgram('curl'),
+    ['-qsSg', ...curlArguments],
+    options,
+  );
   return getDigest(stdout);
 }
 
@@ -92,7 +96,7 @@ describe.each(['local', 'remote'])('%s forward', (kind) => {
   });
 
   test('reports a port in use', async () => {
-    await connectDaemon(['AddressFamily inet']);
+    await connectDaemon();
     const bindPort = await startTarget();
     const fields = { kind, bindPort, targetHost: '127.0.0.1', targetPort: bindPort };
     const { getState } = await addForward(runtime, session, fields);
@@ -130,7 +134,7 @@ test('a reader that has stalled stops the sender', async () => {
   await connectDaemon();
   let sentByteCount = 0;
   function* generateChunks() {
-    for (;;) yield ((sentByteCount += MEBIBYTE), BODY.subarray(0, MEBIBYTE));
+    for (; ; sentByteCount += MEBIBYTE) yield BODY.subarray(0, MEBIBYTE);
   }
   const sender = net.createServer((socket) => {
     const source = Readable.from(generateChunks(), { objectMode: false });
@@ -156,7 +160,10 @@ test('200 connections leave no channel behind', async () => {
   for (let index = 0; index < 200; index += 1) {
     const socket = net.connect(bindPort, '127.0.0.1');
     // In turn: EOF without data, a normal close, and a reset.
-    if (index % 3 > 0) await once(socket.resume().write('ping') && socket, 'data');
+    if (index % 3 > 0) {
+      socket.write('ping');
+      await once(socket, 'data');
+    }
     await once(index % 3 === 2 ? socket.resetAndDestroy() : socket.resume().end(), 'close');
   }
   const countLogLines = (pattern) => daemon.getLog().match(pattern)?.length ?? 0;
@@ -180,7 +187,10 @@ test('a page reaches its server over a WebSocket', async () => {
   await connectDaemon();
   const server = createHttpServer();
   new WebSocketServer({ server }).on('connection', (webSocket) => webSocket.send('kernel ready'));
-  const { localPort } = await openPage(runtime, session, { host: null, port: await startTarget(server) });
+  const { localPort } = await openPage(runtime, session, {
+    host: null,
+    port: await startTarget(server),
+  });
   const [message] = await once(new WebSocket(`ws://127.0.0.1:${localPort}/`), 'message');
   expect(String(message)).toBe('kernel ready');
 });

@@ -119,7 +119,10 @@ describe('pages', () => {
   test('keeps the path and query of a link', async () => {
     await connectServer();
     host.addJupyterRuntimeFile(8888, 'secret');
-    const { url, origin } = await openPage(runtime, session, { ...JUPYTER_PAGE, path: '/a?b=%20#c' });
+    const { url, origin } = await openPage(runtime, session, {
+      ...JUPYTER_PAGE,
+      path: '/a?b=%20#c',
+    });
     expect(url).toBe(`${origin}/a?b=%20&token=secret#c`);
   });
 

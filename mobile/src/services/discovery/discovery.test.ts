@@ -58,7 +58,9 @@ describe('identifyPorts', () => {
     [7870, null],
     [29_500, null],
   ])('sets the probe of port %i to %s', (port, expectedKind) => {
-    expect(identifyPorts([createSocket(port, 'python app.py')], [])[0].probeKind).toBe(expectedKind);
+    expect(identifyPorts([createSocket(port, 'python app.py')], [])[0].probeKind).toBe(
+      expectedKind,
+    );
   });
 
   test('does not probe a default port that a distributed job holds', () => {

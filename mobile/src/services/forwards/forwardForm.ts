@@ -23,7 +23,14 @@ export function createForwardFormSchema(otherForwards: PortForward[]) {
         targetPort: portInputSchema,
       }),
       // The hidden target fields are neither checked nor saved.
-z.object({ kind: z.literal('socks'), bindPort: portInputSchema, targetHost: z.string(), targetPort: z.string() }).transform(({ kind, bindPort }) => ({ kind, bindPort })),
+      z
+        .object({
+          kind: z.literal('socks'),
+          bindPort: portInputSchema,
+          targetHost: z.string(),
+          targetPort: z.string(),
+        })
+        .transform(({ kind, bindPort }) => ({ kind, bindPort })),
     ])
     .refine((form) => !isPortSaved(form), {
       path: ['bindPort'],

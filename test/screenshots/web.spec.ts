@@ -1,0 +1,107 @@
+import net from 'node:net';
+
+import type { Page } from '@playwright/test';
+
+import { findFreePort, listenOnLoopback } from '../../dev/network';
+import { longPressLink } from '../support/longPressLink';
+import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
+import { captureScreen } from '../support/screenshots';
+import { runInTerminal } from '../support/terminalPage';
+
+const goOffline = (page: Page) =>
+  page.evaluate(() => dispatchEvent(new CustomEvent('stand-in:network', { detail: false })));
+
+async function addForward(page: Page, kind: string, bindPort: number, targetPort?: number) {
+  await pressButton(page, 'Add forward');
+  await page.getByRole('radio', { name: kind }).click();
+  await page.getByLabel(/^Port on/).fill(String(bindPort));
+  if (targetPort) await page.getByLabel('Target port').fill(String(targetPort));
+  await pressButton(page, 'Save');
+}
+
+test('web services and the browser', async ({ page, openApp, startServer }) => {
+  await openApp([(await startServer()).login]);
+  await connectToServer(page);
+  await expect(page.getByRole('button', { name: /^Open Jupyter/ })).toBeVisible();
+  const listenScript = `for (let i = 0; i < 3; i++) net.createServer().listen(0, "127.0.0.1")`;
+  await runInTerminal(page, `'${process.execPath}' -e '${listenScript}' &`);
+  await runInTerminal(page, 'python3 -m http.server 0 --bind 127.0.0.1 &>/dev/null &');
+  await expect(page.getByText(/^Web server started/)).toBeVisible({ timeout: 25_000 });
+  await captureScreen(page, 'web-notice');
+  await page.evaluate('runtime.notices.dismissNotice()');
+
+  const closedPort = await findFreePort();
+  await longPressLink(page, `http://localhost:${closedPort}/?run=7b`);
+  await captureScreen(page, 'web-link-menu');
+  await pressButton(page, 'Open via forward');
+  await expect(page.getByText('The page did not load')).toBeVisible();
+  await captureScreen(page, 'web-browser-error');
+  await pressButton(page, 'Pin service');
+  await pressButton(page, 'Close page');
+
+  await selectTab(page, 'Web');
+  await captureScreen(page, 'web-services');
+  for (const name of ['Jupyter', 'TensorBoard']) {
+    await pressButton(page, new RegExp(`^${name}, port`));
+    await expect(page.frameLocator('[title="Web page"]').getByText('Simulated')).toBeVisible();
+    await captureScreen(page, `web-browser-${name.toLowerCase()}`);
+    await pressButton(page, 'Close page');
+  }
+  await pressButton(page, /^Port \d+$/);
+  await captureScreen(page, 'web-other-port');
+  await pressButton(page, 'Cancel');
+  await goOffline(page);
+  await captureScreen(page, 'web-services-offline');
+});
+
+test('web services of an idle server', async ({ page, openApp, startServer }) => {
+  await openApp([(await startServer({ workloads: 'none' })).login]);
+  await connectToServer(page);
+  await selectTab(page, 'Web');
+  await expect(page.getByText('No web services yet')).toBeVisible();
+  await captureScreen(page, 'web-services-empty');
+
+  const setReadings = (hostState: string) =>
+    page.evaluate(`{
+      dispatchEvent(new CustomEvent('stand-in:foreground', { detail: false }));
+      Object.values(runtime.web.scope.getState())[0].discovery.ports.store.setState({ value: null });
+      Object.values(runtime.telemetry.getState())[0].engine.host.store.setState(${hostState});
+    }`);
+  await setReadings('{}');
+  await captureScreen(page, 'web-services-loading');
+  await setReadings(`{ error: { code: 'sessionLimit' } }`);
+  await captureScreen(page, 'web-services-error');
+  await setReadings(`({ value }) => ({ error: null, value: { ...value, kernelName: 'Darwin' } })`);
+  await captureScreen(page, 'web-services-unsupported');
+});
+
+test('port forwards', async ({ page, openApp, startServer }) => {
+  const target = net.createServer().unref();
+  const targetPort = await listenOnLoopback(target);
+  await openApp([(await startServer({ workloads: 'none' })).login]);
+  await connectToServer(page);
+  await selectTab(page, 'Ports');
+  await captureScreen(page, 'forwards-empty');
+
+  await addForward(page, 'Local', 70_000, 5432);
+  await captureScreen(page, 'forwards-editor');
+  const localPort = await findFreePort();
+  await page.getByLabel(/^Port on/).fill(String(localPort));
+  await page.getByLabel('Target port').fill(String(targetPort));
+  await pressButton(page, 'Save');
+  await expect(page.getByText(/^Running/)).toBeVisible();
+  const client = net.connect(localPort, '127.0.0.1').on('error', () => {});
+  await addForward(page, 'SOCKS5', await findFreePort());
+  await pressButton(page, /^Stop SOCKS5/);
+  await captureScreen(page, 'forwards');
+  await addForward(page, 'Remote', targetPort, targetPort);
+  await page.getByText(/already in use/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'forwards-error');
+  await pressButton(page, /^Actions for Remote/);
+  await captureScreen(page, 'forwards-menu');
+  await pressButton(page, 'Cancel');
+  await goOffline(page);
+  await captureScreen(page, 'forwards-offline');
+  client.destroy();
+  target.close();
+});
