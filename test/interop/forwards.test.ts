@@ -9,7 +9,7 @@ import { promisify } from 'node:util';
 
 import { WebSocket, WebSocketServer } from 'ws';
 
-import { findFreePort, listenOnLoopback } from '../../dev/network';
+import { findFreePort } from '../../dev/network';
 import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
 import { closeSessions } from '../fakes/createFakeRuntime';
