@@ -8,8 +8,8 @@ import { connectToServer, expect, pressButton, selectTab, test } from '../suppor
 import { captureScreen } from '../support/screenshots';
 import { runInTerminal } from '../support/terminalPage';
 
-const goOffline = (page: Page) =>
-  page.evaluate(() => dispatchEvent(new CustomEvent('stand-in:network', { detail: false })));
+const disconnectSession = (page: Page) =>
+  page.evaluate('runtime.sessions.getSessions()[0].disconnect()');
 
 async function addForward(page: Page, kind: string, bindPort: number, targetPort?: number) {
   await pressButton(page, 'Add forward');
@@ -50,8 +50,12 @@ test('web services and the browser', async ({ page, openApp, startServer }) => {
   await pressButton(page, /^Port \d+$/);
   await captureScreen(page, 'web-other-port');
   await pressButton(page, 'Cancel');
-  await goOffline(page);
+  await disconnectSession(page);
   await captureScreen(page, 'web-services-offline');
+  await pressButton(page, /^Jupyter, port/);
+  await captureScreen(page, 'web-browser-offline');
+  await page.evaluate(`runtime.web.store.setState({ activeRequestId: 'other' })`);
+  await captureScreen(page, 'web-browser-replaced');
 });
 
 test('web services of an idle server', async ({ page, openApp, startServer }) => {
@@ -100,7 +104,7 @@ test('port forwards', async ({ page, openApp, startServer }) => {
   await pressButton(page, /^Actions for Remote/);
   await captureScreen(page, 'forwards-menu');
   await pressButton(page, 'Cancel');
-  await goOffline(page);
+  await disconnectSession(page);
   await captureScreen(page, 'forwards-offline');
   client.destroy();
   target.close();

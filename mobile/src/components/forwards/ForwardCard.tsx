@@ -75,10 +75,10 @@ export function ForwardCard({ forward, startedForwards, onShowMenu }: ForwardCar
           </Row>
         </Column>
         <IconButton
-          icon={tunnel ? 'square' : 'play'}
+          icon={tunnel ? 'stop-circle' : 'play-circle'}
           label={`${tunnel ? 'Stop' : 'Start'} ${title}`}
-          isSelected={tunnel !== undefined}
-          tone="success"
+          size={26}
+          tone={tunnel ? 'text' : 'success'}
           onPress={tunnel ? () => startedForwards.stopForward(forward.id) : startForward}
         />
         <IconButton

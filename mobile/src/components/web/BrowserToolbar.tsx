@@ -5,7 +5,6 @@ import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { BrowserNavigation, BrowserViewHandle } from '../../types/webAdapters';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 
@@ -41,7 +40,6 @@ export function BrowserToolbar({
         onPress={() => viewRef.current?.goForward()}
       />
       <Row isFlexible style={styles.address}>
-        <Icon name="lock" size={12} tone="success" />
         <AppText variant="caption" tone="muted" isMonospace numberOfLines={1} style={styles.text}>
           {addressText}
         </AppText>
@@ -64,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.input,
     backgroundColor: colors.background,
   },
-  text: { flex: 1 },
+  text: { flex: 1, textAlign: 'center' },
 }));

@@ -24,7 +24,9 @@ export interface ServerPort {
 }
 
 function stripInterpreter(command: string): string {
-  return command.replace(/^(\S*\/)?(python[\d.]*|node)( -[a-zA-Z]+)* /, '').replace(/^\S*\//, '');
+  return command
+    .replace(/^(\S*\/)?(python[\d.]*|node)( -[muBEIOsS]+)* (?!-)/, '')
+    .replace(/^\S*\//, '');
 }
 
 /** Only the program counts: a training job can name TensorBoard in its arguments. */
