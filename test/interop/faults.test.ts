@@ -1,0 +1,125 @@
+import fs from 'node:fs';
+
+import { addProfile, closeSessions } from '../fakes/createFakeRuntime';
+import { startLinkProxy } from '../support/startLinkProxy';
+import { startOpenSsh } from '../support/startSshDaemon';
+import { connectLogin, createSshRuntime } from '../support/testRuntime';
+import { waitUntil } from '../support/waitUntil';
+
+const ECHO_PROBE = { name: 'echo', commands: ['echo ready'], parse: ({ output }) => output };
+const NO_LEAKS = { resources: [], remoteProcesses: [], prompts: [] };
+
+let daemon, proxy, runtime, login, initialResources;
+
+// Jest itself fails a test on an unhandled rejection.
+beforeEach(async () => {
+  daemon = await startOpenSsh({ shell: 'sh' });
+  proxy = await startLinkProxy(daemon.login.port);
+  login = { ...daemon.login, port: proxy.port };
+  runtime = await createSshRuntime();
+});
+afterEach(async () => {
+  proxy.stop();
+  await daemon.stop();
+});
+
+function listResources() {
+  return process
+    .getActiveResourcesInfo()
+    .filter((name) => name === 'Timeout' || name.startsWith('TCP'));
+}
+
+function listRemoteProcesses() {
+  return fs.readdirSync('/proc').filter((name) => {
+    try {
+      return fs
+        .readFileSync(`/proc/${name}/environ`, 'latin1')
+        .split('\0')
+        .includes(`HOME=${daemon.homeDirectory}`);
+    } catch {
+      return false;
+    }
+  });
+}
+
+function findLeaks() {
+  const resources = listResources();
+  for (const name of initialResources) resources.splice(resources.indexOf(name) >>> 0, 1);
+  return {
+    resources,
+    remoteProcesses: listRemoteProcesses(),
+    prompts: runtime.prompts.store.getState().prompts,
+  };
+}
+
+async function closeAndFindLeaks() {
+  closeSessions(runtime);
+  // Sockets and remote processes end asynchronously. After the timeout, the leaks are reported.
+  await waitUntil(() => Object.values(findLeaks()).flat().length === 0, 8000).catch(() => {});
+  await new Promise(setImmediate);
+  return findLeaks();
+}
+
+async function useEveryChannelKind({ profileId }) {
+  runtime.terminals.openPaneGroup(profileId, 'main');
+  await Promise.all([
+    runtime.telemetry.getState()[profileId].engine.runProbe(ECHO_PROBE),
+    runtime.files.workspaces.getState()[profileId].panels.remote.reloadEntries(),
+  ]);
+}
+
+test('200 connect and disconnect cycles leave nothing behind', async () => {
+  initialResources = listResources();
+  const { profileId } = await connectLogin(runtime, login);
+  for (let cycle = 0; cycle < 200; cycle += 1) {
+    const session = runtime.sessions.openSession(profileId);
+    await session.connect();
+    await useEveryChannelKind(session);
+    if (cycle % 2 === 0) session.disconnect();
+    else runtime.sessions.closeSession(profileId);
+  }
+  expect(await closeAndFindLeaks()).toEqual(NO_LEAKS);
+}, 180_000);
+
+test('a closed session leaves no subscriber on the device store', async () => {
+  let subscriberCount = 0;
+  const { subscribe } = runtime.device;
+  runtime.device.subscribe = (listener) => {
+    subscriberCount += 1;
+    const unsubscribe = subscribe(listener);
+    return () => void (unsubscribe() && (subscriberCount -= 1));
+  };
+  await useEveryChannelKind(await connectLogin(runtime, login));
+  closeSessions(runtime);
+  expect(subscriberCount).toBe(0);
+});
+
+test.each(['connecting', 'hostCheck', 'authenticating', 'connected'])(
+  'a link cut while %s leaves nothing behind',
+  async (status) => {
+    initialResources = listResources();
+    const session = runtime.sessions.openSession((await addProfile(runtime, login, '')).id);
+    const waitForPrompt = (kind) =>
+      waitUntil(() =>
+        runtime.prompts.store.getState().prompts.find((prompt) => prompt.kind === kind),
+      );
+    if (status === 'connecting') proxy.cutAfterBytes(100);
+    const connecting = session.connect();
+    if (status !== 'connecting') {
+      const hostKeyPrompt = await waitForPrompt('hostKey');
+      if (status !== 'hostCheck') {
+        hostKeyPrompt.respond(true);
+        const passwordPrompt = await waitForPrompt('input');
+        if (status === 'connected') {
+          passwordPrompt.respond({ values: [daemon.password], isOptionChecked: false });
+          await connecting;
+          await useEveryChannelKind(session);
+        }
+      }
+      proxy.cutConnections();
+    }
+    await waitUntil(() => session.store.getState().error);
+    expect(session.store.getState().status).toBe(status === 'connected' ? 'disconnected' : 'error');
+    expect(await closeAndFindLeaks()).toEqual(NO_LEAKS);
+  },
+);
