@@ -8,6 +8,7 @@ import {
 import { FakeWebHost } from '../../../test/fakes/FakeWebHost';
 import { getServerWeb, openPage } from '../../../test/support/webServices';
 import type { ServerSession } from '../services/sessions/ServerSession';
+import { CodedError } from '../types/errors';
 
 const JUPYTER = { port: 8888, command: 'python /env/bin/jupyter-lab' };
 const JUPYTER_PAGE = { host: null, port: 8888 };
@@ -227,4 +228,19 @@ describe('local ports', () => {
     await flushEvents();
     expect([runtime.forwards.record.getValue(), getLocalPorts()]).toEqual([[], []]);
   });
+});
+
+test('retries a remote forward until the server releases its port', async () => {
+  await connectServer();
+  const { profileId } = session;
+  const refusal = new CodedError('requestRefused', 'Fake port is in use');
+  jest.spyOn(session.getConnection(), 'listenRemote').mockRejectedValueOnce(refusal);
+  const id = crypto.randomUUID();
+  const target = { targetHost: 'localhost', targetPort: 80 };
+  await runtime.forwards.saveForward({ id, profileId, kind: 'remote', bindPort: 9000, ...target });
+  const tunnel = runtime.forwards.scope.getState()[profileId].store.getState()[id];
+  await flushEvents();
+  const firstErrorCode = tunnel.store.getState().error.code;
+  await jest.advanceTimersByTimeAsync(16_000);
+  expect([firstErrorCode, tunnel.store.getState().status]).toEqual(['remotePortInUse', 'running']);
 });
