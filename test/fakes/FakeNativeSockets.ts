@@ -8,13 +8,14 @@ export class FakeNativeSockets {
   readonly events = new EventEmitter().setMaxListeners(0);
   calls: { method: string; parameters: unknown[] }[] = [];
   lastSocketId = -1;
+  onCall?: (method: string, parameters: unknown[]) => void;
   private readonly openSocketIds = new Set<number>();
 
   readonly nativeModule = {
     connect: (id: number, ...parameters: unknown[]) => {
       this.lastSocketId = id;
       this.openSocketIds.add(id);
-      this.calls.push({ method: 'connect', parameters });
+      this.recordCall('connect', parameters);
     },
     destroy: (id: number) => this.closeSocket(id),
     end: (id: number) => this.closeSocket(id),
@@ -46,16 +47,21 @@ export class FakeNativeSockets {
     return this.calls.filter((call) => call.method === method).map((call) => call.parameters);
   }
 
+  private recordCall(method: string, parameters: unknown[]): void {
+    this.calls.push({ method, parameters });
+    this.onCall?.(method, parameters);
+  }
+
   private closeSocket(id: number): void {
     if (!this.openSocketIds.delete(id)) return;
-    this.calls.push({ method: 'close', parameters: [] });
+    this.recordCall('close', []);
     setImmediate(() => this.events.emit('close', { id }));
   }
 
   private createGuardedMethod(method: string) {
     return (id: number, ...parameters: unknown[]) => {
       if (!this.openSocketIds.has(id)) throw new Error(`No socket: method=${method} id=${id}`);
-      this.calls.push({ method, parameters });
+      this.recordCall(method, parameters);
     };
   }
 }

@@ -60,7 +60,7 @@ async function closeAndFindLeaks() {
   return findLeaks();
 }
 
-async function useEveryChannelKind({ profileId }) {
+async function openEveryChannelKind({ profileId }) {
   runtime.terminals.openPaneGroup(profileId, 'main');
   await Promise.all([
     runtime.telemetry.getState()[profileId].engine.runProbe(ECHO_PROBE),
@@ -74,7 +74,7 @@ test('200 connect and disconnect cycles leave nothing behind', async () => {
   for (let cycle = 0; cycle < 200; cycle += 1) {
     const session = runtime.sessions.openSession(profileId);
     await session.connect();
-    await useEveryChannelKind(session);
+    await openEveryChannelKind(session);
     if (cycle % 2 === 0) session.disconnect();
     else runtime.sessions.closeSession(profileId);
   }
@@ -89,7 +89,7 @@ test('a closed session leaves no subscriber on the device store', async () => {
     const unsubscribe = subscribe(listener);
     return () => void (unsubscribe() && (subscriberCount -= 1));
   };
-  await useEveryChannelKind(await connectLogin(runtime, login));
+  await openEveryChannelKind(await connectLogin(runtime, login));
   closeSessions(runtime);
   expect(subscriberCount).toBe(0);
 });
@@ -113,7 +113,7 @@ test.each(['connecting', 'hostCheck', 'authenticating', 'connected'])(
         if (status === 'connected') {
           passwordPrompt.respond({ values: [daemon.password], isOptionChecked: false });
           await connecting;
-          await useEveryChannelKind(session);
+          await openEveryChannelKind(session);
         }
       }
       proxy.cutConnections();

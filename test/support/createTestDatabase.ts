@@ -10,13 +10,13 @@ export interface TestDatabase {
 }
 
 export async function createTestDatabase(): Promise<TestDatabase> {
-  const { DATABASE_URL } = process.env;
-  if (!DATABASE_URL)
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!databaseUrl)
     throw new Error(
       'Missing prerequisite: set DATABASE_URL to a PostgreSQL database. See docs/testing.md.',
     );
   const schema = `test_${randomUUID().replaceAll('-', '')}`;
-  const url = new URL(DATABASE_URL);
+  const url = new URL(databaseUrl);
   url.searchParams.set('options', `-csearch_path=${schema}`);
   const client = new Client(url.href);
   await client.connect();

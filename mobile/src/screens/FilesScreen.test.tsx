@@ -70,3 +70,13 @@ test('says so when the server has no SFTP', async () => {
   await openFiles();
   expect(await screen.findByText(/does not offer SFTP/)).toBeOnTheScreen();
 });
+
+test('asks before a disconnect cancels a transfer', async () => {
+  remoteFiles.openFile = () => new Promise(() => {});
+  await openFiles();
+  await pressControl('Select notes.txt', 'checkbox');
+  await pressControl('Download');
+  await pressControl('Server actions');
+  await pressControl('Disconnect');
+  expect(await screen.findByText('Disconnect from train-01?')).toBeOnTheScreen();
+});

@@ -13,8 +13,6 @@ import type { PrivateKeyText } from '../types/ssh';
 import { sshKeySchema, type SshKey } from '../types/sshKey';
 import type { CoreStores } from './coreStores';
 
-export type KeyStore = ReturnType<typeof createKeyStore>;
-
 export function createKeyStore({ adapters, records, secrets, prompts }: CoreStores) {
   const record = records.defineRecord<SshKey[]>({
     key: 'keys',

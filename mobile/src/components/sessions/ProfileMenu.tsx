@@ -1,4 +1,5 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDisconnect } from '../../hooks/useDisconnect';
 import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScoped } from '../../hooks/useSession';
@@ -18,6 +19,7 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
   const navigation = useAppNavigation();
   const { profiles, sessions, prompts, notices } = useRuntime();
   const authorizeProfile = useProfileAuthorization();
+  const disconnect = useDisconnect();
   const hasSession = useScoped(sessions.store, profile.id) !== undefined;
 
   async function duplicateProfile() {
@@ -65,7 +67,7 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
         hasSession && {
           label: 'Disconnect',
           icon: 'log-out',
-          onPress: () => sessions.closeSession(profile.id),
+          onPress: () => disconnect(profile),
         },
         {
           label: 'Delete',

@@ -25,7 +25,7 @@ export function describeConnectionError(
     ],
     hostUnreachable: [
       'Server unreachable',
-      `There is no route to ${address}. Check your network and VPN.`,
+      `There is no route to ${address}. Check your network and VPN, and that the app may use the local network.`,
     ],
     timeout: [
       'No answer from the server',

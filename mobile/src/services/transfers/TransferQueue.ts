@@ -89,6 +89,7 @@ export class TransferQueue {
   dispose(): void {
     this.detachFromSession();
     this.cancelActiveTransfers();
+    clearInterval(this.progressTimer);
   }
 
   private async trackRun(transfer: Transfer, run: Promise<void>): Promise<TransferProgress> {
