@@ -20,6 +20,8 @@ const WINDOW_SIZES = {
   pty: 256 * 1024,
   // Covers the bandwidth-delay product of 1 Gbit/s at 60 ms.
   sftp: 8 * 1024 * 1024,
+  // Twice OpenSSH's. A stalled reader can hold this much per forwarded connection.
+  'direct-tcpip': 4 * 1024 * 1024,
 };
 
 const BROWSER_SIGN_IN_TIMEOUT_MS = 10 * 60_000;

@@ -28,7 +28,7 @@ function forwardNativeCalls() {
         emitEvent('connect', { connection: {} }),
       );
       socket.on('data', (data) => emitEvent('data', { data: data.toString('base64') }));
-      socket.on('end', () => emitEvent('end')).on('error', () => {});
+      for (const name of ['end', 'error']) socket.on(name, () => emitEvent('end'));
     },
     write: (text, msgId) => socket.write(text, 'base64', () => emitEvent('written', { msgId })),
     close: () => socket.destroy(),
