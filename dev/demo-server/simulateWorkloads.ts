@@ -6,36 +6,49 @@ import { simulateCluster } from './workloads/simulateCluster';
 import { simulateDatabases } from './workloads/simulateDatabases';
 import { simulateDocker, type SimulatedContainer } from './workloads/simulateDocker';
 import { simulateGpus, type GpuFleet } from './workloads/simulateGpus';
+import { startEvaluationJobs, startIdleJob, startTrainingJob } from './workloads/simulateJobs';
 import { simulateLlmServers } from './workloads/simulateLlmServers';
 import { getStateDirectory, SIMULATION_TICK_MS } from './workloads/toolFiles';
 
 /** 'training' has eight GPUs, two of them free. 'inference' has two. 'none' has no tool at all. */
 export type WorkloadPreset = 'training' | 'inference' | 'none';
 
-const VLLM_JOB = { command: 'VLLM::EngineCore', utilisation: 78, memoryMebibytes: 41_250 };
+const VLLM_COMMAND = 'VLLM::EngineCore';
+const TRAINING_GPU_INDEXES = [0, 1, 2, 3];
 
 export const GPU_FLEETS = {
   training: {
     name: 'NVIDIA H100 80GB HBM3',
     memoryMebibytes: 81_559,
     powerLimitWatts: 700,
-    jobs: [
-      ...[0, 1, 2, 3].map((rank) => ({
-        command: 'python train.py --cfg 7b.yaml',
+    loads: [
+      ...TRAINING_GPU_INDEXES.map((rank) => ({
         utilisation: 97,
         memoryMebibytes: 73_110 - 170 * rank,
       })),
-      { ...VLLM_JOB, memoryMebibytes: 69_400 },
-      { command: 'python eval.py --suite mmlu', utilisation: 64, memoryMebibytes: 28_930 },
+      { utilisation: 78, memoryMebibytes: 69_400 },
+      { utilisation: 64, memoryMebibytes: 28_930 },
       null,
       null,
+    ],
+    startJobs: async (host) => [
+      await startTrainingJob(host, TRAINING_GPU_INDEXES),
+      startIdleJob(host, VLLM_COMMAND, 4),
+      startEvaluationJobs(host, 5),
     ],
   },
   inference: {
     name: 'NVIDIA L40S',
     memoryMebibytes: 46_068,
     powerLimitWatts: 350,
-    jobs: [VLLM_JOB, { command: 'ollama runner', utilisation: 55, memoryMebibytes: 6480 }],
+    loads: [
+      { utilisation: 78, memoryMebibytes: 41_250 },
+      { utilisation: 55, memoryMebibytes: 6480 },
+    ],
+    startJobs: async (host) => [
+      startIdleJob(host, VLLM_COMMAND, 0),
+      startIdleJob(host, 'ollama runner', 1),
+    ],
   },
 } satisfies Record<string, GpuFleet>;
 
@@ -94,7 +107,7 @@ export async function simulateWorkloads(
   const llmServers = await simulateLlmServers();
   const simulations = [
     llmServers,
-    simulateGpus(host, GPU_FLEETS[preset]),
+    await simulateGpus(host, GPU_FLEETS[preset]),
     simulateDocker(host, createContainers(llmServers.vllmPort, llmServers.ollamaPort)),
     simulateDatabases(host),
   ];

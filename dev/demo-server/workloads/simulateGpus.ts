@@ -1,18 +1,8 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { closeSync, mkdirSync, openSync } from 'node:fs';
-import path from 'node:path';
-
 import type { DemoHost } from '../demoHost';
-import {
-  getStateDirectory,
-  getVaryingValue,
-  installTool,
-  writeStateFile,
-  type Simulation,
-} from './toolFiles';
+import type { SimulatedJob } from './simulateJobs';
+import { getVaryingValue, installTool, writeStateFile, type Simulation } from './toolFiles';
 
-export interface GpuJob {
-  command: string;
+export interface GpuLoad {
   utilisation: number;
   memoryMebibytes: number;
 }
@@ -22,7 +12,8 @@ export interface GpuFleet {
   memoryMebibytes: number;
   powerLimitWatts: number;
   /** By GPU index. Null leaves the GPU free. */
-  jobs: (GpuJob | null)[];
+  loads: (GpuLoad | null)[];
+  startJobs(host: DemoHost): Promise<SimulatedJob[]>;
 }
 
 const NVIDIA_SMI_SCRIPT = `case $* in
@@ -31,33 +22,15 @@ const NVIDIA_SMI_SCRIPT = `case $* in
 *) exec cat "$state/gpus.txt";;
 esac`;
 
-/** An idle process with the job's command line. It holds a stand-in for its GPU's device node. */
-function startJobProcess(host: DemoHost, command: string, gpuIndex: number): ChildProcess {
-  const deviceDirectory = path.join(getStateDirectory(host), 'dev');
-  mkdirSync(deviceDirectory, { recursive: true });
-  const device = openSync(path.join(deviceDirectory, `nvidia${gpuIndex}`), 'w');
-  // The shell waits on stdin, so it also ends when this process does.
-  const child = spawn('/bin/bash', {
-    argv0: command,
-    cwd: host.homeDirectory,
-    env: host.environment,
-    stdio: ['pipe', 'ignore', 'ignore', device],
-  });
-  closeSync(device);
-  return child;
-}
-
 /** Installs `nvidia-smi`. A GPU becomes free when its job's process is killed. */
-export function simulateGpus(host: DemoHost, fleet: GpuFleet): Simulation {
+export async function simulateGpus(host: DemoHost, fleet: GpuFleet): Promise<Simulation> {
   const { name, memoryMebibytes, powerLimitWatts } = fleet;
-  const processes = fleet.jobs.map(
-    (job, index) => job && startJobProcess(host, job.command, index),
-  );
+  const jobs = await fleet.startJobs(host);
   installTool(host, 'nvidia-smi', NVIDIA_SMI_SCRIPT);
 
   function sampleGpu(index: number) {
-    const child = processes[index];
-    const job = child?.exitCode === null && child.signalCode === null ? fleet.jobs[index] : null;
+    const [pid] = jobs.flatMap((candidate) => candidate.getPid(index) ?? []);
+    const job = pid === undefined ? null : fleet.loads[index];
     const load = job ? getVaryingValue(job.utilisation, (104 - job.utilisation) / 2, index) : 0;
     const utilisation = Math.min(100, Math.round(load));
     const memoryUsed = job?.memoryMebibytes ?? 4;
@@ -73,14 +46,15 @@ export function simulateGpus(host: DemoHost, fleet: GpuFleet): Simulation {
         ...[power.toFixed(2), powerLimitWatts.toFixed(2), '[N/A]', 'P0', 'Enabled', 'Disabled'],
         ...[throttleBits, '570.133.20', name],
       ].join(', '),
-      processRows: job ? [`${uuid}, ${child?.pid}, ${memoryUsed - 12}, python`] : [],
+      processRows: job ? [`${uuid}, ${pid}, ${memoryUsed - 12}, python`] : [],
       tableRow: `${index}  ${name}  ${temperature}C  ${`${memoryUsed}`.padStart(5)} / ${memoryMebibytes}MiB  ${`${utilisation}`.padStart(3)}%`,
     };
   }
 
   return {
     update() {
-      const gpus = fleet.jobs.map((_job, index) => sampleGpu(index));
+      jobs.forEach((job) => job.update());
+      const gpus = fleet.loads.map((_load, index) => sampleGpu(index));
       writeStateFile(
         host,
         'gpus.csv',
@@ -96,6 +70,6 @@ export function simulateGpus(host: DemoHost, fleet: GpuFleet): Simulation {
         ...gpus.map(({ tableRow }) => tableRow),
       ]);
     },
-    stop: () => processes.forEach((child) => child?.kill('SIGKILL')),
+    stop: () => jobs.forEach((job) => job.stop()),
   };
 }

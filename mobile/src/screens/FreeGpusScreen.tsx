@@ -1,3 +1,208 @@
-export function FreeGpusScreen() {
-  return null;
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { FreeGpuControls } from '../components/monitor/FreeGpuControls';
+import { FreeGpuServerCard } from '../components/monitor/FreeGpuServerCard';
+import { ScanProblemRow } from '../components/monitor/ScanProblemRow';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
+import { Column, Row } from '../components/ui/Stack';
+import { StateView } from '../components/ui/StateView';
+import { useGpuServers } from '../hooks/useGpuServers';
+import { useOpenTerminal } from '../hooks/useOpenTerminal';
+import { useProfiles } from '../hooks/useRecord';
+import { useRuntime } from '../hooks/useRuntime';
+import { formatCount } from '../services/formatValues';
+import {
+  createGpuTerminalRequest,
+  formatGpuIndexes,
+} from '../services/telemetry/freeGpus/createGpuTerminalRequest';
+import type { ScanProblem } from '../services/telemetry/freeGpus/describeScanError';
+import type { SeenGpu } from '../services/telemetry/freeGpus/gpuSnapshot';
+import { DEFAULT_GPU_FILTER, type GpuServer } from '../services/telemetry/freeGpus/listFreeGpus';
+import { MAX_CONTENT_WIDTH, space } from '../theme/tokens';
+import { createThemedStyles } from '../theme/useTheme';
+import type { ServerProfile } from '../types/profile';
+
+type ListItem =
+  | { kind: 'server'; key: string; server: GpuServer }
+  | { kind: 'problem'; key: string; profile: ServerProfile; problem: ScanProblem }
+  | { kind: 'empty' | 'problemHeading'; key: string };
+
+function NoGpusView({ hasReadings }: { hasReadings: boolean }) {
+  const { freeGpus } = useRuntime();
+  const { isRunning, finishedCount } = useStore(freeGpus.scan);
+  if (isRunning) return null;
+  if (hasReadings) {
+    const message = 'Lower the minimum memory, include GPUs in use, or check again.';
+    return <StateView icon="cpu" tone="muted" title="No free GPU matches" message={message} />;
+  }
+  if (finishedCount > 0) {
+    return (
+      <StateView
+        icon="cpu"
+        tone="muted"
+        title="No GPUs found"
+        message="No server that answered has a GPU."
+      />
+    );
+  }
+  return (
+    <StateView
+      icon="cpu"
+      title="Which GPU is free?"
+      message="The app signs in to each server that needs no prompt, reads its GPUs and signs out."
+    >
+      <Button label="Check all servers" onPress={() => void freeGpus.checkAllServers()} />
+    </StateView>
+  );
 }
+
+function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SeenGpu[] }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const openTerminal = useOpenTerminal();
+  const { profile, snapshot } = server;
+  return (
+    <View style={[styles.selectionBar, { paddingBottom: bottom + space.md }]}>
+      <Row gap="md" style={styles.content}>
+        <Column isFlexible>
+          <AppText isBold numberOfLines={1}>
+            {formatGpuIndexes(gpus.map(({ index }) => index))}
+          </AppText>
+          <AppText variant="caption" tone="muted" numberOfLines={1}>
+            on {profile.name}
+          </AppText>
+        </Column>
+        <Button
+          label="Open terminal"
+          icon="terminal"
+          onPress={() => openTerminal(profile.id, createGpuTerminalRequest(snapshot.tool, gpus))}
+        />
+      </Row>
+    </View>
+  );
+}
+
+function useListItems(servers: GpuServer[]): ListItem[] {
+  const problems = useStore(useRuntime().freeGpus.scan, (state) => state.problems);
+  const serverItems = servers
+    .filter(({ gpus }) => gpus.length > 0)
+    .map((server): ListItem => ({ kind: 'server', key: server.profile.id, server }));
+  const problemItems = useProfiles().flatMap((profile): ListItem[] => {
+    const problem = problems[profile.id];
+    return problem ? [{ kind: 'problem', key: `problem:${profile.id}`, profile, problem }] : [];
+  });
+  if (serverItems.length === 0) serverItems.push({ kind: 'empty', key: 'empty' });
+  if (problemItems.length > 0) problemItems.unshift({ kind: 'problemHeading', key: 'heading' });
+  return [...serverItems, ...problemItems];
+}
+
+export function FreeGpusScreen() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { freeGpus } = useRuntime();
+  const isScanning = useStore(freeGpus.scan, ({ isRunning }) => isRunning);
+  const [filter, setFilter] = useState(DEFAULT_GPU_FILTER);
+  const servers = useGpuServers(filter);
+  const items = useListItems(servers);
+
+  // A terminal is on one server. A chosen GPU that leaves the list also leaves the selection.
+  const [selection, setSelection] = useState({ profileId: '', indexes: [] as number[] });
+  const selectedServer = servers.find(({ profile }) => profile.id === selection.profileId);
+  const selectedGpus = (selectedServer?.gpus ?? [])
+    .filter(({ index }) => selection.indexes.includes(index))
+    .sort((first, second) => first.index - second.index);
+  const getSelectedIndexes = (profileId: string) =>
+    profileId === selection.profileId ? selectedGpus.map(({ index }) => index) : [];
+
+  function toggleGpu(profileId: string, gpuIndex: number): void {
+    const indexes = new Set(getSelectedIndexes(profileId));
+    if (!indexes.delete(gpuIndex)) indexes.add(gpuIndex);
+    setSelection({ profileId, indexes: [...indexes] });
+  }
+
+  function renderItem(item: ListItem) {
+    switch (item.kind) {
+      case 'server':
+        return (
+          <FreeGpuServerCard
+            server={item.server}
+            selectedIndexes={getSelectedIndexes(item.key)}
+            onToggle={(gpuIndex) => toggleGpu(item.key, gpuIndex)}
+          />
+        );
+      case 'empty':
+        return <NoGpusView hasReadings={servers.length > 0} />;
+      case 'problemHeading':
+        return (
+          <AppText role="heading" variant="micro" tone="muted" isBold style={styles.heading}>
+            NOT CHECKED
+          </AppText>
+        );
+      case 'problem':
+        return <ScanProblemRow profile={item.profile} problem={item.problem} />;
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Free GPUs"
+        subtitle={
+          servers.length > 0 ? `${formatCount(servers.length, 'server')} with GPUs` : undefined
+        }
+      >
+        {isScanning ? (
+          <Button label="Stop" variant="plain" onPress={freeGpus.stopScan} />
+        ) : (
+          <Button
+            label="Check all"
+            icon="refresh-cw"
+            variant="plain"
+            onPress={() => void freeGpus.checkAllServers()}
+          />
+        )}
+      </ScreenHeader>
+      <FlashList
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottom + space.lg }}
+        ListHeaderComponent={
+          <View style={styles.content}>
+            <FreeGpuControls filter={filter} onChange={setFilter} />
+          </View>
+        }
+        renderItem={({ item }) => (
+          <View style={[styles.content, styles.item]}>{renderItem(item)}</View>
+        )}
+      />
+      {selectedServer && selectedGpus.length > 0 && (
+        <SelectionBar server={selectedServer} gpus={selectedGpus} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  item: { paddingTop: space.sm + 2 },
+  heading: { paddingTop: space.sm, letterSpacing: 0.6 },
+  selectionBar: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -111,3 +111,54 @@ test('rejects a VRAM threshold of 101', async () => {
   await pressControl('Save');
   expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen();
 });
+
+describe('jobs and free GPUs', () => {
+  const createIdleRow = (index, memory = '4, 81559') => formatGpuRow({ index, util: 0, memory });
+
+  function startJob(output) {
+    Object.assign(server.replies, {
+      nvidiaSmi: [formatGpuRow(), 'GPU-0, 42, 2048, python'],
+      processDetails: ['42 S 1 0 0 0 10 python', '42 1000 ml', '42 python train.py'],
+      jobContext: ['1000', '', '', '42 2 other /dev/pts/1'],
+      tmuxPanes: ['%3 42 train:0'],
+      jobOutput: ['', output],
+    });
+  }
+
+  async function openFreeGpus() {
+    server.replies.nvidiaSmi = [
+      formatGpuRow() + createIdleRow(1) + createIdleRow(2, '4, 24564'),
+      '',
+    ];
+    await connectProfile(runtime, profileId);
+    closeSessions(runtime);
+    await renderApp(runtime);
+    await pressControl('Find a free GPU');
+    await pressControl('Check all');
+  }
+
+  test("shows a job's owner, pane, run time, progress and NaN loss", async () => {
+    startJob(' 63%|██ | 126/200 [1:12:00<3:38:00, 1.77s/it, loss=nan]');
+    await openMonitor();
+    expect(await screen.findByText('63% · 3 h 38 min left')).toBeOnTheScreen();
+    expect(screen.getByText('ml · tmux train:0 · 2 h · 2 GiB')).toBeOnTheScreen();
+    expect(screen.getByText('The loss is NaN')).toBeOnTheScreen();
+  });
+
+  test('filters the free GPUs by minimum memory', async () => {
+    await openFreeGpus();
+    expect(await screen.findAllByRole('checkbox', { name: /^train-01 GPU/ })).toHaveLength(2);
+    await pressControl('80 GB', 'radio');
+    expect(screen.getByRole('checkbox', { name: /^train-01 GPU/ })).toHaveAccessibleName(
+      /GPU 1, Free/,
+    );
+  });
+
+  test('shows the last reading of an offline server with its age', async () => {
+    await openFreeGpus();
+    await screen.findByText('1 server with GPUs');
+    await pressControl('Back');
+    expect(await screen.findByLabelText('2 of 3 GPUs free when last read')).toBeOnTheScreen();
+    expect(screen.getByText(/^Seen /)).toBeOnTheScreen();
+  });
+});

@@ -1,6 +1,10 @@
 import { createServerTelemetry } from '../services/telemetry/createServerTelemetry';
+import { visitSchema } from '../services/telemetry/jobs/visits';
+import { VisitTracker } from '../services/telemetry/jobs/VisitTracker';
 import { createAlertStore } from './alertStore';
 import type { FeatureContext } from './coreStores';
+import { createServerCache } from './createServerCache';
+import { createFreeGpuStore } from './freeGpuStore';
 import { createMonitorActions } from './monitorActions';
 import { createMonitorSettingsStore } from './monitorSettingsStore';
 
@@ -26,5 +30,26 @@ export function createMonitorStores(context: FeatureContext) {
     };
   });
 
-  return { telemetry, monitorSettings, alerts, monitorActions: createMonitorActions(context) };
+  const lastVisits = createServerCache(context, {
+    key: 'lastVisits',
+    label: 'jobs last seen',
+    entrySchema: visitSchema,
+  });
+  const visits = context.sessions.createScope(({ profileId }) => {
+    const serverTelemetry = telemetry.getState()[profileId];
+    if (!serverTelemetry) throw new Error(`Session has no telemetry: profileId=${profileId}`);
+    return new VisitTracker(serverTelemetry, {
+      getVisit: () => lastVisits.store.getState()[profileId],
+      saveVisit: (visit) => lastVisits.setEntry(profileId, visit),
+    });
+  });
+
+  return {
+    telemetry,
+    monitorSettings,
+    alerts,
+    visits,
+    freeGpus: createFreeGpuStore(context, telemetry),
+    monitorActions: createMonitorActions(context),
+  };
 }

@@ -1,55 +1,56 @@
-import { useRuntime } from '../../hooks/useRuntime';
-import type { ServerTelemetry } from '../../services/telemetry/createServerTelemetry';
+import { useReading } from '../../hooks/useTelemetry';
 import { formatMemory, joinFacts } from '../../services/telemetry/formatReadings';
 import type { GpuProcess } from '../../services/telemetry/gpu/gpu';
-import type { ProcessDetails } from '../../services/telemetry/processes/processDetailsProbe';
+import { getJobTitle } from '../../services/telemetry/jobs/visits';
 import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
+import { JobRow } from './JobRow';
+import type { MonitorTabProps } from './monitorTabProps';
 
-interface GpuProcessListProps {
-  telemetry: ServerTelemetry;
+interface GpuProcessListProps extends MonitorTabProps {
+  /** Undefined for the processes that the tool lists without their GPU. */
+  gpuIndex?: number;
   processes: GpuProcess[];
-  /** Kill is offered only for these. */
-  detailsByPid: Map<number, ProcessDetails> | undefined;
 }
 
-export function GpuProcessList({ telemetry, processes, detailsByPid }: GpuProcessListProps) {
+/** A job has one row, under the first of its GPUs. A process of no known job shows what the tool said. */
+export function GpuProcessList({ gpuIndex, processes, ...tabProps }: GpuProcessListProps) {
   const styles = useStyles();
-  const { monitorActions } = useRuntime();
+  const allJobs = useReading(tabProps.telemetry.gpuJobs).value?.jobs ?? [];
   if (processes.length === 0) return null;
+  const findJob = ({ pid }: GpuProcess) =>
+    allJobs.find(({ pids }) => pid !== null && pids.includes(pid));
+  const jobs = [...new Set(processes.flatMap((process) => findJob(process) ?? []))];
+  const unknownProcesses = processes.filter((process) => !findJob(process));
   return (
     <Column style={styles.list}>
-      {processes.map(({ pid, name, memUsed }, index) => {
-        const details = pid === null ? undefined : detailsByPid?.get(pid);
-        return (
-          <Row key={`${pid}:${index}`} style={styles.row}>
-            <Column isFlexible>
-              <AppText variant="caption" isMonospace numberOfLines={1}>
-                {details?.command ?? name ?? 'Unknown process'}
-              </AppText>
-              <AppText variant="micro" tone="muted" numberOfLines={1}>
-                {joinFacts(
-                  details?.user,
-                  `PID ${pid ?? 'unknown'}`,
-                  memUsed !== null && formatMemory(memUsed),
-                )}
-              </AppText>
-            </Column>
-            {details && (
-              <IconButton
-                icon="x-octagon"
-                tone="error"
-                size={18}
-                label={`Kill process ${pid}`}
-                onPress={() => void monitorActions.killProcess(telemetry, details)}
-              />
-            )}
-          </Row>
-        );
-      })}
+      {jobs.map((job) =>
+        job.gpuIndexes[0] === gpuIndex ? (
+          <JobRow key={job.id} {...tabProps} job={job} />
+        ) : (
+          <AppText
+            key={job.id}
+            variant="micro"
+            tone="muted"
+            numberOfLines={1}
+            style={styles.reference}
+          >
+            Same job as GPU {job.gpuIndexes[0]} · {getJobTitle(job.command)}
+          </AppText>
+        ),
+      )}
+      {unknownProcesses.map(({ pid, name, memUsed }, index) => (
+        <Column key={`${pid}:${index}`} style={styles.process}>
+          <AppText variant="caption" isMonospace numberOfLines={1}>
+            {name ?? 'Unknown process'}
+          </AppText>
+          <AppText variant="micro" tone="muted" numberOfLines={1}>
+            {joinFacts(`PID ${pid ?? 'unknown'}`, memUsed !== null && formatMemory(memUsed))}
+          </AppText>
+        </Column>
+      ))}
     </Column>
   );
 }
@@ -61,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  row: { minHeight: MIN_TOUCH_SIZE, marginRight: -space.sm - 2 },
+  reference: { paddingVertical: space.xs + 1 },
+  process: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));

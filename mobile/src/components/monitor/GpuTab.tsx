@@ -28,7 +28,8 @@ function createChartSeries(gpuIndex: number | null): ChartSeries[] {
 
 function GpuCards({ profileId, telemetry, report }: MonitorTabProps & { report: GpuReport }) {
   const { gpus, tool, driverVersion, unassignedProcesses } = report;
-  const detailsByPid = usePolledReading(telemetry.gpuProcesses).value?.byPid;
+  usePolledReading(telemetry.gpuJobs);
+  usePolledReading(telemetry.jobProgress);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const series = useMemo(() => createChartSeries(selectedIndex), [selectedIndex]);
   return (
@@ -51,7 +52,8 @@ function GpuCards({ profileId, telemetry, report }: MonitorTabProps & { report: 
           <GpuProcessList
             telemetry={telemetry}
             processes={gpu.processes ?? []}
-            detailsByPid={detailsByPid}
+            profileId={profileId}
+            gpuIndex={gpu.index}
           />
         </GpuCard>
       ))}
@@ -61,7 +63,7 @@ function GpuCards({ profileId, telemetry, report }: MonitorTabProps & { report: 
           <GpuProcessList
             telemetry={telemetry}
             processes={unassignedProcesses}
-            detailsByPid={detailsByPid}
+            profileId={profileId}
           />
         </Card>
       )}

@@ -1,16 +1,15 @@
 import { View } from 'react-native';
 
-import { useIsConnected } from '../../hooks/useSession';
-import { useReading, useTelemetry } from '../../hooks/useTelemetry';
+import { useGpuSnapshot } from '../../hooks/useGpuServers';
 import { formatNumber } from '../../services/telemetry/formatReadings';
-import { isGpuFree, type Gpu } from '../../services/telemetry/gpu/gpu';
+import { isGpuFree, type GpuStatus } from '../../services/telemetry/gpu/gpu';
 import { applyOpacity, radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 
 const CELLS_PER_ROW = 8;
 
-function GpuCell({ gpu }: { gpu: Gpu }) {
+function GpuCell({ gpu }: { gpu: GpuStatus }) {
   const styles = useStyles();
   const isFree = isGpuFree(gpu);
   const text = gpu.fault !== null ? '!' : isFree ? 'free' : formatNumber(gpu.util);
@@ -31,7 +30,7 @@ function GpuCell({ gpu }: { gpu: Gpu }) {
 }
 
 /** One cell per GPU, filled to its utilisation. */
-export function GpuCells({ gpus, isStale }: { gpus: Gpu[]; isStale: boolean }) {
+export function GpuCells({ gpus, isStale }: { gpus: GpuStatus[]; isStale: boolean }) {
   const styles = useStyles();
   const label = `${gpus.filter(isGpuFree).length} of ${gpus.length} GPUs free${isStale ? ' when last read' : ''}`;
   return (
@@ -48,9 +47,8 @@ export function GpuCells({ gpus, isStale }: { gpus: Gpu[]; isStale: boolean }) {
 }
 
 export function ProfileGpuCells({ profileId }: { profileId: string }) {
-  const { value, error } = useReading(useTelemetry(profileId)?.gpus);
-  const isConnected = useIsConnected(profileId);
-  return value && <GpuCells gpus={value.gpus} isStale={!isConnected || error !== null} />;
+  const { snapshot, isLive } = useGpuSnapshot(profileId);
+  return snapshot ? <GpuCells gpus={snapshot.gpus} isStale={!isLive} /> : null;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,3 +1,4 @@
+import { useGpuSnapshot } from '../../hooks/useGpuServers';
 import { useIsConnected } from '../../hooks/useSession';
 import { useActiveAlertCount, useReading, useTelemetry } from '../../hooks/useTelemetry';
 import { formatCount } from '../../services/formatValues';
@@ -5,12 +6,13 @@ import { formatNumber } from '../../services/telemetry/formatReadings';
 import { summarizeGpuModels } from '../../services/telemetry/gpu/gpu';
 import { Chip } from '../ui/Chip';
 import { getLlmServerName } from './LlmServerCard';
+import { SnapshotAge } from './SnapshotAge';
 
 export function ProfileMonitorChips({ profileId }: { profileId: string }) {
   const telemetry = useTelemetry(profileId);
   const isConnected = useIsConnected(profileId);
   const distribution = useReading(telemetry?.engine.host).value?.distribution;
-  const report = useReading(telemetry?.gpus).value;
+  const { snapshot, isLive } = useGpuSnapshot(profileId);
   const llmServer = useReading(telemetry?.llmServers).value?.find(
     ({ metrics }) => metrics?.outputTokensPerSecond,
   );
@@ -18,7 +20,8 @@ export function ProfileMonitorChips({ profileId }: { profileId: string }) {
   const alertCount = useActiveAlertCount(profileId);
   return (
     <>
-      {report && <Chip label={summarizeGpuModels(report.gpus)} />}
+      {snapshot && <Chip label={summarizeGpuModels(snapshot.gpus)} />}
+      {snapshot && !isLive && <SnapshotAge seenAt={snapshot.seenAt} />}
       {distribution ? <Chip label={distribution} /> : null}
       {isConnected && llmServer && (
         <Chip label={`${getLlmServerName(llmServer)} ${tokenRate} tok/s`} />

@@ -13,6 +13,8 @@ import { readGpuProcessDetails, type GpuProcessDetails } from './gpu/readGpuProc
 import { readGpus } from './gpu/readGpus';
 import { MetricHistory } from './history/MetricHistory';
 import { recordHistory } from './history/recordHistory';
+import { readGpuJobs, type GpuJobs } from './jobs/readGpuJobs';
+import { readJobProgress } from './jobs/readJobProgress';
 import { readCluster } from './kubernetes/readCluster';
 import { LlmServerReader } from './llm/LlmServerReader';
 import type { LlmServer } from './llm/readLlmServer';
@@ -26,6 +28,7 @@ import { TelemetryEngine, type ForegroundSource } from './TelemetryEngine';
 
 export const DISCOVERY_INTERVAL_MS = 10_000;
 
+const PROGRESS_INTERVAL_MS = 10_000;
 const DATABASE_INTERVAL_MS = 5000;
 const NETWORK_DISK_INTERVAL_MS = 20_000;
 
@@ -59,6 +62,19 @@ export function createServerTelemetry(
   const containers = engine.createPoller({
     intervalMs: DISCOVERY_INTERVAL_MS,
     read: readContainers,
+  });
+  const gpuProcesses = engine.createPoller<GpuProcessDetails>({
+    intervalMs: SAMPLE_INTERVAL_MS,
+    read: async (context, previous) =>
+      readGpuProcessDetails(
+        context,
+        gpus.store.getState().value ?? (await gpus.readRecentValue()),
+        previous,
+      ),
+  });
+  const gpuJobs = engine.createPoller<GpuJobs>({
+    intervalMs: SAMPLE_INTERVAL_MS,
+    read: (context, previous) => readGpuJobs(context, { gpus, gpuProcesses, containers }, previous),
   });
   const llmReader = new LlmServerReader({
     listeners,
@@ -94,14 +110,14 @@ export function createServerTelemetry(
       intervalMs: SAMPLE_INTERVAL_MS,
       read: ({ runner }, previous) => runner.runProbe(createActivityProbe(previous)),
     }),
-    gpuProcesses: engine.createPoller<GpuProcessDetails>({
-      intervalMs: SAMPLE_INTERVAL_MS,
-      read: async (context, previous) =>
-        readGpuProcessDetails(
-          context,
-          gpus.store.getState().value ?? (await gpus.readRecentValue()),
-          previous,
-        ),
+    gpuProcesses,
+    gpuJobs,
+    jobProgress: engine.createPoller({
+      intervalMs: PROGRESS_INTERVAL_MS,
+      read: async (context) => {
+        const { jobs } = await gpuJobs.readRecentValue();
+        return readJobProgress(context, jobs, system.store.getState().value?.uptimeSeconds);
+      },
     }),
     processes: engine.createPoller({ intervalMs: SAMPLE_INTERVAL_MS, read: readProcessTable }),
     containerStats: engine.createPoller<ContainerStats>({

@@ -23,7 +23,6 @@ ${EXTEND_PATH_COMMAND}
 has_timeout=; timeout -s KILL 5 true 2>/dev/null && has_timeout=1
 run_probe() {
   export probe_marker="$1"
-  printf '\\n%s begin\\n' "$1"
   if [ "$2" = 0 ]; then command eval "$3" </dev/null
   else
     case $3 in 'exec '*) program=\${3#exec };; *) program='sh -c "$3"';; esac
@@ -111,7 +110,11 @@ export class ProbeShell {
         : `script_${name}=${quoteShellArgument(script)}\n`;
     this.storedScripts.set(name, script);
     const timeoutSeconds = isInline ? 0 : Math.ceil(timeoutMs / 1000);
-    this.writeText(`${assignment}run_probe ${marker} ${timeoutSeconds} "$script_${name}"\n`);
+    // Only the first output follows startup text. Each write costs sshd a wakeup and a packet.
+    const beginCommand = this.hasAnswered ? '' : `printf '\\n%s begin\\n' ${marker}\n`;
+    this.writeText(
+      `${assignment}${beginCommand}run_probe ${marker} ${timeoutSeconds} "$script_${name}"\n`,
+    );
   }
 
   private writeText(text: string): void {
@@ -121,8 +124,9 @@ export class ProbeShell {
 
 /** Commands that did not run, because an earlier one exited the shell, get its exit code. */
 function splitResults(probe: Probe<unknown>, marker: string, output: string): CommandResult[] {
-  // Startup text, "begin" + output 1, exit code 1 + output 2, ..., the last exit code, "end".
-  const frames = output.split(`\n${marker} `).slice(1, -1);
+  const afterStartupText = output.split(`\n${marker} begin\n`).at(-1);
+  // Each frame is an exit code and the next command's output, so the first gets a placeholder.
+  const frames = `0\n${afterStartupText}`.split(`\n${marker} `).slice(0, -1);
   const exitCodes = frames.slice(1).map((frame) => parseInt(frame, 10));
   const lastExitCode = exitCodes[exitCodes.length - 1] ?? 1;
   if (lastExitCode === KILLED_EXIT_CODE) {

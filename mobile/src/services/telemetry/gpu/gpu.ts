@@ -63,8 +63,13 @@ export function createGpu(index: number, fields: Partial<Gpu>): Gpu {
   };
 }
 
+/** What a live GPU and a stored one have in common. */
+export type GpuStatus = Pick<Gpu, 'index' | 'name' | 'fault' | 'util' | 'memUsed' | 'memTotal'> & {
+  processes: unknown[] | null;
+};
+
 /** A GPU with unknown readings or any compute process is not free. */
-export function isGpuFree({ util, memUsed, memTotal, processes }: Gpu): boolean {
+export function isGpuFree({ util, memUsed, memTotal, processes }: GpuStatus): boolean {
   if (util === null || memUsed === null || memTotal === null || processes?.length !== 0)
     return false;
   return util < FREE_MAX_UTILISATION && memUsed < memTotal * FREE_MAX_MEMORY_FRACTION;
@@ -80,7 +85,7 @@ export function shortenGpuName(name: string): string {
 }
 
 /** "8 × H100", or "2 GPUs" for mixed models. */
-export function summarizeGpuModels(gpus: Gpu[]): string {
+export function summarizeGpuModels(gpus: GpuStatus[]): string {
   const names = new Set(gpus.filter(({ fault }) => !fault).map(({ name }) => shortenGpuName(name)));
   const [name = 'GPU'] = names;
   if (names.size > 1) return `${gpus.length} GPUs`;

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { GpuSnapshot } from '../services/telemetry/freeGpus/gpuSnapshot';
+import {
+  listGpuServers,
+  type GpuFilter,
+  type GpuServer,
+} from '../services/telemetry/freeGpus/listFreeGpus';
+import { useNow } from './useNow';
+import { useProfiles } from './useRecord';
+import { useRuntime } from './useRuntime';
+import { useIsConnected } from './useSession';
+
+export const AGE_REFRESH_INTERVAL_MS = 10_000;
+
+export function useGpuServers(filter: GpuFilter): GpuServer[] {
+  const profiles = useProfiles();
+  const snapshots = useStore(useRuntime().freeGpus.snapshots);
+  const now = useNow(AGE_REFRESH_INTERVAL_MS);
+  return useMemo(
+    () => listGpuServers(profiles, snapshots, filter, now),
+    [profiles, snapshots, filter, now],
+  );
+}
+
+/** `isLive` is true while the profile's session keeps the snapshot up to date. */
+export function useGpuSnapshot(profileId: string): { snapshot?: GpuSnapshot; isLive: boolean } {
+  const { freeGpus, telemetry } = useRuntime();
+  const snapshot = useStore(freeGpus.snapshots, (snapshots) => snapshots[profileId]);
+  const isConnected = useIsConnected(profileId);
+  // Each change of the reading also replaces the snapshot, which renders again.
+  const reading = telemetry.getState()[profileId]?.gpus.store.getState();
+  return { snapshot, isLive: isConnected && !!reading?.value && reading.error === null };
+}

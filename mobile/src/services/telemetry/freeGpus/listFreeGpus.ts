@@ -1,0 +1,57 @@
+import type { ServerProfile } from '../../../types/profile';
+import { isGpuFree } from '../gpu/gpu';
+import { isSnapshotRecent, type GpuSnapshot, type SeenGpu } from './gpuSnapshot';
+
+export interface GpuFilter {
+  minFreeBytes: number;
+  /** Also lists a GPU that is in use and has `minFreeBytes` left. */
+  includesBusy: boolean;
+}
+
+export interface GpuServer {
+  profile: ServerProfile;
+  snapshot: GpuSnapshot;
+  isRecent: boolean;
+  /** Those that pass the filter, most free memory first. */
+  gpus: SeenGpu[];
+}
+
+export const DEFAULT_GPU_FILTER: GpuFilter = { minFreeBytes: 0, includesBusy: false };
+
+/** Zero when the memory is unknown. */
+export function getFreeBytes({ memUsed, memTotal }: SeenGpu): number {
+  return memUsed === null || memTotal === null ? 0 : Math.max(0, memTotal - memUsed);
+}
+
+export function sumFreeBytes(gpus: SeenGpu[]): number {
+  return gpus.reduce((sum, gpu) => sum + getFreeBytes(gpu), 0);
+}
+
+function selectGpus(gpus: SeenGpu[], { minFreeBytes, includesBusy }: GpuFilter): SeenGpu[] {
+  return gpus
+    .filter(
+      (gpu) => getFreeBytes(gpu) >= Math.max(1, minFreeBytes) && (includesBusy || isGpuFree(gpu)),
+    )
+    .sort((first, second) => getFreeBytes(second) - getFreeBytes(first));
+}
+
+/** Every server with a snapshot: those read recently first, then by the free memory of `gpus`. */
+export function listGpuServers(
+  profiles: ServerProfile[],
+  snapshots: Partial<Record<string, GpuSnapshot>>,
+  filter: GpuFilter,
+  now: number,
+): GpuServer[] {
+  return profiles
+    .flatMap((profile) => {
+      const snapshot = snapshots[profile.id];
+      if (!snapshot) return [];
+      const gpus = selectGpus(snapshot.gpus, filter);
+      const isRecent = isSnapshotRecent(snapshot, now);
+      return { profile, snapshot, gpus, isRecent, freeBytes: sumFreeBytes(gpus) };
+    })
+    .sort(
+      (first, second) =>
+        Number(second.isRecent) - Number(first.isRecent) || second.freeBytes - first.freeBytes,
+    );
+}

@@ -1,0 +1,154 @@
+import {
+  addProfile,
+  closeSessions,
+  connectProfile,
+  createFakeRuntime,
+} from '../../../test/fakes/createFakeRuntime';
+import { FakeProbeServer } from '../../../test/fakes/FakeProbeServer';
+
+let runtime, transport, server, profile;
+
+const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
+const getSnapshots = () => runtime.freeGpus.snapshots.getState();
+const getProblem = ({ id }) => runtime.freeGpus.scan.getState().problems[id];
+const countPasswords = () =>
+  transport.attempts.filter(({ method }) => method === 'password').length;
+
+async function checkAllServers() {
+  void runtime.freeGpus.checkAllServers();
+  await advanceSeconds(1);
+}
+
+async function addProfiles(count, fields = {}) {
+  for (let index = 0; index < count; index += 1) await addProfile(runtime, fields);
+}
+
+async function restartApp() {
+  const { storage, keychain, sshTransport } = runtime.adapters;
+  runtime = await createFakeRuntime({ storage, keychain, sshTransport });
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  runtime = await createFakeRuntime();
+  transport = runtime.adapters.sshTransport;
+  server = new FakeProbeServer(transport);
+  server.maxSessionCount = Infinity;
+  profile = await addProfile(runtime);
+  // Trusts the host key.
+  await connectProfile(runtime, profile.id);
+  closeSessions(runtime);
+  transport.attempts.length = transport.channels.length = transport.targets.length = 0;
+});
+afterEach(() => {
+  closeSessions(runtime);
+  jest.useRealTimers();
+});
+
+describe('Check all', () => {
+  test('reads a server without a shell, and disconnects', async () => {
+    await checkAllServers();
+    expect(getSnapshots()[profile.id].gpus).toMatchObject([{ uuid: 'GPU-0', util: 97 }]);
+    expect(transport.channels.map(({ kind }) => kind)).toEqual(['exec']);
+    expect(transport.openConnectionCount).toBe(0);
+  });
+
+  test('uses the connection of an open session', async () => {
+    await connectProfile(runtime, profile.id);
+    await advanceSeconds(2);
+    await checkAllServers();
+    expect(transport.targets).toHaveLength(1);
+  });
+
+  test('checks 16 servers at a time', async () => {
+    await addProfiles(20);
+    server.replies.nvidiaSmi = 'hang';
+    await checkAllServers();
+    expect(transport.openConnectionCount).toBe(16);
+  });
+
+  test('closes every connection when stopped', async () => {
+    await addProfiles(20);
+    server.replies.nvidiaSmi = 'hang';
+    await checkAllServers();
+    runtime.freeGpus.stopScan();
+    await advanceSeconds(1);
+    expect(transport.openConnectionCount).toBe(0);
+    expect(runtime.freeGpus.scan.getState()).toMatchObject({ isRunning: false, finishedCount: 0 });
+  });
+
+  test('skips a server with an unknown host key, without a prompt', async () => {
+    const unknown = await addProfile(runtime, { host: 'new.example' });
+    await checkAllServers();
+    expect(getProblem(unknown)).toEqual({ isSkipped: true, text: 'Needs you to sign in' });
+    expect(runtime.prompts.store.getState().prompts).toEqual([]);
+  });
+
+  test('does not contact a biometric-protected server', async () => {
+    await runtime.profiles.updateProfile(profile.id, { requireBiometric: true });
+    await checkAllServers();
+    expect(transport.targets).toEqual([]);
+  });
+
+  test('does not repeat a rejected login, also after a restart', async () => {
+    transport.password = 'changed';
+    await checkAllServers();
+    await restartApp();
+    await checkAllServers();
+    expect(countPasswords()).toBe(1);
+    expect(getProblem(profile).text).toBe('Sign-in was rejected earlier');
+  });
+
+  test('tries a rejected login again after the profile is edited', async () => {
+    transport.password = 'changed';
+    await checkAllServers();
+    await runtime.profiles.saveProfile(profile, { profileId: profile.id, password: 'changed' });
+    await checkAllServers();
+    expect(getSnapshots()[profile.id]).toBeDefined();
+  });
+
+  test('sends a bad password once to a jump host that many servers share', async () => {
+    await addProfiles(10, { jumpHostId: profile.id });
+    transport.password = 'changed';
+    await checkAllServers();
+    expect(countPasswords()).toBe(1);
+  });
+
+  test('marks the last reading as outdated when a server is unreachable', async () => {
+    await checkAllServers();
+    transport.connectErrorCode = 'timeout';
+    await checkAllServers();
+    expect(getSnapshots()[profile.id].isOutdated).toBe(true);
+  });
+
+  test('reports no problem for a server without GPUs', async () => {
+    delete server.replies.nvidiaSmi;
+    await checkAllServers();
+    expect(getProblem(profile)).toBeUndefined();
+  });
+
+  test('writes storage at most twice for 100 servers', async () => {
+    await addProfiles(99);
+    const setItem = jest.spyOn(runtime.adapters.storage, 'setItem');
+    await checkAllServers();
+    expect(Object.keys(getSnapshots())).toHaveLength(100);
+    expect(setItem.mock.calls.length).toBeLessThanOrEqual(2);
+  });
+});
+
+describe('snapshots', () => {
+  test("keeps a session's last reading across a restart", async () => {
+    await connectProfile(runtime, profile.id);
+    await advanceSeconds(4);
+    closeSessions(runtime);
+    await advanceSeconds(1);
+    await restartApp();
+    expect(getSnapshots()[profile.id].gpus).toHaveLength(1);
+  });
+
+  test('forgets the reading when the profile points to another host', async () => {
+    await checkAllServers();
+    await runtime.profiles.updateProfile(profile.id, { host: 'other.example' });
+    expect(getSnapshots()).toEqual({});
+  });
+});

@@ -1,0 +1,131 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { installTool } from '../../dev/demo-server/workloads/toolFiles';
+import { formatGpuRow } from '../fakes/FakeProbeServer';
+import { openMonitor } from '../support/openMonitor';
+import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
+import { captureScreen } from '../support/screenshots';
+import { startOpenSsh } from '../support/startSshDaemon';
+
+const CLOSE_SESSION_SCRIPT =
+  'runtime.sessions.closeSession(runtime.sessions.getSessions().at(-1).profileId)';
+
+async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
+  const element = page.getByText(text).filter({ visible: true }).first();
+  await expect(element).toBeVisible();
+  await element.scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+test('free GPUs', async ({ page, startServer, openApp }) => {
+  const training = await startServer();
+  const inference = await startServer({
+    name: 'inference',
+    username: 'ops',
+    workloads: 'inference',
+  });
+  const plain = await startServer({ name: 'homelab', workloads: 'none' });
+  const silent = await startServer({ name: 'old-rig', workloads: 'none' });
+  await openApp([training.login, inference.login, plain.login, silent.login]);
+  await silent.stop();
+  await captureWhenShown(page, 'Find a free GPU', 'gpus-summary-empty');
+  await pressButton(page, 'Find a free GPU');
+  await captureWhenShown(page, 'Which GPU is free?', 'gpus-empty');
+  await pressButton(page, 'Back');
+
+  await connectToServer(page);
+  await pressButton(page, 'Back');
+  await openMonitor(page, 'GPU', 'inference');
+  await captureWhenShown(page, 'ollama runner', 'gpus-inference');
+  await page.evaluate(CLOSE_SESSION_SCRIPT);
+  await captureWhenShown(page, '2 of 10 GPUs free', 'gpus-summary');
+
+  installTool(inference.host, 'nvidia-smi', 'sleep 4; echo "Driver Not Loaded"; exit 9');
+  await pressButton(page, '2 of 10 GPUs free');
+  await pressButton(page, 'Check all');
+  await captureWhenShown(page, 'Checked 3 of 4 servers', 'gpus-checking');
+  await expect(page.getByText('GPU driver not loaded')).toBeVisible();
+  for (const index of [6, 7])
+    await page.getByRole('checkbox', { name: `train-01 GPU ${index}` }).click();
+  await captureWhenShown(page, 'Open terminal', 'gpus-selected');
+  await page.getByRole('radio', { name: '40 GB' }).click();
+  await page.getByRole('checkbox', { name: 'Include GPUs in use' }).click();
+  await captureWhenShown(page, /^In use/, 'gpus-in-use');
+  await pressButton(page, 'Open terminal');
+  await captureWhenShown(page, /^(\d )?GPU 6, 7$/, 'gpus-terminal');
+});
+
+test('jobs and news', async ({ page, startServer, openApp }) => {
+  const { login, host } = await startServer();
+  await openApp([login]);
+  await openMonitor(page, 'GPU');
+  await captureWhenShown(page, /^63%/, 'jobs-progress');
+  await pressButton(page, /^Job python train/);
+  await captureWhenShown(page, /^Launcher/, 'jobs-sheet');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Attach/);
+  await captureWhenShown(page, /tmux · llm/, 'jobs-attached');
+
+  await selectTab(page, 'Monitor');
+  // The simulation writes from the start of the file, so this stays at its end.
+  const failure = `${'\n'.repeat(7000)}{'loss': nan}\ntorch.OutOfMemoryError: CUDA out of memory.\n`;
+  writeFileSync(path.join(host.homeDirectory, 'logs/eval-mmlu.log'), failure, { flag: 'a' });
+  await captureWhenShown(page, 'Out of GPU memory', 'jobs-warnings');
+
+  await page.evaluate('runtime.sessions.getSessions()[0].disconnect()');
+  installTool(host, 'cat', 'case $1 in */boot_id) echo second-boot;; *) exec /bin/cat "$@";; esac');
+  installTool(
+    host,
+    'nvidia-smi',
+    `case $1 in --query-gpu*) printf '${formatGpuRow({ util: 0, memory: '4, 81559' })}';; esac`,
+  );
+  await page.evaluate('runtime.sessions.getSessions()[0].connect()');
+  await captureWhenShown(page, 'The server restarted', 'jobs-news');
+  await pressButton(page, 'Back');
+  await pressButton(page, '1 of 1 GPU free');
+  installTool(host, 'nvidia-smi', `case $1 in --query-gpu*) printf '${formatGpuRow()}';; esac`);
+  await captureWhenShown(page, 'No free GPU matches', 'gpus-none-free');
+});
+
+test('a lost GPU, a stopped engine and a server that is not Linux', async ({
+  page,
+  startServer,
+  openApp,
+}) => {
+  const { login, host } = await startServer({ workloads: 'none' });
+  const fault =
+    'Unable to determine the device handle for GPU0000:01:00.0: GPU is lost. Reboot the system to recover this GPU';
+  const output = `${formatGpuRow()}${fault}\n${formatGpuRow({ index: 2 })}`;
+  installTool(host, 'nvidia-smi', `case $1 in --query-gpu*) printf '${output}';; esac`);
+  installTool(
+    host,
+    'docker',
+    'echo "Cannot connect to the Docker daemon at unix:///var/run/docker.sock. Is the docker daemon running?"; exit 1',
+  );
+  installTool(host, 'uname', 'echo FreeBSD 14.2-RELEASE');
+  await openApp([login]);
+  await connectToServer(page);
+  await selectTab(page, 'Monitor');
+  await captureWhenShown(page, 'The monitor needs Linux', 'monitor-not-linux');
+
+  rmSync(path.join(host.binDirectory, 'uname'));
+  await page.evaluate('Object.values(runtime.telemetry.getState())[0].engine.host.refresh()');
+  await captureWhenShown(page, 'GPU 1 is not responding', 'monitor-lost-gpu');
+  await selectTab(page, 'Containers');
+  await captureWhenShown(page, 'The container engine is not running', 'monitor-stopped-engine');
+});
+
+test('MaxSessions 1', async ({ page, openApp }) => {
+  const daemon = await startOpenSsh({ configLines: ['MaxSessions 1'] });
+  try {
+    await openApp([{ ...daemon.login, name: 'train-01' }]);
+    await connectToServer(page);
+    await selectTab(page, 'Monitor');
+    await captureWhenShown(page, /MaxSessions/, 'monitor-max-sessions');
+  } finally {
+    await daemon.stop();
+  }
+});
