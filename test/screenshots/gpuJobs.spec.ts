@@ -62,7 +62,7 @@ test('jobs and news', async ({ page, startServer, openApp }) => {
   const { login, host } = await startServer();
   await openApp([login]);
   await openMonitor(page, 'GPU');
-  await captureWhenShown(page, /^63%/, 'jobs-progress');
+  await captureWhenShown(page, /^63% · /, 'jobs-progress');
   await pressButton(page, /^Job python train/);
   await captureWhenShown(page, /^Launcher/, 'jobs-sheet');
   await pressButton(page, 'Close');

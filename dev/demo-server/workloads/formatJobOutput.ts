@@ -11,16 +11,16 @@ function formatClock(seconds: number): string {
     .replace(/^00:|^0/, '');
 }
 
+/** Without the rate, so that the line fits a phone. */
 function formatTqdmBar(
   count: number,
   total: number,
   seconds: number,
   remainingSeconds: number,
-  postfix: string,
 ): string {
   const bar = '█'.repeat(Math.round((BAR_WIDTH * count) / total)).padEnd(BAR_WIDTH);
   const percent = String(Math.round((100 * count) / total)).padStart(3);
-  return `${percent}%|${bar}| ${count}/${total} [${formatClock(seconds)}<${formatClock(remainingSeconds)}, ${postfix}]`;
+  return `${percent}%|${bar}| ${count}/${total} [${formatClock(seconds)}<${formatClock(remainingSeconds)}]`;
 }
 
 export function formatEvaluationOutput(
@@ -29,8 +29,7 @@ export function formatEvaluationOutput(
   totalSeconds: number,
 ): string {
   const count = Math.floor((QUESTION_COUNT * seconds) / totalSeconds);
-  const rate = `${(QUESTION_COUNT / totalSeconds).toFixed(2)}it/s`;
-  return `\r${suite}: ${formatTqdmBar(count, QUESTION_COUNT, seconds, totalSeconds - seconds, rate)}`;
+  return `\r${suite}: ${formatTqdmBar(count, QUESTION_COUNT, seconds, totalSeconds - seconds)}`;
 }
 
 /** A run that resumed from a checkpoint `seconds` ago, as the Transformers Trainer prints it. */
@@ -38,13 +37,7 @@ export function formatTrainingOutput(seconds: number): string {
   const step = Math.min(TOTAL_STEP_COUNT, RESUMED_STEP + Math.floor(seconds / SECONDS_PER_STEP));
   const loss = (1.82 - seconds / 1e5 + 0.01 * Math.sin(step)).toFixed(3);
   const remainingSeconds = (TOTAL_STEP_COUNT - step) * SECONDS_PER_STEP;
-  const bar = formatTqdmBar(
-    step,
-    TOTAL_STEP_COUNT,
-    seconds,
-    remainingSeconds,
-    `${SECONDS_PER_STEP}s/it`,
-  );
+  const bar = formatTqdmBar(step, TOTAL_STEP_COUNT, seconds, remainingSeconds);
   const isLoggingDue = Math.floor(seconds) % 10 === 0;
   const logLine = `\r\x1b[K{'loss': ${loss}, 'learning_rate': 0.00011}\n`;
   return `${isLoggingDue ? logLine : ''}\r${bar}`;

@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatCount } from '../../services/formatValues';
 import type { GpuFilter } from '../../services/telemetry/freeGpus/listFreeGpus';
+import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { CheckboxRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -35,7 +37,7 @@ interface FreeGpuControlsProps {
 
 export function FreeGpuControls({ filter, onChange }: FreeGpuControlsProps) {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.controls}>
       <AppText variant="caption" tone="muted">
         Minimum memory per GPU
       </AppText>
@@ -55,3 +57,5 @@ export function FreeGpuControls({ filter, onChange }: FreeGpuControlsProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ controls: { paddingTop: space.sm } });

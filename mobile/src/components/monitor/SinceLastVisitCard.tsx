@@ -110,7 +110,7 @@ export function SinceLastVisitCard({ profileId }: { profileId: string }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    marginHorizontal: space.md,
+    marginHorizontal: space.lg,
     marginBottom: space.sm,
     paddingLeft: space.md + 2,
     borderWidth: 1,

@@ -57,6 +57,10 @@ test('takes the last redraw of a bar', () => {
   );
 });
 
+test('reads a bar that was redrawn after its own start in a narrow pane', () => {
+  expect(parseLines(` 62%|████${TRAINING_BAR}`).bar).toMatchObject({ label: null, percent: 63 });
+});
+
 test('prefers the training bar to a nested evaluation bar', () => {
   expect(parseLines(TRAINING_BAR, ' 10%|█ | 5/50 [00:02<00:18, 2it/s]\x1b[A').bar.percent).toBe(63);
 });

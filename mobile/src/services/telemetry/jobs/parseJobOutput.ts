@@ -45,9 +45,8 @@ function parseLoss(line: string): string | undefined {
 
 /** Of nested bars, such as training and its evaluation, the outer one has run longest. */
 function selectBar(bars: ProgressBar[]): ProgressBar | undefined {
-  const getKey = ({ label, step }: ProgressBar) =>
-    `${label?.replace(/[\d.]+/g, '')}/${step.split('/')[1]}`;
-  return [...new Map(bars.map((bar) => [getKey(bar), bar])).values()]
+  // A label changes between redraws, so the total identifies a bar.
+  return [...new Map(bars.map((bar) => [bar.step.split('/')[1], bar])).values()]
     .filter(({ percent }) => percent < 100)
     .sort((first, second) => (first.elapsedSeconds ?? 0) - (second.elapsedSeconds ?? 0))
     .at(-1);

@@ -30,12 +30,15 @@ function createCounter(count = '', total = ''): Pick<ProgressBar, 'percent' | 's
 
 function parseTqdmBar(line: string): ProgressBar | null {
   // A bar that is wider than its pane is redrawn after its own start, so a line can hold several.
-  const matches = [...line.matchAll(TQDM_PATTERN)];
-  const [, percent, step, elapsed, remaining] = matches.at(-1) ?? [];
+  const [, percent, step, elapsed, remaining] = [...line.matchAll(TQDM_PATTERN)].at(-1) ?? [];
   // A rate in bytes is a download, not the job's own work.
   if (!step || /B\/s[,\]]/.test(line)) return null;
   return {
-    label: line.slice(0, matches[0]?.index).replace(/:? *$/, '').trim() || null,
+    label:
+      line
+        .slice(0, line.search(/\d{1,3}%\|/))
+        .replace(/:? *$/, '')
+        .trim() || null,
     percent: Number(percent),
     step,
     elapsedSeconds: parseClock(elapsed),
