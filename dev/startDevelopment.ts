@@ -9,17 +9,17 @@ import { startDemoServers } from './startDemoServers';
 import { startSyncServer } from './startSyncServer';
 
 const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
+const NODE_ARGUMENTS = [
+  '--dns-result-order=ipv4first',
+  `--require=${require.resolve('./definePromiseWithResolvers.js')}`,
+];
 
 function startExpo(projectDirectory: string, expoArguments: string[]): ChildProcess {
-  return spawn(
-    process.execPath,
-    ['--dns-result-order=ipv4first', EXPO_CLI, 'start', ...expoArguments],
-    {
-      cwd: path.join(__dirname, '..', projectDirectory),
-      env: EXPO_ENVIRONMENT,
-      stdio: ['ignore', 'inherit', 'inherit'],
-    },
-  );
+  return spawn(process.execPath, [...NODE_ARGUMENTS, EXPO_CLI, 'start', ...expoArguments], {
+    cwd: path.join(__dirname, '..', projectDirectory),
+    env: EXPO_ENVIRONMENT,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
 }
 
 async function main(): Promise<void> {
