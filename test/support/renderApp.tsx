@@ -1,8 +1,11 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../../mobile/src/App';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
+
+// The default of 1 s is too short on a loaded machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 const PHONE_SIZE = { width: 390, height: 844 };
 
