@@ -15,15 +15,25 @@ function getDestination({ host, port, jumpHostId }: ServerProfile): string {
  * when a connection ends or the app leaves the foreground. An entry is removed when its profile is
  * deleted or points to another machine.
  */
-export function createServerCache<Entry>(
+export function createServerCache<Entry extends object>(
   { records, profiles, sessions, device, notices }: FeatureContext,
   { key, label, entrySchema }: { key: string; label: string; entrySchema: z.ZodType<Entry> },
 ) {
+  // Each entry is checked once, as it arrives. Checking 500 at every save would take 80 ms.
+  const validEntries = new WeakSet<Entry>();
+  function validateEntry(entry: Entry): boolean {
+    if (!validEntries.has(entry) && entrySchema.safeParse(entry).success) validEntries.add(entry);
+    return validEntries.has(entry);
+  }
+
   const record = records.defineRecord<Record<string, Entry>>({
     key,
     label,
     version: 1,
-    schema: z.record(z.string(), entrySchema),
+    schema: z.record(
+      z.string(),
+      z.custom<Entry>((entry) => validateEntry(entry as Entry)),
+    ),
     defaultValue: {},
   });
   const store = createStore<Record<string, Entry>>(() => ({}));
@@ -36,7 +46,7 @@ export function createServerCache<Entry>(
   }
 
   function setEntry(profileId: string, entry: Entry): void {
-    if (!profiles.findProfile(profileId)) return;
+    if (!profiles.findProfile(profileId) || !validateEntry(entry)) return;
     store.setState({ [profileId]: entry });
     if (Math.abs(Date.now() - savedAt) >= SAVE_INTERVAL_MS) saveEntries();
   }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { findJumpChain } from '../services/profiles/findJumpChain';
 import type { ConnectionError } from '../services/sessions/openConnection';
 import type { RejectedLogins } from '../services/telemetry/freeGpus/ServerScan';
@@ -17,12 +19,12 @@ export function createRejectedLoginStore(context: FeatureContext): RejectedLogin
   const cache = createServerCache(context, {
     key: 'rejectedLogins',
     label: 'rejected sign-ins',
-    entrySchema: timestampSchema,
+    entrySchema: z.object({ updatedAt: timestampSchema }),
   });
 
   function recordError({ code, hop }: ConnectionError): void {
     if (!REJECTION_CODES.includes(code)) return;
-    cache.setEntry(hop.id, hop.updatedAt);
+    cache.setEntry(hop.id, { updatedAt: hop.updatedAt });
     cache.saveEntries();
   }
 
@@ -37,7 +39,7 @@ export function createRejectedLoginStore(context: FeatureContext): RejectedLogin
   }));
 
   return {
-    isRejected: ({ id, updatedAt }) => cache.store.getState()[id] === updatedAt,
+    isRejected: ({ id, updatedAt }) => cache.store.getState()[id]?.updatedAt === updatedAt,
     recordError,
   };
 }

@@ -2,11 +2,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGpuServers } from '../../hooks/useGpuServers';
 import { formatCount } from '../../services/formatValues';
 import { formatMemory } from '../../services/telemetry/formatReadings';
-import {
-  DEFAULT_GPU_FILTER,
-  sumFreeBytes,
-  type GpuServer,
-} from '../../services/telemetry/freeGpus/listFreeGpus';
+import { DEFAULT_GPU_FILTER, type GpuServer } from '../../services/telemetry/freeGpus/listFreeGpus';
 import { applyOpacity, radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -20,18 +16,20 @@ function summarizeFreeGpus(servers: GpuServer[]) {
   if (recentServers.length === 0) {
     return { hasFreeGpu: false, title: 'Find a free GPU', detail: 'Check all servers at once' };
   }
-  const totalCount = recentServers.flatMap(({ snapshot }) => snapshot.gpus).length;
-  const freeGpus = recentServers.flatMap(({ gpus }) => gpus);
+  const sumOverServers = (getValue: (server: GpuServer) => number) =>
+    recentServers.reduce((sum, server) => sum + getValue(server), 0);
+  const totalCount = sumOverServers(({ snapshot }) => snapshot.gpus.length);
+  const freeCount = sumOverServers(({ gpus }) => gpus.length);
   const names = recentServers
     .filter(({ gpus }) => gpus.length > 0)
     .map(({ profile }) => profile.name);
   const location = names.length === 1 ? names[0] : formatCount(names.length, 'server');
-  const hasFreeGpu = freeGpus.length > 0;
+  const hasFreeGpu = freeCount > 0;
   return {
     hasFreeGpu,
-    title: `${freeGpus.length} of ${formatCount(totalCount, 'GPU')} free`,
+    title: `${freeCount} of ${formatCount(totalCount, 'GPU')} free`,
     detail: hasFreeGpu
-      ? `${formatMemory(sumFreeBytes(freeGpus))} on ${location}`
+      ? `${formatMemory(sumOverServers(({ freeBytes }) => freeBytes))} on ${location}`
       : 'See which have memory left',
   };
 }

@@ -14,6 +14,8 @@ export interface GpuServer {
   isRecent: boolean;
   /** Those that pass the filter, most free memory first. */
   gpus: SeenGpu[];
+  /** The sum over `gpus`. */
+  freeBytes: number;
 }
 
 export const DEFAULT_GPU_FILTER: GpuFilter = { minFreeBytes: 0, includesBusy: false };
@@ -23,7 +25,7 @@ export function getFreeBytes({ memUsed, memTotal }: SeenGpu): number {
   return memUsed === null || memTotal === null ? 0 : Math.max(0, memTotal - memUsed);
 }
 
-export function sumFreeBytes(gpus: SeenGpu[]): number {
+function sumFreeBytes(gpus: SeenGpu[]): number {
   return gpus.reduce((sum, gpu) => sum + getFreeBytes(gpu), 0);
 }
 
@@ -33,6 +35,23 @@ function selectGpus(gpus: SeenGpu[], { minFreeBytes, includesBusy }: GpuFilter):
       (gpu) => getFreeBytes(gpu) >= Math.max(1, minFreeBytes) && (includesBusy || isGpuFree(gpu)),
     )
     .sort((first, second) => getFreeBytes(second) - getFreeBytes(first));
+}
+
+type GpuSelection = Pick<GpuServer, 'gpus' | 'freeBytes'>;
+
+// The list is built again for every result of a scan, in which all snapshots but one are unchanged.
+const selectionsByFilter = new WeakMap<GpuFilter, WeakMap<GpuSnapshot, GpuSelection>>();
+
+function getSelection(snapshot: GpuSnapshot, filter: GpuFilter): GpuSelection {
+  const selections = selectionsByFilter.get(filter) ?? new WeakMap<GpuSnapshot, GpuSelection>();
+  selectionsByFilter.set(filter, selections);
+  let selection = selections.get(snapshot);
+  if (!selection) {
+    const gpus = selectGpus(snapshot.gpus, filter);
+    selection = { gpus, freeBytes: sumFreeBytes(gpus) };
+    selections.set(snapshot, selection);
+  }
+  return selection;
 }
 
 /** Every server with a snapshot: those read recently first, then by the free memory of `gpus`. */
@@ -46,9 +65,9 @@ export function listGpuServers(
     .flatMap((profile) => {
       const snapshot = snapshots[profile.id];
       if (!snapshot) return [];
-      const gpus = selectGpus(snapshot.gpus, filter);
+      const { gpus, freeBytes } = getSelection(snapshot, filter);
       const isRecent = isSnapshotRecent(snapshot, now);
-      return { profile, snapshot, gpus, isRecent, freeBytes: sumFreeBytes(gpus) };
+      return { profile, snapshot, gpus, isRecent, freeBytes };
     })
     .sort(
       (first, second) =>

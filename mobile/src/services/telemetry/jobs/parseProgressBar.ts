@@ -33,12 +33,9 @@ function parseTqdmBar(line: string): ProgressBar | null {
   const [, percent, step, elapsed, remaining] = [...line.matchAll(TQDM_PATTERN)].at(-1) ?? [];
   // A rate in bytes is a download, not the job's own work.
   if (!step || /B\/s[,\]]/.test(line)) return null;
+  const description = line.slice(0, line.search(/\d{1,3}%\|/)).trim();
   return {
-    label:
-      line
-        .slice(0, line.search(/\d{1,3}%\|/))
-        .replace(/:? *$/, '')
-        .trim() || null,
+    label: description.replace(/:$/, '') || null,
     percent: Number(percent),
     step,
     elapsedSeconds: parseClock(elapsed),
