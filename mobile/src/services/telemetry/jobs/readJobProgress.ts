@@ -1,10 +1,10 @@
 import { quoteShellArgument } from '../../shell/quoteShellArgument';
 import type { Probe } from '../engine/probe';
 import type { ProbeContext } from '../engine/probeContext';
+import { buildLogTailCommand } from './buildLogTailCommand';
 import { getRunSeconds, type GpuJob } from './groupJobs';
 import { parseJobOutput, selectCommandOutput, type JobProgress } from './parseJobOutput';
 
-const LOG_TAIL_BYTES = 8192;
 const PANE_HISTORY_LINES = 40;
 const MAX_JOB_COUNT = 16;
 
@@ -15,14 +15,11 @@ export interface OutputSource {
 
 /** Reads the end of the output of each of `sources`, which must not be empty. */
 export function createJobOutputProbe(sources: OutputSource[], hasEnded: boolean): Probe<string[]> {
-  // Reading a pipe or a terminal would take the data from its real reader, hence `-f`.
-  const buildTailCommand = (path: string) =>
-    `file=${quoteShellArgument(path)}; [ -f "$file" ] && tail -c ${LOG_TAIL_BYTES} "$file" 2>/dev/null; echo`;
   return {
     name: hasEnded ? 'endedJobOutput' : 'jobOutput',
     timeoutMs: 5000,
     commands: sources.flatMap(({ logPaths, paneId }) => [
-      logPaths.map(buildTailCommand).join('\n') || ':',
+      logPaths.map(buildLogTailCommand).join('\n') || ':',
       paneId === null
         ? ':'
         : `tmux -u capture-pane -p -J -S -${PANE_HISTORY_LINES} -t ${quoteShellArgument(paneId)} 2>/dev/null`,
