@@ -3,6 +3,48 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.tensorside';
 const BACKGROUND_COLOR = '#0F172A';
 
+/** The delegates are in modules/system/ios. */
+const SCENE_MANIFEST = {
+  UIApplicationSupportsMultipleScenes: true,
+  UISceneConfigurations: {
+    UIWindowSceneSessionRoleApplication: [
+      {
+        UISceneConfigurationName: 'Default Configuration',
+        UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).WindowSceneDelegate',
+      },
+    ],
+    UIWindowSceneSessionRoleExternalDisplayNonInteractive: [
+      {
+        UISceneConfigurationName: 'External Display',
+        UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).ExternalDisplaySceneDelegate',
+      },
+    ],
+  },
+};
+
+const STATUS_WIDGET = {
+  name: 'ServerStatus',
+  displayName: 'Server status',
+  description: 'CPU, memory and GPUs, as of your last connection.',
+  ios: {
+    initialLayout: './widgets/iosStatusWidget.tsx',
+    supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryCircular', 'accessoryRectangular'],
+    configuration: {
+      title: 'Server status',
+      parameters: {
+        server: {
+          title: 'Server',
+          type: 'enum',
+          dynamic: true,
+          values: [{ name: 'Most recent', value: 'latest' }],
+          default: 'latest',
+        },
+      },
+    },
+  },
+  android: { initialLayout: './widgets/androidStatusWidget.tsx', minWidth: 250 },
+};
+
 const config: ExpoConfig = {
   name: 'Tensorside',
   slug: 'tensorside',
@@ -22,6 +64,7 @@ const config: ExpoConfig = {
       // Shows the local file panel's directory in the Files app.
       UIFileSharingEnabled: true,
       LSSupportsOpeningDocumentsInPlace: true,
+      UIApplicationSceneManifest: SCENE_MANIFEST,
     },
   },
   android: {
@@ -32,7 +75,15 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // For the service that keeps sessions open in the background.
+    permissions: [
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.WAKE_LOCK',
+    ],
     blockedPermissions: [
+      'android.permission.CHANGE_NETWORK_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
@@ -43,7 +94,24 @@ const config: ExpoConfig = {
     syncUrl: process.env.TENSORSIDE_SYNC_URL,
     desktopUrl: process.env.TENSORSIDE_DESKTOP_URL,
   },
+  experiments: {
+    inlineModules: { watchedDirectories: ['app-intents', 'modules/system/ios'] },
+  },
   plugins: [
+    './plugins/withAssistantActions',
+    './plugins/withLoopbackCleartext',
+    './plugins/withoutDeviceTransfer',
+    './plugins/withStableActivity',
+    'expo-app-intents',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        enableAndroid: true,
+        widgets: [STATUS_WIDGET],
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },

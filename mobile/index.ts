@@ -3,12 +3,22 @@ import './src/platform/installPolyfills';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
 
 import { App } from './src/App';
+import { ExternalDisplayApp } from './src/ExternalDisplayApp';
 import { createPlatformAdapters } from './src/platform/createPlatformAdapters';
 
 const adapters = createPlatformAdapters();
 
-registerRootComponent(function PhoneApp() {
-  return createElement(App, { adapters });
+// modules/system starts one of these for each window and each external display.
+registerRootComponent(function AppWindow({ windowId }: { windowId?: string }) {
+  return createElement(App, { adapters, windowId });
 });
+AppRegistry.registerComponent(
+  'externalDisplay',
+  () =>
+    function ExternalDisplay() {
+      return createElement(ExternalDisplayApp, { adapters });
+    },
+);

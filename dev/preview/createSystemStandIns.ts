@@ -1,5 +1,71 @@
-import type { SystemAdapters } from '../../mobile/src/types/systemAdapters';
+import { createStore } from 'zustand/vanilla';
 
+import { MAIN_WINDOW_ID } from '../../mobile/src/hooks/useWindowId';
+import { findShortcut } from '../../mobile/src/services/keyboard/shortcutTable';
+import type { SystemAdapters, WindowEvent } from '../../mobile/src/types/systemAdapters';
+import { dispatchStandInEvent, subscribeToStandInEvent } from './standInEvents';
+
+/** What `PreviewDesktop` shows. `?display` starts with the external display connected. */
+export const desktopStore = createStore(() => ({
+  windowIds: [MAIN_WINDOW_ID],
+  focusedWindowId: MAIN_WINDOW_ID,
+  hasExternalDisplay: new URLSearchParams(location.search).has('display'),
+}));
+
+export function reportWindowEvent(event: WindowEvent): void {
+  const { windowId, type } = event;
+  desktopStore.setState(({ windowIds }) =>
+    type === 'focused'
+      ? { focusedWindowId: windowId }
+      : { focusedWindowId: MAIN_WINDOW_ID, windowIds: windowIds.filter((id) => id !== windowId) },
+  );
+  dispatchStandInEvent('window', event);
+}
+
+/** Driven by the events `stand-in:display` and `stand-in:keyboard` (booleans) and `stand-in:link`. */
 export function createSystemStandIns(): SystemAdapters {
-  return {};
+  subscribeToStandInEvent('display', (hasExternalDisplay: boolean) =>
+    desktopStore.setState({ hasExternalDisplay }),
+  );
+  return {
+    hardwareKeyboard: {
+      modifier: 'ctrlShift',
+      setKeyBindings: () => {},
+      onShortcut(listener) {
+        function handleKeyDown(event: KeyboardEvent) {
+          const shortcut = findShortcut(event, 'ctrlShift');
+          if (!shortcut || shortcut.isTerminalOnly) return;
+          event.preventDefault();
+          listener({ shortcutId: shortcut.id, windowId: desktopStore.getState().focusedWindowId });
+        }
+        window.addEventListener('keydown', handleKeyDown, true);
+        return () => window.removeEventListener('keydown', handleKeyDown, true);
+      },
+      onAttachmentChange: (listener) => subscribeToStandInEvent('keyboard', listener),
+    },
+    windowManager: {
+      get canOpenWindow() {
+        return window.innerWidth >= 700;
+      },
+      async openWindow() {
+        const windowId = `window-${Date.now()}`;
+        desktopStore.setState(({ windowIds }) => ({
+          windowIds: [...windowIds, windowId],
+          focusedWindowId: windowId,
+        }));
+      },
+      setWindowPrivacy: () => {},
+      onWindowEvent: (listener) => subscribeToStandInEvent('window', listener),
+    },
+    appLinks: {
+      takeLaunchLink: async () => null,
+      onLink: (listener) => subscribeToStandInEvent('link', listener),
+    },
+    backgroundService: {
+      setActivity: async () => {},
+      requestPermission: async () => {},
+      onDisconnectRequest: (listener) => subscribeToStandInEvent('disconnect', listener),
+    },
+    publishStatus: async (statusSnapshot) => void Object.assign(window, { statusSnapshot }),
+  };
 }

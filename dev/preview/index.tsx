@@ -1,13 +1,13 @@
 import { newWebSocketRpcSession } from 'capnweb';
 import { registerRootComponent } from 'expo';
 
-import { App } from '../../mobile/src/App';
 import { getAppRuntime, type AppRuntime } from '../../mobile/src/store/appRuntime';
 import { DEFAULT_PROFILE_FIELDS } from '../../mobile/src/types/profile';
 import type { BridgeServices } from '../bridge/bridgeServices';
 import { importValue } from '../bridge/marshal';
 import { decodePreviewParameters, type DemoLogin } from '../previewParameters';
 import { createStandIns } from './createStandIns';
+import { PreviewDesktop } from './PreviewDesktop';
 
 async function saveDemoProfiles(
   { loaded, records, profiles }: AppRuntime,
@@ -33,7 +33,7 @@ async function main(): Promise<void> {
   document.head.insertAdjacentHTML('beforeend', '<style>input,textarea{outline:none}</style>');
   // For the browser console, and for tests that set up a state before they look at it.
   Object.assign(window, { runtime });
-  registerRootComponent(() => <App adapters={adapters} />);
+  registerRootComponent(() => <PreviewDesktop adapters={adapters} />);
 }
 
 main().catch((error: unknown) => {

@@ -1,62 +1,63 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AlertBannerHost } from './components/alerts/AlertBannerHost';
 import { AppErrorFallback } from './components/app/AppErrorFallback';
+import { AppRoot } from './components/app/AppRoot';
 import { KeepAwakeHost } from './components/app/KeepAwakeHost';
+import { LibraryProviders } from './components/app/LibraryProviders';
 import { ConflictHost } from './components/files/ConflictHost';
+import { ShortcutHost } from './components/keyboard/ShortcutHost';
 import { AppLockGate } from './components/lock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
 import { PromptHost } from './components/prompts/PromptHost';
 import { WebServiceNotices } from './components/web/WebServiceNotices';
-import { useSetting } from './hooks/useRecord';
 import { RuntimeContext, useRuntime } from './hooks/useRuntime';
 import { MAIN_WINDOW_ID, WindowIdContext } from './hooks/useWindowId';
+import { useIsActiveWindow } from './hooks/useWindowState';
+import { ActiveWindowNavigation } from './navigation/ActiveWindowNavigation';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageErrorScreen } from './screens/StorageErrorScreen';
 import { getAppRuntime } from './store/appRuntime';
-import { createNavigationTheme, createPaperTheme } from './theme/libraryThemes';
-import { THEMES } from './theme/themes';
-import { ThemeContext } from './theme/useTheme';
+import { useTheme } from './theme/useTheme';
 import type { PlatformAdapters } from './types/adapters';
 
-function ThemedApp() {
-  const storageStatus = useStore(useRuntime().records.store, (state) => state.status);
-  const theme = THEMES[useSetting('theme')];
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
-
+/** Dialogs and messages belong to the whole app, so only the active window shows them. */
+function ActiveWindowHosts() {
+  if (!useIsActiveWindow()) return null;
   return (
-    <ThemeContext value={theme}>
-      <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
-        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        {storageStatus !== 'loading' && (
-          <AppLockGate>
-            <ErrorBoundary FallbackComponent={AppErrorFallback}>
-              <NavigationContainer theme={navigationTheme}>
-                <PaperProvider theme={paperTheme}>
-                  {storageStatus === 'ready' ? <RootNavigator /> : <StorageErrorScreen />}
-                  <AlertBannerHost />
-                  <NoticeHost />
-                  <WebServiceNotices />
-                  <KeepAwakeHost />
-                  <ConflictHost />
-                  <PromptHost />
-                </PaperProvider>
-              </NavigationContainer>
-            </ErrorBoundary>
-          </AppLockGate>
-        )}
-      </GestureHandlerRootView>
-    </ThemeContext>
+    <>
+      <ActiveWindowNavigation />
+      <AlertBannerHost />
+      <NoticeHost />
+      <WebServiceNotices />
+      <ConflictHost />
+      <PromptHost />
+    </>
+  );
+}
+
+function WindowContent() {
+  const storageStatus = useStore(useRuntime().records.store, (state) => state.status);
+  return (
+    <>
+      <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />
+      {storageStatus !== 'loading' && (
+        <AppLockGate>
+          <ErrorBoundary FallbackComponent={AppErrorFallback}>
+            <LibraryProviders>
+              {storageStatus === 'ready' ? <RootNavigator /> : <StorageErrorScreen />}
+              <ShortcutHost />
+              <KeepAwakeHost />
+              <ActiveWindowHosts />
+            </LibraryProviders>
+          </ErrorBoundary>
+        </AppLockGate>
+      )}
+    </>
   );
 }
 
@@ -65,20 +66,19 @@ interface AppProps {
   windowId?: string;
 }
 
+/** One window. All windows on the same `adapters` share their runtime. */
 export function App({ adapters, windowId = MAIN_WINDOW_ID }: AppProps) {
+  const runtime = getAppRuntime(adapters);
+  useEffect(() => runtime.windows.mountWindow(windowId), [runtime, windowId]);
   return (
-    <RuntimeContext value={getAppRuntime(adapters)}>
+    <RuntimeContext value={runtime}>
       <WindowIdContext value={windowId}>
-        <SafeAreaProvider>
+        <AppRoot onTouch={() => runtime.windows.activateWindow(windowId)}>
           <KeyboardProvider>
-            <ThemedApp />
+            <WindowContent />
           </KeyboardProvider>
-        </SafeAreaProvider>
+        </AppRoot>
       </WindowIdContext>
     </RuntimeContext>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1 },
-});

@@ -53,6 +53,12 @@ export class KeyboardInput {
     this.sendText(text, 'command');
   }
 
+  /** As `typeText`, for a key to which the latched modifiers still apply. */
+  typeKeystroke(text: string): void {
+    this.softKeyboard.resetField();
+    this.sendText(text, 'keystroke');
+  }
+
   pasteText(text: string, options: { isConfirmed?: boolean; pressesEnter?: boolean }): void {
     const safeText = text.replace(UNSAFE_PASTE_CHARACTERS, '');
     if (safeText === '') return;

@@ -71,5 +71,8 @@ export async function createTerminal(
   await applyOptions(terminal, options);
   terminal.open(container);
   enableWebgl(terminal);
+  // xterm.js draws no cursor before its first focus or buffer switch. A page on an external display
+  // is never focused, so this selects the normal buffer, which is already active.
+  terminal.write('\x1b[?47l');
   return terminal;
 }

@@ -2,6 +2,7 @@ import './page.css';
 
 import type { HostMessage, TerminalOptions } from '../src/types/terminalPage';
 import { applyOptions, createTerminal } from './createTerminal';
+import { installHardwareKeys } from './hardwareKeys';
 import { listenToHost, postToHost } from './hostBridge';
 import { KeyboardFocus } from './KeyboardFocus';
 import { KeyboardInput } from './KeyboardInput';
@@ -25,6 +26,7 @@ async function startPage(initialOptions: TerminalOptions): Promise<MessageHandle
   const selection = new TouchSelection(terminal);
   const search = new ScrollbackSearch(terminal);
   installTouchGestures({ terminal, container, output, focus, selection });
+  installHardwareKeys(terminal, input);
   installLinks(terminal);
   installServerClipboard(terminal, output);
   terminal.onTitleChange((title) => postToHost({ type: 'title', title }));

@@ -8,6 +8,7 @@ import { useBreakpoint } from '../hooks/useBreakpoint';
 import { useProfile } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
 import { useScoped } from '../hooks/useSession';
+import { useWindowStore } from '../hooks/useWindowState';
 import { ServerWorkspace } from './ServerWorkspace';
 import type { RootStackParams } from '../types/navigation';
 import { ServerTabs } from './ServerTabs';
@@ -20,7 +21,12 @@ export function ServerRoute({
   const profile = useProfile(profileId);
   const isOpen = useScoped(useRuntime().sessions.store, profileId) !== undefined;
   const isExpanded = useBreakpoint() === 'expanded';
+  const windowStore = useWindowStore();
 
+  useEffect(() => {
+    windowStore.setState({ profileId });
+    return () => windowStore.setState({ profileId: null });
+  }, [windowStore, profileId]);
   useEffect(() => {
     if (!isOpen) navigation.popTo('Sessions');
   }, [isOpen, navigation]);

@@ -1,7 +1,11 @@
+import { startBackgroundActivity } from './backgroundActivity';
 import type { FeatureContext } from './coreStores';
 import type { createFileStores } from './fileStores';
+import { createKeyboardStore } from './keyboardStore';
+import { startLinkHandler } from './linkHandler';
 import type { createMonitorStores } from './monitorStores';
 import type { createSecurityStores } from './securityStores';
+import { startStatusPublisher } from './statusPublisher';
 import type { createTerminalStores } from './terminalStores';
 import { createWindowStores } from './windowStore';
 
@@ -12,5 +16,9 @@ type SystemContext = FeatureContext &
   ReturnType<typeof createFileStores>;
 
 export function createSystemStores(context: SystemContext) {
-  return { windows: createWindowStores(context) };
+  const windows = createWindowStores(context);
+  startLinkHandler({ ...context, windows });
+  startStatusPublisher(context);
+  startBackgroundActivity(context);
+  return { windows, keyboard: createKeyboardStore({ ...context, windows }) };
 }

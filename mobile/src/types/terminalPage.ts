@@ -97,6 +97,7 @@ export type PageMessage =
   | { type: 'confirmPaste'; text: string }
   | { type: 'copy'; text: string; isFromServer: boolean }
   | { type: 'touched' }
+  | { type: 'shortcut'; shortcutId: string }
   | { type: 'title'; title: string }
   | { type: 'link'; url: string }
   | { type: 'searchResult'; result: SearchResult }

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
-import { useSetting } from '../../hooks/useRecord';
+import { useIsContentHidden } from '../../hooks/useIsContentHidden';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useIsActiveWindow } from '../../hooks/useWindowState';
 import { KeyDerivationHost } from '../keys/KeyDerivationHost';
 import { AppLockScreen } from './AppLockScreen';
 
@@ -13,14 +14,11 @@ import { AppLockScreen } from './AppLockScreen';
  * them, so terminals and typed text survive.
  */
 export function AppLockGate({ children }: { children: ReactNode }) {
-  const { appLock, device } = useRuntime();
-  const isLocked = useStore(appLock.store, (state) => state.isLocked);
-  const isForeground = useStore(device, (state) => state.isForeground);
-  const isLockEnabled = useSetting('appLock');
+  const isLocked = useStore(useRuntime().appLock.store, (state) => state.isLocked);
+  const isHidden = useIsContentHidden();
+  const isActiveWindow = useIsActiveWindow();
   const [hasUnlocked, setHasUnlocked] = useState(!isLocked);
   if (!isLocked && !hasUnlocked) setHasUnlocked(true);
-  // Hidden in the background too, or a delayed lock would show content for a frame on return.
-  const isHidden = isLocked || (isLockEnabled && !isForeground);
 
   return (
     <>
@@ -31,7 +29,7 @@ export function AppLockGate({ children }: { children: ReactNode }) {
       >
         <Portal.Host>
           {hasUnlocked && children}
-          <KeyDerivationHost />
+          {isActiveWindow && <KeyDerivationHost />}
         </Portal.Host>
       </View>
       {isLocked && (

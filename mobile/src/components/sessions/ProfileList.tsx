@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
 import { useProfile, useProfiles } from '../../hooks/useRecord';
-import { formatLogin } from '../../services/profiles/formatAddress';
+import { filterProfiles } from '../../services/profiles/filterProfiles';
 import { space } from '../../theme/tokens';
 import { FreeGpuSummary } from '../monitor/FreeGpuSummary';
 import { SyncPendingNotice } from '../sync/SyncPendingNotice';
@@ -17,7 +17,7 @@ import { Column } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { DesktopCard } from './DesktopCard';
 import { ProfileCard } from './ProfileCard';
-import { ProfileMenu } from './ProfileMenu';
+import { ServerMenu } from './ServerMenu';
 
 const MIN_PROFILE_COUNT_FOR_SEARCH = 6;
 
@@ -38,12 +38,10 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
   const menuProfile = useProfile(menuProfileId);
   const isSearchable = profiles.length >= MIN_PROFILE_COUNT_FOR_SEARCH;
 
-  const matchingProfiles = useMemo(() => {
-    const searchText = isSearchable ? query.trim().toLowerCase() : '';
-    return profiles.filter((profile) =>
-      `${profile.name} ${formatLogin(profile)}`.toLowerCase().includes(searchText),
-    );
-  }, [profiles, query, isSearchable]);
+  const matchingProfiles = useMemo(
+    () => filterProfiles(profiles, isSearchable ? query : ''),
+    [profiles, query, isSearchable],
+  );
 
   if (profiles.length === 0) {
     return (
@@ -112,9 +110,7 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
           </View>
         )}
       />
-      {menuProfile && (
-        <ProfileMenu profile={menuProfile} onDismiss={() => setMenuProfileId(null)} />
-      )}
+      {menuProfile && <ServerMenu profile={menuProfile} onDismiss={() => setMenuProfileId(null)} />}
     </>
   );
 }

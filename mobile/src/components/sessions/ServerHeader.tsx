@@ -6,7 +6,7 @@ import type { ServerProfile } from '../../types/profile';
 import { AlertBell } from '../alerts/AlertBell';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/Screen';
-import { ProfileMenu } from './ProfileMenu';
+import { ServerMenu } from './ServerMenu';
 import { StatusPill } from './StatusPill';
 
 export function ServerHeader({
@@ -29,7 +29,7 @@ export function ServerHeader({
       <StatusPill profileId={profile.id} />
       {hasAlertBell && <AlertBell profileId={profile.id} />}
       <IconButton icon="more-vertical" label="Server actions" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && <ProfileMenu profile={profile} onDismiss={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && <ServerMenu profile={profile} onDismiss={() => setIsMenuOpen(false)} />}
     </ScreenHeader>
   );
 }

@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '../../hooks/useRuntime';
+import { useHasExternalTerminal } from '../../hooks/useWindowState';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import type { Frame } from '../../services/terminal/paneLayout';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import { applyOpacity } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { PaneHeader } from './PaneHeader';
+import { PaneKeyboard } from './PaneKeyboard';
 import { PaneStatusBar } from './PaneStatusBar';
 import { PaneTerminal } from './PaneTerminal';
 import { SelectionMenu } from './SelectionMenu';
@@ -34,6 +37,12 @@ export function PaneFrame({
   const styles = useStyles();
   const paneNumber = useStore(group.store, () => group.getPaneNumber(pane.id));
   const isWaiting = useStore(pane.shell.store, ({ status }) => status === 'waiting');
+  const { device, appLock } = useRuntime();
+  const isForeground = useStore(device, (state) => state.isForeground);
+  const isLocked = useStore(appLock.store, (state) => state.isLocked);
+  const isShown = isScreenVisible && !isCovered && isForeground && !isLocked;
+  const hasKeys = acceptsKeys && isShown;
+  const isExternal = useHasExternalTerminal() && isFocused;
   return (
     <View
       aria-hidden={isCovered}
@@ -47,12 +56,16 @@ export function PaneFrame({
         isFocused={isFocused}
       />
       <View style={styles.content}>
-        <PaneTerminal
-          pane={pane}
-          label={`Terminal ${paneNumber}`}
-          isVisible={isScreenVisible && !isCovered}
-          acceptsKeys={acceptsKeys}
-        />
+        {isExternal ? (
+          <PaneKeyboard pane={pane} hasKeys={hasKeys} />
+        ) : (
+          <PaneTerminal
+            pane={pane}
+            label={`Terminal ${paneNumber}`}
+            isShown={isShown}
+            hasKeys={hasKeys}
+          />
+        )}
         {(!isFocused || isWaiting) && <View style={styles.dimmer} />}
         <SelectionMenu pane={pane} />
       </View>

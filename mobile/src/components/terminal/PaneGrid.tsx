@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
+import { useIsActiveWindow, useWindowState } from '../../hooks/useWindowState';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import { computeFrames } from '../../services/terminal/paneLayout';
 import { PaneDivider } from './PaneDivider';
@@ -12,12 +13,15 @@ import { PaneFrame } from './PaneFrame';
 export function PaneGrid({ group, isVisible }: { group: PaneGroup; isVisible: boolean }) {
   const { panes, layout, focusedPaneId, isMaximized, accessory, sheet } = useStore(group.store);
   const hasPrompt = useStore(useRuntime().prompts.store, ({ prompts }) => prompts.length > 0);
+  const hasWindowSheet = useWindowState((state) => state.sheet !== null);
+  const isActiveWindow = useIsActiveWindow();
   const [size, setSize] = useState({ width: 0, height: 0 });
   if (!layout) return null;
 
   const bounds = { left: 0, top: 0, ...size };
   const { paneFrames, dividers } = computeFrames(layout, bounds);
-  const isKeyboardFree = isVisible && !hasPrompt && !sheet && accessory !== 'search';
+  const hasOverlay = hasPrompt || hasWindowSheet || sheet !== null;
+  const isKeyboardFree = isVisible && isActiveWindow && !hasOverlay && accessory !== 'search';
   return (
     <View
       style={styles.grid}

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { useRuntime } from '../../hooks/useRuntime';
 import { MAX_PANE_COUNT, type PaneGroup } from '../../services/terminal/PaneGroup';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import { MenuSheet } from '../ui/MenuSheet';
@@ -14,6 +15,8 @@ interface PaneMenuProps {
 export function PaneMenu({ group, pane, onDismiss }: PaneMenuProps) {
   const { panes, isMaximized } = useStore(group.store);
   const title = usePaneTitle(pane);
+  const { keyboard } = useRuntime();
+  const isKeyBarHidden = useStore(keyboard.store, (state) => state.isKeyBarHidden);
   const canSplit = panes.length < MAX_PANE_COUNT;
   return (
     <MenuSheet
@@ -38,6 +41,11 @@ export function PaneMenu({ group, pane, onDismiss }: PaneMenuProps) {
         },
         { label: 'Paste', icon: 'clipboard', onPress: () => pane.pasteClipboard() },
         { label: 'Select all', icon: 'align-left', onPress: () => pane.selectAll() },
+        isKeyBarHidden && {
+          label: 'Show key bar',
+          icon: 'command',
+          onPress: keyboard.toggleKeyBar,
+        },
         {
           label: 'Close pane',
           icon: 'x',

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { TERMINAL_PAGE_HTML } from '../../generated/terminalPage';
 import { useSetting } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useWindowId } from '../../hooks/useWindowId';
 import { getTerminalColors } from '../../theme/terminalColors';
 import { useTheme } from '../../theme/useTheme';
 import type { HtmlViewHandle } from '../../types/htmlView';
@@ -17,15 +18,17 @@ export interface PageHandle {
 
 interface TerminalPageProps {
   accessibilityLabel: string;
+  /** Multiplies the user's font size. */
+  fontScale?: number;
   /** Called with each newly loaded and configured page, and with null when its process ends. */
   onPageChange(page: PageHandle | null): void;
   onMessage?(message: PageMessage): void;
 }
 
-function useTerminalOptions(): TerminalOptions {
+function useTerminalOptions(fontScale: number): TerminalOptions {
   const theme = useTheme();
   const typeface = useSetting('typeface');
-  const fontSize = useSetting('fontSize');
+  const fontSize = Math.round(useSetting('fontSize') * fontScale);
   const optionAsMeta = useSetting('optionAsMeta');
   const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
   useEffect(() => {
@@ -51,9 +54,18 @@ function useTerminalOptions(): TerminalOptions {
 }
 
 /** The xterm.js page in the user's appearance. It reloads when the OS ends its process. */
-export function TerminalPage({ accessibilityLabel, onPageChange, onMessage }: TerminalPageProps) {
-  const { HtmlView } = useRuntime().adapters;
-  const options = useTerminalOptions();
+export function TerminalPage({
+  accessibilityLabel,
+  fontScale = 1,
+  onPageChange,
+  onMessage,
+}: TerminalPageProps) {
+  const {
+    adapters: { HtmlView },
+    keyboard,
+  } = useRuntime();
+  const windowId = useWindowId();
+  const options = useTerminalOptions(fontScale);
   const htmlViewRef = useRef<HtmlViewHandle>(null);
   const pageRef = useRef<PageHandle | null>(null);
   const [terminationCount, setTerminationCount] = useState(0);
@@ -62,6 +74,12 @@ export function TerminalPage({ accessibilityLabel, onPageChange, onMessage }: Te
 
   function handleMessage(text: string) {
     const message: PageMessage = JSON.parse(text);
+    if (message.type === 'shortcut')
+      return keyboard.dispatchShortcut({
+        shortcutId: message.shortcutId,
+        windowId,
+        source: 'page',
+      });
     if (message.type !== 'ready') return onMessage?.(message);
     pageRef.current = {
       postMessage: (hostMessage) => htmlViewRef.current?.postMessage(JSON.stringify(hostMessage)),

@@ -25,9 +25,9 @@ interface WorkspaceRailProps {
 export function WorkspaceRail({ profileId, tools, toolFrames, hasConnected }: WorkspaceRailProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { terminals } = useRuntime();
+  const { terminals, windows, adapters } = useRuntime();
   const windowId = useWindowId();
-  const { toggleTool } = useWorkspaceControls();
+  const { toggleTool, store } = useWorkspaceControls();
   const newPortCount = useNewPortCount(profileId);
 
   return (
@@ -67,6 +67,20 @@ export function WorkspaceRail({ profileId, tools, toolFrames, hasConnected }: Wo
       />
       <AlertBell profileId={profileId} />
       <View style={styles.spacer} />
+      <IconButton
+        icon="command"
+        label="Keyboard shortcuts"
+        tone="muted"
+        onPress={() => store.setState({ sheet: 'shortcutHelp' })}
+      />
+      {adapters.windowManager.canOpenWindow && (
+        <IconButton
+          icon="plus-square"
+          label="New window"
+          tone="muted"
+          onPress={windows.openWindow}
+        />
+      )}
       <IconButton
         icon="home"
         label="All sessions"

@@ -27,6 +27,8 @@ export interface PaneView {
   copyText(text: string, isFromServer: boolean): void;
 }
 
+type InputPage = Pick<PaneView, 'postMessage' | 'requestFocus'>;
+
 /** What a pane needs from the group that contains it. */
 export interface PaneOwner {
   prompter: Prompter;
@@ -54,6 +56,7 @@ export class TerminalPane {
   }));
   hasReceivedInput = false;
   private view: PaneView | null = null;
+  private inputPage: InputPage | null = null;
 
   constructor(
     readonly id: string,
@@ -79,13 +82,19 @@ export class TerminalPane {
     this.view?.postMessage({ type: 'setVisible', isVisible });
   }
 
+  /** Gives the keyboard focus to a page other than the view, which is on an external display. */
+  setInputPage(page: InputPage | null): void {
+    this.inputPage = page;
+  }
+
   focusInput(softKeyboard: SoftKeyboardRequest): void {
-    this.view?.requestFocus();
-    this.view?.postMessage({ type: 'focus', softKeyboard });
+    const page = this.inputPage ?? this.view;
+    page?.requestFocus();
+    page?.postMessage({ type: 'focus', softKeyboard });
   }
 
   blurInput(): void {
-    this.view?.postMessage({ type: 'blur' });
+    (this.inputPage ?? this.view)?.postMessage({ type: 'blur' });
   }
 
   pressKey(key: SpecialKey): void {

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAppNavigation, useOpenServer } from '../hooks/useAppNavigation';
+import { useBackButton } from '../hooks/useBackButton';
+import { useRuntime } from '../hooks/useRuntime';
+
+/** Applies the navigation that is not addressed to one window. Mount it in the active one. */
+export function ActiveWindowNavigation() {
+  const { store } = useRuntime().windows;
+  const navigation = useAppNavigation();
+  const openServer = useOpenServer();
+  const serverRequest = useStore(store, (state) => state.serverRequest);
+  const hasOtherWindows = useStore(store, ({ windowIds }) => windowIds.length > 1);
+
+  useEffect(() => {
+    if (!serverRequest) return;
+    store.setState({ serverRequest: null });
+    openServer(serverRequest.profileId, serverRequest.tool);
+  }, [serverRequest, store, openServer]);
+
+  // Android Back goes to the listeners of every window, starting with the newest.
+  useBackButton(hasOtherWindows, () =>
+    navigation.canGoBack() ? navigation.goBack() : BackHandler.exitApp(),
+  );
+  return null;
+}

@@ -1,0 +1,67 @@
+import type { AppLock } from '../services/keys/AppLock';
+import { findLinkedProfile, parseServerLink } from '../services/links/serverLinks';
+import type { FeatureContext } from './coreStores';
+import type { WindowStores } from './windowStore';
+
+/** Turns links into requests for the active window to show a saved server. */
+export function startLinkHandler({
+  adapters: { appLinks },
+  records,
+  device,
+  profiles,
+  sessions,
+  prompts,
+  notices,
+  appLock,
+  windows,
+}: FeatureContext & { appLock: AppLock; windows: WindowStores }): void {
+  let pendingUrl: string | null = null;
+
+  async function openLink(url: string): Promise<void> {
+    const link = parseServerLink(url);
+    if (!link) return;
+    const profile = findLinkedProfile(link, profiles.record.getValue());
+    if (!profile) {
+      return notices.showNotice({
+        text: 'That link does not match one of your saved servers.',
+        tone: 'error',
+      });
+    }
+    // Any web page can guess a name, and connecting runs the profile's startup command.
+    const needsConfirmation = link.server !== profile.id && !sessions.store.getState()[profile.id];
+    const isConfirmed =
+      !needsConfirmation ||
+      (await prompts.requestConfirmation({
+        title: `Connect to ${profile.name}?`,
+        message: 'A link or a voice assistant asked to open this server.',
+        confirmLabel: 'Connect',
+      }));
+    if (!isConfirmed) return;
+    const tool = link.action === 'status' ? 'Monitor' : 'Terminal';
+    windows.store.setState({ serverRequest: { profileId: profile.id, tool } });
+  }
+
+  function openPendingLink(): void {
+    // A link arrives before the foreground event, at which a delayed lock engages.
+    const isReady =
+      records.store.getState().status === 'ready' &&
+      device.getState().isForeground &&
+      !appLock.store.getState().isLocked;
+    const url = pendingUrl;
+    if (url === null || !isReady) return;
+    pendingUrl = null;
+    openLink(url).catch(notices.showError);
+  }
+
+  function receiveLink(url: string | null): void {
+    pendingUrl = url ?? pendingUrl;
+    openPendingLink();
+  }
+
+  appLinks.onLink(receiveLink);
+  for (const store of [records.store, device, appLock.store]) store.subscribe(openPendingLink);
+  windows.store.subscribe(({ windowIds }, previous) => {
+    if (windowIds.length > previous.windowIds.length)
+      appLinks.takeLaunchLink().then(receiveLink, notices.showError);
+  });
+}
