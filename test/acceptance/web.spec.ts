@@ -4,12 +4,17 @@ import net from 'node:net';
 import path from 'node:path';
 
 import { findFreePort, listenOnLoopback } from '../../dev/network';
-import { findProgram } from '../support/findProgram';
 import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
 import { expectTerminalText, runInTerminal } from '../support/terminalPage';
 import { longPressLink } from '../support/longPressLink';
 
 const PAGE_FRAME = 'iframe[title="Web page"]';
+
+/** Replaces `python -m http.server PORT`, so that this suite needs no Python. */
+const HTTP_SERVER_SCRIPT = `require('node:http')
+  .createServer((request, response) =>
+    response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Training report</h1>'))
+  .listen(process.argv[2], '127.0.0.1', () => console.log('Serving HTTP'));`;
 
 /** A developer's own Jupyter may hold the preferred port. */
 async function selectPort(preferredPort: number): Promise<number> {
@@ -25,7 +30,7 @@ test('acceptance check 6: a new HTTP server is listed and opens in the app', asy
   startServer,
 }) => {
   const { login, host } = await startServer({ workloads: 'none' });
-  writeFileSync(path.join(host.homeDirectory, 'index.html'), '<h1>Training report</h1>');
+  writeFileSync(path.join(host.homeDirectory, 'http.server'), HTTP_SERVER_SCRIPT);
   await openApp([login]);
   await connectToServer(page);
   await selectTab(page, 'Web');
@@ -33,7 +38,7 @@ test('acceptance check 6: a new HTTP server is listed and opens in the app', asy
 
   await selectTab(page, 'Terminal');
   const port = await selectPort(8888);
-  await runInTerminal(page, `${findProgram('python3')} -m http.server ${port} --bind 127.0.0.1`);
+  await runInTerminal(page, `'${process.execPath}' http.server ${port}`);
   await expectTerminalText(page, 'Serving HTTP');
   await selectTab(page, 'Web');
   await expect(page.getByText(`Web server started on train-01, port ${port}`)).toBeVisible({

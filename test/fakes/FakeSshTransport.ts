@@ -91,6 +91,7 @@ export class FakeChannel implements ShellChannel {
 export class FakeSshTransport implements SshTransport {
   hostKey: HostKey = { keyType: 'ssh-ed25519', fingerprint: 'SHA256:first' };
   password = FAKE_PASSWORD;
+  acceptsKeys = true;
   /** Makes `readHostKey` fail with this code. */
   connectErrorCode: SshErrorCode | null = null;
   /** Called for each new channel. Throw to refuse it. */
@@ -166,13 +167,13 @@ export class FakeSshTransport implements SshTransport {
     channel.emitClose(reply?.exitCode ?? 127);
   }
 
-  /** Accepts `password` and any key. */
+  /** Accepts `password`, and any key while `acceptsKeys` is true. */
   private async runAuthentication(authenticator: Authenticator): Promise<void> {
     for (let methods: string[] | null = null; ; methods = ['password', 'publickey']) {
       const attempt = await authenticator.getNextAttempt({ methods, isPartialSuccess: false });
       if (!attempt) throw new CodedError('authenticationFailed', 'Fake server rejected the login');
       this.attempts.push(attempt);
-      if (attempt.method === 'publickey') return;
+      if (attempt.method === 'publickey' && this.acceptsKeys) return;
       if (attempt.method === 'password' && attempt.password === this.password) return;
     }
   }

@@ -40,6 +40,30 @@ test('connection states', async ({ page, openApp, startServer }) => {
   await captureScreen(page, 'host-key-changed');
 });
 
+test('key recovery', async ({ page, openApp, startServer }) => {
+  await openApp([{ ...(await startServer({ workloads: 'none' })).login, password: '' }]);
+  await page.evaluate(
+    `runtime.profiles.updateProfile(runtime.profiles.record.getValue()[0].id, { authType: 'key' })`,
+  );
+  await pressButton(page, 'train-01, Offline');
+  await captureScreen(page, 'connection-key-missing');
+  await pressButton(page, 'Choose a key');
+  await captureScreen(page, 'connection-key-choice');
+  await pressButton(page, 'Create a key');
+  await pressButton(page, 'Create');
+  await pressButton(page, 'Trust');
+  await expect(page.getByText('Key rejected')).toBeVisible();
+  await captureScreen(page, 'connection-key-rejected');
+  await pressButton(page, 'Install key with password');
+  for (const password of ['wrong-1', 'wrong-2', 'wrong-3']) {
+    await expect(page.getByLabel('Password', { exact: true })).toHaveValue('');
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await pressButton(page, 'Sign in');
+  }
+  await expect(page.getByText('Could not set up')).toBeVisible();
+  await captureScreen(page, 'connection-key-install-failed');
+});
+
 test('server list', async ({ page, openApp, startServer }) => {
   const { login } = await startServer();
   await openApp([login, { ...login, name: 'a-very-long-server-name-in-the-basement-rack' }]);

@@ -58,6 +58,21 @@ test('web services and the browser', async ({ page, openApp, startServer }) => {
   await captureScreen(page, 'web-browser-replaced');
 });
 
+test('browser loading and after its session', async ({ page, openApp, startServer }) => {
+  await openApp([(await startServer()).login]);
+  await connectToServer(page);
+  // An unanswered request holds the page in its loading state.
+  await page.route(/token=/, () => {});
+  await pressButton(page, /^Open Jupyter/);
+  await expect(page.getByRole('progressbar', { name: 'Loading page' })).toBeVisible();
+  await captureScreen(page, 'web-browser-loading');
+  await page.evaluate(
+    'runtime.web.scope.setState({ [runtime.sessions.getSessions()[0].profileId]: undefined })',
+  );
+  await expect(page.getByText('The session has ended')).toBeVisible();
+  await captureScreen(page, 'web-browser-ended');
+});
+
 test('web services of an idle server', async ({ page, openApp, startServer }) => {
   await openApp([(await startServer({ workloads: 'none' })).login]);
   await connectToServer(page);

@@ -15,7 +15,7 @@ export type Installation = { profile: ServerProfile } & (
 );
 
 /** Installs `key` on a server, then offers to switch that server's profile to it. */
-export function useKeyInstallation(key: SshKey) {
+export function useKeyInstallation(key: SshKey, onInstalled?: () => void) {
   const { keys, sessions, profiles, prompts, notices } = useRuntime();
   const [installation, setInstallation] = useState<Installation | null>(null);
   const abortControllerRef = useRef<AbortController>(null);
@@ -52,6 +52,7 @@ export function useKeyInstallation(key: SshKey) {
       updateInstallation(null);
       playHaptic('success');
       await offerSwitch(profile);
+      onInstalled?.();
     } catch (error) {
       const message =
         error instanceof ConnectionError

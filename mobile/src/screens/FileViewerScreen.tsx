@@ -4,6 +4,8 @@ import { Image, StyleSheet } from 'react-native';
 
 import { TextEditor } from '../components/files/TextEditor';
 import { TextPreview } from '../components/files/TextPreview';
+import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
+import { SessionEndedView } from '../components/sessions/SessionEndedView';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
@@ -47,12 +49,15 @@ function FileViewer({
     void workspace.panels[side].reloadEntries();
   }
 
+  const connectionBanner = side === 'remote' && <ConnectionBanner profileId={profileId} />;
+
   if (isEditing && preview.kind === 'text') {
     return (
       <TextEditor
         staging={staging}
         path={path}
         originalContent={preview.file.content}
+        banner={connectionBanner}
         onSaved={finishEditing}
       />
     );
@@ -78,6 +83,7 @@ function FileViewer({
         )}
         {entry && <IconButton {...exportAction} onPress={exportFile} />}
       </ScreenHeader>
+      {connectionBanner}
       {preview.kind === 'loading' && <LoadingView label="Opening the file" />}
       {preview.kind === 'text' && <TextPreview file={preview.file} />}
       {preview.kind === 'image' && !isImageBroken && (
@@ -115,7 +121,18 @@ function FileViewer({
 
 export function FileViewerScreen({ route }: NativeStackScreenProps<RootStackParams, 'FileViewer'>) {
   const workspace = useScoped(useRuntime().files.workspaces, route.params.profileId);
-  return <Screen>{workspace && <FileViewer workspace={workspace} {...route.params} />}</Screen>;
+  if (workspace)
+    return (
+      <Screen>
+        <FileViewer workspace={workspace} {...route.params} />
+      </Screen>
+    );
+  return (
+    <Screen>
+      <ScreenHeader title={getEntryName(route.params.path)} />
+      <SessionEndedView message="Connect to the server again to open this file." />
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { MemoryFileSystem } from '../../../dev/MemoryFileSystem';
 import {
@@ -79,4 +80,24 @@ test('asks before a disconnect cancels a transfer', async () => {
   await pressControl('Server actions');
   await pressControl('Disconnect');
   expect(await screen.findByText('Disconnect from train-01?')).toBeOnTheScreen();
+});
+
+test('reconnects from the editor without losing typed text', async () => {
+  await openFiles();
+  await pressControl('notes.txt');
+  await pressControl('Edit');
+  await fillField('File contents', 'new');
+  await act(() => runtime.sessions.getSessions()[0].disconnect());
+  await pressControl('Reconnect');
+  await pressControl('Save');
+  await screen.findByText('Saved notes.txt');
+  expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('new');
+});
+
+test('clears the selection on Android Back', async () => {
+  await openFiles();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressControl('Select notes.txt', 'checkbox');
+  await act(() => addListener.mock.lastCall[1]());
+  expect(screen.queryByRole('button', { name: 'Download' })).toBeNull();
 });

@@ -30,8 +30,8 @@ function FileBrowser({
     <Column isFlexible>
       <FilePanels workspace={workspace} actions={actions} isConnected={isConnected} />
       <TransferTray queue={workspace.transferQueue} />
-      <SelectionBar panel={remote} actions={actions} />
-      <SelectionBar panel={local} actions={actions} />
+      <SelectionBar panel={remote} actions={actions} isVisible={isVisible} />
+      <SelectionBar panel={local} actions={actions} isVisible={isVisible} />
     </Column>
   );
 }

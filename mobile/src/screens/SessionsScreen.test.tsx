@@ -3,9 +3,11 @@ import { screen } from '@testing-library/react-native';
 import {
   addProfile,
   closeSessions,
+  connectProfile,
   createFakeRuntime,
   type FakeRuntime,
 } from '../../../test/fakes/createFakeRuntime';
+import { addKey } from '../../../test/support/keyFixtures';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
 
 let runtime: FakeRuntime;
@@ -53,4 +55,87 @@ test('shows the server tabs after the host key is trusted', async () => {
   await pressControl('train-01, Offline');
   await pressControl('Trust');
   expect(await screen.findByRole('tab', { name: 'Monitor' })).toBeOnTheScreen();
+});
+
+test('names the credential of a profile that has never connected', async () => {
+  await addProfile(runtime, { authType: 'key', keyId: (await addKey(runtime)).id });
+  await renderApp(runtime);
+  expect(await screen.findByText('phone')).toBeOnTheScreen();
+});
+
+test('connects to a new profile from its editor', async () => {
+  await renderApp(runtime);
+  await pressControl('Add server');
+  await fillField('Host', 'ml@gpu.example');
+  await pressControl('Save and connect');
+  expect(await screen.findByText('Trust gpu.example?')).toBeOnTheScreen();
+});
+
+test('opens the alert thresholds of a new profile', async () => {
+  await renderApp(runtime);
+  await pressControl('Add server');
+  await fillField('Host', 'ml@gpu.example');
+  await pressControl('Alert thresholds');
+  expect(await screen.findByText('GPU temperature')).toBeOnTheScreen();
+});
+
+describe('failed connection', () => {
+  const findTerminalTab = () => screen.findByRole('tab', { name: 'Terminal' });
+
+  test('continues with a key that replaces the missing one', async () => {
+    await addKey(runtime);
+    await addProfile(runtime, { authType: 'key' });
+    await renderApp(runtime);
+    for (const name of ['train-01, Offline', 'Choose a key', 'phone', 'Trust'])
+      await pressControl(name);
+    expect(await findTerminalTab()).toBeOnTheScreen();
+  });
+
+  test('continues after the rejected key is installed', async () => {
+    const { sshTransport } = runtime.adapters;
+    sshTransport.acceptsKeys = false;
+    sshTransport.replyToScript(/authorized_keys/, '');
+    sshTransport.onChannel = () => (sshTransport.acceptsKeys = true);
+    await addProfile(runtime, { authType: 'key', keyId: (await addKey(runtime)).id });
+    await renderApp(runtime);
+    for (const name of ['train-01, Offline', 'Trust', 'Install key with password'])
+      await pressControl(name);
+    expect(await findTerminalTab()).toBeOnTheScreen();
+  });
+
+  test('retries after the profile is edited', async () => {
+    const { sshTransport } = runtime.adapters;
+    sshTransport.connectErrorCode = 'connectionRefused';
+    await addProfile(runtime, {}, '');
+    await renderApp(runtime);
+    await pressControl('train-01, Offline');
+    await pressControl('Edit server');
+    sshTransport.connectErrorCode = null;
+    await fillField('Port', '2');
+    await pressControl('Save');
+    expect(await screen.findByText('Trust train-01?')).toBeOnTheScreen();
+  });
+});
+
+describe('editing a connected profile', () => {
+  async function saveField(label: string, text: string) {
+    await connectProfile(runtime, (await addProfile(runtime)).id);
+    await renderApp(runtime);
+    for (const name of ['train-01, Connected', 'Server actions', 'Edit']) await pressControl(name);
+    await fillField(label, text);
+    await pressControl('Save');
+  }
+
+  test('closes the session when the host changes', async () => {
+    await saveField('Host', 'other.example');
+    await pressControl('Save anyway');
+    await pressControl('Save and disconnect');
+    expect(await screen.findByRole('button', { name: 'train-01, Offline' })).toBeOnTheScreen();
+  });
+
+  test('keeps the session when the name changes', async () => {
+    await saveField('Name', 'renamed');
+    await screen.findByRole('heading', { name: 'renamed' });
+    expect(runtime.adapters.sshTransport.openConnectionCount).toBe(1);
+  });
 });

@@ -3,6 +3,7 @@ import { useCallback, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
+import { SessionEndedView } from '../components/sessions/SessionEndedView';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
@@ -39,12 +40,7 @@ export function WebBrowserScreen({
     return (
       <Screen>
         <ScreenHeader title="Web page" leading={closeButton} />
-        <StateView
-          icon="wifi-off"
-          tone="muted"
-          title="The session has ended"
-          message="Connect to the server again to open this page."
-        />
+        <SessionEndedView message="Connect to the server again to open this page." />
       </Screen>
     );
   }

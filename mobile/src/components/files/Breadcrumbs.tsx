@@ -14,12 +14,14 @@ export function Breadcrumbs({
   onOpen(path: string): void;
 }) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const showLastBreadcrumb = () => scrollViewRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={showLastBreadcrumb}
+      onLayout={showLastBreadcrumb}
       contentContainerStyle={styles.content}
       style={styles.scrollView}
     >

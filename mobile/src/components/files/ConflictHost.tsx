@@ -57,7 +57,7 @@ function ConflictDialog({
   return (
     <AppDialog
       title={`${conflict.name} already exists`}
-      subtitle={conflict.destinationDirectory}
+      subtitle={conflict.destinationDirectory === '/' ? undefined : conflict.destinationDirectory}
       onDismiss={skipAction.onPress}
       actions={[
         skipAction,

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useBackButton } from '../../hooks/useBackButton';
 import type { FileActions } from '../../hooks/useFileActions';
 import type { FilePanel } from '../../services/files/FilePanel';
 import { space } from '../../theme/tokens';
@@ -9,8 +10,16 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 
-export function SelectionBar({ panel, actions }: { panel: FilePanel; actions: FileActions }) {
+interface SelectionBarProps {
+  panel: FilePanel;
+  actions: FileActions;
+  /** False while the panels are mounted but hidden. */
+  isVisible: boolean;
+}
+
+export function SelectionBar({ panel, actions, isVisible }: SelectionBarProps) {
   const selectedNames = useStore(panel.store, (state) => state.selectedNames);
+  useBackButton(isVisible && selectedNames.size > 0, () => panel.setSelection([]));
   if (selectedNames.size === 0) return null;
   const { side } = panel;
   const [onlyEntry] = selectedNames.size === 1 ? panel.getSelectedEntries() : [];

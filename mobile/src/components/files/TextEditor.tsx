@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,10 +19,12 @@ interface TextEditorProps {
   staging: StagingArea;
   path: string;
   originalContent: string;
+  /** Shown under the header. */
+  banner: ReactNode;
   onSaved(): void;
 }
 
-export function TextEditor({ staging, path, originalContent, onSaved }: TextEditorProps) {
+export function TextEditor({ staging, path, originalContent, banner, onSaved }: TextEditorProps) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -65,6 +67,7 @@ export function TextEditor({ staging, path, originalContent, onSaved }: TextEdit
           onPress={() => saveText(false)}
         />
       </ScreenHeader>
+      {banner}
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
         <TextInput
           aria-label="File contents"

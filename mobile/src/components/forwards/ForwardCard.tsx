@@ -82,7 +82,7 @@ export function ForwardCard({ forward, startedForwards, onShowMenu }: ForwardCar
           onPress={tunnel ? () => startedForwards.stopForward(forward.id) : startForward}
         />
         <IconButton
-          icon="more-vertical"
+          icon="more-horizontal"
           label={`Actions for ${title}`}
           tone="muted"
           onPress={onShowMenu}

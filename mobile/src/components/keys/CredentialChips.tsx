@@ -1,21 +1,35 @@
 import { useIsKeyMissing, useIsPasswordMissing } from '../../hooks/useCredentialStatus';
+import { useRecord } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSessionState } from '../../hooks/useSession';
 import type { ServerProfile } from '../../types/profile';
 import { Chip } from '../ui/Chip';
 
-function MissingKeyChip({ profile }: { profile: ServerProfile }) {
-  return useIsKeyMissing(profile.keyId) && <Chip icon="key" tone="warning" label="Key needed" />;
+interface CredentialChipProps {
+  profile: ServerProfile;
+  /** False shows a chip only for a credential that is missing. */
+  showsSavedCredential: boolean;
 }
 
-function MissingPasswordChip({ profile }: { profile: ServerProfile }) {
-  return useIsPasswordMissing(profile) && <Chip icon="type" label="No saved password" />;
+function KeyChip({ profile, showsSavedCredential }: CredentialChipProps) {
+  const key = useRecord(useRuntime().keys.record).find(({ id }) => id === profile.keyId);
+  if (useIsKeyMissing(profile.keyId) || !key)
+    return <Chip icon="key" tone="warning" label="Key needed" />;
+  return showsSavedCredential && <Chip icon="key" label={key.name} />;
+}
+
+function PasswordChip({ profile, showsSavedCredential }: CredentialChipProps) {
+  if (useIsPasswordMissing(profile)) return <Chip icon="type" label="No saved password" />;
+  return showsSavedCredential && <Chip icon="type" label="Saved password" />;
 }
 
 export function CredentialChips({ profile }: { profile: ServerProfile }) {
-  const MissingCredentialChip = profile.authType === 'key' ? MissingKeyChip : MissingPasswordChip;
+  const hasConnected = useSessionState(profile.id, (state) => state.hasConnected);
+  const CredentialChip = profile.authType === 'key' ? KeyChip : PasswordChip;
   return (
     <>
       {profile.requireBiometric && <Chip icon="lock" label="Protected" />}
-      <MissingCredentialChip key={profile.id} profile={profile} />
+      <CredentialChip key={profile.id} profile={profile} showsSavedCredential={!hasConnected} />
     </>
   );
 }

@@ -6,12 +6,9 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatKeyType } from '../../services/keys/describeKey';
 import type { ProfileFormInput } from '../../services/profiles/profileForm';
-import type { SshKey } from '../../types/sshKey';
-import { CreateKeySheet } from '../keys/CreateKeySheet';
-import { ImportKeySheet } from '../keys/ImportKeySheet';
+import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
-import { MenuSheet } from '../ui/MenuSheet';
 import { PickerField } from './PickerField';
 
 export function KeyPicker() {
@@ -19,16 +16,14 @@ export function KeyPicker() {
   const keys = useRecord(useRuntime().keys.record);
   const selectedKey = keys.find(({ id }) => id === field.value);
   const isMissing = useIsKeyMissing(field.value);
-  const [sheet, setSheet] = useState<'choose' | 'create' | 'import' | null>(null);
-  const selectKey = ({ id }: SshKey) => field.onChange(id);
-  const closeSheet = () => setSheet(null);
+  const [isChoosing, setIsChoosing] = useState(false);
 
   return (
     <>
       <PickerField
         label="Key"
         value={selectedKey ? `${selectedKey.name} · ${formatKeyType(selectedKey)}` : 'Choose a key'}
-        onPress={() => setSheet('choose')}
+        onPress={() => setIsChoosing(true)}
       />
       {isMissing ? (
         <Callout
@@ -42,29 +37,17 @@ export function KeyPicker() {
       ) : (
         fieldState.isDirty && (
           <AppText variant="caption" tone="muted">
-            If the server does not have this key yet, save, then install it from Keys.
+            If the server does not have this key yet, you can install it when you connect.
           </AppText>
         )
       )}
-      {sheet === 'choose' && (
-        <MenuSheet
-          title="Sign in with"
-          onDismiss={closeSheet}
-          items={[
-            ...keys.map((key) => ({
-              label: key.name,
-              description: formatKeyType(key),
-              icon: 'key' as const,
-              isSelected: key === selectedKey,
-              onPress: () => selectKey(key),
-            })),
-            { label: 'Create a key', icon: 'plus', onPress: () => setSheet('create') },
-            { label: 'Import a key', icon: 'download', onPress: () => setSheet('import') },
-          ]}
+      {isChoosing && (
+        <KeyChoiceSheet
+          selectedKeyId={field.value}
+          onSelect={({ id }) => field.onChange(id)}
+          onDismiss={() => setIsChoosing(false)}
         />
       )}
-      {sheet === 'create' && <CreateKeySheet onAdded={selectKey} onDismiss={closeSheet} />}
-      {sheet === 'import' && <ImportKeySheet onAdded={selectKey} onDismiss={closeSheet} />}
     </>
   );
 }

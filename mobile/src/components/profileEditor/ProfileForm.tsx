@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRuntime } from '../../hooks/useRuntime';
+import { findReroutedProfiles } from '../../services/profiles/findReroutedProfiles';
 import {
   createProfileFormInput,
   findJumpHostError,
@@ -12,6 +13,7 @@ import {
 } from '../../services/profiles/profileForm';
 import { findProfilesLosingPassword } from '../../services/profiles/savedPasswords';
 import { DEFAULT_PROFILE_FIELDS, type ServerProfile } from '../../types/profile';
+import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
@@ -25,12 +27,14 @@ import { StartupFields } from './StartupFields';
 /** Edits `profile`, or adds a server when it is undefined. */
 export function ProfileForm({ profile }: { profile: ServerProfile | undefined }) {
   const navigation = useAppNavigation();
-  const { profiles, passwords, prompts, notices } = useRuntime();
+  const openServer = useOpenServer();
+  const { profiles, sessions, passwords, prompts, notices } = useRuntime();
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: createProfileFormInput(profile ?? DEFAULT_PROFILE_FIELDS),
     mode: 'onTouched',
   });
+  const openAlerts = (profileId: string) => navigation.navigate('Alerts', { profileId });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
   async function confirmPasswordLoss(editedProfile: ServerProfile, isOwnPasswordReplaced: boolean) {
@@ -48,7 +52,29 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
     });
   }
 
-  async function saveProfile({ password, isPasswordRemoved, ...fields }: ProfileFormOutput) {
+  /** A session's panes and transfers must not resume on a different host, port, user or route. */
+  function findProfilesToDisconnect(editedProfile: ServerProfile): ServerProfile[] {
+    return findReroutedProfiles(editedProfile, profiles.record.getValue()).filter(
+      ({ id }) => sessions.store.getState()[id]?.store.getState().hasConnected,
+    );
+  }
+
+  async function confirmDisconnect(connectedProfiles: ServerProfile[]) {
+    if (connectedProfiles.length === 0) return true;
+    return prompts.requestConfirmation({
+      title: `Disconnect from ${connectedProfiles.map(({ name }) => name).join(', ')}?`,
+      message:
+        'The new address needs a new session. Open terminals and transfers end, and tmux sessions keep running.',
+      confirmLabel: 'Save and disconnect',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
+
+  async function saveProfile(
+    { password, isPasswordRemoved, ...fields }: ProfileFormOutput,
+    openNextScreen?: (profileId: string) => void,
+  ) {
     const jumpHostError = findJumpHostError(
       profile?.id,
       fields.jumpHostId,
@@ -58,15 +84,21 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
     const isPasswordReplaced = password !== '' || isPasswordRemoved;
     if (profile && !(await confirmPasswordLoss({ ...profile, ...fields }, isPasswordReplaced)))
       return;
+    const disconnectedProfiles = profile ? findProfilesToDisconnect({ ...profile, ...fields }) : [];
+    if (!(await confirmDisconnect(disconnectedProfiles))) return;
     if (profile && isPasswordRemoved) await passwords.deletePassword(profile.id);
-    await profiles.saveProfile(fields, { profileId: profile?.id, password });
+    const savedProfile = await profiles.saveProfile(fields, { profileId: profile?.id, password });
     leaveScreen();
+    for (const { id } of disconnectedProfiles) sessions.closeSession(id);
+    openNextScreen?.(savedProfile.id);
   }
 
-  function submitForm() {
+  function submitForm(openNextScreen?: (profileId: string) => void) {
     // Save does not blur the host field on a phone.
     splitHostInput(form);
-    form.handleSubmit(saveProfile)().catch(notices.showError);
+    form
+      .handleSubmit((values) => saveProfile(values, openNextScreen))()
+      .catch(notices.showError);
   }
 
   return (
@@ -76,7 +108,7 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
           label="Save"
           variant="plain"
           isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
+          onPress={() => submitForm()}
         />
       </ScreenHeader>
       <FormProvider {...form}>
@@ -86,17 +118,25 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
           <JumpHostField profileId={profile?.id} />
           <StartupFields />
           <PinnedServiceFields />
-          {profile && (
-            <ListSection title="Monitoring">
-              <ListRow
-                icon="bell"
-                title="Alert thresholds"
-                onPress={() => navigation.navigate('Alerts', { profileId: profile.id })}
-              />
-            </ListSection>
-          )}
+          <ListSection title="Monitoring">
+            <ListRow
+              icon="bell"
+              title="Alert thresholds"
+              subtitle={profile ? undefined : 'Saves this server first'}
+              onPress={() => (profile ? openAlerts(profile.id) : submitForm(openAlerts))}
+            />
+          </ListSection>
         </ScreenScrollView>
       </FormProvider>
+      {!profile && (
+        <ActionBar>
+          <Button
+            label="Save and connect"
+            isDisabled={form.formState.isSubmitting}
+            onPress={() => submitForm(openServer)}
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionState } from '../../hooks/useSession';
 import { formatLogin } from '../../services/profiles/formatAddress';
@@ -17,6 +16,7 @@ import { Icon } from '../ui/Icon';
 import { LinkedText } from '../ui/LinkedText';
 import { Row } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
+import { ConnectionActions } from './ConnectionActions';
 
 const STEPS: { step: ConnectionStep; label: string }[] = [
   { step: 'connecting', label: 'Reach the server' },
@@ -47,7 +47,6 @@ function StepList({ currentStep }: { currentStep: ConnectionStep }) {
 
 /** Fills the server screen until the session has connected for the first time. */
 export function ConnectionProgress({ profile }: { profile: ServerProfile }) {
-  const navigation = useAppNavigation();
   const { sessions } = useRuntime();
   const { status, error, currentHop, banner } = useSessionState(profile.id, (state) => state);
   const bannerCard = banner !== '' && (
@@ -87,18 +86,7 @@ export function ConnectionProgress({ profile }: { profile: ServerProfile }) {
       {...description}
     >
       {bannerCard}
-      <Button
-        label={error ? 'Try again' : 'Connect'}
-        icon="refresh-cw"
-        onPress={() => sessions.openSession(profile.id).connect()}
-      />
-      <Button
-        label="Edit server"
-        variant="secondary"
-        onPress={() =>
-          navigation.navigate('ProfileEditor', { profileId: error?.hop.id ?? profile.id })
-        }
-      />
+      <ConnectionActions profile={profile} error={error} />
     </StateView>
   );
 }

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useProfiles } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
 import { snippetFormSchema } from '../../services/snippets/snippetForm';
-import { GLOBAL_SCOPE, type Snippet, type SnippetFields } from '../../types/snippet';
-import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
+import { GLOBAL_SCOPE, type Snippet } from '../../types/snippet';
+import { FormSheet } from '../monitor/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
@@ -40,12 +39,6 @@ export function SnippetEditor({
   });
   const { field: scopeField } = useController({ control: form.control, name: 'scope' });
   const scopeLabel = useScopeLabel(scopeField.value);
-  const { isDirty, isSubmitting } = form.formState;
-
-  async function saveSnippet(fields: SnippetFields) {
-    await snippets.saveSnippet(fields, snippet?.id);
-    onDismiss();
-  }
 
   async function deleteSnippet({ id, title, command }: Snippet) {
     const isConfirmed = await prompts.requestConfirmation({
@@ -61,47 +54,30 @@ export function SnippetEditor({
     onDismiss();
   }
 
-  async function requestDismissal() {
-    const canDismiss =
-      !isDirty ||
-      (await prompts.requestConfirmation({
-        title: 'Discard changes?',
-        message: 'This snippet has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canDismiss) onDismiss();
-  }
-
   return (
     <>
-      <BottomSheet
+      <FormSheet
         title={snippet ? 'Edit snippet' : 'New snippet'}
-        onDismiss={() => void requestDismissal()}
-        footer={
-          <Button
-            label="Save"
-            isBusy={isSubmitting}
-            onPress={() => void form.handleSubmit(saveSnippet)().catch(notices.showError)}
-          />
-        }
+        form={form}
+        onSave={async (fields) => {
+          await snippets.saveSnippet(fields, snippet?.id);
+        }}
+        onDismiss={onDismiss}
       >
-        <FormProvider {...form}>
-          <FormTextField
-            name="title"
-            label="Title"
-            placeholder="Watch the GPUs"
-            autoCapitalize="sentences"
-          />
-          <FormTextField
-            name="command"
-            label="Command"
-            placeholder="watch -n 1 nvidia-smi"
-            isMonospace
-            multiline
-          />
-        </FormProvider>
+        <FormTextField
+          name="title"
+          label="Title"
+          placeholder="Watch the GPUs"
+          autoCapitalize="sentences"
+        />
+        <FormTextField
+          name="command"
+          label="Command"
+          placeholder="watch -n 1 nvidia-smi"
+          isMonospace
+          multiline
+        />
+
         <ListSection>
           <ListRow
             icon="server"
@@ -119,7 +95,7 @@ export function SnippetEditor({
             />
           )}
         </ListSection>
-      </BottomSheet>
+      </FormSheet>
       {isChoosingScope && (
         <MenuSheet
           title="Show on"

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useConfigImport } from '../../hooks/useConfigImport';
@@ -10,8 +9,8 @@ import { formatCount } from '../../services/formatValues';
 import type { SshConfig } from '../../services/sshConfig/parseSshConfig';
 import { getFileName } from '../../services/sshConfig/planImport';
 import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
 import { ImportKeySheet } from '../keys/ImportKeySheet';
+import { ActionBar } from '../ui/ActionBar';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -25,8 +24,6 @@ import { ConfigWarnings } from './ConfigWarnings';
 const MAX_MISSING_KEY_ROW_COUNT = 10;
 
 export function ConfigReview({ config, onImported }: { config: SshConfig; onImported(): void }) {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const { notices } = useRuntime();
   const selection = useConfigImport(config.hosts);
   const { selectedCount, missingIdentityFiles, isUsernameMissing } = selection;
@@ -85,7 +82,7 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
       {missingIdentityFiles.length > 0 && (
         <ListSection
           title="Missing keys"
-          footer="You can also add them later, in each server’s settings."
+          footer="You can also choose or create a key when you first connect."
         >
           {missingIdentityFiles.slice(0, MAX_MISSING_KEY_ROW_COUNT).map((identityFile) => (
             <ListRow
@@ -123,13 +120,13 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
           </View>
         )}
       />
-      <View style={[styles.actionBar, { paddingBottom: bottom + space.md }]}>
+      <ActionBar>
         <Button
           label={selectedCount > 0 ? `Import ${formatCount(selectedCount, 'host')}` : 'Import'}
           isDisabled={selectedCount === 0}
           onPress={() => importHosts().catch(notices.showError)}
         />
-      </View>
+      </ActionBar>
       {identityFileToImport !== undefined && (
         <ImportKeySheet
           expectedFileName={getFileName(identityFileToImport)}
@@ -141,16 +138,10 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   list: { padding: space.lg },
   count: { flex: 1 },
   item: { paddingTop: space.sm },
   listFooter: { paddingTop: space.xl },
-  actionBar: {
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Tone } from '../../theme/themes';
 import { radius, space } from '../../theme/tokens';
@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Overlay } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Column, Row } from './Stack';
 
 interface AppDialogProps {
@@ -36,7 +37,7 @@ export function AppDialog({
   return (
     <Overlay placement="center" onDismiss={onDismiss} isScrimDismissible={false}>
       <View role="dialog" aria-label={title} style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <OverlayScrollView contentContainerStyle={styles.content}>
           <Row gap="md">
             {icon && <Icon name={icon} size={24} tone={tone} />}
             <Column isFlexible>
@@ -51,7 +52,7 @@ export function AppDialog({
             </Column>
           </Row>
           {children}
-        </ScrollView>
+        </OverlayScrollView>
         <Row isWrapping style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} {...action} style={styles.action} />

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,6 +11,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
 
 const DISMISS_DISTANCE = 80;
 
@@ -38,6 +40,8 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // The keyboard covers the bottom inset, and a small phone needs the dismiss button's height.
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const offset = useSharedValue(useWindowDimensions().height / 2);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withSpring(0, SPRING_CONFIG)), [offset]);
@@ -59,7 +63,11 @@ export function BottomSheet({
       <Animated.View
         role="dialog"
         aria-label={title}
-        style={[styles.sheet, { paddingBottom: bottom + space.lg }, offsetStyle]}
+        style={[
+          styles.sheet,
+          { paddingBottom: isKeyboardVisible ? space.md : bottom + space.lg },
+          offsetStyle,
+        ]}
       >
         <GestureDetector gesture={dragGesture}>
           <View style={styles.header}>
@@ -75,14 +83,14 @@ export function BottomSheet({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <OverlayScrollView contentContainerStyle={styles.content}>{children}</OverlayScrollView>
         ) : (
           children
         )}
         {footer}
-        <Button label={dismissLabel} variant="secondary" onPress={onDismiss} />
+        {!isKeyboardVisible && (
+          <Button label={dismissLabel} variant="secondary" onPress={onDismiss} />
+        )}
       </Animated.View>
     </Overlay>
   );

@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.primaryFill },
-  secondary: { backgroundColor: colors.raised },
+  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.raised },
   destructive: {
     borderWidth: 1,
     borderColor: applyOpacity(colors.error, 0.5),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/themes';
 import { applyOpacity, radius, space } from '../../theme/tokens';
@@ -34,13 +34,14 @@ export function Callout({ message, title, tone = 'primary', icon, children }: Ca
       <Column gap="xs" isFlexible>
         {title !== undefined && <AppText isBold>{title}</AppText>}
         <AppText variant="caption">{message}</AppText>
-        {children}
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { marginTop: space.xs },
   callout: {
     alignItems: 'flex-start',
     padding: space.md,

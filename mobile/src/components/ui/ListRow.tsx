@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
 import type { Tone } from '../../theme/themes';
 import { space } from '../../theme/tokens';
@@ -98,6 +99,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Togg
       <View aria-hidden style={styles.passive}>
         <Switch
           value={value}
+          color={colors.onPrimary}
           thumbColor={colors.onPrimary}
           trackColor={{ false: colors.strongBorder, true: colors.primaryFill }}
           ios_backgroundColor={colors.strongBorder}

@@ -14,6 +14,8 @@ export interface MenuItem {
   isDestructive?: boolean;
   /** Shows a check mark, for a menu that picks one value. */
   isSelected?: boolean;
+  /** True for an item that replaces the menu with a further step. */
+  keepsOpen?: boolean;
   onPress(): void;
 }
 
@@ -42,7 +44,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
                   tone={item.isDestructive ? 'error' : undefined}
                   accessory={item.isSelected ? <Icon name="check" tone="primary" /> : null}
                   onPress={() => {
-                    sheetProps.onDismiss();
+                    if (!item.keepsOpen) sheetProps.onDismiss();
                     item.onPress();
                   }}
                 />

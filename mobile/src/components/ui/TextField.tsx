@@ -23,6 +23,8 @@ export function TextField({
   hint,
   isMonospace,
   isSecret,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -31,6 +33,14 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  // Inside a portal, `value` arrives one render late. A native input that renders once with the
+  // previous text resets its caret, so the typed text is kept here as well.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
 
   return (
     <Column gap="xs">
@@ -50,6 +60,11 @@ export function TextField({
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           {...inputProps}
+          value={text}
+          onChangeText={(typedText) => {
+            setText(typedText);
+            onChangeText?.(typedText);
+          }}
           secureTextEntry={isSecret && !isRevealed}
           onFocus={(event) => {
             setIsFocused(true);

@@ -41,13 +41,16 @@ export function describeConnectionError(
     ],
     passwordNotAccepted: [
       'This server needs a key',
-      'It does not accept passwords. Edit the server and choose a key.',
+      'It does not accept passwords. Choose a key that it already knows.',
     ],
     keyRejected: [
       'Key rejected',
-      `The server did not accept this key for ${hop.username}. Install the key on the server, or choose another.`,
+      `The server did not accept this key for ${hop.username}. Install it there, or choose another.`,
     ],
-    keyMissing: ['Key not on this device', 'Edit the server to choose or import its key.'],
+    keyMissing: [
+      'Key not on this device',
+      'Import the key from your computer, or create a new one and install it.',
+    ],
     biometricsFailed: [
       'Not unlocked',
       'This server is protected. Confirm that it is you to connect.',

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useRecord } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import { formatKeyType } from '../../services/keys/describeKey';
+import type { SshKey } from '../../types/sshKey';
+import { MenuSheet } from '../ui/MenuSheet';
+import { CreateKeySheet } from './CreateKeySheet';
+import { ImportKeySheet } from './ImportKeySheet';
+
+interface KeyChoiceSheetProps {
+  selectedKeyId: string | null;
+  onSelect(key: SshKey): void;
+  onDismiss(): void;
+}
+
+/** Selects an existing key, or continues in the sheet that creates or imports one. */
+export function KeyChoiceSheet({ selectedKeyId, onSelect, onDismiss }: KeyChoiceSheetProps) {
+  const keys = useRecord(useRuntime().keys.record);
+  const [step, setStep] = useState<'choose' | 'create' | 'import'>('choose');
+
+  if (step === 'create') return <CreateKeySheet onAdded={onSelect} onDismiss={onDismiss} />;
+  if (step === 'import') return <ImportKeySheet onAdded={onSelect} onDismiss={onDismiss} />;
+  return (
+    <MenuSheet
+      title="Sign in with"
+      onDismiss={onDismiss}
+      items={[
+        ...keys.map((key) => ({
+          label: key.name,
+          description: formatKeyType(key),
+          icon: 'key' as const,
+          isSelected: key.id === selectedKeyId,
+          onPress: () => onSelect(key),
+        })),
+        { label: 'Create a key', icon: 'plus', keepsOpen: true, onPress: () => setStep('create') },
+        {
+          label: 'Import a key',
+          icon: 'download',
+          keepsOpen: true,
+          onPress: () => setStep('import'),
+        },
+      ]}
+    />
+  );
+}

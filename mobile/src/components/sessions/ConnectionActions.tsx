@@ -1,0 +1,118 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKeyInstallation } from '../../hooks/useKeyInstallation';
+import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
+import { useProfile, useRecord } from '../../hooks/useRecord';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { ConnectionError } from '../../services/sessions/openConnection';
+import type { ServerProfile } from '../../types/profile';
+import type { SshKey } from '../../types/sshKey';
+import { InstallationStatus } from '../keys/InstallationStatus';
+import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
+import { Button, type ButtonProps } from '../ui/Button';
+
+interface InstallKeyButtonProps {
+  hop: ServerProfile;
+  sshKey: SshKey;
+  onInstalled(): void;
+}
+
+function InstallKeyButton({ hop, sshKey, onInstalled }: InstallKeyButtonProps) {
+  const { installation, startInstallation, dismissInstallation } = useKeyInstallation(
+    sshKey,
+    onInstalled,
+  );
+  const navigation = useAppNavigation();
+  const installKey = () => startInstallation(hop);
+
+  if (!installation)
+    return <Button label="Install key with password" icon="upload" onPress={installKey} />;
+  return (
+    <>
+      <InstallationStatus
+        installation={installation}
+        onRetry={installKey}
+        onDismiss={dismissInstallation}
+      />
+      {installation.status === 'failed' && (
+        <Button
+          label="Show the public key"
+          variant="secondary"
+          onPress={() => navigation.navigate('KeyDetails', { keyId: sshKey.id })}
+        />
+      )}
+    </>
+  );
+}
+
+function ChooseKeyButton({
+  hop,
+  ...buttonProps
+}: { hop: ServerProfile } & Omit<ButtonProps, 'onPress'>) {
+  const { profiles, notices } = useRuntime();
+  const authorizeProfile = useProfileAuthorization();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  async function assignKey({ id: keyId }: SshKey) {
+    if (await authorizeProfile(hop))
+      await profiles.updateProfile(hop.id, { authType: 'key', keyId });
+  }
+
+  return (
+    <>
+      <Button {...buttonProps} onPress={() => setIsChoosing(true)} />
+      {isChoosing && (
+        <KeyChoiceSheet
+          selectedKeyId={hop.keyId}
+          onSelect={(key) => assignKey(key).catch(notices.showError)}
+          onDismiss={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ConnectionActionsProps {
+  profile: ServerProfile;
+  error: ConnectionError | null;
+}
+
+/** The next steps for a session that is not connected. They act on the hop that failed. */
+export function ConnectionActions({ profile, error }: ConnectionActionsProps) {
+  const navigation = useAppNavigation();
+  const { sessions, keys } = useRuntime();
+  const hop = useProfile(error?.hop.id) ?? profile;
+  const hopKey = useRecord(keys.record).find(({ id }) => id === hop.keyId);
+  const rejectedKey = error?.code === 'keyRejected' ? hopKey : undefined;
+  const needsKey = error?.code === 'keyMissing' || error?.code === 'passwordNotAccepted';
+  const connectSession = () => void sessions.openSession(profile.id).connect();
+
+  // `error.hop` is the profile as it was during the attempt, so an edit makes the error obsolete.
+  const isRetryDue =
+    useIsFocused() && hop.id === error?.hop.id && hop.updatedAt !== error.hop.updatedAt;
+  useEffect(() => {
+    if (isRetryDue) void sessions.openSession(profile.id).connect();
+  }, [isRetryDue, sessions, profile.id]);
+
+  return (
+    <>
+      {rejectedKey && (
+        <InstallKeyButton hop={hop} sshKey={rejectedKey} onInstalled={connectSession} />
+      )}
+      {rejectedKey && <ChooseKeyButton hop={hop} label="Choose another key" variant="secondary" />}
+      {needsKey && <ChooseKeyButton hop={hop} label="Choose a key" icon="key" />}
+      <Button
+        label={error ? 'Try again' : 'Connect'}
+        {...(rejectedKey || needsKey ? { variant: 'secondary' } : { icon: 'refresh-cw' })}
+        onPress={connectSession}
+      />
+      <Button
+        label={hop.id === profile.id ? 'Edit server' : `Edit ${hop.name}`}
+        variant="secondary"
+        onPress={() => navigation.navigate('ProfileEditor', { profileId: hop.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+
+import { BottomSheet } from './BottomSheet';
+import { TextField } from './TextField';
+
+test('a field keeps typed text before its value prop follows', async () => {
+  await render(<TextField label="Name" value="" />);
+  await userEvent.paste(screen.getByLabelText('Name'), 'typed');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('typed');
+});
+
+test('a field shows a value prop that replaces typed text', async () => {
+  await render(<TextField label="Name" value="" />);
+  await userEvent.paste(screen.getByLabelText('Name'), 'typed');
+  await screen.rerender(<TextField label="Name" value="replaced" />);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('replaced');
+});
+
+test.each([
+  { isVisible: false, buttonCount: 1 },
+  { isVisible: true, buttonCount: 0 },
+])(
+  'a sheet has $buttonCount Cancel button when keyboard isVisible=$isVisible',
+  async ({ isVisible, buttonCount }) => {
+    useKeyboardState.mockImplementation((selector) => selector({ isVisible }));
+    await render(
+      <GestureHandlerRootView>
+        <Portal.Host>
+          <BottomSheet title="New forward" onDismiss={() => {}}>
+            <TextField label="Port" />
+          </BottomSheet>
+        </Portal.Host>
+      </GestureHandlerRootView>,
+    );
+    await screen.findByLabelText('Port');
+    expect(screen.queryAllByRole('button', { name: 'Cancel' })).toHaveLength(buttonCount);
+  },
+);
