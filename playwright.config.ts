@@ -19,6 +19,7 @@ export default defineConfig({
   projects: [
     { name: 'preview-export', testDir: 'test/support', testMatch: 'exportPreview.ts' },
     { name: 'page', testDir: 'test/page' },
+    { name: 'journey', testDir: 'test/journey', dependencies: ['preview-export'] },
     { name: 'acceptance', testDir: 'test/acceptance', dependencies: ['preview-export'] },
     {
       name: 'screenshots',

@@ -11,6 +11,7 @@ import { createWebStandIns } from './createWebStandIns';
 import { createSyncStandIns } from './createSyncStandIns';
 import { createSystemStandIns } from './createSystemStandIns';
 import { IframeHtmlView } from './IframeHtmlView';
+import { subscribeToStandInEvent } from './standInEvents';
 
 /** Survives a reload of the tab, and nothing else. */
 function createTabStorage(keyPrefix: string): KeyValueStorage {
@@ -22,12 +23,6 @@ function createTabStorage(keyPrefix: string): KeyValueStorage {
 }
 
 /** Dispatch `new CustomEvent('stand-in:network', { detail: false })` on `window` to go offline. */
-function subscribeToStandInEvent(name: string, listener: (value: boolean) => void) {
-  const handleEvent = (event: Event) => listener((event as CustomEvent<boolean>).detail);
-  window.addEventListener(`stand-in:${name}`, handleEvent);
-  return () => window.removeEventListener(`stand-in:${name}`, handleEvent);
-}
-
 const deviceEvents: DeviceEvents = {
   onNetworkChange: (listener) => subscribeToStandInEvent('network', listener),
   onForegroundChange: (listener) => subscribeToStandInEvent('foreground', listener),
