@@ -22,12 +22,13 @@ const SCENE_MANIFEST = {
   },
 };
 
+// No `initialLayout`: in expo-widgets 58.0.34 the script that bundles it fails the native build.
+// The app registers the layouts in widgets/ at launch.
 const STATUS_WIDGET = {
   name: 'ServerStatus',
   displayName: 'Server status',
   description: 'CPU, memory and GPUs, as of your last connection.',
   ios: {
-    initialLayout: './widgets/iosStatusWidget.tsx',
     supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryCircular', 'accessoryRectangular'],
     configuration: {
       title: 'Server status',
@@ -42,7 +43,7 @@ const STATUS_WIDGET = {
       },
     },
   },
-  android: { initialLayout: './widgets/androidStatusWidget.tsx', minWidth: 250 },
+  android: { minWidth: 250 },
 };
 
 const config: ExpoConfig = {
