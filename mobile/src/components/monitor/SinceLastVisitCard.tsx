@@ -111,7 +111,7 @@ export function SinceLastVisitCard({ profileId }: { profileId: string }) {
 const useStyles = createThemedStyles((colors) => ({
   card: {
     marginHorizontal: space.lg,
-    marginBottom: space.sm,
+    marginVertical: space.xs,
     paddingLeft: space.md + 2,
     borderWidth: 1,
     borderColor: colors.border,
