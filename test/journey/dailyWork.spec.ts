@@ -48,23 +48,20 @@ test('a new user imports servers, runs a job through a network loss and download
   const hostNames = recordHostNames(page);
   await openApp();
 
-  await test.step('import an ssh_config', async () => {
+  await test.step('import an ssh_config and create a key', async () => {
     await pressButton(page, 'Import from ssh_config');
     await page
       .getByLabel('ssh_config text')
       .fill(`${formatConfigHost(bastion)}\n${formatConfigHost(gpuServer, 'ProxyJump bastion')}`);
     await pressButton(page, 'Read hosts');
+    await pressButton(page, 'Use another key');
+    await pressButton(page, 'Create a key');
+    await pressButton(page, 'Create');
     await pressButton(page, 'Import 2 hosts');
   });
 
-  await test.step('create a key, install it on both hops and connect', async () => {
+  await test.step('install the key on both hops and connect', async () => {
     await pressButton(page, 'train-01, Offline');
-    await pressButton(page, 'Choose a key');
-    await pressButton(page, 'Create a key');
-    await page.getByLabel('Key name').fill('phone');
-    await pressButton(page, 'Create');
-    await pressButton(page, 'Choose a key');
-    await pressButton(page, 'phone');
     await pressButton(page, 'Trust');
     await installKey(page, bastion);
     await pressButton(page, 'Trust');

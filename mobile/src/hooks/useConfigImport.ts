@@ -27,14 +27,14 @@ export function useConfigImport(hosts: ConfigHost[]) {
   const keys = useRecord(runtime.keys.record);
   const [usernameText, setUsernameText] = useState('');
   const [choices, setChoices] = useState(new Map<ConfigHost, boolean>());
-  const [importedKeys, setImportedKeys] = useState(new Map<string, SshKey>());
+  const [assignedKeys, setAssignedKeys] = useState(new Map<string, SshKey>());
   const defaultUsername = usernameText.trim();
   const profileIdsByRoute = useMemo(() => getProfileIdsByRoute(profiles), [profiles]);
 
   /** An imported key is named after its file. */
   function findKey(identityFile: string): SshKey | undefined {
     return (
-      importedKeys.get(identityFile) ?? keys.find(({ name }) => name === getFileName(identityFile))
+      assignedKeys.get(identityFile) ?? keys.find(({ name }) => name === getFileName(identityFile))
     );
   }
 
@@ -80,8 +80,10 @@ export function useConfigImport(hosts: ConfigHost[]) {
     /** A host with a caution is selected only by its own checkbox. */
     setAllSelected: (isSelected: boolean) =>
       setChoices(new Map(hosts.map((host) => [host, isSelected && !host.caution]))),
-    assignKey: (identityFile: string, key: SshKey) =>
-      setImportedKeys(new Map(importedKeys).set(identityFile, key)),
+    assignKey: (identityFiles: string[], key: SshKey) =>
+      setAssignedKeys(
+        new Map([...assignedKeys, ...identityFiles.map((file) => [file, key] as const)]),
+      ),
     importHosts,
   };
 }

@@ -42,6 +42,11 @@ describe('server editor', () => {
     expect(await runtime.passwords.readPassword(getProfiles())).toBe('secret');
   });
 
+  test('asks for a pinned port with the numeric keypad', async () => {
+    await openScreen('Add server', 'Pin a port');
+    expect(await screen.findByLabelText('Port on the server')).toHaveProp('inputMode', 'numeric');
+  });
+
   test('shows each error beside its field', async () => {
     await openScreen('Add server');
     await fillField('Port', '65536');
@@ -219,6 +224,18 @@ describe('ssh_config import', () => {
     runtime.adapters.textFiles.pickedFile = { name: 'lab (1)', text: generateOpenSshKey().private };
     for (const name of ['Import lab', 'Choose key file', 'Import 1 host']) await pressControl(name);
     expect(getProfiles()[0].keyId).toBe(runtime.keys.record.getValue()[0].id);
+  });
+
+  test('assigns one key to every host whose key is missing', async () => {
+    const key = await addKey(runtime);
+    await openScreen('Import ssh_config');
+    await fillField(
+      'ssh_config text',
+      'Host a\nUser ml\nIdentityFile x\nHost b\nUser ml\nIdentityFile y',
+    );
+    for (const name of ['Read hosts', 'Use another key', 'phone', 'Import 2 hosts'])
+      await pressControl(name);
+    expect(getProfiles().map(({ keyId }) => keyId)).toEqual([key.id, key.id]);
   });
 
   test('marks a host that is already added', async () => {

@@ -25,7 +25,7 @@ export interface InputRequest {
   message?: string;
   /** Why the previous answer was refused. */
   error?: string;
-  fields: { label: string; isSecret: boolean; initialValue?: string }[];
+  fields: { label: string; isSecret: boolean; isNumeric?: boolean; initialValue?: string }[];
   submitLabel: string;
   /** Shows a checkbox with this label. */
   optionLabel?: string;

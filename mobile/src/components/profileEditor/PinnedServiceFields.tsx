@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { portInputSchema, type ProfileFormInput } from '../../services/profiles/profileForm';
+import type { ProfileFormInput } from '../../services/profiles/profileForm';
+import { requestPort } from '../../services/profiles/requestPort';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
@@ -12,18 +13,9 @@ export function PinnedServiceFields() {
     name: 'pinnedServicePorts',
   });
 
-  async function addPort(initialValue = '', error?: string): Promise<void> {
-    const response = await prompts.requestInput({
-      title: 'Pin a service',
-      error,
-      fields: [{ label: 'Port on the server', isSecret: false, initialValue }],
-      submitLabel: 'Pin',
-    });
-    if (!response) return;
-    const [text] = response.values;
-    const result = portInputSchema.safeParse(text);
-    if (!result.success) return addPort(text, result.error.issues[0]?.message);
-    field.onChange([...new Set([...field.value, result.data])]);
+  async function addPort() {
+    const port = await requestPort(prompts, { title: 'Pin a service', submitLabel: 'Pin' });
+    if (port !== null) field.onChange([...new Set([...field.value, port])]);
   }
 
   return (

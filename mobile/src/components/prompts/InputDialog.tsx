@@ -34,6 +34,7 @@ export function InputDialog({ request, respond }: InputDialogProps) {
           key={index}
           label={field.label}
           isSecret={field.isSecret}
+          inputMode={field.isNumeric ? 'numeric' : undefined}
           autoFocus={index === 0}
           value={values[index]}
           onChangeText={(text) =>

@@ -10,6 +10,7 @@ import type { SshConfig } from '../../services/sshConfig/parseSshConfig';
 import { getFileName } from '../../services/sshConfig/planImport';
 import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
 import { ImportKeySheet } from '../keys/ImportKeySheet';
+import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
 import { ActionBar } from '../ui/ActionBar';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -28,6 +29,7 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
   const selection = useConfigImport(config.hosts);
   const { selectedCount, missingIdentityFiles, isUsernameMissing } = selection;
   const [identityFileToImport, setIdentityFileToImport] = useState<string>();
+  const [isChoosingKey, setIsChoosingKey] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   async function importHosts() {
@@ -94,6 +96,12 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
               onPress={() => setIdentityFileToImport(identityFile)}
             />
           ))}
+          <ListRow
+            icon="repeat"
+            title="Use another key"
+            subtitle="One key for all of these hosts"
+            onPress={() => setIsChoosingKey(true)}
+          />
         </ListSection>
       )}
       <ConfigWarnings warnings={config.warnings} />
@@ -127,10 +135,17 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
           onPress={() => importHosts().catch(notices.showError)}
         />
       </ActionBar>
+      {isChoosingKey && (
+        <KeyChoiceSheet
+          selectedKeyId={null}
+          onSelect={(key) => selection.assignKey(missingIdentityFiles, key)}
+          onDismiss={() => setIsChoosingKey(false)}
+        />
+      )}
       {identityFileToImport !== undefined && (
         <ImportKeySheet
           expectedFileName={getFileName(identityFileToImport)}
-          onAdded={(key) => selection.assignKey(identityFileToImport, key)}
+          onAdded={(key) => selection.assignKey([identityFileToImport], key)}
           onDismiss={() => setIdentityFileToImport(undefined)}
         />
       )}

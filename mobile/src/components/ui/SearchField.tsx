@@ -5,6 +5,7 @@ import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
+import { useTypedText } from './useTypedText';
 
 interface SearchFieldProps extends Pick<
   TextInputProps,
@@ -18,11 +19,13 @@ interface SearchFieldProps extends Pick<
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const textProps = useTypedText(inputProps);
   return (
     <Row style={styles.frame}>
       <Icon name="search" size={16} tone="muted" />
       <TextInput
         {...inputProps}
+        {...textProps}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -6,6 +6,7 @@ import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column } from './Stack';
+import { useTypedText } from './useTypedText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -23,8 +24,6 @@ export function TextField({
   hint,
   isMonospace,
   isSecret,
-  value,
-  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -33,14 +32,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  // Inside a portal, `value` arrives one render late. A native input that renders once with the
-  // previous text resets its caret, so the typed text is kept here as well.
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    setText(value);
-  }
+  const textProps = useTypedText(inputProps);
 
   return (
     <Column gap="xs">
@@ -60,11 +52,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           {...inputProps}
-          value={text}
-          onChangeText={(typedText) => {
-            setText(typedText);
-            onChangeText?.(typedText);
-          }}
+          {...textProps}
           secureTextEntry={isSecret && !isRevealed}
           onFocus={(event) => {
             setIsFocused(true);

@@ -3,7 +3,7 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { useListedPorts, useOpenPage, type ListedPort } from '../../hooks/useWebServices';
-import { portInputSchema } from '../../services/profiles/profileForm';
+import { requestPort } from '../../services/profiles/requestPort';
 import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -38,17 +38,9 @@ export function PortList({ profileId, scanProblem }: PortListProps) {
     if (isConfirmed) openPage(profileId, { host: null, port });
   }
 
-  async function openTypedPort(initialValue = '', error?: string): Promise<void> {
-    const response = await prompts.requestInput({
-      title: 'Open a port',
-      error,
-      fields: [{ label: 'Port on the server', isSecret: false, initialValue }],
-      submitLabel: 'Open',
-    });
-    if (!response) return;
-    const result = portInputSchema.safeParse(response.values[0]);
-    if (result.success) openPage(profileId, { host: null, port: result.data });
-    else await openTypedPort(response.values[0], result.error.issues[0]?.message);
+  async function openTypedPort() {
+    const port = await requestPort(prompts, { title: 'Open a port', submitLabel: 'Open' });
+    if (port !== null) openPage(profileId, { host: null, port });
   }
 
   const openButton = (
