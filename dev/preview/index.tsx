@@ -9,6 +9,11 @@ import { decodePreviewParameters, type DemoLogin } from '../previewParameters';
 import { createStandIns } from './createStandIns';
 import { PreviewDesktop } from './PreviewDesktop';
 
+// A phone draws no focus ring around a text field, and keeps the thumb colour of a switch that is on.
+const PHONE_STYLE = `
+  input, textarea { outline: none }
+  div:has(+ input[role=switch]) { background-color: white !important }`;
+
 async function saveDemoProfiles(
   { loaded, records, profiles }: AppRuntime,
   logins: DemoLogin[],
@@ -29,8 +34,7 @@ async function main(): Promise<void> {
   if (!new URLSearchParams(location.search).has('empty'))
     await saveDemoProfiles(runtime, parameters.logins);
 
-  // A phone draws no focus ring around a text field.
-  document.head.insertAdjacentHTML('beforeend', '<style>input,textarea{outline:none}</style>');
+  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLE}</style>`);
   // For the browser console, and for tests that set up a state before they look at it.
   Object.assign(window, { runtime });
   registerRootComponent(() => <PreviewDesktop adapters={adapters} />);
