@@ -1,6 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ImportKeySheet } from '../components/keys/ImportKeySheet';
 import { KeyServers } from '../components/keys/KeyServers';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
@@ -13,6 +15,7 @@ import { ListSection, Section } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 import { Row } from '../components/ui/Stack';
 import { StateView } from '../components/ui/StateView';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useIsKeyMissing } from '../hooks/useCredentialStatus';
 import { useKeyActions } from '../hooks/useKeyActions';
 import { useRecord } from '../hooks/useRecord';
@@ -31,6 +34,8 @@ function describeStorage({ storage, isEncrypted }: SshKey): string {
 function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }) {
   const actions = useKeyActions(sshKey, onDeleted);
   const isMissing = useIsKeyMissing(sshKey.id);
+  const [isImporting, setIsImporting] = useState(false);
+  const navigation = useAppNavigation();
   const origin = sshKey.origin === 'created' ? 'Created' : 'Imported';
   return (
     <Screen>
@@ -46,7 +51,9 @@ function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }
             tone="warning"
             title="Not on this device"
             message="Backups do not carry private keys. Import this key again to use it here."
-          />
+          >
+            <Button label="Import key" variant="secondary" onPress={() => setIsImporting(true)} />
+          </Callout>
         )}
         <Section title="Public key">
           <Card>
@@ -72,7 +79,7 @@ function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }
             </Row>
           </Card>
         </Section>
-        <KeyServers sshKey={sshKey} />
+        <KeyServers sshKey={sshKey} canInstall={!isMissing} />
         <ListSection title="Private key" footer={isMissing ? undefined : describeStorage(sshKey)}>
           {!isMissing && (
             <ListRow icon="log-out" title="Export private key" onPress={actions.exportPrivateKey} />
@@ -86,6 +93,12 @@ function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }
           />
         </ListSection>
       </ScreenScrollView>
+      {isImporting && (
+        <ImportKeySheet
+          onAdded={({ id }) => navigation.replace('KeyDetails', { keyId: id })}
+          onDismiss={() => setIsImporting(false)}
+        />
+      )}
     </Screen>
   );
 }

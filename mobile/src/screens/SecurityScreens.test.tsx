@@ -166,6 +166,17 @@ describe('keys', () => {
     await expectText(/public half/);
   });
 
+  test('restores a key that is not on this device from its details', async () => {
+    const { private: text } = generateOpenSshKey();
+    await runtime.keys.importKey('phone', text);
+    await runtime.secrets.deleteSecrets((name) => name.startsWith('key'));
+    runtime.adapters.textFiles.pickedFile = { name: 'phone', text };
+    await openKey();
+    await screen.findByText(/^Backups do not carry/);
+    for (const name of ['Import key', 'Choose key file']) await pressControl(name);
+    await waitFor(() => expect(screen.queryByText(/^Backups do not carry/)).toBeNull());
+  });
+
   test('shares only the public key from Share', async () => {
     const { publicKey } = await addKey(runtime);
     await openKey('Share');

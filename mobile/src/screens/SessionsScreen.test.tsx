@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   addProfile,
@@ -14,9 +14,7 @@ let runtime: FakeRuntime;
 beforeEach(async () => {
   runtime = await createFakeRuntime();
 });
-afterEach(() => {
-  closeSessions(runtime);
-});
+afterEach(() => act(() => closeSessions(runtime)));
 
 test('offers Add and Import without profiles', async () => {
   await renderApp(runtime);

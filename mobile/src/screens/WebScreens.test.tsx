@@ -89,6 +89,13 @@ describe('browser', () => {
     expect(screen.getByText('localhost:8888/')).toBeOnTheScreen();
   });
 
+  test('covers the blank view until the first paint', async () => {
+    const { onProgress } = await openJupyter();
+    expect(screen.getByText('Waiting for the page')).toBeOnTheScreen();
+    await act(() => onProgress(0.6));
+    expect(screen.queryByText('Waiting for the page')).toBeNull();
+  });
+
   test('passes its toolbar commands to the view', async () => {
     const { url, onNavigationChange } = await openJupyter();
     await act(() => onNavigationChange({ url, canGoBack: true, canGoForward: true }));

@@ -1,6 +1,7 @@
 import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SORT_FIELDS } from '../../services/files/sortEntries';
+import { space } from '../../theme/tokens';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { SwitchRow } from '../ui/ListRow';
@@ -11,7 +12,7 @@ import { Row } from '../ui/Stack';
 
 const SORT_LABELS = { name: 'Name', kind: 'Kind', size: 'Size', date: 'Date' };
 const SORT_OPTIONS = SORT_FIELDS.map((value) => ({ value, label: SORT_LABELS[value] }));
-const ACTION_STYLE = { flexGrow: 1, flexBasis: '45%' } as const;
+const ACTION_STYLE = { flexGrow: 1, flexBasis: '45%', paddingHorizontal: space.sm } as const;
 
 interface PanelOptionsSheetProps {
   title: string;

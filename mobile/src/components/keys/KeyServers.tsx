@@ -13,7 +13,7 @@ import { MenuSheet } from '../ui/MenuSheet';
 import { InstallationStatus } from './InstallationStatus';
 
 /** The servers that use a key, and its installation on another. */
-export function KeyServers({ sshKey }: { sshKey: SshKey }) {
+export function KeyServers({ sshKey, canInstall }: { sshKey: SshKey; canInstall: boolean }) {
   const navigation = useAppNavigation();
   const profiles = useProfiles();
   const usingProfiles = findProfilesUsingKey(profiles, sshKey.id);
@@ -46,7 +46,12 @@ export function KeyServers({ sshKey }: { sshKey: SshKey }) {
           onDismiss={dismissInstallation}
         />
       ) : (
-        <Button label="Install on server" icon="upload" onPress={() => setIsChoosingServer(true)} />
+        <Button
+          label="Install on server"
+          icon="upload"
+          isDisabled={!canInstall}
+          onPress={() => setIsChoosingServer(true)}
+        />
       )}
       {isChoosingServer && (
         <MenuSheet

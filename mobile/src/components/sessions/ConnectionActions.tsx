@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKeyInstallation } from '../../hooks/useKeyInstallation';
@@ -12,6 +13,7 @@ import type { SshKey } from '../../types/sshKey';
 import { InstallationStatus } from '../keys/InstallationStatus';
 import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
 import { Button, type ButtonProps } from '../ui/Button';
+import { Row } from '../ui/Stack';
 
 interface InstallKeyButtonProps {
   hop: ServerProfile;
@@ -88,6 +90,10 @@ export function ConnectionActions({ profile, error }: ConnectionActionsProps) {
   const rejectedKey = error?.code === 'keyRejected' ? hopKey : undefined;
   const needsKey = error?.code === 'keyMissing' || error?.code === 'passwordNotAccepted';
   const connectSession = () => void sessions.openSession(profile.id).connect();
+  const editAction = {
+    label: hop.id === profile.id ? 'Edit server' : `Edit ${hop.name}`,
+    onPress: () => navigation.navigate('ProfileEditor', { profileId: hop.id }),
+  };
 
   // `error.hop` is the profile as it was during the attempt, so an edit makes the error obsolete.
   const isRetryDue =
@@ -103,16 +109,25 @@ export function ConnectionActions({ profile, error }: ConnectionActionsProps) {
       )}
       {rejectedKey && <ChooseKeyButton hop={hop} label="Choose another key" variant="secondary" />}
       {needsKey && <ChooseKeyButton hop={hop} label="Choose a key" icon="key" />}
-      <Button
-        label={error ? 'Try again' : 'Connect'}
-        {...(rejectedKey || needsKey ? { variant: 'secondary' } : { icon: 'refresh-cw' })}
-        onPress={connectSession}
-      />
-      <Button
-        label={hop.id === profile.id ? 'Edit server' : `Edit ${hop.name}`}
-        variant="secondary"
-        onPress={() => navigation.navigate('ProfileEditor', { profileId: hop.id })}
-      />
+      {rejectedKey || needsKey ? (
+        <Row isWrapping style={styles.links}>
+          <Button label="Connect again" variant="plain" onPress={connectSession} />
+          <Button {...editAction} variant="plain" />
+        </Row>
+      ) : (
+        <>
+          <Button
+            label={error ? 'Try again' : 'Connect'}
+            icon="refresh-cw"
+            onPress={connectSession}
+          />
+          <Button {...editAction} variant="secondary" />
+        </>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center' },
+});

@@ -20,6 +20,8 @@ import { BrowserToolbar } from './BrowserToolbar';
 
 // A load starts with a visible bar.
 const MIN_PROGRESS = 0.08;
+// A web view is blank white until its first paint, which comes before the load completes.
+const FIRST_PAINT_PROGRESS = 0.5;
 
 interface BrowserPageProps {
   profileId: string;
@@ -38,6 +40,7 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
   const viewRef = useRef<BrowserViewHandle>(null);
   const [lastNavigation, setLastNavigation] = useState<BrowserNavigation | null>(null);
   const [progress, setProgress] = useState(0);
+  const [hasPainted, setHasPainted] = useState(false);
   const [loadError, setLoadError] = useState<string | null>(null);
   const [offeredUrl, setOfferedUrl] = useState<string | null>(null);
 
@@ -52,6 +55,11 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
     return decision === 'allow';
   }
 
+  function updateProgress(nextProgress: number) {
+    setProgress(nextProgress);
+    if (nextProgress >= FIRST_PAINT_PROGRESS) setHasPainted(true);
+  }
+
   function renderContent() {
     if (isPageShown) {
       return (
@@ -61,7 +69,7 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
           url={address.url}
           onNavigationRequest={filterNavigation}
           onNavigationChange={setLastNavigation}
-          onProgress={setProgress}
+          onProgress={updateProgress}
           onError={setLoadError}
         />
       );
@@ -91,6 +99,11 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
         style={styles.content}
       >
         {renderContent()}
+        {isPageShown && !hasPainted && (
+          <View style={styles.cover}>
+            <LoadingView label="Waiting for the page" />
+          </View>
+        )}
         {isPageShown && progress < 1 && (
           <View
             accessible
@@ -116,5 +129,6 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
 
 const useStyles = createThemedStyles((colors) => ({
   content: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   progress: { position: 'absolute', top: 0, left: 0, height: 3, backgroundColor: colors.primary },
 }));
