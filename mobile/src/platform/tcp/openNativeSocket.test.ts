@@ -101,3 +101,10 @@ test('closes when the peer closes during an unconfirmed write', async () => {
   await once(socket.resume(), 'close');
   expect(socket.destroyed).toBe(true);
 });
+
+test('delivers data that arrives before the connect event', async () => {
+  const opening = openNativeSocket('gpu.example', 22, 10_000);
+  emitData(Buffer.from('SSH-2.0-OpenSSH'));
+  nativeSockets.emitEvent('connect', { connection: {} });
+  expect(String((await opening).read())).toBe('SSH-2.0-OpenSSH');
+});

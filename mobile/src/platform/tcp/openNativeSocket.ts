@@ -11,8 +11,10 @@ export function wrapNativeSocket(socket: TcpSocket.Socket): Duplex {
 export function openNativeSocket(host: string, port: number, timeoutMs: number): Promise<Duplex> {
   return new Promise((resolve, reject) => {
     const socket = TcpSocket.createConnection({ host, port, connectTimeout: timeoutMs }, () =>
-      resolve(wrapNativeSocket(socket)),
+      resolve(duplex),
     );
-    socket.on('error', reject);
+    // Android starts reading before it emits 'connect', so the SSH banner can arrive first.
+    const duplex = wrapNativeSocket(socket);
+    duplex.on('error', reject);
   });
 }

@@ -13,8 +13,8 @@ jest.mock('react-native-quick-base64', () => ({
   toByteArray: (text) => new Uint8Array(Buffer.from(text, 'base64')),
 }));
 
-// Android numbers accepted sockets from 5000.
-const ACCEPTED_SOCKET_ID = 5000;
+// Android numbers accepted sockets from -1 downward.
+const ACCEPTED_SOCKET_ID = -1;
 
 const nativeServer = {
   listen: jest.fn((id, _options) => (nativeSockets.lastSocketId = id)),
@@ -28,6 +28,13 @@ function startListener(onConnection = jest.fn()) {
   return listening;
 }
 
+function acceptConnection() {
+  const serverId = nativeSockets.lastSocketId;
+  nativeSockets.nativeModule.connect(ACCEPTED_SOCKET_ID);
+  const info = { id: ACCEPTED_SOCKET_ID, connection: {} };
+  nativeSockets.emitEvent('connection', { id: serverId, info });
+}
+
 test('binds to loopback', async () => {
   await startListener();
   expect(nativeServer.listen.mock.lastCall[1]).toEqual({ port: 8000, host: '127.0.0.1' });
@@ -36,6 +43,16 @@ test('binds to loopback', async () => {
 test('closes the native server', async () => {
   (await startListener()).close();
   expect(nativeServer.close).toHaveBeenCalledWith(nativeSockets.lastSocketId);
+});
+
+test('does not close a server that the library closed after an error', async () => {
+  const listener = await startListener();
+  const serverId = nativeSockets.lastSocketId;
+  acceptConnection();
+  nativeServer.close.mockClear();
+  nativeSockets.emitEvent('error', { id: serverId, error: 'accept failed: EMFILE' });
+  listener.close();
+  expect(nativeServer.close).toHaveBeenCalledTimes(1);
 });
 
 test.each([
@@ -52,10 +69,7 @@ test.each([
 test('delivers the data of an accepted connection', async () => {
   const onData = jest.fn();
   await startListener(jest.fn((stream) => stream.listen({ onData, onClose() {} })));
-  const serverId = nativeSockets.lastSocketId;
-  nativeSockets.nativeModule.connect(ACCEPTED_SOCKET_ID);
-  const info = { id: ACCEPTED_SOCKET_ID, connection: {} };
-  nativeSockets.emitEvent('connection', { id: serverId, info });
+  acceptConnection();
   nativeSockets.emitEvent('data', { data: btoa('GET') });
   await flushEvents();
   expect(String(onData.mock.lastCall[0])).toBe('GET');

@@ -13,10 +13,12 @@ export const nativeTcpSockets: TcpSockets = {
         onConnection(wrapDuplex(wrapNativeSocket(socket))),
       );
       server.on('error', (error) => reject(convertListenError(error, port)));
+      // On Android, closing a server twice crashes the app. The library closes it on an error.
+      const closeServer = () => {
+        if (server.listening) server.close();
+      };
       // Without `host` the library binds to 0.0.0.0.
-      server.listen({ port, host: LOOPBACK_ADDRESS }, () =>
-        resolve({ port, close: () => void server.close() }),
-      );
+      server.listen({ port, host: LOOPBACK_ADDRESS }, () => resolve({ port, close: closeServer }));
     }),
   connect: async (host, port) => wrapDuplex(await openNativeSocket(host, port, SSH_TIMEOUT_MS)),
 };
