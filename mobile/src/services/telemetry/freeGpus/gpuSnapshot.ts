@@ -46,5 +46,5 @@ export function createGpuSnapshot({ tool, gpus }: GpuReport): GpuSnapshot {
 }
 
 export function isSnapshotRecent({ seenAt, isOutdated }: GpuSnapshot, now: number): boolean {
-  return !isOutdated && now - seenAt < MAX_RECENT_AGE_MS;
+  return !isOutdated && Math.abs(now - seenAt) < MAX_RECENT_AGE_MS;
 }

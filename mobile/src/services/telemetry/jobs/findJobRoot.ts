@@ -4,6 +4,8 @@ const LAUNCHER_PATTERN =
   /^(torchrun|torch\.distributed\.(run|launch)|accelerate launch|accelerate\.commands\.launch|deepspeed|deepspeed\.launcher\.launch|mpirun|mpiexec|orterun|prterun|horovodrun)(\.(openmpi|mpich|hydra))?( |$)/;
 const WORKER_PATTERN = /--multiprocessing-fork|^(VLLM|sglang)::/;
 const WORKER_PARENT_PATTERN = /^(python[\d.]*( |$)|VLLM::|sglang::)/;
+// Python programs that often run as the init process of a container.
+const PYTHON_INIT_PATTERN = /^(supervisord|jupyter)/;
 
 /** The process and its ancestors, nearest first. */
 export function getLineage(
@@ -35,6 +37,7 @@ function getInvocation({ command }: ProcessDetails): string {
 function isWorkerOf(child: ProcessDetails, parent: ProcessDetails): boolean {
   if (getInvocation(child) === getInvocation(parent)) return true;
   // The parent of an orphaned worker is an init process, which must not become the job.
+  if (parent.pid === 1 || PYTHON_INIT_PATTERN.test(getInvocation(parent))) return false;
   return (
     WORKER_PATTERN.test(child.command) && WORKER_PARENT_PATTERN.test(shortenCommand(parent.command))
   );
