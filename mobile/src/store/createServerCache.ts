@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { flatMapInBatches } from '../services/telemetry/parseValues';
 import type { ServerProfile } from '../types/profile';
 import type { FeatureContext } from './coreStores';
 
 const SAVE_INTERVAL_MS = 60_000;
+const VALIDATION_BATCH_SIZE = 50;
 
 function getDestination({ host, port, jumpHostId }: ServerProfile): string {
   return `${host}:${port}>${jumpHostId}`;
@@ -35,6 +37,13 @@ export function createServerCache<Entry extends object>(
       z.custom<Entry>((entry) => validateEntry(entry as Entry)),
     ),
     defaultValue: {},
+    async prevalidateValue(storedValue) {
+      await flatMapInBatches(
+        Object.values(storedValue ?? {}),
+        validateEntry,
+        VALIDATION_BATCH_SIZE,
+      );
+    },
   });
   const store = createStore<Record<string, Entry>>(() => ({}));
   let savedAt = 0;

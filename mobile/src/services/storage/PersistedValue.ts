@@ -12,6 +12,8 @@ export interface RecordDefinition<Value> {
   version: number;
   schema: z.ZodType<Value>;
   defaultValue: Value;
+  /** Awaited on load, before `schema` runs. A large record validates its parts here in batches. */
+  prevalidateValue?(storedValue: unknown): Promise<void>;
 }
 
 export interface PersistedState<Value> {
@@ -42,7 +44,7 @@ export class PersistedValue<Value> {
     return this.queue.add(async () => {
       try {
         const text = await this.storage.getItem(this.definition.key);
-        const value = text === null ? this.definition.defaultValue : this.parseRecord(text);
+        const value = text === null ? this.definition.defaultValue : await this.parseRecord(text);
         this.store.setState({ status: 'ready', value });
       } catch {
         this.store.setState({ status: 'unreadable' });
@@ -83,9 +85,11 @@ export class PersistedValue<Value> {
     await this.loadValue();
   }
 
-  private parseRecord(text: string): Value {
-    const { version, schema } = this.definition;
+  private async parseRecord(text: string): Promise<Value> {
+    const { version, schema, prevalidateValue } = this.definition;
     const envelope = z.object({ version: z.literal(version), value: z.unknown() });
-    return schema.parse(envelope.parse(JSON.parse(text)).value);
+    const { value } = envelope.parse(JSON.parse(text));
+    await prevalidateValue?.(value);
+    return schema.parse(value);
   }
 }
