@@ -9,10 +9,8 @@ import { decodePreviewParameters, type DemoLogin } from '../previewParameters';
 import { createStandIns } from './createStandIns';
 import { PreviewDesktop } from './PreviewDesktop';
 
-// A phone draws no focus ring around a text field, and keeps the thumb colour of a switch that is on.
-const PHONE_STYLE = `
-  input, textarea { outline: none }
-  div:has(+ input[role=switch]) { background-color: white !important }`;
+// A phone draws no focus ring around a text field.
+const PHONE_STYLE = 'input, textarea { outline: none }';
 
 async function saveDemoProfiles(
   { loaded, records, profiles }: AppRuntime,

@@ -69,7 +69,7 @@ function listPartialFiles(directory) {
 }
 
 async function answerConflict(resolution) {
-  (await waitUntil(() => runtime.files.conflicts.store.getState().requests[0])).respond({
+  (await waitUntil(() => runtime.files.conflicts.store.getState().prompts[0])).respond({
     resolution,
     isAppliedToAll: false,
   });

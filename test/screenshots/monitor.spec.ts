@@ -1,21 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { installTool } from '../../dev/demo-server/workloads/toolFiles';
+import { fillChartHistory } from '../support/fillChartHistory';
 import { openMonitor } from '../support/openMonitor';
 import { expect, pressButton, selectTab, test } from '../support/previewTest';
 import { captureScreen } from '../support/screenshots';
-
-/** Prepends 15 minutes of samples with a dip and a gap, so that the charts have a line. */
-const FILL_HISTORY_SCRIPT = `for (const { history } of Object.values(runtime.telemetry.getState())) {
-  const latest = history.store.getState().latest;
-  history.samples.length = history.nextIndex = 0;
-  for (let age = 450; age >= 0; age -= 1) {
-    if (age > 300 && age < 325) continue;
-    const factor = age > 120 && age < 140 ? 0.25 : 0.95 + 0.05 * Math.sin(age / 3) * Math.cos(age / 11);
-    history.addSample({ ...latest, isAfterGap: false, t: latest.t + 1 - age * 2000, cpuPct: 70 * factor,
-      gpus: latest.gpus.map((gpu) => ({ ...gpu, util: gpu.util * factor })) });
-  }
-}`;
 
 async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -26,7 +15,7 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await openApp([(await startServer()).login]);
   await openMonitor(page, 'GPU');
   await expect(page.getByText(/^Utilisation \d/)).toBeVisible();
-  await page.evaluate(FILL_HISTORY_SCRIPT);
+  await fillChartHistory(page);
   await captureWhenShown(page, 'python train.py --cfg 7b.yaml', 'gpu');
   await pressButton(page, /^Kill process/);
   await captureWhenShown(page, /receives SIGTERM/, 'kill');

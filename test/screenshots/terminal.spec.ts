@@ -122,7 +122,7 @@ test('terminal sheets and states', async ({ page, startServer, openApp }) => {
   await runInTerminal(page, 'tmux new -d -s eval; tmux new -s train');
   await expect(page.getByText('tmux · train')).toBeVisible();
   await pressButton(page, 'Split tmux pane down');
-  await typeInTerminal(page, 'vim -u NONE .bashrc\n');
+  await typeInTerminal(page, 'vim -u NONE llm/configs/7b.yaml\n');
   await captureScreen(page, 'terminal-tmux');
   await pressButton(page, 'tmux sessions');
   await captureScreen(page, 'terminal-tmux-sessions');

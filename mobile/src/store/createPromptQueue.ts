@@ -1,35 +1,34 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface PendingRequest<Question, Answer> {
-  id: number;
-  question: Question;
-  respond(answer: Answer | null): void;
-}
+/** Prompts that await the user's answer, oldest first. */
+export function createPromptQueue<Content>() {
+  const store = createStore<{ prompts: (Content & { id: number })[] }>(() => ({ prompts: [] }));
+  let promptCount = 0;
 
-/** Questions that await the user's answer, oldest first. */
-export function createRequestQueue<Question, Answer>() {
-  const store = createStore<{ requests: PendingRequest<Question, Answer>[] }>(() => ({
-    requests: [],
-  }));
-  let requestCount = 0;
-
-  /** Resolves with null when `signal` aborts. */
-  function requestAnswer(question: Question, signal: AbortSignal): Promise<Answer | null> {
-    requestCount += 1;
-    const id = requestCount;
+  /** Resolves with `cancelledResponse` when `signal` aborts. */
+  function enqueuePrompt<Response>(
+    createContent: (respond: (response: Response) => void) => Content,
+    cancelledResponse: Response,
+    signal: AbortSignal | undefined,
+  ): Promise<Response> {
+    if (signal?.aborted) return Promise.resolve(cancelledResponse);
+    promptCount += 1;
+    const id = promptCount;
     return new Promise((resolve) => {
-      const respond = (answer: Answer | null) => {
-        signal.removeEventListener('abort', withdrawQuestion);
-        store.setState(({ requests }) => ({
-          requests: requests.filter((request) => request.id !== id),
+      const respond = (response: Response) => {
+        signal?.removeEventListener('abort', cancelPrompt);
+        store.setState(({ prompts }) => ({
+          prompts: prompts.filter((prompt) => prompt.id !== id),
         }));
-        resolve(answer);
+        resolve(response);
       };
-      const withdrawQuestion = () => respond(null);
-      signal.addEventListener('abort', withdrawQuestion);
-      store.setState(({ requests }) => ({ requests: [...requests, { id, question, respond }] }));
+      const cancelPrompt = () => respond(cancelledResponse);
+      signal?.addEventListener('abort', cancelPrompt);
+      store.setState(({ prompts }) => ({
+        prompts: [...prompts, { ...createContent(respond), id }],
+      }));
     });
   }
 
-  return { store, requestAnswer };
+  return { store, enqueuePrompt };
 }

@@ -11,7 +11,7 @@ import { TransferQueue } from '../services/transfers/TransferQueue';
 import type { Conflict, ConflictAnswer } from '../services/transfers/transferTypes';
 import type { FileSide } from '../types/files';
 import type { FeatureContext } from './coreStores';
-import { createRequestQueue } from './createRequestQueue';
+import { createPromptQueue } from './createPromptQueue';
 
 const fileSettingsSchema = z.object({
   sortOrder: z.object({ field: z.enum(SORT_FIELDS), isDescending: z.boolean() }),
@@ -58,7 +58,10 @@ export function createFileStores({
     schema: temporaryFilesSchema,
     defaultValue: [],
   });
-  const conflicts = createRequestQueue<Conflict, ConflictAnswer>();
+  const conflicts = createPromptQueue<{
+    conflict: Conflict;
+    respond(answer: ConflictAnswer): void;
+  }>();
 
   function removeTemporaryFiles(
     isMatch: (file: { owner: string; path: string }) => boolean,
@@ -103,7 +106,12 @@ export function createFileStores({
     const transferQueue = new TransferQueue({
       session,
       stagingAreas,
-      requestConflictAnswer: conflicts.requestAnswer,
+      requestConflictAnswer: (conflict, signal) =>
+        conflicts.enqueuePrompt<ConflictAnswer | null>(
+          (respond) => ({ conflict, respond }),
+          null,
+          signal,
+        ),
       onSettled(progress) {
         void panels[progress.direction === 'download' ? 'local' : 'remote'].reloadEntries();
         if (progress.status === 'cancelled') return;

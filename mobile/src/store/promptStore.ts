@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import type {
   ConfirmationRequest,
   HostKeyRequest,
@@ -7,43 +5,16 @@ import type {
   InputResponse,
   Prompter,
 } from '../types/prompt';
+import { createPromptQueue } from './createPromptQueue';
 
 type PromptContent =
   | { kind: 'confirmation'; request: ConfirmationRequest; respond(isConfirmed: boolean): void }
   | { kind: 'hostKey'; request: HostKeyRequest; respond(isTrusted: boolean): void }
   | { kind: 'input'; request: InputRequest; respond(response: InputResponse | null): void };
 
-export type PendingPrompt = PromptContent & { id: number };
-
 /** The queue of dialogs that await an answer. `PromptHost` shows the first. */
 export function createPromptStore() {
-  const store = createStore<{ prompts: PendingPrompt[] }>(() => ({ prompts: [] }));
-  let promptCount = 0;
-
-  function enqueuePrompt<Response>(
-    createContent: (respond: (response: Response) => void) => PromptContent,
-    cancelledResponse: Response,
-    signal: AbortSignal | undefined,
-  ): Promise<Response> {
-    if (signal?.aborted) return Promise.resolve(cancelledResponse);
-    promptCount += 1;
-    const id = promptCount;
-    return new Promise((resolve) => {
-      const respond = (response: Response) => {
-        signal?.removeEventListener('abort', cancelPrompt);
-        store.setState(({ prompts }) => ({
-          prompts: prompts.filter((prompt) => prompt.id !== id),
-        }));
-        resolve(response);
-      };
-      const cancelPrompt = () => respond(cancelledResponse);
-      signal?.addEventListener('abort', cancelPrompt);
-      store.setState(({ prompts }) => ({
-        prompts: [...prompts, { ...createContent(respond), id }],
-      }));
-    });
-  }
-
+  const { store, enqueuePrompt } = createPromptQueue<PromptContent>();
   const prompter: Prompter = {
     requestConfirmation: (request, signal) =>
       enqueuePrompt<boolean>(

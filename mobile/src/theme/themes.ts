@@ -140,7 +140,7 @@ export const THEMES: Record<ThemeId, Theme> = {
       warning: '#855A00',
       error: '#B8221F',
       info: '#126B65',
-      vram: '#5559B0',
+      vram: '#A8286B',
     },
   },
 };

@@ -82,8 +82,8 @@ function ConflictDialog({
 
 /** At the root, because a transfer can meet a conflict while another screen is open. */
 export function ConflictHost() {
-  const request = useStore(useRuntime().files.conflicts.store, ({ requests }) => requests[0]);
+  const request = useStore(useRuntime().files.conflicts.store, ({ prompts }) => prompts[0]);
   return request ? (
-    <ConflictDialog key={request.id} conflict={request.question} respond={request.respond} />
+    <ConflictDialog key={request.id} conflict={request.conflict} respond={request.respond} />
   ) : null;
 }

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useWindowWidth } from '../../hooks/useBreakpoint';
 import type { FileActions } from '../../hooks/useFileActions';
 import type { FilePanel } from '../../services/files/FilePanel';
 import { space } from '../../theme/tokens';
@@ -17,9 +18,13 @@ interface SelectionBarProps {
   isVisible: boolean;
 }
 
+// Below this, the buttons for a single entry leave room only for the count.
+const MIN_WIDTH_FOR_FULL_LABEL = 380;
+
 export function SelectionBar({ panel, actions, isVisible }: SelectionBarProps) {
   const selectedNames = useStore(panel.store, (state) => state.selectedNames);
   useBackButton(isVisible && selectedNames.size > 0, () => panel.setSelection([]));
+  const isNarrow = useWindowWidth() < MIN_WIDTH_FOR_FULL_LABEL;
   if (selectedNames.size === 0) return null;
   const { side } = panel;
   const [onlyEntry] = selectedNames.size === 1 ? panel.getSelectedEntries() : [];
@@ -34,7 +39,7 @@ export function SelectionBar({ panel, actions, isVisible }: SelectionBarProps) {
         onPress={() => panel.setSelection([])}
       />
       <AppText isBold numberOfLines={1} style={styles.count}>
-        {onlyEntry ? '1' : `${selectedNames.size} selected`}
+        {onlyEntry && isNarrow ? '1' : `${selectedNames.size} selected`}
       </AppText>
       {side === 'local' && onlyEntry?.kind === 'file' && (
         <IconButton icon="share" label="Share" onPress={() => actions.shareLocalFile(onlyEntry)} />

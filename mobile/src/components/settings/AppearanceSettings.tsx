@@ -13,7 +13,7 @@ import {
 import { TerminalPage, type PageHandle } from '../terminal/TerminalPage';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { ListRow, SwitchRow } from '../ui/ListRow';
+import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Row } from '../ui/Stack';
@@ -37,7 +37,7 @@ function showSampleOutput(page: PageHandle | null): void {
 
 export function AppearanceSettings() {
   const { settings, terminals, notices } = useRuntime();
-  const { theme, typeface, fontSize, optionAsMeta } = useRecord(settings.record);
+  const { theme, typeface, fontSize } = useRecord(settings.record);
   const updateSettings = (changes: Partial<AppSettings>) =>
     void settings.updateSettings(changes).catch(notices.showError);
 
@@ -76,12 +76,6 @@ export function AppearanceSettings() {
             />
           </Row>
         }
-      />
-      <SwitchRow
-        title="Option key as Meta"
-        subtitle="For a hardware keyboard. Turn it off to type symbols with Option."
-        value={optionAsMeta}
-        onChange={(value) => updateSettings({ optionAsMeta: value })}
       />
     </ListSection>
   );

@@ -33,7 +33,7 @@ function readLocalFiles() {
 }
 
 function waitForConflict() {
-  return waitUntil(() => runtime.files.conflicts.store.getState().requests[0]);
+  return waitUntil(() => runtime.files.conflicts.store.getState().prompts[0]);
 }
 
 /** Calls `onRead` before each read of a remote file. */
