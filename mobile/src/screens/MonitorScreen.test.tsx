@@ -70,6 +70,15 @@ test('shows the sample under a touch on the chart', async () => {
   expect(screen.getByText(/no reading/)).toBeOnTheScreen();
 });
 
+test('follows a touch that drifts from the chart onto another view', async () => {
+  await openMonitor();
+  const chart = screen.getByLabelText('GPU chart');
+  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  await fireEvent(chart, 'responderGrant', { nativeEvent: { pageX: 30, locationX: 10 } });
+  await fireEvent(chart, 'responderMove', { nativeEvent: { pageX: 320, locationX: 5 } });
+  expect(screen.queryByText(/no reading/)).toBeNull();
+});
+
 test('keeps the readings, with their age, after a disconnection', async () => {
   await openMonitor('System');
   await act(() => runtime.sessions.getSessions()[0].disconnect());

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -38,6 +38,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
   const [rangeMs, setRangeMs] = useState(RANGES[0].durationMs);
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
+  const plotPageX = useRef(0);
 
   const endTime = latest?.t ?? 0;
   const samples = useMemo(
@@ -50,8 +51,13 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
   const touchTime =
     touchX === null || width === 0 ? null : startTime + (touchX / width) * durationMs;
   const shownSample = touchTime === null ? latest : findNearestSample(samples, touchTime);
-  const trackTouch = ({ nativeEvent }: GestureResponderEvent) =>
-    setTouchX(Math.min(width, Math.max(0, nativeEvent.locationX)));
+  const startTouch = ({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) => {
+    plotPageX.current = pageX - locationX;
+    setTouchX(locationX);
+  };
+  // During a move, Android's `locationX` is relative to whichever view is under the finger.
+  const trackTouch = ({ nativeEvent: { pageX } }: GestureResponderEvent) =>
+    setTouchX(Math.min(width, Math.max(0, pageX - plotPageX.current)));
   const formatTime = (time: number) => (latest ? dayjs(time).format('HH:mm') : '');
 
   return (
@@ -101,7 +107,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
             style={styles.plot}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
             onStartShouldSetResponder={() => true}
-            onResponderGrant={trackTouch}
+            onResponderGrant={startTouch}
             onResponderMove={trackTouch}
             onResponderRelease={() => setTouchX(null)}
             onResponderTerminate={() => setTouchX(null)}
