@@ -40,7 +40,7 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await selectTab(page, 'Databases');
   await captureWhenShown(page, /MariaDB 11/, 'databases');
   await pressButton(page, 'PostgreSQL settings');
-  await captureWhenShown(page, 'Run the client in', 'database-settings');
+  await captureWhenShown(page, 'Client runs in', 'database-settings');
   await pressButton(page, 'Cancel');
   await selectTab(page, 'Processes');
   await page.getByRole('searchbox').fill('.py --');

@@ -1,5 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -122,7 +123,8 @@ async function runDaemon(
       child.kill();
       child.stderr.destroy();
       await exited;
-      if (!isAccountKept) rmSync(directory, { recursive: true, force: true, maxRetries: 5 });
+      // A shell that is still exiting may write its history; only the asynchronous rm lists again.
+      if (!isAccountKept) await rm(directory, { recursive: true, force: true, maxRetries: 5 });
     },
   };
 }

@@ -8,7 +8,7 @@ import {
   METRIC_DEFINITIONS,
   type AlertRule,
 } from '../../services/alerts/alertRules';
-import { FormSheet } from '../monitor/FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { SwitchRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';

@@ -11,7 +11,7 @@ import {
   type ForwardFormOutput,
 } from '../../services/forwards/forwardForm';
 import type { ForwardKind, PortForward } from '../../types/portForward';
-import { FormSheet } from '../monitor/FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { AppText } from '../ui/AppText';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';

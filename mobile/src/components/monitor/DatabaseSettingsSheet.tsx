@@ -9,7 +9,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { MenuSheet } from '../ui/MenuSheet';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 import type { MonitorTabProps } from './monitorTabProps';
 
 const ON_SERVER_LABEL = 'The server itself';
@@ -54,7 +54,7 @@ export function DatabaseSettingsSheet({
       >
         <ListSection>
           <ListRow
-            title="Run the client in"
+            title="Client runs in"
             value={container?.name ?? ON_SERVER_LABEL}
             onPress={() => setIsPickerOpen(true)}
           />
@@ -71,7 +71,7 @@ export function DatabaseSettingsSheet({
       </FormSheet>
       {isPickerOpen && (
         <MenuSheet
-          title="Run the client in"
+          title="Client runs in"
           onDismiss={() => setIsPickerOpen(false)}
           items={[
             {

@@ -10,7 +10,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { MenuSheet } from '../ui/MenuSheet';
 import { StateView } from '../ui/StateView';
 import { CardGrid } from './CardGrid';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { getLlmServerName, LlmServerCard } from './LlmServerCard';
 import type { MonitorTabProps } from './monitorTabProps';
 import { ReadingView } from './ReadingView';

@@ -7,7 +7,7 @@ import { useProfiles } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
 import { snippetFormSchema } from '../../services/snippets/snippetForm';
 import { GLOBAL_SCOPE, type Snippet } from '../../types/snippet';
-import { FormSheet } from '../monitor/FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
-import { Column } from '../ui/Stack';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Column } from './Stack';
 
 interface FormSheetProps<Input extends FieldValues, Output> {
   title: string;
