@@ -73,3 +73,11 @@ test('server list', async ({ page, openApp, startServer }) => {
   await pressButton(page, 'Actions for train-01');
   await captureScreen(page, 'profile-menu');
 });
+
+test('unreadable storage', async ({ page, openApp }) => {
+  await openApp();
+  await page.evaluate(`runtime.adapters.storage.setItem('profiles', 'corrupt')`);
+  await page.reload();
+  await expect(page.getByText('Could not read your servers')).toBeVisible();
+  await captureScreen(page, 'storage-error');
+});

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import {
   addProfile,
@@ -8,6 +9,7 @@ import {
   type FakeRuntime,
 } from '../../../test/fakes/createFakeRuntime';
 import { addKey } from '../../../test/support/keyFixtures';
+import { MemoryStorage } from '../../../test/fakes/MemoryStorage';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
 
 let runtime: FakeRuntime;
@@ -136,4 +138,37 @@ describe('editing a connected profile', () => {
     await screen.findByRole('heading', { name: 'renamed' });
     expect(runtime.adapters.sshTransport.openConnectionCount).toBe(1);
   });
+});
+
+test('opens the link of a sign-in banner while the attempt waits', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const transport = runtime.adapters.sshTransport;
+  const createConnection = transport.createConnection.bind(transport);
+  transport.createConnection = async (target, listener) => ({
+    ...(await createConnection(target, listener)),
+    authenticate: () =>
+      new Promise(() => listener.onBanner('Sign in at https://login.example/a1.')),
+  });
+  await addProfile(runtime);
+  await renderApp(runtime);
+  await pressControl('train-01, Offline');
+  await pressControl('Trust');
+  await pressControl('https://login.example/a1', 'link');
+  expect(openUrl).toHaveBeenCalledWith('https://login.example/a1');
+});
+
+test('shows an error, not the empty state, when the profiles are unreadable', async () => {
+  const storage = new MemoryStorage();
+  await storage.setItem('profiles', 'corrupt');
+  await renderApp(await createFakeRuntime({ storage }));
+  expect(await screen.findByText('Could not read your servers')).toBeOnTheScreen();
+});
+
+test('shows the error boundary when a screen throws', async () => {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const profile = await addProfile(runtime);
+  runtime.profiles.record.store.setState({ value: [{ ...profile, name: null }] });
+  await renderApp(runtime);
+  consoleSpy.mockRestore();
+  expect(await screen.findByText('This screen stopped working')).toBeOnTheScreen();
 });
