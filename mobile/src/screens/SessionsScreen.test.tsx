@@ -166,9 +166,13 @@ test('shows an error, not the empty state, when the profiles are unreadable', as
 
 test('shows the error boundary when a screen throws', async () => {
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const profile = await addProfile(runtime);
-  runtime.profiles.record.store.setState({ value: [{ ...profile, name: null }] });
+  runtime.adapters.HtmlView = () => {
+    throw new Error('Render failed');
+  };
+  await addProfile(runtime);
   await renderApp(runtime);
-  consoleSpy.mockRestore();
+  await pressControl('train-01, Offline');
+  await pressControl('Trust');
   expect(await screen.findByText('This screen stopped working')).toBeOnTheScreen();
+  consoleSpy.mockRestore();
 });
