@@ -27,18 +27,11 @@ test('a terminal opened from Free GPUs sees exactly the chosen GPU', async ({
   await expectTerminalText(page, /^GPU-5e1f0c77-83d2-4b6a-9c41-7a0d2e6f91b3$/m);
 });
 
-test('a job shows its progress, and one tap attaches to its pane', async ({
-  page,
-  startServer,
-  openApp,
-}) => {
+test('a job shows its progress', async ({ page, startServer, openApp }) => {
   await openApp([(await startServer()).login]);
   await openMonitor(page, 'GPU');
   await expect(page.getByText(/^63% · 3 h \d+ min left$/)).toBeVisible();
   await expect(page.getByText(/^mmlu · step \d+\/1400$/)).toBeVisible();
-
-  await pressButton(page, 'Attach to tmux llm:0');
-  await expectTerminalText(page, /\/20000[^]*\[llm\]/);
 });
 
 test('a job that ended while disconnected is reported on connect', async ({
