@@ -52,3 +52,11 @@ test('previews', async ({ page }) => {
   await pressButton(page, 'Edit');
   await captureScreen(page, 'file-editor');
 });
+
+test('the editor of a closed session', async ({ page }) => {
+  await pressButton(page, 'metrics.csv');
+  await pressButton(page, 'Edit');
+  await page.evaluate('runtime.sessions.closeSession(runtime.sessions.getSessions()[0].profileId)');
+  await expect(page.getByText(/Reconnect to save/)).toBeVisible();
+  await captureScreen(page, 'file-editor-disconnected');
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
@@ -22,14 +23,16 @@ export function ServerRoute({
   const isOpen = useScoped(useRuntime().sessions.store, profileId) !== undefined;
   const isExpanded = useBreakpoint() === 'expanded';
   const windowStore = useWindowStore();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     windowStore.setState({ profileId });
     return () => windowStore.setState({ profileId: null });
   }, [windowStore, profileId]);
   useEffect(() => {
-    if (!isOpen) navigation.popTo('Sessions');
-  }, [isOpen, navigation]);
+    // A screen above this one may hold unsaved text, so it is not removed.
+    if (!isOpen && isFocused) navigation.popTo('Sessions');
+  }, [isOpen, isFocused, navigation]);
 
   if (!profile || !isOpen) return null;
   if (isExpanded) return <ServerWorkspace profile={profile} routeParams={route.params} />;

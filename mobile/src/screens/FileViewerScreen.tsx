@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
+import { ClosedSessionCallout } from '../components/files/ClosedSessionCallout';
 import { TextEditor } from '../components/files/TextEditor';
 import { TextPreview } from '../components/files/TextPreview';
 import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
@@ -17,21 +18,23 @@ import { useRuntime } from '../hooks/useRuntime';
 import { useScoped } from '../hooks/useSession';
 import { describeFileError } from '../services/files/describeFileError';
 import { getEntryName } from '../services/files/paths';
+import type { TextFile } from '../services/files/textFiles';
 import { formatBytes, formatDate } from '../services/formatValues';
 import type { FileWorkspace } from '../store/fileStores';
 import type { RootStackParams } from '../types/navigation';
 
 function FileViewer({
   workspace,
+  isSessionOpen,
   profileId,
   side,
   path,
-}: RootStackParams['FileViewer'] & { workspace: FileWorkspace }) {
+}: RootStackParams['FileViewer'] & { workspace: FileWorkspace; isSessionOpen: boolean }) {
   const navigation = useAppNavigation();
   const actions = useFileActions(profileId, workspace);
   const staging = workspace.stagingAreas[side];
   const { preview, reloadPreview } = useFilePreview(staging.fileSystem, path);
-  const [isEditing, setIsEditing] = useState(false);
+  const [editedFile, setEditedFile] = useState<TextFile | null>(null);
   const [isImageBroken, setIsImageBroken] = useState(false);
   const name = getEntryName(path);
   const entry = 'status' in preview ? { name, ...preview.status } : null;
@@ -44,22 +47,37 @@ function FileViewer({
   }
 
   function finishEditing() {
-    setIsEditing(false);
+    setEditedFile(null);
     reloadPreview();
     void workspace.panels[side].reloadEntries();
   }
 
   const connectionBanner = side === 'remote' && <ConnectionBanner profileId={profileId} />;
 
-  if (isEditing && preview.kind === 'text') {
+  if (editedFile) {
     return (
       <TextEditor
         staging={staging}
         path={path}
-        originalContent={preview.file.content}
-        banner={connectionBanner}
+        originalContent={editedFile.content}
+        banner={
+          isSessionOpen || side === 'local' ? (
+            connectionBanner
+          ) : (
+            <ClosedSessionCallout profileId={profileId} />
+          )
+        }
         onSaved={finishEditing}
       />
+    );
+  }
+
+  if (!isSessionOpen) {
+    return (
+      <>
+        <ScreenHeader title={name} />
+        <SessionEndedView message="Connect to the server again to open this file." />
+      </>
     );
   }
 
@@ -79,7 +97,7 @@ function FileViewer({
           <IconButton icon="refresh-cw" label="Reload" onPress={reloadPreview} />
         )}
         {preview.kind === 'text' && preview.file.isEditable && (
-          <IconButton icon="edit-2" label="Edit" onPress={() => setIsEditing(true)} />
+          <IconButton icon="edit-2" label="Edit" onPress={() => setEditedFile(preview.file)} />
         )}
         {entry && <IconButton {...exportAction} onPress={exportFile} />}
       </ScreenHeader>
@@ -121,16 +139,18 @@ function FileViewer({
 
 export function FileViewerScreen({ route }: NativeStackScreenProps<RootStackParams, 'FileViewer'>) {
   const workspace = useScoped(useRuntime().files.workspaces, route.params.profileId);
-  if (workspace)
-    return (
-      <Screen>
-        <FileViewer workspace={workspace} {...route.params} />
-      </Screen>
-    );
+  // Kept after the session closes, so that the editor and its unsaved text stay mounted.
+  const [lastWorkspace, setLastWorkspace] = useState(workspace);
+  if (workspace && workspace !== lastWorkspace) setLastWorkspace(workspace);
   return (
     <Screen>
-      <ScreenHeader title={getEntryName(route.params.path)} />
-      <SessionEndedView message="Connect to the server again to open this file." />
+      {lastWorkspace && (
+        <FileViewer
+          workspace={lastWorkspace}
+          isSessionOpen={workspace !== undefined}
+          {...route.params}
+        />
+      )}
     </Screen>
   );
 }

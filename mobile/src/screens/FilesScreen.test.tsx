@@ -101,3 +101,25 @@ test('clears the selection on Android Back', async () => {
   await act(() => addListener.mock.lastCall[1]());
   expect(screen.queryByRole('button', { name: 'Download' })).toBeNull();
 });
+
+test('saves edited text after its session was closed elsewhere and reconnected', async () => {
+  await openFiles();
+  await pressControl('notes.txt');
+  await pressControl('Edit');
+  await fillField('File contents', 'new');
+  await act(() => closeSessions(runtime));
+  await pressControl('Reconnect');
+  await screen.findByText('Reconnected');
+  await pressControl('Save');
+  await screen.findByText('Saved notes.txt');
+  expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('new');
+});
+
+test('returns to Sessions from the viewer of a closed session', async () => {
+  await openFiles();
+  await pressControl('notes.txt');
+  await screen.findByRole('button', { name: 'Edit' });
+  await act(() => closeSessions(runtime));
+  await pressControl('Back');
+  expect(await screen.findByRole('heading', { name: 'Sessions' })).toBeOnTheScreen();
+});
