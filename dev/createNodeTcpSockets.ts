@@ -1,9 +1,9 @@
 import net from 'node:net';
 
 import { wrapDuplex } from '../mobile/src/platform/ssh/wrapDuplex';
-import { convertListenError } from '../mobile/src/platform/web/convertListenError';
+import { convertListenError } from '../mobile/src/platform/forwards/convertListenError';
 import { SSH_TIMEOUT_MS } from '../mobile/src/types/ssh';
-import type { TcpSockets } from '../mobile/src/types/webAdapters';
+import type { TcpSockets } from '../mobile/src/types/forwardAdapters';
 import { listenOnLoopback, openNodeSocket } from './network';
 
 /** The device's TCP stack on `node:net`. Everything it opened closes when `signal` aborts. */

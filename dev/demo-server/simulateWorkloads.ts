@@ -5,7 +5,7 @@ import { isolateMachine } from './workloads/isolateMachine';
 import { simulateCluster } from './workloads/simulateCluster';
 import { simulateDatabases } from './workloads/simulateDatabases';
 import { simulateDocker, type SimulatedContainer } from './workloads/simulateDocker';
-import { simulateGpus, type GpuFleet } from './workloads/simulateGpus';
+import { simulateGpus, type GpuConfiguration } from './workloads/simulateGpus';
 import { startEvaluationJobs, startIdleJob, startTrainingJob } from './workloads/simulateJobs';
 import { simulateLlmServers } from './workloads/simulateLlmServers';
 import { getStateDirectory, SIMULATION_TICK_MS } from './workloads/toolFiles';
@@ -16,7 +16,7 @@ export type WorkloadPreset = 'training' | 'inference' | 'none';
 const VLLM_COMMAND = 'VLLM::EngineCore';
 const TRAINING_GPU_INDEXES = [0, 1, 2, 3];
 
-export const GPU_FLEETS = {
+export const GPU_CONFIGURATIONS = {
   training: {
     name: 'NVIDIA H100 80GB HBM3',
     memoryMebibytes: 81_559,
@@ -50,7 +50,7 @@ export const GPU_FLEETS = {
       startIdleJob(host, 'ollama runner', 1),
     ],
   },
-} satisfies Record<string, GpuFleet>;
+} satisfies Record<string, GpuConfiguration>;
 
 function createContainers(vllmPort: number, ollamaPort: number): SimulatedContainer[] {
   return [
@@ -107,7 +107,7 @@ export async function simulateWorkloads(
   const llmServers = await simulateLlmServers();
   const simulations = [
     llmServers,
-    await simulateGpus(host, GPU_FLEETS[preset]),
+    await simulateGpus(host, GPU_CONFIGURATIONS[preset]),
     simulateDocker(host, createContainers(llmServers.vllmPort, llmServers.ollamaPort)),
     simulateDatabases(host),
   ];

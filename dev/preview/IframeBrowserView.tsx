@@ -1,6 +1,6 @@
 import { useImperativeHandle, useState } from 'react';
 
-import type { BrowserViewProps } from '../../mobile/src/types/webAdapters';
+import type { BrowserViewProps } from '../../mobile/src/types/forwardAdapters';
 
 /**
  * A cross-origin iframe hides its history and its navigations, so Back and Forward stay disabled.

@@ -7,7 +7,7 @@ import type { BridgeServices } from '../bridge/bridgeServices';
 import type { PreviewParameters } from '../previewParameters';
 import { createFileStandIns } from './createFileStandIns';
 import { createKeyStandIns } from './createKeyStandIns';
-import { createWebStandIns } from './createWebStandIns';
+import { createForwardStandIns } from './createForwardStandIns';
 import { createSyncStandIns } from './createSyncStandIns';
 import { createSystemStandIns } from './createSystemStandIns';
 import { IframeHtmlView } from './IframeHtmlView';
@@ -38,7 +38,7 @@ export function createStandIns(
     ...createFileStandIns(),
     ...createSyncStandIns(parameters.syncUrl),
     ...createSystemStandIns(),
-    ...createWebStandIns(services),
+    ...createForwardStandIns(services),
     sshTransport: services.sshTransport,
     storage: createTabStorage(`${installationId} storage `),
     keychain: createTabStorage(`${installationId} keychain `),

@@ -21,7 +21,7 @@ function checkBundle(platform: string): void {
   const bytecode = readFileSync(bundleFile);
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundleFile}.map`, 'utf8'));
 
-  const problems = [
+  const failures = [
     ...(bytecode.toString('hex', 0, 8) === HERMES_MAGIC ? [] : ['not Hermes bytecode']),
     ...REQUIRED_MODULES.filter((name) => !sources.some((source) => source.includes(name))).map(
       (name) => `missing ${name}`,
@@ -30,8 +30,8 @@ function checkBundle(platform: string): void {
       .filter((source) => FORBIDDEN_MODULE.test(source))
       .map((source) => `contains ${source}`),
   ];
-  if (problems.length > 0)
-    throw new Error(`Invalid bundle: platform=${platform} problems=${problems}`);
+  if (failures.length > 0)
+    throw new Error(`Invalid bundle: platform=${platform} problems=${failures}`);
   console.log(
     `${platform}: ${bytecode.length} bytes of Hermes bytecode from ${sources.length} modules`,
   );

@@ -11,7 +11,7 @@ import { KeepAwakeHost } from './components/app/KeepAwakeHost';
 import { LibraryProviders } from './components/app/LibraryProviders';
 import { ConflictHost } from './components/files/ConflictHost';
 import { ShortcutHost } from './components/keyboard/ShortcutHost';
-import { AppLockGate } from './components/lock/AppLockGate';
+import { AppLockGate } from './components/appLock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
 import { PromptHost } from './components/prompts/PromptHost';
 import { WebServiceNotices } from './components/web/WebServiceNotices';

@@ -4,7 +4,7 @@ import type { Terminal } from '@xterm/xterm';
 import { postToHost } from './hostBridge';
 
 // Longer than the gap between two frames of a keyboard animation or a divider drag.
-const SETTLE_DELAY_MS = 120;
+const STABILIZE_DELAY_MS = 120;
 // A smaller view is collapsed or in transition. Fitting to it would rewrap the scrollback.
 const MIN_COLUMN_COUNT = 8;
 const MIN_ROW_COUNT = 2;
@@ -24,7 +24,7 @@ export class TerminalFitter {
 
   scheduleFit(): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.fitTerminal(), SETTLE_DELAY_MS);
+    this.timer = setTimeout(() => this.fitTerminal(), STABILIZE_DELAY_MS);
   }
 
   private fitTerminal(): void {

@@ -100,7 +100,7 @@ export class TouchSelection {
     handle.className = `selection-handle ${side}`;
     handle.hidden = true;
     // From the finger to the cell that the handle marks.
-    let grabOffset = { x: 0, y: 0 };
+    let pointerOffset = { x: 0, y: 0 };
 
     handle.addEventListener('touchstart', (event) => {
       event.preventDefault();
@@ -110,7 +110,7 @@ export class TouchSelection {
       const cellIndex = fixedEnd.y * this.terminal.cols + fixedEnd.x;
       this.anchor = { start: cellIndex, end: cellIndex };
       const inset = (measureGrid(this.terminal).cellWidth / 2) * (side === 'start' ? 1 : -1);
-      grabOffset = {
+      pointerOffset = {
         x: handle.offsetLeft + inset - touch.clientX,
         y: handle.offsetTop - touch.clientY,
       };
@@ -118,8 +118,8 @@ export class TouchSelection {
     handle.addEventListener('touchmove', ({ changedTouches: [touch] }) => {
       if (touch)
         this.extendSelection({
-          clientX: touch.clientX + grabOffset.x,
-          clientY: touch.clientY + grabOffset.y,
+          clientX: touch.clientX + pointerOffset.x,
+          clientY: touch.clientY + pointerOffset.y,
         });
     });
     handle.addEventListener(

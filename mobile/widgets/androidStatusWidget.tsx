@@ -18,7 +18,7 @@ import {
 import dayjs from 'dayjs';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 
-import type { ServerStatus, StatusFigure, StatusSnapshot } from '../src/types/systemAdapters';
+import type { ServerStatus, StatusMetric, StatusSnapshot } from '../src/types/systemAdapters';
 
 interface WidgetProps {
   servers: (ServerStatus & { caption: string })[];
@@ -42,7 +42,7 @@ function StatusWidget({ servers }: WidgetProps, { colorScheme }: WidgetEnvironme
     );
   }
 
-  const renderFigure = ({ label, text, fraction }: StatusFigure) => (
+  const renderMetric = ({ label, text, fraction }: StatusMetric) => (
     <Column key={label} modifiers={[width(76), padding(0, 6, 10, 6)]}>
       <Text color={colors.text} maxLines={1} style={{ fontSize: 13 }}>{`${label} ${text}`}</Text>
       <LinearProgressIndicator
@@ -60,7 +60,7 @@ function StatusWidget({ servers }: WidgetProps, { colorScheme }: WidgetEnvironme
           <Text color={colors.text} maxLines={1} style={{ fontSize: 16, fontWeight: 'bold' }}>
             {name}
           </Text>
-          <Row>{(reading?.figures ?? []).map(renderFigure)}</Row>
+          <Row>{(reading?.figures ?? []).map(renderMetric)}</Row>
           <Text color={colors.muted} maxLines={1} style={{ fontSize: 12 }}>
             {caption}
           </Text>

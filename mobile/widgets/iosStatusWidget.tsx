@@ -11,7 +11,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 
-import type { StatusFigure, StatusSnapshot } from '../src/types/systemAdapters';
+import type { StatusMetric, StatusSnapshot } from '../src/types/systemAdapters';
 
 interface WidgetConfiguration {
   /** A profile id, or `latest`. */
@@ -79,7 +79,7 @@ function StatusWidget(
     );
   }
 
-  const renderBar = ({ label, text, fraction }: StatusFigure) => (
+  const renderBar = ({ label, text, fraction }: StatusMetric) => (
     <HStack key={label} spacing={6}>
       <Text modifiers={[...captionModifiers, frame({ width: 36, alignment: 'leading' })]}>
         {label}

@@ -9,7 +9,7 @@ import {
   type ServerProfile,
 } from '../../mobile/src/types/profile';
 import { createFakeKeyAdapters } from './createFakeKeyAdapters';
-import { createFakeWebAdapters } from './createFakeWebAdapters';
+import { createFakeForwardAdapters } from './createFakeForwardAdapters';
 import { createFakeSystemAdapters } from './createFakeSystemAdapters';
 import { FAKE_PASSWORD, FakeSshTransport } from './FakeSshTransport';
 import { MemoryStorage } from './MemoryStorage';
@@ -33,7 +33,7 @@ function createFakeAdapters() {
   return {
     ...createFakeKeyAdapters(),
     ...createFakeSystemAdapters(),
-    ...createFakeWebAdapters(),
+    ...createFakeForwardAdapters(),
     sshTransport: new FakeSshTransport(),
     storage: new MemoryStorage(),
     keychain: new MemoryStorage(),

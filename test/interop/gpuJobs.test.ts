@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { startDemoServer } from '../../dev/demo-server/startDemoServer';
-import { createAttachRequest } from '../../mobile/src/services/telemetry/jobs/tmuxPanes';
+import { createAttachRequest } from '../../mobile/src/services/jobs/tmuxPanes';
 import { wrapPosixScript } from '../../mobile/src/services/terminal/paneLaunch';
 import { closeSessions } from '../fakes/createFakeRuntime';
 import { formatGpuRow } from '../fakes/FakeProbeServer';
@@ -150,10 +150,10 @@ describe('real tqdm in real tmux', () => {
       () => runTmux('display', '-p', '-t', '%0', '#{pane_current_command}') === 'bash\n',
     );
     await session.connect();
-    const news = await waitUntil(
-      () => runtime.visits.getState()[session.profileId].store.getState().news,
+    const changes = await waitUntil(
+      () => runtime.jobTrackers.getState()[session.profileId].store.getState().changes,
     );
-    expect(news.endedJobs).toMatchObject([
+    expect(changes.endedJobs).toMatchObject([
       { lastOutput: { isOutOfMemory: true, bar: { percent: 63 } } },
     ]);
   });

@@ -221,9 +221,11 @@ describe('with bash', () => {
   test('in a container, trusts only a PID that holds a GPU device', async () => {
     mkdirSync(path.join(directory, 'dev'));
     const device = openSync(path.join(directory, 'dev/nvidia0'), 'w');
-    const holder = startProcess('/bin/bash', { stdio: ['pipe', 'ignore', 'ignore', device] });
+    const deviceProcess = startProcess('/bin/bash', {
+      stdio: ['pipe', 'ignore', 'ignore', device],
+    });
     closeSync(device);
-    const processes = [holder, startProcess()].map(({ pid }) => ({ pid }));
+    const processes = [deviceProcess, startProcess()].map(({ pid }) => ({ pid }));
     await connectDaemon();
     const context = { runner: telemetry.engine, host: { isInPidNamespace: true } };
     const { byPid } = await readGpuProcessDetails(
@@ -231,7 +233,7 @@ describe('with bash', () => {
       { gpus: [{ processes }], unassignedProcesses: [] },
       null,
     );
-    expect([...byPid.keys()]).toEqual([holder.pid]);
+    expect([...byPid.keys()]).toEqual([deviceProcess.pid]);
   });
 
   test('never connects to an unidentified listener', async () => {

@@ -4,7 +4,7 @@ import { readPageText } from '../support/terminalPage';
 import { expect, test } from '../support/terminalPageTest';
 
 // Longer than the page waits for its size to settle.
-const SETTLE_WAIT_MS = 300;
+const STABILIZE_TIMEOUT_MS = 300;
 
 test('forbids every load', () => {
   expect(TERMINAL_PAGE_HTML).toContain(`content="default-src 'none';`);
@@ -48,13 +48,13 @@ test('reports one size for an animated resize', async ({ page, host }) => {
         .animate({ bottom: ['0px', '400px'] }, { duration: 300, fill: 'forwards' })
         .finished.then(() => {}),
     );
-  await page.waitForTimeout(SETTLE_WAIT_MS);
+  await page.waitForTimeout(STABILIZE_TIMEOUT_MS);
   await expect.poll(() => host.getMessages('resize')).toHaveLength(2);
 });
 
 test('keeps its size while collapsed', async ({ page, host }) => {
   await page.setViewportSize({ width: 20, height: 10 });
-  await page.waitForTimeout(SETTLE_WAIT_MS);
+  await page.waitForTimeout(STABILIZE_TIMEOUT_MS);
   expect(await page.evaluate('terminal.cols')).toBe(host.getMessages('resize')[0]!.size.columns);
 });
 
@@ -112,7 +112,7 @@ test.describe('with WebGL', () => {
 
   test('parses output without drawing while hidden', async ({ page, host }) => {
     host.postMessage({ type: 'setVisible', isVisible: false });
-    await page.waitForTimeout(SETTLE_WAIT_MS);
+    await page.waitForTimeout(STABILIZE_TIMEOUT_MS);
     await page.evaluate('window.renderCount = 0; void terminal.onRender(() => renderCount++)');
     await host.writeOutput('unseen');
     await page.waitForTimeout(100);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const LAYOUT_SETTLE_MS = 450;
+const LAYOUT_DELAY_MS = 450;
 
 export const VIEWPORTS = {
   320: { width: 320, height: 640 },
@@ -36,7 +36,7 @@ export async function captureScreen(
       if (selectedVariants && !selectedVariants.includes(variant)) continue;
       await page.setViewportSize(VIEWPORTS[width]);
       await applyTheme(page, theme);
-      await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
     }
   }

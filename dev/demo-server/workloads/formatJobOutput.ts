@@ -1,5 +1,5 @@
 const BAR_WIDTH = 6;
-const QUESTION_COUNT = 1400;
+const PROMPT_COUNT = 1400;
 const TOTAL_STEP_COUNT = 20_000;
 const RESUMED_STEP = 12_600;
 const SECONDS_PER_STEP = 1.77;
@@ -28,8 +28,8 @@ export function formatEvaluationOutput(
   seconds: number,
   totalSeconds: number,
 ): string {
-  const count = Math.floor((QUESTION_COUNT * seconds) / totalSeconds);
-  return `\r${suite}: ${formatTqdmBar(count, QUESTION_COUNT, seconds, totalSeconds - seconds)}`;
+  const count = Math.floor((PROMPT_COUNT * seconds) / totalSeconds);
+  return `\r${suite}: ${formatTqdmBar(count, PROMPT_COUNT, seconds, totalSeconds - seconds)}`;
 }
 
 /** A run that resumed from a checkpoint `seconds` ago, as the Transformers Trainer prints it. */

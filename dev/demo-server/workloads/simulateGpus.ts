@@ -7,7 +7,7 @@ export interface GpuLoad {
   memoryMebibytes: number;
 }
 
-export interface GpuFleet {
+export interface GpuConfiguration {
   name: string;
   memoryMebibytes: number;
   powerLimitWatts: number;
@@ -23,7 +23,7 @@ const NVIDIA_SMI_SCRIPT = `case $* in
 esac`;
 
 /** Installs `nvidia-smi`. A GPU becomes free when its job's process is killed. */
-export async function simulateGpus(host: DemoHost, fleet: GpuFleet): Promise<Simulation> {
+export async function simulateGpus(host: DemoHost, fleet: GpuConfiguration): Promise<Simulation> {
   const { name, memoryMebibytes, powerLimitWatts } = fleet;
   const jobs = await fleet.startJobs(host);
   installTool(host, 'nvidia-smi', NVIDIA_SMI_SCRIPT);

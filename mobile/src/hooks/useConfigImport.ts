@@ -41,11 +41,11 @@ export function useConfigImport(hosts: ConfigHost[]) {
   const aliasesByRoute = new Map<string, string>();
   const entries = hosts.map((host): ImportEntry => {
     const routeKey = getRouteKey(getHops(host), defaultUsername);
-    const earlierAlias = aliasesByRoute.get(routeKey);
-    if (!earlierAlias && !host.problem) aliasesByRoute.set(routeKey, host.alias);
-    const sameAsNote = earlierAlias ? `Same server as ${earlierAlias}` : null;
+    const previousAlias = aliasesByRoute.get(routeKey);
+    if (!previousAlias && !host.failure) aliasesByRoute.set(routeKey, host.alias);
+    const sameAsNote = previousAlias ? `Same server as ${previousAlias}` : null;
     const duplicateNote = profileIdsByRoute.has(routeKey) ? 'Already added' : sameAsNote;
-    const isSelected = !host.problem && !duplicateNote && (choices.get(host) ?? !host.caution);
+    const isSelected = !host.failure && !duplicateNote && (choices.get(host) ?? !host.caution);
     return { host, isSelected, duplicateNote, key: host.identityFiles.map(findKey).find(Boolean) };
   });
   const selectedHosts = entries.filter(({ isSelected }) => isSelected).map(({ host }) => host);
@@ -72,7 +72,7 @@ export function useConfigImport(hosts: ConfigHost[]) {
     usernameText,
     setUsernameText,
     hasHostWithoutUsername: hosts.some(
-      (host) => !host.problem && getHops(host).some(({ username }) => !username),
+      (host) => !host.failure && getHops(host).some(({ username }) => !username),
     ),
     isUsernameMissing: defaultUsername === '' && selectedHops.some(({ username }) => !username),
     setHostSelected: (host: ConfigHost, isSelected: boolean) =>

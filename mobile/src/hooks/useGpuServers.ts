@@ -1,12 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { GpuSnapshot } from '../services/telemetry/freeGpus/gpuSnapshot';
-import {
-  listGpuServers,
-  type GpuFilter,
-  type GpuServer,
-} from '../services/telemetry/freeGpus/listFreeGpus';
+import type { GpuSnapshot } from '../services/freeGpus/gpuSnapshot';
+import { listGpuServers, type GpuFilter, type GpuServer } from '../services/freeGpus/listFreeGpus';
 import { useNow } from './useNow';
 import { useProfiles } from './useRecord';
 import { useRuntime } from './useRuntime';

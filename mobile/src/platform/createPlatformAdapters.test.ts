@@ -13,7 +13,7 @@ jest.mock('./system/createSystemAdapters', () => ({ createSystemAdapters: () => 
 jest.mock('./tcp/openNativeSocket', () => ({
   openNativeSocket: () => Promise.reject(new Error('Connection refused')),
 }));
-jest.mock('./web/createWebAdapters', () => ({ createWebAdapters: () => ({}) }));
+jest.mock('./forwards/createForwardAdapters', () => ({ createForwardAdapters: () => ({}) }));
 
 test('reads the build settings from the app config', () => {
   const extra = { syncUrl: 'https://sync.example.org', desktopUrl: 'https://example.org' };

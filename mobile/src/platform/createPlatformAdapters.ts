@@ -11,14 +11,14 @@ import { secureStoreKeychain } from './secureStoreKeychain';
 import { createSshTransport } from './ssh/createSshTransport';
 import { openNativeSocket } from './tcp/openNativeSocket';
 import { createSystemAdapters } from './system/createSystemAdapters';
-import { createWebAdapters } from './web/createWebAdapters';
+import { createForwardAdapters } from './forwards/createForwardAdapters';
 
 export function createPlatformAdapters(): PlatformAdapters {
   return {
     ...createKeyAdapters(),
     ...createFileAdapters(),
     ...createSystemAdapters(),
-    ...createWebAdapters(),
+    ...createForwardAdapters(),
     sshTransport: createSshTransport(openNativeSocket),
     storage: AsyncStorage,
     keychain: secureStoreKeychain,

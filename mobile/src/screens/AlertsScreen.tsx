@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 
 import { AlertRuleSheet } from '../components/alerts/AlertRuleSheet';
-import { StatusRow } from '../components/monitor/figures';
+import { StatusRow } from '../components/monitor/metricViews';
 import { Button } from '../components/ui/Button';
 import { Callout } from '../components/ui/Callout';
 import type { IconName } from '../components/ui/Icon';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { FilePanels } from '../components/files/FilePanels';
 import { SelectionBar } from '../components/files/SelectionBar';
-import { TransferTray } from '../components/files/TransferTray';
+import { TransferPanel } from '../components/files/TransferPanel';
 import { Column } from '../components/ui/Stack';
 import { useFileActions } from '../hooks/useFileActions';
 import { useRuntime } from '../hooks/useRuntime';
@@ -29,7 +29,7 @@ function FileBrowser({
   return (
     <Column isFlexible>
       <FilePanels workspace={workspace} actions={actions} isConnected={isConnected} />
-      <TransferTray queue={workspace.transferQueue} />
+      <TransferPanel queue={workspace.transferQueue} />
       <SelectionBar panel={remote} actions={actions} isVisible={isVisible} />
       <SelectionBar panel={local} actions={actions} isVisible={isVisible} />
     </Column>

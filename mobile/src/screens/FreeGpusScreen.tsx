@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { FreeGpuControls } from '../components/monitor/FreeGpuControls';
-import { FreeGpuServerCard } from '../components/monitor/FreeGpuServerCard';
-import { ScanProblemRow } from '../components/monitor/ScanProblemRow';
+import { FreeGpuControls } from '../components/freeGpus/FreeGpuControls';
+import { FreeGpuServerCard } from '../components/freeGpus/FreeGpuServerCard';
+import { ScanFailureRow } from '../components/freeGpus/ScanFailureRow';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
@@ -20,17 +20,17 @@ import { formatCount } from '../services/formatValues';
 import {
   createGpuTerminalRequest,
   formatGpuIndexes,
-} from '../services/telemetry/freeGpus/createGpuTerminalRequest';
-import type { ScanProblem } from '../services/telemetry/freeGpus/describeScanError';
-import type { SeenGpu } from '../services/telemetry/freeGpus/gpuSnapshot';
-import { DEFAULT_GPU_FILTER, type GpuServer } from '../services/telemetry/freeGpus/listFreeGpus';
+} from '../services/freeGpus/createGpuTerminalRequest';
+import type { ScanFailure } from '../services/freeGpus/describeScanError';
+import type { SnapshotGpu } from '../services/freeGpus/gpuSnapshot';
+import { DEFAULT_GPU_FILTER, type GpuServer } from '../services/freeGpus/listFreeGpus';
 import { MAX_CONTENT_WIDTH, space } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import type { ServerProfile } from '../types/profile';
 
 type ListItem =
   | { kind: 'server'; key: string; server: GpuServer }
-  | { kind: 'problem'; key: string; profile: ServerProfile; problem: ScanProblem }
+  | { kind: 'failure'; key: string; profile: ServerProfile; failure: ScanFailure }
   | { kind: 'empty' | 'problemHeading'; key: string };
 
 function NoGpusView({ hasReadings }: { hasReadings: boolean }) {
@@ -62,7 +62,7 @@ function NoGpusView({ hasReadings }: { hasReadings: boolean }) {
   );
 }
 
-function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SeenGpu[] }) {
+function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SnapshotGpu[] }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const openTerminal = useOpenTerminal();
@@ -89,17 +89,17 @@ function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SeenGpu[] }) 
 }
 
 function useListItems(servers: GpuServer[]): ListItem[] {
-  const problems = useStore(useRuntime().freeGpus.scan, (state) => state.problems);
+  const failures = useStore(useRuntime().freeGpus.scan, (state) => state.failures);
   const serverItems = servers
     .filter(({ gpus }) => gpus.length > 0)
     .map((server): ListItem => ({ kind: 'server', key: server.profile.id, server }));
-  const problemItems = useProfiles().flatMap((profile): ListItem[] => {
-    const problem = problems[profile.id];
-    return problem ? [{ kind: 'problem', key: `problem:${profile.id}`, profile, problem }] : [];
+  const failureItems = useProfiles().flatMap((profile): ListItem[] => {
+    const failure = failures[profile.id];
+    return failure ? [{ kind: 'failure', key: `failure:${profile.id}`, profile, failure }] : [];
   });
   if (serverItems.length === 0) serverItems.push({ kind: 'empty', key: 'empty' });
-  if (problemItems.length > 0) problemItems.unshift({ kind: 'problemHeading', key: 'heading' });
-  return [...serverItems, ...problemItems];
+  if (failureItems.length > 0) failureItems.unshift({ kind: 'problemHeading', key: 'heading' });
+  return [...serverItems, ...failureItems];
 }
 
 export function FreeGpusScreen() {
@@ -144,8 +144,8 @@ export function FreeGpusScreen() {
             NOT CHECKED
           </AppText>
         );
-      case 'problem':
-        return <ScanProblemRow profile={item.profile} problem={item.problem} />;
+      case 'failure':
+        return <ScanFailureRow profile={item.profile} failure={item.failure} />;
     }
   }
 

@@ -7,7 +7,7 @@ import { KubernetesTab } from '../components/monitor/KubernetesTab';
 import { LlmTab } from '../components/monitor/LlmTab';
 import { PillTabs } from '../components/monitor/PillTabs';
 import { ProcessesTab } from '../components/monitor/ProcessesTab';
-import { DisconnectedView, ProblemView } from '../components/monitor/ReadingView';
+import { DisconnectedView, ReadingErrorView } from '../components/monitor/ReadingView';
 import { SystemTab } from '../components/monitor/SystemTab';
 import { Column } from '../components/ui/Stack';
 import { LoadingView, StateView } from '../components/ui/StateView';
@@ -47,7 +47,7 @@ export function MonitorScreen({ profileId, isVisible }: ServerToolProps) {
   if (!telemetry || (!host && !isConnected)) return <DisconnectedView />;
   if (!host) {
     if (error === null) return <LoadingView label="Starting the monitor" />;
-    return <ProblemView error={error} onRetry={() => void telemetry.engine.host.refresh()} />;
+    return <ReadingErrorView error={error} onRetry={() => void telemetry.engine.host.refresh()} />;
   }
 
   const hasGpuTool = host.tools.some((tool) => tool.endsWith('-smi'));

@@ -11,7 +11,7 @@ import {
 import { createHostReply } from '../../../test/fakes/FakeProbeServer';
 import { FakeWebHost } from '../../../test/fakes/FakeWebHost';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
-import { createWebAdapters } from '../platform/web/createWebAdapters';
+import { createForwardAdapters } from '../platform/forwards/createForwardAdapters';
 
 const mockWebView = { goBack: jest.fn(), props: {} };
 jest.mock('react-native-webview', () => ({
@@ -21,7 +21,7 @@ jest.mock('react-native-webview', () => ({
     return null;
   },
 }));
-jest.mock('../platform/web/nativeTcpSockets', () => ({}));
+jest.mock('../platform/forwards/nativeTcpSockets', () => ({}));
 
 const JUPYTER = { port: 8888, command: 'python /env/bin/jupyter-lab' };
 const TIMEOUT = { timeout: 15_000 };
@@ -154,7 +154,7 @@ describe('Port forwards', () => {
 });
 
 describe('NativeBrowserView', () => {
-  const { BrowserView, hasSharedCookieJar } = createWebAdapters();
+  const { BrowserView, hasSharedCookieJar } = createForwardAdapters();
 
   async function renderView(props = {}) {
     await render(<BrowserView url="http://127.0.0.1:20000/" {...props} />);

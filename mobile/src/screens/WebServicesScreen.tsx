@@ -50,7 +50,7 @@ export function WebServicesScreen({ profileId, isVisible }: ServerToolProps) {
 
   const { title, message } = describeTelemetryError(scanError);
   const retryScan = () => void hostPoller?.refresh().then(() => discovery?.ports.refresh());
-  const scanProblem = isUnsupported ? (
+  const scanErrorView = isUnsupported ? (
     <Callout
       title="Finding services needs Linux"
       message="You can still open any port of this server, and pin ports in its settings."
@@ -60,5 +60,5 @@ export function WebServicesScreen({ profileId, isVisible }: ServerToolProps) {
       <Button label="Try again" variant="secondary" onPress={retryScan} />
     </Callout>
   );
-  return <PortList profileId={profileId} scanProblem={scanProblem} />;
+  return <PortList profileId={profileId} scanErrorView={scanErrorView} />;
 }

@@ -13,7 +13,7 @@ import {
 } from '../services/alerts/alertRules';
 import { watchRule } from '../services/alerts/watchRule';
 import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
-import type { Unsubscribe } from '../types/adapters';
+import type { Unsubscribe } from '../types/subscription';
 import type { FeatureContext } from './coreStores';
 
 export const MAX_EVENTS_PER_SERVER = 100;

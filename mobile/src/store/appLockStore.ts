@@ -1,4 +1,4 @@
-import { AppLock } from '../services/keys/AppLock';
+import { AppLock } from '../services/appLock/AppLock';
 import type { CoreStores } from './coreStores';
 
 /** Connects the lock to the settings and to foreground changes. */

@@ -1,5 +1,5 @@
 import { formatCount } from '../services/formatValues';
-import type { AppLock } from '../services/keys/AppLock';
+import type { AppLock } from '../services/appLock/AppLock';
 import { isTransferActive } from '../services/transfers/transferTypes';
 import type { BackgroundActivity } from '../types/systemAdapters';
 import type { FeatureContext } from './coreStores';

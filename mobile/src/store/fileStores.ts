@@ -112,7 +112,7 @@ export function createFileStores({
           null,
           signal,
         ),
-      onSettled(progress) {
+      onFinished(progress) {
         void panels[progress.direction === 'download' ? 'local' : 'remote'].reloadEntries();
         if (progress.status === 'cancelled') return;
         notices.showNotice({

@@ -10,7 +10,7 @@ let runtime, transport, server, profile;
 
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const getSnapshots = () => runtime.freeGpus.snapshots.getState();
-const getProblem = ({ id }) => runtime.freeGpus.scan.getState().problems[id];
+const getFailure = ({ id }) => runtime.freeGpus.scan.getState().failures[id];
 const countPasswords = () =>
   transport.attempts.filter(({ method }) => method === 'password').length;
 
@@ -80,7 +80,7 @@ describe('Check all', () => {
   test('skips a server with an unknown host key, without a prompt', async () => {
     const unknown = await addProfile(runtime, { host: 'new.example' });
     await checkAllServers();
-    expect(getProblem(unknown)).toEqual({ isSkipped: true, text: 'Needs you to sign in' });
+    expect(getFailure(unknown)).toEqual({ isSkipped: true, text: 'Needs you to sign in' });
     expect(runtime.prompts.store.getState().prompts).toEqual([]);
   });
 
@@ -96,7 +96,7 @@ describe('Check all', () => {
     await restartApp();
     await checkAllServers();
     expect(countPasswords()).toBe(1);
-    expect(getProblem(profile).text).toBe('Sign-in was rejected earlier');
+    expect(getFailure(profile).text).toBe('Sign-in was rejected earlier');
   });
 
   test('tries a rejected login again after the profile is edited', async () => {
@@ -124,7 +124,7 @@ describe('Check all', () => {
   test('reports no problem for a server without GPUs', async () => {
     delete server.replies.nvidiaSmi;
     await checkAllServers();
-    expect(getProblem(profile)).toBeUndefined();
+    expect(getFailure(profile)).toBeUndefined();
   });
 
   test('writes storage at most twice for 100 servers', async () => {

@@ -5,10 +5,10 @@ import type { ServerTelemetry } from '../services/telemetry/createServerTelemetr
 import {
   describeScanError,
   isWithoutGpus,
-  type ScanProblem,
-} from '../services/telemetry/freeGpus/describeScanError';
-import { createGpuSnapshot, gpuSnapshotSchema } from '../services/telemetry/freeGpus/gpuSnapshot';
-import { ServerScan } from '../services/telemetry/freeGpus/ServerScan';
+  type ScanFailure,
+} from '../services/freeGpus/describeScanError';
+import { createGpuSnapshot, gpuSnapshotSchema } from '../services/freeGpus/gpuSnapshot';
+import { ServerScan } from '../services/freeGpus/ServerScan';
 import type { ServerProfile } from '../types/profile';
 import type { FeatureContext } from './coreStores';
 import { createServerCache } from './createServerCache';
@@ -22,14 +22,14 @@ export interface ScanState {
   totalCount: number;
   finishedCount: number;
   /** By profile id. */
-  problems: Partial<Record<string, ScanProblem>>;
+  failures: Partial<Record<string, ScanFailure>>;
 }
 
 const IDLE_SCAN_STATE: ScanState = {
   isRunning: false,
   totalCount: 0,
   finishedCount: 0,
-  problems: {},
+  failures: {},
 };
 
 /** The last GPU reading of every server, from its session or from "Check all". */
@@ -53,10 +53,10 @@ export function createFreeGpuStore(
     else if (snapshot) snapshots.setEntry(profileId, { ...snapshot, isOutdated: true });
   }
 
-  function setProblem(profileId: string, problem: ScanProblem | undefined): void {
-    const { problems } = scan.getState();
-    if (problems[profileId] !== problem)
-      scan.setState({ problems: { ...problems, [profileId]: problem } });
+  function setFailure(profileId: string, failure: ScanFailure | undefined): void {
+    const { failures } = scan.getState();
+    if (failures[profileId] !== failure)
+      scan.setState({ failures: { ...failures, [profileId]: failure } });
   }
 
   async function checkServer(serverScan: ServerScan, profile: ServerProfile): Promise<void> {
@@ -87,9 +87,9 @@ export function createFreeGpuStore(
           await checkServer(serverScan, profile);
         } catch (error) {
           if (signal.aborted) return;
-          const problem = describeScanError(error, profile.id);
-          if (!problem.isSkipped) recordFailure(profile.id, error);
-          if (!isWithoutGpus(error)) setProblem(profile.id, problem);
+          const failure = describeScanError(error, profile.id);
+          if (!failure.isSkipped) recordFailure(profile.id, error);
+          if (!isWithoutGpus(error)) setFailure(profile.id, failure);
         }
         scan.setState(({ finishedCount }) => ({ finishedCount: finishedCount + 1 }));
       }),
@@ -107,7 +107,7 @@ export function createFreeGpuStore(
       [profileId]?.gpus.store.subscribe(({ value, error }) => {
         if (error !== null) return recordFailure(profileId, error);
         if (value) snapshots.setEntry(profileId, createGpuSnapshot(value));
-        setProblem(profileId, undefined);
+        setFailure(profileId, undefined);
       });
     return { dispose: () => unsubscribe?.() };
   });

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AppLock } from '../services/keys/AppLock';
+import type { AppLock } from '../services/appLock/AppLock';
 import { listKeyBindings, SHORTCUTS, type ShortcutId } from '../services/keyboard/shortcutTable';
-import type { Unsubscribe } from '../types/adapters';
+import type { Unsubscribe } from '../types/subscription';
 import type { FeatureContext } from './coreStores';
 import type { WindowStores } from './windowStore';
 

@@ -1,4 +1,4 @@
-import type { AppLock } from '../services/keys/AppLock';
+import type { AppLock } from '../services/appLock/AppLock';
 import { findLinkedProfile, parseServerLink } from '../services/links/serverLinks';
 import type { FeatureContext } from './coreStores';
 import type { WindowStores } from './windowStore';

@@ -1,6 +1,6 @@
 import { createServerTelemetry } from '../services/telemetry/createServerTelemetry';
-import { visitSchema } from '../services/telemetry/jobs/visits';
-import { VisitTracker } from '../services/telemetry/jobs/VisitTracker';
+import { jobSnapshotSchema } from '../services/jobs/jobSnapshot';
+import { JobTracker } from '../services/jobs/JobTracker';
 import { createAlertStore } from './alertStore';
 import type { FeatureContext } from './coreStores';
 import { createServerCache } from './createServerCache';
@@ -30,17 +30,17 @@ export function createMonitorStores(context: FeatureContext) {
     };
   });
 
-  const lastVisits = createServerCache(context, {
+  const jobSnapshots = createServerCache(context, {
     key: 'lastVisits',
     label: 'jobs last seen',
-    entrySchema: visitSchema,
+    entrySchema: jobSnapshotSchema,
   });
-  const visits = context.sessions.createScope(({ profileId }) => {
+  const jobTrackers = context.sessions.createScope(({ profileId }) => {
     const serverTelemetry = telemetry.getState()[profileId];
     if (!serverTelemetry) throw new Error(`Session has no telemetry: profileId=${profileId}`);
-    return new VisitTracker(serverTelemetry, {
-      getVisit: () => lastVisits.store.getState()[profileId],
-      saveVisit: (visit) => lastVisits.setEntry(profileId, visit),
+    return new JobTracker(serverTelemetry, {
+      getSnapshot: () => jobSnapshots.store.getState()[profileId],
+      saveSnapshot: (snapshot) => jobSnapshots.setEntry(profileId, snapshot),
     });
   });
 
@@ -48,7 +48,7 @@ export function createMonitorStores(context: FeatureContext) {
     telemetry,
     monitorSettings,
     alerts,
-    visits,
+    jobTrackers,
     freeGpus: createFreeGpuStore(context, telemetry),
     monitorActions: createMonitorActions(context),
   };

@@ -6,7 +6,7 @@ import { resolveJumpChain } from '../services/profiles/resolveJumpChain';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import { getNextUpdatedAt, upsertById } from '../services/storage/records';
 import type { SecretStore } from '../services/storage/SecretStore';
-import type { Unsubscribe } from '../types/adapters';
+import type { Unsubscribe } from '../types/subscription';
 import { serverProfileSchema, type ProfileFields, type ServerProfile } from '../types/profile';
 
 export type ProfileStore = ReturnType<typeof createProfileStore>;

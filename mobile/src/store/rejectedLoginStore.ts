@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { findJumpChain } from '../services/profiles/findJumpChain';
 import type { ConnectionError } from '../services/sessions/openConnection';
-import type { RejectedLogins } from '../services/telemetry/freeGpus/ServerScan';
+import type { RejectedLogins } from '../services/freeGpus/ServerScan';
 import { timestampSchema } from '../types/profile';
 import type { FeatureContext } from './coreStores';
 import { createServerCache } from './createServerCache';

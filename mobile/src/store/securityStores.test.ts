@@ -80,7 +80,7 @@ describe('app lock', () => {
       return false;
     });
     await runtime.appLock.unlockApp();
-    expect(runtime.appLock.store.getState()).toEqual({ isLocked: true, isPromptDue: false });
+    expect(runtime.appLock.store.getState()).toEqual({ isLocked: true, isPromptPending: false });
   });
 
   test('opens on a device whose screen lock was removed', async () => {

@@ -33,7 +33,7 @@ export function createWebStores(context: WebContext) {
   const store = createStore<WebState>(() => ({ portNotice: null, activeRequestId: null }));
   const isAppActive = () => device.getState().isForeground && !appLock.store.getState().isLocked;
 
-  function announcePorts(profileId: string, ports: ServerPort[]): void {
+  function showPortNotice(profileId: string, ports: ServerPort[]): void {
     const profile = profiles.findProfile(profileId);
     const newPorts = ports.filter(({ port }) => !forwards.isRemoteForwardPort(profileId, port));
     if (!profile || newPorts.length === 0 || !isAppActive()) return;
@@ -51,7 +51,7 @@ export function createWebStores(context: WebContext) {
     const telemetry = context.telemetry.getState()[profileId];
     if (!telemetry) throw new Error(`Session has no telemetry: profileId=${profileId}`);
     const { engine } = telemetry;
-    const discovery = new ServiceDiscovery(telemetry, (ports) => announcePorts(profileId, ports));
+    const discovery = new ServiceDiscovery(telemetry, (ports) => showPortNotice(profileId, ports));
     const tunnels = new ServiceTunnels(session, {
       isAppActive,
       listen: (targetKey, onConnection) =>
@@ -95,7 +95,7 @@ export function createWebStores(context: WebContext) {
   }
 
   profiles.onProfileDeleted((profileId) => {
-    localPorts.retirePorts((owner) => owner.startsWith(profileId)).catch(notices.showError);
+    localPorts.releasePorts((owner) => owner.startsWith(profileId)).catch(notices.showError);
   });
 
   const scope = sessions.createScope(createServerWeb);

@@ -4,11 +4,10 @@ import type { FileAdapters } from './files';
 import type { HtmlViewProps } from './htmlView';
 import type { KeyAdapters } from './keyAdapters';
 import type { SshTransport } from './ssh';
+import type { Unsubscribe } from './subscription';
 import type { SyncAdapters } from './sync';
 import type { SystemAdapters } from './systemAdapters';
-import type { WebAdapters } from './webAdapters';
-
-export type Unsubscribe = () => void;
+import type { ForwardAdapters } from './forwardAdapters';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -27,7 +26,7 @@ export interface DeviceEvents {
 
 /** Everything that differs between the phone and the dev entry point. */
 export interface PlatformAdapters
-  extends KeyAdapters, WebAdapters, SystemAdapters, SyncAdapters, FileAdapters {
+  extends KeyAdapters, ForwardAdapters, SystemAdapters, SyncAdapters, FileAdapters {
   sshTransport: SshTransport;
   storage: KeyValueStorage;
   keychain: Keychain;

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './adapters';
+import type { Unsubscribe } from './subscription';
 
 /** Held with a shortcut's key: Command on Apple keyboards, Ctrl and Shift elsewhere. */
 export type ShortcutModifier = 'command' | 'ctrlShift';
@@ -40,7 +40,7 @@ export interface AppLinks {
   onLink(listener: (url: string) => void): Unsubscribe;
 }
 
-export interface StatusFigure {
+export interface StatusMetric {
   label: string;
   text: string;
   /** From 0 to 1. */
@@ -57,8 +57,8 @@ export interface ServerStatus {
   reading?: {
     updatedAt: number;
     /** CPU, memory and, if the server has any, the mean of its GPUs. */
-    figures: StatusFigure[];
-    gpus: StatusFigure[];
+    figures: StatusMetric[];
+    gpus: StatusMetric[];
     /** Such as "2 of 8 GPUs free". Empty without GPUs. */
     gpuSummary: string;
     spokenSummary: string;

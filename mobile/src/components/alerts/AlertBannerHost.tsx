@@ -13,7 +13,7 @@ import {
   METRIC_DEFINITIONS,
   type AlertEvent,
 } from '../../services/alerts/alertRules';
-import { joinFacts } from '../../services/telemetry/formatReadings';
+import { joinLabels } from '../../services/telemetry/formatReadings';
 import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -32,7 +32,7 @@ function AlertBanner({ event }: { event: AlertEvent }) {
   const { alerts, notices } = useRuntime();
   const { id, profileId, ruleMetric } = event;
   const { alertTitle, label } = METRIC_DEFINITIONS[ruleMetric];
-  const description = joinFacts(useProfile(profileId)?.name, describeEvent(event));
+  const description = joinLabels(useProfile(profileId)?.name, describeEvent(event));
   const announcement = `${alertTitle}, ${description}`;
 
   useEffect(() => {

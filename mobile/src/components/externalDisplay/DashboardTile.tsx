@@ -26,8 +26,8 @@ export function DashboardTile({
   note,
   noteTone = 'muted',
   detail,
-  figureSize,
-}: DashboardTileProps & { figureSize: number }) {
+  metricFontSize,
+}: DashboardTileProps & { metricFontSize: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -44,7 +44,7 @@ export function DashboardTile({
         <AppText
           tone={tone}
           allowFontScaling={false}
-          style={[styles.figure, { fontSize: figureSize, lineHeight: figureSize * 1.15 }]}
+          style={[styles.metric, { fontSize: metricFontSize, lineHeight: metricFontSize * 1.15 }]}
         >
           {text}
         </AppText>
@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   label: { flex: 1 },
-  figure: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+  metric: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   footer: { gap: space.xs },
   track: {
     height: 8,

@@ -68,7 +68,7 @@ function TileGrid({ system, gpus }: { system: SystemSample; gpus: Gpu[] }) {
               key={tile.label}
               {...tile}
               // As large as both the row's height and the tile's width allow.
-              figureSize={Math.min(168 / rows.length, 272 / tiles.length)}
+              metricFontSize={Math.min(168 / rows.length, 272 / tiles.length)}
             />
           ))}
         </View>

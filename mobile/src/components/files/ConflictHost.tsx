@@ -16,7 +16,7 @@ import type { ButtonProps } from '../ui/Button';
 import { CodeBlock } from '../ui/CodeBlock';
 import { CheckboxRow } from '../ui/ListRow';
 
-const EXPLANATIONS = {
+const CONFLICT_MESSAGES = {
   files: 'Replace keeps the old file until the new one is complete.',
   directories: 'Merge adds to the folder, and asks about files that are in both.',
   mixed: 'One is a file and the other a folder, so neither can replace the other.',
@@ -68,7 +68,7 @@ function ConflictDialog({
       <CodeBlock label="Already there" text={describeStatus(conflict.existing)} />
       <CodeBlock label="New" text={describeStatus(conflict.incoming)} />
       <AppText variant="caption" tone="muted">
-        {EXPLANATIONS[kind]}
+        {CONFLICT_MESSAGES[kind]}
       </AppText>
       <CheckboxRow
         isFlush

@@ -68,7 +68,7 @@ export function TransferCard({ progress, queue, accessory, children }: TransferC
             tone={tone}
             fraction={byteCount > 0 ? copiedByteCount / byteCount : null}
           />
-          <Row isWrapping style={styles.figures}>
+          <Row isWrapping style={styles.metrics}>
             <AppText variant="micro" tone="muted" isMonospace>
               {formatBytes(copiedByteCount)} of {formatBytes(byteCount)}
             </AppText>
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   header: { gap: 0, minHeight: 52, paddingLeft: space.md },
   titles: { paddingLeft: space.sm + 2 },
   details: { paddingHorizontal: space.md, paddingBottom: space.md },
-  figures: { justifyContent: 'space-between' },
+  metrics: { justifyContent: 'space-between' },
 });

@@ -16,7 +16,7 @@ import {
 } from '../../services/telemetry/containers/containerStatsProbe';
 import type { Container } from '../../services/telemetry/containers/parseContainers';
 import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
-import { formatMemory, formatQuantity, joinFacts } from '../../services/telemetry/formatReadings';
+import { formatMemory, formatQuantity, joinLabels } from '../../services/telemetry/formatReadings';
 import { CONTAINER_ACTION_TEXT } from '../../store/monitorActions';
 import type { Tone } from '../../theme/themes';
 import { Callout } from '../ui/Callout';
@@ -25,7 +25,7 @@ import { Column } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { Touchable } from '../ui/Touchable';
 import { ContainerLogsSheet } from './ContainerLogsSheet';
-import { StatusRow } from './figures';
+import { StatusRow } from './metricViews';
 import { GroupedList } from './GroupedList';
 import type { MonitorTabProps } from './monitorTabProps';
 import { ReadingView } from './ReadingView';
@@ -48,11 +48,11 @@ function getStateTone({ state, status }: Container): Tone {
 function describeUsage({ state, status }: Container, usage: ContainerUsage | undefined): string {
   if (state !== 'running') return status;
   const cpu = formatQuantity(usage?.cpuPct ?? null, '%', true);
-  return joinFacts(`CPU ${cpu}`, `RAM ${formatMemory(usage?.memUsed ?? null)}`, status);
+  return joinLabels(`CPU ${cpu}`, `RAM ${formatMemory(usage?.memUsed ?? null)}`, status);
 }
 
 function describePorts({ ports }: Container): string {
-  return joinFacts(
+  return joinLabels(
     ...ports
       .slice(0, MAX_SHOWN_PORT_COUNT)
       .map((port) => `:${port.hostPort} → ${port.containerPort}`),

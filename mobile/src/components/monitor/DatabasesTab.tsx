@@ -9,7 +9,7 @@ import { describeTelemetryError } from '../../services/telemetry/describeTelemet
 import {
   formatNumber,
   formatPercent,
-  joinFacts,
+  joinLabels,
   UNKNOWN_TEXT,
 } from '../../services/telemetry/formatReadings';
 import { DATABASE_KINDS, type DatabaseKind } from '../../services/telemetry/monitorSettings';
@@ -23,7 +23,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { CardGrid } from './CardGrid';
 import { DatabaseSettingsSheet } from './DatabaseSettingsSheet';
-import { FigureGrid, StatusLabel, TitleRow, UsageRow } from './figures';
+import { MetricGrid, StatusLabel, TitleRow, UsageRow } from './metricViews';
 import type { MonitorTabProps } from './monitorTabProps';
 import { DisconnectedView, StaleFrame } from './ReadingView';
 
@@ -32,14 +32,14 @@ const DATABASES = {
   mysql: { title: 'MySQL / MariaDB', client: 'mariadb or mysql', rateLabel: 'Queries/s' },
 };
 
-function DatabaseFigures({ status, rateLabel }: { status: DatabaseStatus; rateLabel: string }) {
+function DatabaseMetrics({ status, rateLabel }: { status: DatabaseStatus; rateLabel: string }) {
   const { connectionCount, maxConnectionCount, uptimeSeconds, cacheHitPct } = status;
   const formatOptional = (value?: number | null) =>
     value === undefined ? undefined : formatNumber(value);
   return (
     <>
-      <FigureGrid
-        figures={{
+      <MetricGrid
+        metrics={{
           [rateLabel]: formatNumber(status.operationsPerSecond, true),
           'Cache hits': cacheHitPct === undefined ? undefined : formatPercent(cacheHitPct),
           Running: formatOptional(status.runningThreadCount),
@@ -56,7 +56,7 @@ function DatabaseFigures({ status, rateLabel }: { status: DatabaseStatus; rateLa
   );
 }
 
-function DatabaseProblem({
+function DatabaseErrorView({
   error,
   client,
   onRetry,
@@ -96,7 +96,7 @@ function DatabaseCard({
   const { value, error } = usePolledReading(poller);
   const { container } = useRuntime().monitorSettings.getSettings(profileId)[kind];
   const status = error === null ? value : null;
-  const subtitle = joinFacts(
+  const subtitle = joinLabels(
     status?.version,
     container?.name,
     !value && error === null && 'Connecting…',
@@ -122,9 +122,9 @@ function DatabaseCard({
           onPress={onEdit}
         />
       </Row>
-      {status && <DatabaseFigures status={status} rateLabel={rateLabel} />}
+      {status && <DatabaseMetrics status={status} rateLabel={rateLabel} />}
       {error !== null && (
-        <DatabaseProblem error={error} client={client} onRetry={() => void poller.restart()} />
+        <DatabaseErrorView error={error} client={client} onRetry={() => void poller.restart()} />
       )}
     </Card>
   );

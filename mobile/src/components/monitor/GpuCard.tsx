@@ -25,15 +25,15 @@ import { Icon, type IconName } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
-import { Gauge, TitleRow } from './figures';
+import { Gauge, TitleRow } from './metricViews';
 
-interface GpuNote {
+interface GpuWarning {
   icon: IconName;
   tone: Tone;
   text: string;
 }
 
-const THROTTLE_NOTES: Record<ThrottleReason, GpuNote> = {
+const THROTTLE_WARNINGS: Record<ThrottleReason, GpuWarning> = {
   heat: { icon: 'thermometer', tone: 'warning', text: 'Slowed down by heat' },
   powerSupply: { icon: 'zap-off', tone: 'warning', text: 'Slowed down by the power supply' },
   hardware: {
@@ -45,8 +45,8 @@ const THROTTLE_NOTES: Record<ThrottleReason, GpuNote> = {
   clockSetting: { icon: 'sliders', tone: 'muted', text: 'Held back by a clock setting' },
 };
 
-function getNotes(gpu: Gpu): GpuNote[] {
-  const notes = gpu.throttleReasons.map((reason) => THROTTLE_NOTES[reason]);
+function getWarnings(gpu: Gpu): GpuWarning[] {
+  const notes = gpu.throttleReasons.map((reason) => THROTTLE_WARNINGS[reason]);
   if (isGpuFree(gpu)) notes.push({ icon: 'check-circle', tone: 'success', text: 'Free' });
   if (gpu.isMigEnabled) {
     notes.push({ icon: 'grid', tone: 'muted', text: 'Split with MIG, which hides utilisation' });
@@ -111,7 +111,7 @@ export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCa
               tone="vram"
               fraction={vramPercent && vramPercent / 100}
             />
-            <Row isWrapping style={styles.figures}>
+            <Row isWrapping style={styles.metrics}>
               {[memory, power].map((text, index) => (
                 <AppText key={index} variant="micro" tone="muted" isMonospace>
                   {text}
@@ -121,7 +121,7 @@ export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCa
           </Column>
         </Row>
       </Touchable>
-      {getNotes(gpu).map(({ icon, tone, text }) => (
+      {getWarnings(gpu).map(({ icon, tone, text }) => (
         <Row key={text}>
           <Icon name={icon} size={15} tone={tone} />
           <AppText variant="caption" tone={tone} style={styles.noteText}>
@@ -136,6 +136,6 @@ export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCa
 
 const useStyles = createThemedStyles((colors) => ({
   selected: { borderColor: colors.primary },
-  figures: { justifyContent: 'space-between', rowGap: 0 },
+  metrics: { justifyContent: 'space-between', rowGap: 0 },
   noteText: { flex: 1 },
 }));

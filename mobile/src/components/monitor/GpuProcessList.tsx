@@ -1,12 +1,12 @@
 import { useReading } from '../../hooks/useTelemetry';
-import { formatMemory, joinFacts } from '../../services/telemetry/formatReadings';
+import { formatMemory, joinLabels } from '../../services/telemetry/formatReadings';
 import type { GpuProcess } from '../../services/telemetry/gpu/gpu';
-import { getJobTitle } from '../../services/telemetry/jobs/visits';
+import { getJobTitle } from '../../services/jobs/jobSnapshot';
 import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Stack';
-import { JobRow } from './JobRow';
+import { JobRow } from '../jobs/JobRow';
 import type { MonitorTabProps } from './monitorTabProps';
 
 interface GpuProcessListProps extends MonitorTabProps {
@@ -47,7 +47,7 @@ export function GpuProcessList({ gpuIndex, processes, ...tabProps }: GpuProcessL
             {name ?? 'Unknown process'}
           </AppText>
           <AppText variant="micro" tone="muted" numberOfLines={1}>
-            {joinFacts(`PID ${pid ?? 'unknown'}`, memUsed !== null && formatMemory(memUsed))}
+            {joinLabels(`PID ${pid ?? 'unknown'}`, memUsed !== null && formatMemory(memUsed))}
           </AppText>
         </Column>
       ))}

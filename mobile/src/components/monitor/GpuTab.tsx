@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import { usePolledReading } from '../../hooks/useTelemetry';
-import { joinFacts } from '../../services/telemetry/formatReadings';
+import { joinLabels } from '../../services/telemetry/formatReadings';
 import { summarizeGpuModels, type GpuReport } from '../../services/telemetry/gpu/gpu';
 import { createGpuSelector, getVramPercent } from '../../services/telemetry/history/chartSeries';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CardGrid } from './CardGrid';
 import type { ChartSeries } from './ChartPlot';
-import { TitleRow } from './figures';
+import { TitleRow } from './metricViews';
 import { GpuCard } from './GpuCard';
 import { GpuProcessList } from './GpuProcessList';
 import type { MonitorTabProps } from './monitorTabProps';
@@ -37,7 +37,7 @@ function GpuCards({ profileId, telemetry, report }: MonitorTabProps & { report: 
       header={<UsageChart label="GPU chart" history={telemetry.history} series={series} />}
       footer={
         <AppText variant="micro" tone="muted">
-          {joinFacts(summarizeGpuModels(gpus), driverVersion && `driver ${driverVersion}`, tool)}
+          {joinLabels(summarizeGpuModels(gpus), driverVersion && `driver ${driverVersion}`, tool)}
         </AppText>
       }
     >

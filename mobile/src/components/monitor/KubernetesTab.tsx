@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatCount } from '../../services/formatValues';
-import { joinFacts } from '../../services/telemetry/formatReadings';
+import { joinLabels } from '../../services/telemetry/formatReadings';
 import type {
   ClusterNode,
   Deployment,
@@ -14,7 +14,7 @@ import {
 } from '../../services/telemetry/kubernetes/readCluster';
 import { Button } from '../ui/Button';
 import { MenuSheet } from '../ui/MenuSheet';
-import { StatusRow } from './figures';
+import { StatusRow } from './metricViews';
 import { GroupedList, type RowGroup } from './GroupedList';
 import type { MonitorTabProps } from './monitorTabProps';
 import { ReadingView } from './ReadingView';
@@ -29,7 +29,7 @@ function renderNode({ name, status, isCordoned, gpuCount, gpuProduct }: ClusterN
       name={name}
       status={status}
       tone={status === 'Ready' ? 'success' : 'error'}
-      lines={[joinFacts(gpuText, gpuProduct, isCordoned && 'cordoned')]}
+      lines={[joinLabels(gpuText, gpuProduct, isCordoned && 'cordoned')]}
     />
   );
 }
@@ -48,8 +48,8 @@ function renderDeployment({ name, namespace, readyCount, desiredCount }: Deploym
 
 function renderPod(pod: Pod) {
   const { name, namespace, status, nodeName, gpuCount, restartCount } = pod;
-  const problemTone = TRANSITIONAL_STATUS.test(status) ? 'warning' : 'error';
-  const facts = joinFacts(
+  const failureTone = TRANSITIONAL_STATUS.test(status) ? 'warning' : 'error';
+  const labels = joinLabels(
     namespace,
     nodeName,
     `${pod.readyCount}/${pod.containerCount} ready`,
@@ -60,8 +60,8 @@ function renderPod(pod: Pod) {
     <StatusRow
       name={name}
       status={status}
-      tone={isPodHealthy(pod) ? 'success' : problemTone}
-      lines={[facts, pod.message]}
+      tone={isPodHealthy(pod) ? 'success' : failureTone}
+      lines={[labels, pod.message]}
     />
   );
 }
@@ -86,14 +86,14 @@ function createGroups({ nodes, deployments, pods }: Cluster, namespace: string):
       })),
     };
   }
-  const problemsFirst = pods && [
+  const failingPodsFirst = pods && [
     ...pods.filter((pod) => !isPodHealthy(pod)),
     ...pods.filter(isPodHealthy),
   ];
   return [
     createGroup('Nodes', nodes, renderNode),
     createGroup('Deployments', deployments, renderDeployment),
-    createGroup('Pods', problemsFirst, renderPod),
+    createGroup('Pods', failingPodsFirst, renderPod),
   ];
 }
 

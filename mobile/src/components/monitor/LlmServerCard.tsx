@@ -1,5 +1,5 @@
 import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
-import { formatPercent, formatQuantity, joinFacts } from '../../services/telemetry/formatReadings';
+import { formatPercent, formatQuantity, joinLabels } from '../../services/telemetry/formatReadings';
 import { LLM_KINDS } from '../../services/telemetry/llm/llmKinds';
 import type { LlmMetrics } from '../../services/telemetry/llm/llmMetrics';
 import type { LlmHealth, LlmServer } from '../../services/telemetry/llm/readLlmServer';
@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
-import { FigureGrid, StatusLabel, TitleRow, UsageRow } from './figures';
+import { MetricGrid, StatusLabel, TitleRow, UsageRow } from './metricViews';
 
 const MAX_SHOWN_MODEL_COUNT = 20;
 
@@ -25,7 +25,7 @@ export function getLlmServerName({ kind }: LlmServer): string {
   return kind ? LLM_KINDS[kind].label : 'LLM server';
 }
 
-function getAdvice({ health, error, kind, metrics, models }: LlmServer): string | null {
+function getHint({ health, error, kind, metrics, models }: LlmServer): string | null {
   if (error !== null) return describeTelemetryError(error).message;
   if (health === 'down') return 'Its process or container has stopped.';
   if (health === 'notReady') return 'It is loading a model, or its engine has failed.';
@@ -37,31 +37,31 @@ function getAdvice({ health, error, kind, metrics, models }: LlmServer): string 
   return null;
 }
 
-function formatFigures(metrics: LlmMetrics): Record<string, string | undefined> {
-  const formatFigure = (value: number | null | undefined, unit = '', hasFraction = false) =>
+function formatMetrics(metrics: LlmMetrics): Record<string, string | undefined> {
+  const formatMetric = (value: number | null | undefined, unit = '', hasFraction = false) =>
     value === undefined ? undefined : formatQuantity(value, unit, hasFraction);
   return {
-    'Output tok/s': formatFigure(metrics.outputTokensPerSecond, '', true),
-    'Prompt tok/s': formatFigure(metrics.promptTokensPerSecond, '', true),
-    'First token': formatFigure(metrics.firstTokenMs, ' ms'),
-    'Requests/s': formatFigure(metrics.requestsPerSecond, '', true),
-    Running: formatFigure(metrics.runningCount),
-    Queued: formatFigure(metrics.queuedCount),
-    Failed: formatFigure(metrics.failureCount),
+    'Output tok/s': formatMetric(metrics.outputTokensPerSecond, '', true),
+    'Prompt tok/s': formatMetric(metrics.promptTokensPerSecond, '', true),
+    'First token': formatMetric(metrics.firstTokenMs, ' ms'),
+    'Requests/s': formatMetric(metrics.requestsPerSecond, '', true),
+    Running: formatMetric(metrics.runningCount),
+    Queued: formatMetric(metrics.queuedCount),
+    Failed: formatMetric(metrics.failureCount),
   };
 }
 
 export function LlmServerCard({ server, onShowMenu }: { server: LlmServer; onShowMenu(): void }) {
   const { port, containerName, health, models, metrics } = server;
-  const advice = getAdvice(server);
-  const figures = metrics && formatFigures(metrics);
+  const hint = getHint(server);
+  const metricTexts = metrics && formatMetrics(metrics);
   return (
     <Card>
       <Row gap="xs">
         <Column isFlexible>
           <TitleRow title={getLlmServerName(server)} />
           <AppText variant="micro" tone="muted" isMonospace numberOfLines={1}>
-            {joinFacts(`:${port}`, containerName)}
+            {joinLabels(`:${port}`, containerName)}
           </AppText>
         </Column>
         <StatusLabel {...HEALTH_LABELS[health]} />
@@ -92,7 +92,9 @@ export function LlmServerCard({ server, onShowMenu }: { server: LlmServer; onSho
           and {models.length - MAX_SHOWN_MODEL_COUNT} more
         </AppText>
       )}
-      {figures && Object.values(figures).some(Boolean) && <FigureGrid figures={figures} />}
+      {metricTexts && Object.values(metricTexts).some(Boolean) && (
+        <MetricGrid metrics={metricTexts} />
+      )}
       {metrics?.kvCachePct !== undefined && (
         <UsageRow
           label="KV cache"
@@ -101,9 +103,9 @@ export function LlmServerCard({ server, onShowMenu }: { server: LlmServer; onSho
           percent={metrics.kvCachePct}
         />
       )}
-      {advice !== null && (
+      {hint !== null && (
         <AppText variant="caption" tone="muted">
-          {advice}
+          {hint}
         </AppText>
       )}
     </Card>

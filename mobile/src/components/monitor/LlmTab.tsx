@@ -66,7 +66,7 @@ export function LlmTab({ profileId, telemetry }: MonitorTabProps) {
 
   async function removeServer({ port }: LlmServer) {
     await monitorSettings.removeLlmPort(profileId, port);
-    telemetry.forgetLlmServer(port);
+    telemetry.clearLlmServerState(port);
     await telemetry.llmServers.refresh();
   }
 

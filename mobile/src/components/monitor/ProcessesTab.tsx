@@ -51,7 +51,7 @@ function ProcessItem({ row, onPress }: { row: ProcessRow; onPress(): void }) {
           {user} · PID {pid}
         </AppText>
       </Column>
-      <Column style={styles.figures}>
+      <Column style={styles.metrics}>
         <AppText variant="caption" isMonospace isBold tone={row.cpuPct ? 'primary' : 'muted'}>
           {cpu}
         </AppText>
@@ -165,6 +165,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  figures: { alignItems: 'flex-end' },
+  metrics: { alignItems: 'flex-end' },
   count: { padding: space.lg, textAlign: 'center' },
 }));

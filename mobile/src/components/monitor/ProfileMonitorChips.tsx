@@ -6,7 +6,7 @@ import { formatNumber } from '../../services/telemetry/formatReadings';
 import { summarizeGpuModels } from '../../services/telemetry/gpu/gpu';
 import { Chip } from '../ui/Chip';
 import { getLlmServerName } from './LlmServerCard';
-import { SnapshotAge } from './SnapshotAge';
+import { SnapshotAge } from '../freeGpus/SnapshotAge';
 
 export function ProfileMonitorChips({ profileId }: { profileId: string }) {
   const telemetry = useTelemetry(profileId);

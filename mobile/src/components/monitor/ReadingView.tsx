@@ -24,7 +24,7 @@ function isTransientError(error: unknown): boolean {
   return TRANSIENT_CODES.has(getErrorCode(error) ?? '');
 }
 
-export function ProblemView({ error, onRetry }: { error: unknown; onRetry(): void }) {
+export function ReadingErrorView({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { title, message, detail } = describeTelemetryError(error);
   return (
     <StateView icon="alert-triangle" tone="warning" title={title} message={message}>
@@ -106,7 +106,7 @@ export function ReadingView<Value>({
   if (missingTool && getErrorCode(error) === 'toolNotFound') {
     return <StateView {...missingTool} tone="muted" title={describeTelemetryError(error).title} />;
   }
-  return <ProblemView error={error} onRetry={() => void poller.refresh()} />;
+  return <ReadingErrorView error={error} onRetry={() => void poller.refresh()} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { ChartPlot, PLOT_HEIGHT, type ChartSeries } from './ChartPlot';
-import { Dot } from './figures';
+import { Dot } from './metricViews';
 
 const MIN_DURATION_MS = 60_000;
 const RANGES = [

@@ -17,7 +17,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
-import { FactRow, Gauge, TitleRow, UsageRow } from './figures';
+import { PropertyRow, Gauge, TitleRow, UsageRow } from './metricViews';
 
 interface TelemetryProps {
   telemetry: ServerTelemetry;
@@ -35,7 +35,7 @@ function Note({ text }: { text: string }) {
 }
 
 /** Says why a card has no current value. */
-function ReadingNote({ reading, subject }: { reading: Reading<unknown>; subject: string }) {
+function ReadingCaption({ reading, subject }: { reading: Reading<unknown>; subject: string }) {
   if (reading.error === null) return reading.value === null ? <Note text="Reading…" /> : null;
   return (
     <AppText variant="caption" tone="warning">
@@ -58,8 +58,8 @@ export function CpuCard({ telemetry, sample }: TelemetryProps & SampleProps) {
         <Gauge label="CPU" percent={sample.cpuPct} />
         <Column isFlexible>
           <TitleRow title="CPU" note={quota ? `limit of ${coreText}` : coreText} />
-          <FactRow label="Load" value={loadText} />
-          <FactRow label="Uptime" value={formatDuration(sample.uptimeSeconds)} />
+          <PropertyRow label="Load" value={loadText} />
+          <PropertyRow label="Uptime" value={formatDuration(sample.uptimeSeconds)} />
         </Column>
       </Row>
       {cores.length > 1 && (
@@ -87,7 +87,7 @@ export function MemoryCard({ sample }: SampleProps) {
         percent={getPercent(memUsed, memTotal)}
       />
       {swapTotal === 0 ? (
-        <FactRow label="Swap" value="off" />
+        <PropertyRow label="Swap" value="off" />
       ) : (
         <UsageRow
           label="Swap"
@@ -122,8 +122,8 @@ export function DisksCard({ telemetry }: TelemetryProps) {
         />
       ))}
       {local.value !== null && disks.length === 0 && <Note text="No writable disk is mounted." />}
-      <ReadingNote reading={local} subject="Local disks" />
-      {network.error !== null && <ReadingNote reading={network} subject="Network mounts" />}
+      <ReadingCaption reading={local} subject="Local disks" />
+      {network.error !== null && <ReadingCaption reading={network} subject="Network mounts" />}
     </Card>
   );
 }
@@ -138,14 +138,14 @@ export function NetworkCard({ telemetry }: TelemetryProps) {
     <Card>
       <TitleRow title="Network" />
       {activity.value?.interfaces.map(({ name, receivedPerSecond, sentPerSecond }) => (
-        <FactRow
+        <PropertyRow
           key={name}
           label={name}
           value={`↓ ${formatRate(receivedPerSecond)}  ↑ ${formatRate(sentPerSecond)}`}
         />
       ))}
       {activity.value?.interfaces.length === 0 && <Note text="No interface has carried traffic." />}
-      <ReadingNote reading={activity} subject="Network" />
+      <ReadingCaption reading={activity} subject="Network" />
     </Card>
   );
 }
@@ -156,7 +156,7 @@ export function SensorsCard({ sample }: SampleProps) {
     <Card>
       <TitleRow title="Temperatures" />
       {sensors.map(([label, temperature]) => (
-        <FactRow key={label} label={label} value={formatQuantity(temperature, ' °C')} />
+        <PropertyRow key={label} label={label} value={formatQuantity(temperature, ' °C')} />
       ))}
       {sensors.length === 0 && <Note text="This server exposes no thermal sensors." />}
     </Card>
@@ -170,11 +170,11 @@ export function UsersCard({ telemetry }: TelemetryProps) {
     <Card>
       <TitleRow title="Logged-in users" />
       {users?.map(({ name, sessionCount }) => (
-        <FactRow key={name} label={name} value={formatCount(sessionCount, 'session')} />
+        <PropertyRow key={name} label={name} value={formatCount(sessionCount, 'session')} />
       ))}
       {users?.length === 0 && <Note text="No login is recorded." />}
       {users === null && <Note text="who: tool not found on server" />}
-      <ReadingNote reading={activity} subject="Users" />
+      <ReadingCaption reading={activity} subject="Users" />
     </Card>
   );
 }

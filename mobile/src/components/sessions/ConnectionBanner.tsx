@@ -39,7 +39,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
   const { tone, label } = STATUS_APPEARANCE[status];
   const isConnecting = isConnectionStep(status);
   const description = error && describeConnectionError(error, profileId);
-  const restingTitle = status === 'error' && description ? description.title : 'Disconnected';
+  const inactiveTitle = status === 'error' && description ? description.title : 'Disconnected';
   const detail = isRetryScheduled
     ? `${description?.title}. Retrying automatically.`
     : description?.message;
@@ -57,7 +57,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
       />
       <Column isFlexible style={styles.text}>
         <AppText variant="caption" isBold>
-          {isConnected ? 'Reconnected' : isConnecting ? `${label}…` : restingTitle}
+          {isConnected ? 'Reconnected' : isConnecting ? `${label}…` : inactiveTitle}
         </AppText>
         {detail !== undefined && <AppText variant="micro">{detail}</AppText>}
         {isConnecting && banner !== '' && <LinkedText text={banner} />}

@@ -8,7 +8,7 @@ import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { ServerProfile } from '../../types/profile';
 import { CredentialChips } from '../keys/CredentialChips';
-import { ProfileGpuCells } from '../monitor/ProfileGpuCells';
+import { ProfileGpuCells } from '../freeGpus/ProfileGpuCells';
 import { ProfileMonitorChips } from '../monitor/ProfileMonitorChips';
 import { OpenPanesChip } from '../terminal/OpenPanesChip';
 import { AppText } from '../ui/AppText';

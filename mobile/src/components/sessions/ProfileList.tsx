@@ -7,7 +7,7 @@ import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
 import { useProfile, useProfiles } from '../../hooks/useRecord';
 import { filterProfiles } from '../../services/profiles/filterProfiles';
 import { space } from '../../theme/tokens';
-import { FreeGpuSummary } from '../monitor/FreeGpuSummary';
+import { FreeGpuSummary } from '../freeGpus/FreeGpuSummary';
 import { SyncPendingNotice } from '../sync/SyncPendingNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useSessionState } from '../../hooks/useSession';
 import type { ServerProfile } from '../../types/profile';
-import { SinceLastVisitCard } from '../monitor/SinceLastVisitCard';
+import { JobChangesCard } from '../jobs/JobChangesCard';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConnectionProgress } from './ConnectionProgress';
 
@@ -19,7 +19,7 @@ export function ServerContent({
   return (
     <>
       <ConnectionBanner profileId={profile.id} />
-      <SinceLastVisitCard profileId={profile.id} />
+      <JobChangesCard profileId={profile.id} />
       {children}
     </>
   );

@@ -13,12 +13,12 @@ import { Touchable } from '../ui/Touchable';
 
 export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onToggle(): void }) {
   const { host, isSelected, duplicateNote, key } = entry;
-  const isSelectable = host.problem === null && duplicateNote === null;
+  const isSelectable = host.failure === null && duplicateNote === null;
   const jumpAliases = host.jumpHost ? getHops(host.jumpHost).map(({ alias }) => alias) : [];
   const [identityFile] = host.identityFiles;
-  const note = host.problem ?? duplicateNote ?? host.caution;
+  const note = host.failure ?? duplicateNote ?? host.caution;
   const checkIcon = isSelected ? 'check-square' : 'square';
-  const statusIcon = host.problem ? 'slash' : 'check';
+  const statusIcon = host.failure ? 'slash' : 'check';
 
   const content = (
     <Card style={styles.card}>
@@ -27,7 +27,7 @@ export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onTogg
         <AppText isBold numberOfLines={1}>
           {host.alias}
         </AppText>
-        {host.problem === null && (
+        {host.failure === null && (
           <AppText variant="caption" tone="muted" isMonospace numberOfLines={1}>
             {host.username ? formatLogin(host) : formatHostAndPort(host)}
           </AppText>

@@ -81,7 +81,7 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
 
   const columnCount = Math.floor((width - 2 * space.xs) / MIN_TOUCH_SIZE);
   // The narrowest phones fit seven keys in a row, so the tool keys move behind Fn.
-  const hasRoomForTools = columnCount >= typingKeys.length;
+  const hasToolColumns = columnCount >= typingKeys.length;
   const keys: KeyDefinition[] = [
     ...typingKeys,
     {
@@ -89,7 +89,7 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
       isSelected: accessory === 'tmux',
       onPress: () => group.toggleAccessory('tmux'),
     },
-    ...(hasRoomForTools ? toolKeys : []),
+    ...(hasToolColumns ? toolKeys : []),
     {
       label: 'More keys',
       caption: 'Fn',
@@ -99,7 +99,7 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
     ...arrowKeys,
   ];
   const extraKeys: KeyDefinition[] = [
-    ...(hasRoomForTools ? [] : toolKeys),
+    ...(hasToolColumns ? [] : toolKeys),
     { label: 'Paste', icon: 'clipboard', onPress: () => pane.pasteClipboard() },
     createKey('Home'),
     createKey('End'),

@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
 const ACCESSIBILITY_STEP = 0.1;
-const GRIP_THICKNESS = 5;
+const HANDLE_THICKNESS = 5;
 
 interface PaneDividerProps {
   divider: Divider;
@@ -41,7 +41,7 @@ export function PaneDivider({ divider: { direction, ratio, frame }, onResize }: 
   // Between stacked panes the target lies above the boundary, clear of the lower header's buttons.
   const top = isRow
     ? frame.top + (frame.height - MIN_TOUCH_SIZE) / 2
-    : frame.top + frame.height * ratio - MIN_TOUCH_SIZE + GRIP_THICKNESS / 2;
+    : frame.top + frame.height * ratio - MIN_TOUCH_SIZE + HANDLE_THICKNESS / 2;
   return (
     <GestureDetector gesture={dragGesture}>
       <View
@@ -72,6 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   grip: { borderRadius: radius.pill, backgroundColor: colors.muted },
-  verticalGrip: { width: GRIP_THICKNESS, height: 36 },
-  horizontalGrip: { width: 36, height: GRIP_THICKNESS, marginTop: 'auto' },
+  verticalGrip: { width: HANDLE_THICKNESS, height: 36 },
+  horizontalGrip: { width: 36, height: HANDLE_THICKNESS, marginTop: 'auto' },
 }));

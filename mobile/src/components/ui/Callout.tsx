@@ -20,7 +20,7 @@ interface CalloutProps {
 /** An inline notice, warning or error. */
 export function Callout({ message, title, tone = 'primary', icon, children }: CalloutProps) {
   const color = useTheme().colors[tone];
-  const isProblem = tone === 'warning' || tone === 'error';
+  const isAlert = tone === 'warning' || tone === 'error';
   return (
     <Row
       gap="md"
@@ -30,7 +30,7 @@ export function Callout({ message, title, tone = 'primary', icon, children }: Ca
         { borderColor: applyOpacity(color, 0.35), backgroundColor: applyOpacity(color, 0.08) },
       ]}
     >
-      <Icon name={icon ?? (isProblem ? 'alert-triangle' : 'info')} size={18} tone={tone} />
+      <Icon name={icon ?? (isAlert ? 'alert-triangle' : 'info')} size={18} tone={tone} />
       <Column gap="xs" isFlexible>
         {title !== undefined && <AppText isBold>{title}</AppText>}
         <AppText variant="caption">{message}</AppText>

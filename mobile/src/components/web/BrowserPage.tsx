@@ -11,7 +11,7 @@ import { decideNavigation, parseWebLink } from '../../services/discovery/links';
 import { describeForwardError, formatEndpoint } from '../../services/forwards/describeForward';
 import type { ServerWeb } from '../../store/webStores';
 import { createThemedStyles } from '../../theme/useTheme';
-import type { BrowserNavigation, BrowserViewHandle } from '../../types/webAdapters';
+import type { BrowserNavigation, BrowserViewHandle } from '../../types/forwardAdapters';
 import type { PageRequest } from '../../types/webBrowser';
 import { LinkMenu } from '../terminal/LinkMenu';
 import { Button } from '../ui/Button';

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import type { BrowserNavigation, BrowserViewHandle } from '../../types/webAdapters';
+import type { BrowserNavigation, BrowserViewHandle } from '../../types/forwardAdapters';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';

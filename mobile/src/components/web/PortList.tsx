@@ -17,10 +17,10 @@ const DETECTION_TEXT =
 interface PortListProps {
   profileId: string;
   /** Says why the server's ports cannot be read. */
-  scanProblem?: ReactElement;
+  scanErrorView?: ReactElement;
 }
 
-export function PortList({ profileId, scanProblem }: PortListProps) {
+export function PortList({ profileId, scanErrorView }: PortListProps) {
   const { web, prompts, notices } = useRuntime();
   const { services, otherPorts } = useListedPorts(profileId);
   const openPage = useOpenPage();
@@ -46,7 +46,7 @@ export function PortList({ profileId, scanProblem }: PortListProps) {
   const openButton = (
     <Button label="Open a port" icon="external-link" variant="secondary" onPress={openTypedPort} />
   );
-  if (services.length + otherPorts.length === 0 && !scanProblem) {
+  if (services.length + otherPorts.length === 0 && !scanErrorView) {
     return (
       <StateView icon="globe" title="No web services yet" message={DETECTION_TEXT}>
         {openButton}
@@ -66,7 +66,7 @@ export function PortList({ profileId, scanProblem }: PortListProps) {
       note: 'The app connects to these only when you ask.',
       data: otherPorts,
     },
-  ].filter(({ data }, index) => data.length > 0 || (index === 0 && !scanProblem));
+  ].filter(({ data }, index) => data.length > 0 || (index === 0 && !scanErrorView));
 
   return (
     <SectionList
@@ -74,7 +74,7 @@ export function PortList({ profileId, scanProblem }: PortListProps) {
       keyExtractor={({ port }) => String(port)}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={scanProblem}
+      ListHeaderComponent={scanErrorView}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={openButton}
       ListFooterComponentStyle={styles.header}
@@ -91,7 +91,7 @@ export function PortList({ profileId, scanProblem }: PortListProps) {
       renderItem={({ item }) => (
         <PortRow
           entry={item}
-          isScanned={!scanProblem}
+          isScanned={!scanErrorView}
           onOpen={() => void openEntry(item)}
           onPinChange={(isPinned) =>
             web.setPortPinned(profileId, item.port, isPinned).catch(notices.showError)

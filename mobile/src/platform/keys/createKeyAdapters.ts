@@ -1,8 +1,8 @@
 import type { KeyAdapters } from '../../types/keyAdapters';
 import { createTextFileExchange } from './createTextFileExchange';
-import { deviceBiometrics } from './deviceBiometrics';
+import { deviceBiometrics } from '../appLock/deviceBiometrics';
 import { privateKeyFiles } from './privateKeyFiles';
-import { setAppSwitcherPrivacy } from './setAppSwitcherPrivacy';
+import { setAppSwitcherPrivacy } from '../appLock/setAppSwitcherPrivacy';
 import { sshKeyCodec } from './sshKeyCodec';
 
 export function createKeyAdapters(): KeyAdapters {

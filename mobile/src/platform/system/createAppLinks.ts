@@ -1,7 +1,7 @@
 import * as QuickActions from 'expo-quick-actions';
 import { Linking, Platform } from 'react-native';
 
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import type { AppLinks } from '../../types/systemAdapters';
 import { loadAppIntents } from './optionalModules';
 import { runOptionalFeature } from './runOptionalFeature';

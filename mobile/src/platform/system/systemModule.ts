@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule, type NativeModule } from 'expo';
 
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import type { BackgroundActivity, KeyBinding, WindowEvent } from '../../types/systemAdapters';
 
 type SystemEvents = {

@@ -32,12 +32,12 @@ export class RuleEvaluator {
     if (time - this.lastSampleTime > MAX_SAMPLE_SPACING_MS) this.restartDurations();
     this.lastSampleTime = time;
 
-    const crossings = observations.flatMap(({ subject, value }) =>
+    const violations = observations.flatMap(({ subject, value }) =>
       value !== null && (firesBelowThreshold ? value < threshold : value > threshold)
         ? { subject, value, since: this.crossedSince.get(subject) ?? time }
         : [],
     );
-    this.crossedSince = new Map(crossings.map(({ subject, since }) => [subject, since]));
+    this.crossedSince = new Map(violations.map(({ subject, since }) => [subject, since]));
 
     const { activeSubjects } = this;
     if (activeSubjects) {
@@ -50,10 +50,10 @@ export class RuleEvaluator {
       return this.activeSubjects ? null : { kind: 'cleared' };
     }
 
-    const dueCrossings = crossings.filter(({ since }) => time - since >= durationSec * 1000);
-    if (dueCrossings.length === 0) return null;
-    const subjects = dueCrossings.map(({ subject }) => subject);
-    const values = dueCrossings.map(({ value }) => value);
+    const expiredViolations = violations.filter(({ since }) => time - since >= durationSec * 1000);
+    if (expiredViolations.length === 0) return null;
+    const subjects = expiredViolations.map(({ subject }) => subject);
+    const values = expiredViolations.map(({ value }) => value);
     this.activeSubjects = new Set(subjects);
     const value = firesBelowThreshold ? Math.min(...values) : Math.max(...values);
     return { kind: 'fired', subjects, value };

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import { DISCOVERY_INTERVAL_MS, type ServerTelemetry } from '../telemetry/createServerTelemetry';
 import type { ServerPoller } from '../telemetry/engine/probeContext';
 import type { Gpu } from '../telemetry/gpu/gpu';

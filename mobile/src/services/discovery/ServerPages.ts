@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { CodedError } from '../../types/errors';
-import { LOOPBACK_ADDRESS } from '../../types/webAdapters';
+import { LOOPBACK_ADDRESS } from '../../types/forwardAdapters';
 import type { PageRequest } from '../../types/webBrowser';
 import type { ServiceTunnels } from '../forwards/ServiceTunnels';
 import type { TelemetryEngine } from '../telemetry/TelemetryEngine';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import { DISCOVERY_INTERVAL_MS, type ServerTelemetry } from '../telemetry/createServerTelemetry';
 import type { ProbeContext, ServerPoller } from '../telemetry/engine/probeContext';
 import { FIRST_EPHEMERAL_PORT, identifyPorts, type ServerPort } from './identifyPorts';

@@ -68,7 +68,7 @@ export class StagingArea {
       await fileSystem.renameEntry(temporaryPath, destinationPath);
     } finally {
       this.activePaths.delete(backup.path);
-      await this.settleFile(backup);
+      await this.resolveTemporaryFile(backup);
     }
   }
 
@@ -77,10 +77,10 @@ export class StagingArea {
     const abandonedFiles = this.journal
       .listFiles()
       .filter(({ path }) => !this.activePaths.has(path));
-    await Promise.all(abandonedFiles.map((file) => this.settleFile(file)));
+    await Promise.all(abandonedFiles.map((file) => this.resolveTemporaryFile(file)));
   }
 
-  private async settleFile({ path, originalPath }: TemporaryFile): Promise<void> {
+  private async resolveTemporaryFile({ path, originalPath }: TemporaryFile): Promise<void> {
     const { fileSystem } = this;
     try {
       const isRestored =

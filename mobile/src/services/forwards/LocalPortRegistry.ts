@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { CodedError, getErrorCode } from '../../types/errors';
 import { portSchema } from '../../types/profile';
 import type { ByteStream } from '../../types/stream';
-import type { TcpListener, TcpSockets } from '../../types/webAdapters';
+import type { TcpListener, TcpSockets } from '../../types/forwardAdapters';
 import type { PersistedValue } from '../storage/PersistedValue';
 import type { RecordRegistry } from '../storage/RecordRegistry';
 
@@ -55,11 +55,11 @@ export class LocalPortRegistry {
     });
   }
 
-  retirePorts(isRetired: (owner: string) => boolean): Promise<void> {
+  releasePorts(isReleased: (owner: string) => boolean): Promise<void> {
     return this.record.updateValue((assignments) =>
       assignments.map(({ port, owner }) => ({
         port,
-        owner: owner === null || isRetired(owner) ? null : owner,
+        owner: owner === null || isReleased(owner) ? null : owner,
       })),
     );
   }
@@ -71,7 +71,7 @@ export class LocalPortRegistry {
     for (let offset = startOffset; offset < startOffset + PORT_COUNT; offset += 1) {
       const port = FIRST_PORT + (offset % PORT_COUNT);
       if (usedPorts.has(port)) continue;
-      await this.retirePorts((candidate) => candidate === owner);
+      await this.releasePorts((candidate) => candidate === owner);
       await this.record.updateValue((assignments) => [...assignments, { port, owner }]);
       return port;
     }

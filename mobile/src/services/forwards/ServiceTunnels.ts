@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import type { ByteStream } from '../../types/stream';
-import type { TcpListener } from '../../types/webAdapters';
+import type { TcpListener } from '../../types/forwardAdapters';
 import type { ServiceTarget } from '../../types/webBrowser';
 import type { ServerSession } from '../sessions/ServerSession';
 import { Tunnel } from './Tunnel';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import { getErrorCode } from '../../types/errors';
 import type { PortForward } from '../../types/portForward';
 import type { SshConnection } from '../../types/ssh';
@@ -51,8 +51,8 @@ export class StartedForwards {
     const route = createForwardRoute(forward, connection, this.dependencies);
     void tunnel.openListener(route);
     const timer = setInterval(() => {
-      const isPortHeld = getErrorCode(tunnel.store.getState().error) === 'remotePortInUse';
-      if (isPortHeld) void tunnel.openListener(route);
+      const isPortInUse = getErrorCode(tunnel.store.getState().error) === 'remotePortInUse';
+      if (isPortInUse) void tunnel.openListener(route);
     }, REMOTE_RETRY_DELAY_MS);
     return () => {
       clearInterval(timer);

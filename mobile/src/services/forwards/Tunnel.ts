@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getErrorCode } from '../../types/errors';
 import type { ByteStream } from '../../types/stream';
-import type { TcpListener } from '../../types/webAdapters';
+import type { TcpListener } from '../../types/forwardAdapters';
 import { joinStreams } from './joinStreams';
 import { StreamReader } from './StreamReader';
 

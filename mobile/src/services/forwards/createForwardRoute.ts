@@ -2,7 +2,7 @@ import { CodedError, getErrorCode } from '../../types/errors';
 import type { PortForward } from '../../types/portForward';
 import type { RemoteListener, SshConnection } from '../../types/ssh';
 import type { ByteStream } from '../../types/stream';
-import type { TcpSockets } from '../../types/webAdapters';
+import type { TcpSockets } from '../../types/forwardAdapters';
 import { isLoopbackHost } from '../discovery/links';
 import { negotiateSocks } from './negotiateSocks';
 import type { TunnelRoute } from './Tunnel';

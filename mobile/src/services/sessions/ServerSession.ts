@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import { CodedError } from '../../types/errors';
 import type { ServerProfile } from '../../types/profile';
 import type { SshConnection } from '../../types/ssh';
@@ -73,7 +73,7 @@ export class ServerSession {
   /** Cancels an attempt or closes the connection, and stops automatic retries. */
   disconnect(): void {
     this.canReconnectUnattended = false;
-    this.endConnection({ status: this.getRestingStatus(), error: null });
+    this.endConnection({ status: this.getInactiveStatus(), error: null });
   }
 
   /** Throws `connectionLost` unless connected. */
@@ -188,7 +188,7 @@ export class ServerSession {
     abortController?.abort();
   }
 
-  private getRestingStatus(): SessionStatus {
+  private getInactiveStatus(): SessionStatus {
     return this.store.getState().hasConnected ? 'disconnected' : 'idle';
   }
 }

@@ -14,7 +14,7 @@ export interface ConfigHost {
   /** The hop before this host, which has its own `jumpHost`. */
   jumpHost: ConfigHost | null;
   /** Why the host cannot be imported, in the user's words. */
-  problem: string | null;
+  failure: string | null;
   /** Why the host's route may differ from the one that ssh takes, in the user's words. */
   caution: string | null;
 }
@@ -59,7 +59,7 @@ function applyLine(settings: HostSettings, line: ConfigLine, header: ConfigLine 
   }
 }
 
-function findProblem({ lines }: HostSettings, host: string, port: string): string | null {
+function findValidationError({ lines }: HostSettings, host: string, port: string): string | null {
   const invalidLine = Object.values(lines).find(
     (line) =>
       line.hasUnclosedQuote ||
@@ -112,17 +112,17 @@ export class HostResolver {
       username,
       identityFiles: [...new Set(identityFiles)],
       jumpHost: null,
-      problem: findProblem(settings, host, port),
+      failure: findValidationError(settings, host, port),
       caution: route.length > 0 ? null : settings.caution,
     };
-    if (resolved.problem) return resolved;
-    if (hopCount > MAX_HOP_COUNT) return { ...resolved, problem: 'Its jump hosts form a loop.' };
+    if (resolved.failure) return resolved;
+    if (hopCount > MAX_HOP_COUNT) return { ...resolved, failure: 'Its jump hosts form a loop.' };
 
     const hops = route.length > 0 || !proxy ? route : parseProxyLine(proxy);
     if (!hops) {
       return {
         ...resolved,
-        problem: `It needs the proxy on line ${proxy?.lineNumber}, which a phone cannot run.`,
+        failure: `It needs the proxy on line ${proxy?.lineNumber}, which a phone cannot run.`,
       };
     }
     const lastHop = hops.at(-1);
@@ -137,7 +137,7 @@ export class HostResolver {
     return {
       ...resolved,
       jumpHost,
-      problem: jumpHost.problem,
+      failure: jumpHost.failure,
       caution: resolved.caution ?? jumpHost.caution,
     };
   }

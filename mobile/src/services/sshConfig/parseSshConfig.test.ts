@@ -23,7 +23,7 @@ test.each([
   ],
 ])('reads a file with %s', (_name, text) => {
   expect(parseSshConfig(text)).toMatchObject({
-    hosts: [{ alias: 'a', host: 'gpu.example', port: 2222, username: 'ml', problem: null }],
+    hosts: [{ alias: 'a', host: 'gpu.example', port: 2222, username: 'ml', failure: null }],
     warnings: [],
   });
 });
@@ -65,7 +65,7 @@ test.each([
   'ssh -W %h:%p bastion | tee log',
 ])('refuses a host with ProxyCommand %s', (command) => {
   const { hosts, warnings } = parseSshConfig(`Host a\n ProxyCommand ${command}`);
-  expect([hosts[0].problem, ...warnings]).toEqual([
+  expect([hosts[0].failure, ...warnings]).toEqual([
     expect.stringContaining('line 2'),
     expect.stringContaining(command),
   ]);
@@ -79,7 +79,7 @@ test.each([
   ['an empty ProxyJump', 'Host a\n ProxyJump', 'Line 2'],
   ['an unknown token', 'Host a\n HostName %z.example', '%z.example'],
 ])('refuses a host with %s', (_name, text, expected) => {
-  expect(parseFirstHost(text).problem).toContain(expected);
+  expect(parseFirstHost(text).failure).toContain(expected);
 });
 
 test.each([

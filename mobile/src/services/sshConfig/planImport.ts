@@ -70,6 +70,6 @@ export function planImport(
     return profile.id;
   }
 
-  for (const host of hosts) if (host.problem === null) addProfile(host);
+  for (const host of hosts) if (host.failure === null) addProfile(host);
   return newProfiles;
 }

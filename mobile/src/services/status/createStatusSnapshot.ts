@@ -1,5 +1,5 @@
 import type { ServerProfile } from '../../types/profile';
-import type { ServerStatus, StatusFigure, StatusSnapshot } from '../../types/systemAdapters';
+import type { ServerStatus, StatusMetric, StatusSnapshot } from '../../types/systemAdapters';
 import { formatCount } from '../formatValues';
 import { isConnectionProtected } from '../keys/keyUsage';
 import { formatServerLink } from '../links/serverLinks';
@@ -15,12 +15,12 @@ function isProtected(profile: ServerProfile, profiles: ServerProfile[]): boolean
 }
 
 /** A profile is often named after its address. A host without a domain is only a name. */
-function revealsAddress({ name, host }: ServerProfile): boolean {
+function containsAddress({ name, host }: ServerProfile): boolean {
   const containsHost = /[.:]/.test(host) && name.toLowerCase().includes(host.toLowerCase());
   return containsHost || IPV4_PATTERN.test(name);
 }
 
-function createFigure(label: string, percent: number | null): StatusFigure {
+function createMetric(label: string, percent: number | null): StatusMetric {
   const fraction = Math.min(1, Math.max(0, (percent ?? 0) / 100));
   return { label, text: formatPercent(percent), fraction };
 }
@@ -32,19 +32,19 @@ function describeReading(reading: StatusReading): ServerStatus['reading'] {
   const gpuSummary = hasGpus
     ? `${freeGpuCount} of ${formatCount(gpuPercents.length, 'GPU')} free`
     : '';
-  const spokenFigures = Object.entries({ CPU: cpuPercent, memory: memoryPercent, GPU: gpuPercent })
+  const spokenMetrics = Object.entries({ CPU: cpuPercent, memory: memoryPercent, GPU: gpuPercent })
     .filter(([, percent]) => percent !== null)
     .map(([label, percent]) => `${label} ${formatPercent(percent)}`);
   return {
     updatedAt,
     figures: [
-      createFigure('CPU', cpuPercent),
-      createFigure('RAM', memoryPercent),
-      ...(hasGpus ? [createFigure('GPU', gpuPercent)] : []),
+      createMetric('CPU', cpuPercent),
+      createMetric('RAM', memoryPercent),
+      ...(hasGpus ? [createMetric('GPU', gpuPercent)] : []),
     ],
-    gpus: gpuPercents.map((percent, index) => createFigure(`GPU ${index}`, percent)),
+    gpus: gpuPercents.map((percent, index) => createMetric(`GPU ${index}`, percent)),
     gpuSummary,
-    spokenSummary: [...spokenFigures, gpuSummary].filter(Boolean).join(', '),
+    spokenSummary: [...spokenMetrics, gpuSummary].filter(Boolean).join(', '),
   };
 }
 
@@ -58,7 +58,7 @@ export function createStatusSnapshot(
       const reading = readings[profile.id];
       return {
         id: profile.id,
-        name: revealsAddress(profile) ? `Server ${index + 1}` : profile.name,
+        name: containsAddress(profile) ? `Server ${index + 1}` : profile.name,
         connectUrl: formatServerLink({ action: 'connect', server: profile.id }),
         statusUrl: formatServerLink({ action: 'status', server: profile.id }),
         ...(reading && { reading: describeReading(reading) }),

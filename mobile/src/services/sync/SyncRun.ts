@@ -40,7 +40,7 @@ export class SyncRun {
   ) {}
 
   async exchangeRecords(): Promise<void> {
-    await this.forgetMissingRecords();
+    await this.resetMissingRecordVersions();
     await this.pullChanges();
     // The second pull fetches the winner of any push that lost.
     if (await this.pushChanges()) await this.pullChanges();
@@ -67,7 +67,7 @@ export class SyncRun {
   }
 
   /** After local data was reset, the store's copy is pulled again from the start. */
-  private forgetMissingRecords(): Promise<void> {
+  private resetMissingRecordVersions(): Promise<void> {
     return this.state.updateValue((state) => {
       const localRecords = this.getLocalRecords();
       const hasMissingRecord = Object.keys(state.syncedVersions).some(

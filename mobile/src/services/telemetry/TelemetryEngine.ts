@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import { CodedError, getErrorCode } from '../../types/errors';
 import type { SshConnection } from '../../types/ssh';
 import type { ServerSession } from '../sessions/ServerSession';

@@ -13,8 +13,8 @@ import { readGpuProcessDetails, type GpuProcessDetails } from './gpu/readGpuProc
 import { readGpus } from './gpu/readGpus';
 import { MetricHistory } from './history/MetricHistory';
 import { recordHistory } from './history/recordHistory';
-import { readGpuJobs, type GpuJobs } from './jobs/readGpuJobs';
-import { readJobProgress } from './jobs/readJobProgress';
+import { readGpuJobs, type GpuJobs } from '../jobs/readGpuJobs';
+import { readJobProgress } from '../jobs/readJobProgress';
 import { readCluster } from './kubernetes/readCluster';
 import { LlmServerReader } from './llm/LlmServerReader';
 import type { LlmServer } from './llm/readLlmServer';
@@ -136,7 +136,7 @@ export function createServerTelemetry(
     },
     /** The action that is under way, such as "Stopping", by container id. */
     pendingActions: createStore<Partial<Record<string, string>>>(() => ({})),
-    forgetLlmServer: (port: number) => llmReader.forgetServer(port),
+    clearLlmServerState: (port: number) => llmReader.clearServerState(port),
     dispose: () => engine.dispose(),
   };
 }

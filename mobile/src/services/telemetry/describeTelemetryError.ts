@@ -2,14 +2,14 @@ import { getErrorCode } from '../../types/errors';
 import { describeError } from '../describeError';
 import { ToolError } from './engine/probe';
 
-export interface ProblemDescription {
+export interface TelemetryErrorDescription {
   title: string;
   message: string;
   /** What the tool on the server printed. */
   detail: string | null;
 }
 
-const PROBLEMS: Record<string, [title: string, message: string]> = {
+const ERROR_TEXTS: Record<string, [title: string, message: string]> = {
   toolNotFound: ['Tool not found on server', 'Install it on the server to see these readings.'],
   toolFailed: ['The tool reported an error', 'Run it in the terminal to find out more.'],
   malformedOutput: ['Unreadable answer', 'The tool printed something that the app cannot read.'],
@@ -54,8 +54,8 @@ const PROBLEMS: Record<string, [title: string, message: string]> = {
   notHttp: ['Not answering', 'The port sent no HTTP response.'],
 };
 
-export function describeTelemetryError(error: unknown): ProblemDescription {
-  const [title, message] = PROBLEMS[getErrorCode(error) ?? ''] ?? [
+export function describeTelemetryError(error: unknown): TelemetryErrorDescription {
+  const [title, message] = ERROR_TEXTS[getErrorCode(error) ?? ''] ?? [
     'Could not read from the server',
     describeError(error),
   ];

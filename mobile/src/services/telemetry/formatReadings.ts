@@ -43,6 +43,6 @@ export function formatMemoryUsage(usedBytes: number | null, totalBytes: number |
 }
 
 /** Joins the facts that are present with " · ". */
-export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+export function joinLabels(...labels: (string | false | null | undefined)[]): string {
+  return labels.filter(Boolean).join(' · ');
 }

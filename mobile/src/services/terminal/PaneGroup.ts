@@ -170,7 +170,7 @@ export class PaneGroup {
     return layout ? listPaneIds(layout) : [];
   }
 
-  private takeModifiers(): KeyModifiers {
+  private consumeModifiers(): KeyModifiers {
     const { modifiers } = this.store.getState();
     if (modifiers !== NO_MODIFIERS) this.store.setState({ modifiers: NO_MODIFIERS });
     return modifiers;
@@ -182,7 +182,7 @@ export class PaneGroup {
     const shell = owner.openShell(launch);
     return new TerminalPane(id, shell, {
       prompter: owner.prompter,
-      takeModifiers: () => this.takeModifiers(),
+      consumeModifiers: () => this.consumeModifiers(),
       onTouched: () => this.focusPane(id),
       onLink: (url) => this.showSheet({ kind: 'link', url }),
       onResize: owner.onResize,

@@ -102,13 +102,13 @@ export class PaneShell {
       const channel = await connection.openShell(size, getLaunchCommand(launch));
       if (connection !== this.connection) return channel.close();
       if (size !== this.size) channel.resize(this.size);
-      this.adoptChannel(channel, launch);
+      this.attachChannel(channel, launch);
     } catch (error) {
       if (connection === this.connection) this.store.setState({ status: 'failed', error });
     }
   }
 
-  private adoptChannel(channel: ShellChannel, launch: PaneLaunch): void {
+  private attachChannel(channel: ShellChannel, launch: PaneLaunch): void {
     let startupCommand = launch.kind === 'shell' ? launch.startupCommand : undefined;
     const scheduleStartupCommand = () => {
       clearTimeout(this.startupTimer);

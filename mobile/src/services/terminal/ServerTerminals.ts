@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/subscription';
 import type { Prompter } from '../../types/prompt';
 import type { SshConnection, TerminalSize } from '../../types/ssh';
 import type { ServerSession } from '../sessions/ServerSession';
@@ -28,7 +28,7 @@ export class ServerTerminals {
   readonly tmux: TmuxController;
   private connection: SshConnection | null = null;
   /** Exists before any view, so that its shell opens with the connection. The first window takes it. */
-  private unclaimedGroup: PaneGroup | null;
+  private unassignedGroup: PaneGroup | null;
   private readonly unsubscribe: Unsubscribe;
 
   constructor(
@@ -37,7 +37,7 @@ export class ServerTerminals {
   ) {
     this.tmux = new TmuxController(session, () => this.store.getState().shells);
     const firstGroup = this.createGroup();
-    this.unclaimedGroup = firstGroup;
+    this.unassignedGroup = firstGroup;
     let isFirstConnection = true;
     this.unsubscribe = session.onConnected((connection) => {
       this.setConnection(connection);
@@ -54,9 +54,9 @@ export class ServerTerminals {
     const { groups } = this.store.getState();
     const existingGroup = groups[windowId];
     if (existingGroup) return existingGroup;
-    const group = this.unclaimedGroup ?? this.createGroup();
-    if (!this.unclaimedGroup) group.splitPane('column');
-    this.unclaimedGroup = null;
+    const group = this.unassignedGroup ?? this.createGroup();
+    if (!this.unassignedGroup) group.splitPane('column');
+    this.unassignedGroup = null;
     this.store.setState({ groups: { ...groups, [windowId]: group } });
     return group;
   }

@@ -33,7 +33,7 @@ type InputPage = Pick<PaneView, 'postMessage' | 'requestFocus'>;
 export interface PaneOwner {
   prompter: Prompter;
   /** Returns the latched modifiers and releases them. */
-  takeModifiers(): KeyModifiers;
+  consumeModifiers(): KeyModifiers;
   onTouched(): void;
   onLink(url: string): void;
   onResize(size: TerminalSize): void;
@@ -98,14 +98,14 @@ export class TerminalPane {
   }
 
   pressKey(key: SpecialKey): void {
-    this.view?.postMessage({ type: 'pressKey', key, modifiers: this.owner.takeModifiers() });
+    this.view?.postMessage({ type: 'pressKey', key, modifiers: this.owner.consumeModifiers() });
   }
 
   /** Applies the latched modifiers. */
   typeText(text: string): void {
     this.view?.postMessage({
       type: 'typeText',
-      text: applyModifiers(text, this.owner.takeModifiers()),
+      text: applyModifiers(text, this.owner.consumeModifiers()),
     });
   }
 
@@ -155,7 +155,7 @@ export class TerminalPane {
         owner.onResize(message.size);
         return shell.resizePty(message.size);
       case 'keystroke':
-        return this.sendInput(applyModifiers(message.text, owner.takeModifiers()));
+        return this.sendInput(applyModifiers(message.text, owner.consumeModifiers()));
       case 'input':
         return this.sendInput(message.text);
       case 'binaryInput':

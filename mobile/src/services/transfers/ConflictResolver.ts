@@ -21,7 +21,7 @@ export function getConflictKind({
 /** Asks about one conflict at a time. "Apply to all" covers later conflicts of the same kind. */
 export class ConflictResolver {
   private readonly queue = new PQueue({ concurrency: 1 });
-  private readonly standingResolutions = new Map<string, ConflictResolution>();
+  private readonly defaultResolutions = new Map<string, ConflictResolution>();
 
   constructor(
     private readonly requestAnswer: ConflictPrompter,
@@ -31,13 +31,13 @@ export class ConflictResolver {
   resolveConflict(conflict: Conflict): Promise<ConflictResolution> {
     return this.queue.add(async () => {
       const kind = getConflictKind(conflict);
-      const standingResolution = this.standingResolutions.get(kind);
-      if (standingResolution) return standingResolution;
+      const defaultResolution = this.defaultResolutions.get(kind);
+      if (defaultResolution) return defaultResolution;
 
       throwIfCancelled(this.signal);
       const answer = await this.requestAnswer(conflict, this.signal);
       throwIfCancelled(this.signal);
-      if (answer?.isAppliedToAll) this.standingResolutions.set(kind, answer.resolution);
+      if (answer?.isAppliedToAll) this.defaultResolutions.set(kind, answer.resolution);
       return answer?.resolution ?? 'skip';
     });
   }

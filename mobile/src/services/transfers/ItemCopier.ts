@@ -53,7 +53,7 @@ export class ItemCopier {
     const copy = new StagedCopy(this.context, this.sourcePath, target.path, onProgress);
     try {
       await runStep(() => copy.copyContents(target.replaced?.mode ?? null));
-      const finalTarget = await this.claimTarget(target, async ({ path, replaced }, isRepeat) => {
+      const finalTarget = await this.createTarget(target, async ({ path, replaced }, isRepeat) => {
         // The rename may have succeeded just before the connection was lost.
         if (isRepeat && (await staging.fileSystem.getStatus(copy.temporaryPath)) === null) {
           if (await staging.fileSystem.getStatus(path)) return;
@@ -87,7 +87,7 @@ export class ItemCopier {
     }
     const entries = await runStep(() => source.listDirectory(this.sourcePath));
 
-    const target = await this.claimTarget(
+    const target = await this.createTarget(
       await this.chooseTarget(),
       async ({ path, replaced }, isRepeat) => {
         if (
@@ -124,7 +124,7 @@ export class ItemCopier {
    * Runs `createEntry` at `target`. The name can turn out to be taken, by a concurrent write or on
    * a case-insensitive disk; the user then decides again.
    */
-  private async claimTarget(
+  private async createTarget(
     target: Target | null,
     createEntry: (target: Target, isRepeat: boolean) => Promise<void>,
   ): Promise<Target | null> {
@@ -136,7 +136,7 @@ export class ItemCopier {
     } catch (error) {
       if (getErrorCode(error) !== 'alreadyExists' || target.replaced) throw error;
       const existing = (await this.readDestinationStatus(target.path)) ?? LINK_STATUS;
-      return this.claimTarget(await this.resolveConflict(target.path, existing), createEntry);
+      return this.createTarget(await this.resolveConflict(target.path, existing), createEntry);
     }
   }
 

@@ -6,11 +6,11 @@ async function countAdmittedChunksAfter(latenciesMs) {
     await requestWindow.reserveBytes(CHUNK_SIZE);
     requestWindow.releaseBytes(CHUNK_SIZE, latencyMs);
   }
-  let admittedCount = 0;
+  let resumedCount = 0;
   for (let index = 0; index < 300; index += 1)
-    void requestWindow.reserveBytes(CHUNK_SIZE).then(() => (admittedCount += 1));
+    void requestWindow.reserveBytes(CHUNK_SIZE).then(() => (resumedCount += 1));
   await Promise.resolve();
-  return admittedCount;
+  return resumedCount;
 }
 
 test('adds three chunks per reply on an idle link', async () => {

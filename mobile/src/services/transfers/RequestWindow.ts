@@ -26,7 +26,7 @@ export class RequestWindow {
   reserveBytes(byteCount: number): Promise<void> {
     return new Promise((resolve) => {
       this.waiters.push({ byteCount, resolve });
-      this.admitWaiters();
+      this.resumeWaiters();
     });
   }
 
@@ -41,7 +41,7 @@ export class RequestWindow {
         Math.max(MIN_WINDOW_SIZE, this.windowSize + change),
       );
     }
-    this.admitWaiters();
+    this.resumeWaiters();
   }
 
   /** Call when the path to the server may have changed. */
@@ -59,7 +59,7 @@ export class RequestWindow {
     return Math.max(-0.5, 1 - delayMs / TARGET_DELAY_MS);
   }
 
-  private admitWaiters(): void {
+  private resumeWaiters(): void {
     for (let waiter = this.waiters[0]; waiter; waiter = this.waiters[0]) {
       if (this.inFlightByteCount + waiter.byteCount > this.windowSize) return;
       this.inFlightByteCount += waiter.byteCount;

@@ -85,9 +85,9 @@ test('asks when two names differ only in case', async () => {
 test('writes nothing for listed names that leave the directory', async () => {
   writeFiles(remoteFiles, { '/tree/a/b': 'text', '/x': 'text' });
   const listDirectory = remoteFiles.listDirectory.bind(remoteFiles);
-  const hostileEntries = ['../x', 'a/b', '..'].map((name) => ({ name, kind: 'file', size: 4 }));
+  const unsafeEntries = ['../x', 'a/b', '..'].map((name) => ({ name, kind: 'file', size: 4 }));
   remoteFiles.listDirectory = async (path) =>
-    path === '/tree' ? hostileEntries : listDirectory(path);
+    path === '/tree' ? unsafeEntries : listDirectory(path);
   const { failures } = await transferNames(workspace, 'download', ['tree']);
   expect([localFiles.listPaths(), failures.length]).toEqual([['/tree'], 3]);
 });

@@ -16,7 +16,7 @@ interface TransferQueueOptions {
   session: ServerSession;
   stagingAreas: Record<FileSide, StagingArea>;
   requestConflictAnswer: ConflictPrompter;
-  onSettled(progress: TransferProgress): void;
+  onFinished(progress: TransferProgress): void;
 }
 
 /** The transfers of one session. They run whichever screen is open. */
@@ -109,7 +109,7 @@ export class TransferQueue {
       this.progressTimer = undefined;
     }
     const progress = this.getProgress(transfer);
-    this.options.onSettled(progress);
+    this.options.onFinished(progress);
     return progress;
   }
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../../types/adapters';
+import type { Unsubscribe } from '../../../types/subscription';
 import { CodedError } from '../../../types/errors';
 import type { ProbeRunner } from './ProbeRunner';
 

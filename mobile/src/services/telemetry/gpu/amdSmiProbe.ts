@@ -78,16 +78,16 @@ export function createAmdSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
       const staticDevices = parseOptionalDevices(staticResult);
       const processDevices = parseOptionalDevices(processResult);
       const gpus = parseOptionalDevices(metricResult).map((metrics) => {
-        const facts = staticDevices.find(({ gpu }) => gpu === metrics.gpu);
+        const staticInfo = staticDevices.find(({ gpu }) => gpu === metrics.gpu);
         const earlier = previous?.gpus.find(({ index }) => index === metrics.gpu);
         return createGpu(metrics.gpu, {
-          name: earlier?.name ?? getText(facts, 'asic.market_name') ?? 'AMD GPU',
-          busId: earlier?.busId ?? getText(facts, 'bus.bdf'),
+          name: earlier?.name ?? getText(staticInfo, 'asic.market_name') ?? 'AMD GPU',
+          busId: earlier?.busId ?? getText(staticInfo, 'bus.bdf'),
           powerLimitWatts:
             earlier?.powerLimitWatts ??
-            getNumber(facts, 'limit.ppt0.socket_power_limit') ??
-            getNumber(facts, 'limit.socket_power') ??
-            getNumber(facts, 'limit.max_power'),
+            getNumber(staticInfo, 'limit.ppt0.socket_power_limit') ??
+            getNumber(staticInfo, 'limit.socket_power') ??
+            getNumber(staticInfo, 'limit.max_power'),
           util: getNumber(metrics, 'usage.gfx_activity'),
           // Labelled MB, but counted in MiB.
           memUsed: scaleValue(getNumber(metrics, 'mem_usage.used_vram'), MEBIBYTE),
@@ -102,8 +102,8 @@ export function createAmdSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
       });
       if (gpus.every(({ util, memTotal, tempC }) => (util ?? memTotal ?? tempC) === null)) {
         // The advice about permissions precedes the JSON.
-        const [advice = ''] = metricResult.output.split(/^[[{]/m, 1);
-        throw createToolError({ ...metricResult, output: advice }, AMD_ERROR_PATTERNS);
+        const [hint = ''] = metricResult.output.split(/^[[{]/m, 1);
+        throw createToolError({ ...metricResult, output: hint }, AMD_ERROR_PATTERNS);
       }
       const driverVersion = previous?.driverVersion ?? getText(staticDevices[0], 'driver.version');
       return { tool: 'amd-smi', gpus, driverVersion, unassignedProcesses: [] };

@@ -13,7 +13,7 @@ export interface GpuProcessDetails {
   inspectedAt: number;
 }
 
-function createDeviceHolderProbe(pids: number[]): Probe<number[]> {
+function createOpenDeviceProbe(pids: number[]): Probe<number[]> {
   return {
     name: 'gpuDeviceHolders',
     commands: [
@@ -42,7 +42,7 @@ export async function readGpuProcessDetails(
   // In a container the driver reports PIDs of the host, which can match unrelated local ones.
   const localPids =
     host.isInPidNamespace && pids.length > 0
-      ? await runner.runProbe(createDeviceHolderProbe(pids))
+      ? await runner.runProbe(createOpenDeviceProbe(pids))
       : pids;
   const details =
     localPids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(localPids)) : [];

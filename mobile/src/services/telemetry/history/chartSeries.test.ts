@@ -10,10 +10,10 @@ test('keeps the highest and lowest value when it downsamples', () => {
   const property = fc.property(
     fc.array(fc.integer({ min: 0, max: 100 }), { minLength: 1, size: 'large' }),
     (values) => {
-      const keptValues = buildSegments(createSamples(values), selectCpu, 60_000)
+      const retainedValues = buildSegments(createSamples(values), selectCpu, 60_000)
         .flat()
         .map(({ value }) => value);
-      expect(keptValues).toEqual(
+      expect(retainedValues).toEqual(
         expect.arrayContaining([Math.min(...values), Math.max(...values)]),
       );
     },

@@ -103,9 +103,9 @@ function getPodStatus({ metadata, status = {} }: z.infer<typeof podSchema>): str
   const reasons = (status.containerStatuses ?? []).map(
     ({ state }) => state?.waiting?.reason ?? state?.terminated?.reason,
   );
-  const problem = reasons.find((reason) => reason && reason !== 'Completed');
+  const failure = reasons.find((reason) => reason && reason !== 'Completed');
   const phase = status.phase === 'Succeeded' ? 'Completed' : status.phase;
-  return status.reason ?? problem ?? phase ?? 'Unknown';
+  return status.reason ?? failure ?? phase ?? 'Unknown';
 }
 
 export function createNodesProbe() {

@@ -49,12 +49,12 @@ export class LlmServerReader {
     const ports = [...new Set([...this.seenEndpoints.keys(), ...addedPorts])];
     const readServer = async (port: number) => {
       const foundEndpoint = endpoints.find((endpoint) => endpoint.port === port);
-      const seenEndpoint = this.seenEndpoints.get(port);
+      const knownEndpoint = this.seenEndpoints.get(port);
       const isAdded = addedPorts.includes(port);
-      if (seenEndpoint && !foundEndpoint && !isAdded) {
+      if (knownEndpoint && !foundEndpoint && !isAdded) {
         // Whatever listens there now is unidentified, so it is not contacted.
-        const isKnown = !seenEndpoint.containerName || listing?.failures.length === 0;
-        return createLlmServer(seenEndpoint, isKnown ? 'down' : 'unknown');
+        const isKnown = !knownEndpoint.containerName || listing?.failures.length === 0;
+        return createLlmServer(knownEndpoint, isKnown ? 'down' : 'unknown');
       }
       const host = getConnectAddress(sockets.find((socket) => socket.port === port)?.address ?? '');
       return readLlmServer(
@@ -67,7 +67,7 @@ export class LlmServerReader {
     return Promise.all(ports.sort((first, second) => first - second).map(readServer));
   }
 
-  forgetServer(port: number): void {
+  clearServerState(port: number): void {
     this.seenEndpoints.delete(port);
   }
 

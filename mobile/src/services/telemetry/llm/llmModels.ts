@@ -59,11 +59,11 @@ export function parseOllamaModels(installedBody: string, loadedBody: string): Ll
     ({ name }) => !loadedModels.some((model) => model.name === name),
   );
   return [...loadedModels, ...otherModels].map(({ name, size, size_vram, details }, index) => {
-    const facts = [details?.parameter_size, details?.quantization_level, formatBytes(size)];
+    const labels = [details?.parameter_size, details?.quantization_level, formatBytes(size)];
     const placement = size_vram === 0 ? 'On CPU' : `${Math.round((100 * size_vram) / size)}% GPU`;
     return {
       name,
-      description: facts.filter((fact) => fact && fact !== 'unknown').join(' · '),
+      description: labels.filter((label) => label && label !== 'unknown').join(' · '),
       placement: index < loadedModels.length ? placement : null,
     };
   });

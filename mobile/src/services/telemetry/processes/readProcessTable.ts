@@ -38,12 +38,12 @@ export async function readProcessTable(
   previous: ProcessTable | null,
 ): Promise<ProcessTable> {
   const { stats, uptimeSeconds } = await runner.runProbe(processListProbe);
-  const findEarlierRow = ({ pid, startTime, name }: ProcessStat) => {
+  const findPreviousRow = ({ pid, startTime, name }: ProcessStat) => {
     const row = previous?.rows.get(pid);
     return row?.details.startTime === startTime && row.details.name === name ? row : undefined;
   };
 
-  const newPids = stats.filter((stat) => !findEarlierRow(stat)).map(({ pid }) => pid);
+  const newPids = stats.filter((stat) => !findPreviousRow(stat)).map(({ pid }) => pid);
   const newDetails = new Map<number, ProcessDetails>();
   for (let index = 0; index < newPids.length; index += DETAILS_BATCH_SIZE) {
     const probe = createProcessDetailsProbe(newPids.slice(index, index + DETAILS_BATCH_SIZE));
@@ -52,10 +52,10 @@ export async function readProcessTable(
 
   const elapsedSeconds = uptimeSeconds - (previous?.uptimeSeconds ?? 0);
   const createRow = (stat: ProcessStat): ProcessRow[] => {
-    const earlierRow = findEarlierRow(stat);
-    const details = earlierRow?.details ?? newDetails.get(stat.pid);
+    const previousRow = findPreviousRow(stat);
+    const details = previousRow?.details ?? newDetails.get(stat.pid);
     if (details?.startTime !== stat.startTime) return [];
-    const ticksPerSecond = getRate(stat.cpuTicks, earlierRow?.cpuTicks, elapsedSeconds);
+    const ticksPerSecond = getRate(stat.cpuTicks, previousRow?.cpuTicks, elapsedSeconds);
     const cpuPct = scaleValue(ticksPerSecond, 100 / TICKS_PER_SECOND);
     const residentBytes = stat.residentPages * host.pageSize;
     return [{ details, cpuPct, cpuTicks: stat.cpuTicks, residentBytes }];

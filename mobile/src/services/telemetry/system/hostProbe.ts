@@ -100,11 +100,11 @@ export function parseSensors(output: string): Sensor[] {
     return [{ label: `${chipName} ${label}`.trim(), path }];
   });
   return sensors.slice(0, MAX_SENSOR_COUNT).map((sensor, index) => {
-    const earlierCount = sensors
+    const previousCount = sensors
       .slice(0, index)
       .filter(({ label }) => label === sensor.label).length;
-    return earlierCount > 0
-      ? { ...sensor, label: `${sensor.label} (${earlierCount + 1})` }
+    return previousCount > 0
+      ? { ...sensor, label: `${sensor.label} (${previousCount + 1})` }
       : sensor;
   });
 }

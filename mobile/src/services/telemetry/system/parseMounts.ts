@@ -21,8 +21,8 @@ export function parseMounts(text: string): Mount[] {
       String.fromCharCode(parseInt(octal, 8)),
     );
     const isNetwork = NETWORK_TYPE.test(type);
-    const holdsData = path === '/' || isNetwork || type === 'zfs' || device.startsWith('/dev/');
-    if (!holdsData || !options.startsWith('rw') || SYSTEM_PATH.test(path)) continue;
+    const isDataMount = path === '/' || isNetwork || type === 'zfs' || device.startsWith('/dev/');
+    if (!isDataMount || !options.startsWith('rw') || SYSTEM_PATH.test(path)) continue;
     const knownPath = mountsByDevice.get(device)?.path;
     if (path.includes('\n') || (knownPath && knownPath.length <= path.length)) continue;
     mountsByDevice.set(device, { path, isNetwork });

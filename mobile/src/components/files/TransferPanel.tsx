@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { describeFileError } from '../../services/files/describeFileError';
+import type { TransferQueue } from '../../services/transfers/TransferQueue';
+import { isTransferActive, type TransferProgress } from '../../services/transfers/transferTypes';
+import { space } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { TransferCard } from './TransferCard';
+
+const MAX_LISTED_FAILURE_COUNT = 20;
+
+function FailureList({ failures }: Pick<TransferProgress, 'failures'>) {
+  return (
+    <>
+      {failures.slice(0, MAX_LISTED_FAILURE_COUNT).map(({ name, error }, index) => (
+        <View key={index}>
+          <AppText variant="caption" isMonospace numberOfLines={1}>
+            {name}
+          </AppText>
+          <AppText variant="caption" tone="error">
+            {describeFileError(error)}
+          </AppText>
+        </View>
+      ))}
+      {failures.length > MAX_LISTED_FAILURE_COUNT && (
+        <AppText variant="caption" tone="muted">
+          and {failures.length - MAX_LISTED_FAILURE_COUNT} more
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** The current transfer under the panels, and the sheet with the whole queue. */
+export function TransferPanel({ queue }: { queue: TransferQueue }) {
+  const transfers = useStore(queue.store, (state) => state.transfers);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const activeTransfers = transfers.filter(isTransferActive);
+  const current = activeTransfers[0] ?? transfers.at(-1);
+  if (!current) return null;
+
+  function clearFinishedTransfers() {
+    setIsSheetOpen(false);
+    queue.clearFinishedTransfers();
+  }
+
+  return (
+    <View style={styles.tray}>
+      <TransferCard
+        progress={current}
+        queue={queue}
+        accessory={
+          <>
+            <IconButton
+              icon="list"
+              label="Show transfers"
+              size={18}
+              tone="muted"
+              badgeCount={activeTransfers.length > 1 ? activeTransfers.length : 0}
+              onPress={() => setIsSheetOpen(true)}
+            />
+            {current.status === 'done' && (
+              <IconButton
+                icon="x"
+                label="Clear finished transfers"
+                size={18}
+                tone="muted"
+                onPress={clearFinishedTransfers}
+              />
+            )}
+          </>
+        }
+      />
+      {isSheetOpen && (
+        <BottomSheet title="Transfers" dismissLabel="Close" onDismiss={() => setIsSheetOpen(false)}>
+          {[...transfers].reverse().map((progress) => (
+            <TransferCard key={progress.id} progress={progress} queue={queue}>
+              {progress.failures.length > 0 && <FailureList failures={progress.failures} />}
+            </TransferCard>
+          ))}
+          {activeTransfers.length < transfers.length && (
+            <Button label="Clear finished" variant="plain" onPress={clearFinishedTransfers} />
+          )}
+        </BottomSheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { formatCount } from '../../services/formatValues';
+import type { GpuFilter } from '../../services/freeGpus/listFreeGpus';
+import { space } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { CheckboxRow } from '../ui/ListRow';
+import { ProgressBar } from '../ui/ProgressBar';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Column } from '../ui/Stack';
+
+// Decimal gigabytes: an idle "80 GB" card has 79.6 GiB available, and must pass 80.
+const MEMORY_OPTIONS = [0, 16, 24, 40, 80].map((gigabytes) => ({
+  value: gigabytes * 1e9,
+  label: gigabytes === 0 ? 'Any' : `${gigabytes} GB`,
+}));
+
+function ScanProgress() {
+  const { isRunning, finishedCount, totalCount } = useStore(useRuntime().freeGpus.scan);
+  if (!isRunning) return null;
+  return (
+    <Column gap="xs" role="status">
+      <AppText variant="caption" tone="muted">
+        Checked {finishedCount} of {formatCount(totalCount, 'server')}
+      </AppText>
+      <ProgressBar label="Servers checked" fraction={finishedCount / totalCount} />
+    </Column>
+  );
+}
+
+interface FreeGpuControlsProps {
+  filter: GpuFilter;
+  onChange(filter: GpuFilter): void;
+}
+
+export function FreeGpuControls({ filter, onChange }: FreeGpuControlsProps) {
+  return (
+    <Column gap="xs" style={styles.controls}>
+      <AppText variant="caption" tone="muted">
+        Minimum memory per GPU
+      </AppText>
+      <SegmentedControl
+        label="Minimum memory per GPU"
+        options={MEMORY_OPTIONS}
+        value={filter.minFreeBytes}
+        onChange={(minFreeBytes) => onChange({ ...filter, minFreeBytes })}
+      />
+      <CheckboxRow
+        isFlush
+        title="Include GPUs in use"
+        value={filter.includesBusy}
+        onChange={(includesBusy) => onChange({ ...filter, includesBusy })}
+      />
+      <ScanProgress />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { paddingTop: space.sm } });

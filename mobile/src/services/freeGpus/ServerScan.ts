@@ -1,0 +1,98 @@
+import PQueue from 'p-queue';
+
+import { CodedError } from '../../types/errors';
+import type { ServerProfile } from '../../types/profile';
+import type { SshConnection } from '../../types/ssh';
+import { resolveJumpChain } from '../profiles/resolveJumpChain';
+import type { ConnectionDependencies } from '../sessions/connectionTypes';
+import { ConnectionError, openConnection } from '../sessions/openConnection';
+import { ProbeRunner } from '../telemetry/engine/ProbeRunner';
+import type { GpuReport } from '../telemetry/gpu/gpu';
+import { readGpus } from '../telemetry/gpu/readGpus';
+
+// sshd starts to drop connections at 10 unauthenticated ones (MaxStartups).
+const MAX_LOGINS_PER_JUMP_HOST = 8;
+
+export interface RejectedLogins {
+  isRejected(hop: ServerProfile): boolean;
+  /** Does nothing unless `error` is the rejection of a login. */
+  recordError(error: ConnectionError): void;
+}
+
+/** One pass over servers without a session. It never prompts, and opens no shell. */
+export class ServerScan {
+  private readonly loginQueues = new Map<string, PQueue>();
+  private readonly controllers = new Set<AbortController>();
+  private readonly hopErrors = new Map<string, ConnectionError>();
+
+  constructor(
+    private readonly dependencies: ConnectionDependencies,
+    private readonly rejectedLogins: RejectedLogins,
+    signal: AbortSignal,
+  ) {
+    signal.addEventListener('abort', () =>
+      this.controllers.forEach((controller) => controller.abort()),
+    );
+  }
+
+  async readServer(profile: ServerProfile): Promise<GpuReport> {
+    const chain = resolveJumpChain(profile, this.dependencies.getProfiles());
+    const controller = new AbortController();
+    this.controllers.add(controller);
+    let runner: ProbeRunner | undefined;
+    try {
+      const connection = await this.runInLoginQueues(chain, () =>
+        this.connectChain(profile, chain, controller.signal),
+      );
+      runner = new ProbeRunner(connection, 1);
+      return await readGpus(runner);
+    } finally {
+      this.controllers.delete(controller);
+      runner?.dispose();
+      controller.abort();
+    }
+  }
+
+  /** A hop takes one login at a time until it has accepted one, so a bad password is sent once. */
+  private getLoginQueue({ id }: ServerProfile): PQueue {
+    const queue = this.loginQueues.get(id) ?? new PQueue({ concurrency: 1 });
+    this.loginQueues.set(id, queue);
+    return queue;
+  }
+
+  private runInLoginQueues(
+    [hop, ...laterHops]: ServerProfile[],
+    connect: () => Promise<SshConnection>,
+  ): Promise<SshConnection> {
+    if (!hop) return connect();
+    return this.getLoginQueue(hop).add(() => this.runInLoginQueues(laterHops, connect));
+  }
+
+  private async connectChain(profile: ServerProfile, chain: ServerProfile[], signal: AbortSignal) {
+    for (const hop of chain) {
+      if (this.rejectedLogins.isRejected(hop)) {
+        const cause = new CodedError('loginRejectedEarlier', `Login was rejected: id=${hop.id}`);
+        throw new ConnectionError(cause, hop);
+      }
+      const previousError = this.hopErrors.get(hop.id);
+      if (previousError) throw previousError;
+    }
+    try {
+      const { connection } = await openConnection(this.dependencies, profile, {
+        signal,
+        isInteractive: false,
+        onStep: (_step, hop) => {
+          const acceptedHop = chain.find(({ id }) => id === hop.jumpHostId);
+          if (acceptedHop) this.getLoginQueue(acceptedHop).concurrency = MAX_LOGINS_PER_JUMP_HOST;
+        },
+      });
+      return connection;
+    } catch (error) {
+      if (error instanceof ConnectionError) {
+        this.hopErrors.set(error.hop.id, error);
+        this.rejectedLogins.recordError(error);
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import type { Container } from '../telemetry/containers/parseContainers';
+import type { ProbeContext, ServerPoller } from '../telemetry/engine/probeContext';
+import type { GpuReport } from '../telemetry/gpu/gpu';
+import type { GpuProcessDetails } from '../telemetry/gpu/readGpuProcessDetails';
+import {
+  createProcessDetailsProbe,
+  type ProcessDetails,
+} from '../telemetry/processes/processDetailsProbe';
+import { groupJobs, type GpuJob, type JobContext } from './groupJobs';
+import { createJobContextProbe } from './jobContextProbe';
+import { tmuxPanesProbe } from './tmuxPanes';
+
+export interface GpuJobs {
+  jobs: GpuJob[];
+  /** Null while no GPU process is known. */
+  context: JobContext | null;
+}
+
+interface JobSources {
+  gpus: ServerPoller<GpuReport>;
+  gpuProcesses: ServerPoller<GpuProcessDetails>;
+  containers: Pick<ServerPoller<{ containers: Container[] }>, 'readRecentValue'>;
+}
+
+async function readJobContext(
+  { runner }: ProbeContext,
+  sources: JobSources,
+  gpuProcessesByPid: Map<number, ProcessDetails>,
+): Promise<JobContext> {
+  const context = await runner.runProbe(createJobContextProbe([...gpuProcessesByPid.keys()]));
+  const { ancestorPids, containerIdsByPid } = context;
+  const ancestors =
+    ancestorPids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(ancestorPids)) : [];
+  // A job is still shown when tmux hangs or the container engine refuses the login.
+  const panes = await runner.runProbe(tmuxPanesProbe).catch(() => []);
+  const containerList =
+    containerIdsByPid.size > 0
+      ? await sources.containers.readRecentValue().catch(() => null)
+      : null;
+  return {
+    ...context,
+    gpuProcessesByPid,
+    processesByPid: new Map([
+      ...ancestors.map((process) => [process.pid, process] as const),
+      ...gpuProcessesByPid,
+    ]),
+    panes,
+    containerNamesById: new Map(containerList?.containers.map(({ id, name }) => [id, name])),
+  };
+}
+
+/** Contacts the server only when `sources.gpuProcesses` has done so. */
+export async function readGpuJobs(
+  probeContext: ProbeContext,
+  sources: JobSources,
+  previous: GpuJobs | null,
+): Promise<GpuJobs> {
+  const report = await sources.gpus.readRecentValue();
+  const { byPid } = await sources.gpuProcesses.readRecentValue();
+  if (byPid.size === 0) return { jobs: [], context: null };
+  const context =
+    previous?.context?.gpuProcessesByPid === byPid
+      ? previous.context
+      : await readJobContext(probeContext, sources, byPid);
+  return { jobs: groupJobs(report, context), context };
+}
