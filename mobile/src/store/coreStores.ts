@@ -4,6 +4,7 @@ import { SecretStore } from '../services/storage/SecretStore';
 import type { PlatformAdapters } from '../types/adapters';
 import { createAppSettingsStore } from './appSettingsStore';
 import { createDeviceStore } from './deviceStore';
+import { createDiagnosticLogStore } from './diagnosticLogStore';
 import { createNoticeStore } from './noticeStore';
 import { createProfileStore } from './profileStore';
 import { createPromptStore } from './promptStore';
@@ -26,6 +27,7 @@ export function createCoreStores(adapters: PlatformAdapters) {
     secrets,
     passwords,
     device: createDeviceStore(adapters.deviceEvents),
+    diagnosticLog: createDiagnosticLogStore(),
     prompts: createPromptStore(),
     notices: createNoticeStore(),
     settings: createAppSettingsStore(records),
