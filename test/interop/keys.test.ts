@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { appendFileSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { describeError } from '../../mobile/src/services/describeError';
 import { installPublicKey } from '../../mobile/src/services/keys/installPublicKey';
-import { describeConnectionError } from '../../mobile/src/services/sessions/describeConnectionError';
 import { runScript } from '../../mobile/src/services/shell/runScript';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
 import type { SshKey } from '../../mobile/src/types/sshKey';
@@ -267,7 +267,7 @@ describe('jump hosts', () => {
     const { inner, target } = await addChain();
     await runtime.profiles.updateProfile(inner.id, { keyId: (await addKey(runtime)).id });
     const error = await connectProfile(runtime, target.id).catch((cause) => cause);
-    expect(describeConnectionError(error, target.id).message).toMatch(
+    expect(describeError(error, { profileId: target.id }).message).toMatch(
       /^At jump host inner: .*did not accept this key/,
     );
   });

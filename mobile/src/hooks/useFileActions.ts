@@ -1,4 +1,4 @@
-import { describeFileError } from '../services/files/describeFileError';
+import { describeError } from '../services/describeError';
 import { deleteEntries, findUnusedName } from '../services/files/fileOperations';
 import type { PanelEntry } from '../services/files/FilePanel';
 import { getEntryName, joinPath } from '../services/files/paths';
@@ -27,7 +27,7 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
   const getDirectory = (side: FileSide) => panels[side].store.getState().path ?? '/';
 
   function reportError(error: unknown): void {
-    notices.showNotice({ text: describeFileError(error), tone: 'error' });
+    notices.showNotice({ text: describeError(error, { feature: 'files' }).message, tone: 'error' });
   }
 
   async function changeDirectory(side: FileSide, change: () => Promise<unknown>): Promise<void> {
@@ -53,7 +53,13 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
       await applyName(joinPath(directory, name));
       await panels[side].reloadEntries();
     } catch (cause) {
-      await requestName(side, title, name, applyName, describeFileError(cause));
+      await requestName(
+        side,
+        title,
+        name,
+        applyName,
+        describeError(cause, { feature: 'files' }).message,
+      );
     }
   }
 

@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { describeKeyError, getKeyFileName } from '../services/keys/describeKey';
+import { describeError } from '../services/describeError';
+import { getKeyFileName } from '../services/keys/describeKey';
 import { findProfilesUsingKey } from '../services/keys/keyUsage';
 import { getErrorCode } from '../types/errors';
 import type { SshKey } from '../types/sshKey';
@@ -16,7 +17,10 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
     return () =>
       void action().catch((error: unknown) => {
         if (getErrorCode(error) === 'cancelled') return;
-        notices.showNotice({ text: describeKeyError(error), tone: 'error' });
+        notices.showNotice({
+          text: describeError(error, { feature: 'keys' }).message,
+          tone: 'error',
+        });
       });
   }
 

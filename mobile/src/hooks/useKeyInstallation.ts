@@ -1,9 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { describeKeyError } from '../services/keys/describeKey';
+import { describeError } from '../services/describeError';
 import { installPublicKey, type InstallStep } from '../services/keys/installPublicKey';
-import { describeConnectionError } from '../services/sessions/describeConnectionError';
-import { ConnectionError } from '../services/sessions/openConnection';
 import { getErrorCode } from '../types/errors';
 import type { ServerProfile } from '../types/profile';
 import type { SshKey } from '../types/sshKey';
@@ -54,10 +52,7 @@ export function useKeyInstallation(key: SshKey, onInstalled?: () => void) {
       await offerSwitch(profile);
       onInstalled?.();
     } catch (error) {
-      const message =
-        error instanceof ConnectionError
-          ? describeConnectionError(error, profile.id).message
-          : describeKeyError(error);
+      const { message } = describeError(error, { feature: 'keys', profileId: profile.id });
       updateInstallation(
         getErrorCode(error) === 'cancelled' ? null : { profile, status: 'failed', message },
       );

@@ -1,9 +1,12 @@
 import { pullResponseSchema, SYNC_PATH } from '@tensorside/shared';
 
-import { CodedError } from '../types/errors';
+import { CodedError, type ErrorCode } from '../types/errors';
 import { SYNC_TIMEOUT_MS, type SyncStore } from '../types/sync';
 
-const STATUS_ERROR_CODES: Record<number, string> = { 409: 'syncStoreFull', 429: 'syncRateLimited' };
+const STATUS_ERROR_CODES: Record<number, ErrorCode> = {
+  409: 'syncStoreFull',
+  429: 'syncRateLimited',
+};
 
 export function createHttpSyncStore(url: string, token: string): SyncStore {
   async function sendRequest(method: string, query = '', body?: object): Promise<string> {

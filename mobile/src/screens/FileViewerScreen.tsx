@@ -16,7 +16,7 @@ import { useFileActions } from '../hooks/useFileActions';
 import { useFilePreview } from '../hooks/useFilePreview';
 import { useRuntime } from '../hooks/useRuntime';
 import { useScoped } from '../hooks/useSession';
-import { describeFileError } from '../services/files/describeFileError';
+import { describeError } from '../services/describeError';
 import { getEntryName } from '../services/files/paths';
 import type { TextFile } from '../services/files/textFiles';
 import { formatBytes, formatDate } from '../services/formatValues';
@@ -128,7 +128,7 @@ function FileViewer({
           icon="alert-triangle"
           tone="error"
           title="Could not open the file"
-          message={describeFileError(preview.error)}
+          message={describeError(preview.error, { feature: 'files' }).message}
         >
           <Button label="Try again" icon="refresh-cw" onPress={reloadPreview} />
         </StateView>

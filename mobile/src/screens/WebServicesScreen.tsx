@@ -9,7 +9,7 @@ import { useNewPortCount } from '../hooks/useNewPortCount';
 import { useIsConnected } from '../hooks/useSession';
 import { useReading, useTelemetry } from '../hooks/useTelemetry';
 import { useServerWeb } from '../hooks/useWebServices';
-import { describeTelemetryError } from '../services/telemetry/describeTelemetryError';
+import { describeError } from '../services/describeError';
 import { getErrorCode } from '../types/errors';
 import type { ServerToolProps } from '../types/navigation';
 
@@ -33,7 +33,7 @@ export function WebServicesScreen({ profileId, isVisible }: ServerToolProps) {
   }, [discovery, isVisible, newPortCount]);
 
   if (value !== null && updatedAt !== null) {
-    const errorTitle = error === null ? null : describeTelemetryError(error).title;
+    const errorTitle = error === null ? null : describeError(error, { feature: 'telemetry' }).title;
     return (
       <StaleFrame updatedAt={updatedAt} cause={isConnected ? errorTitle : 'Not connected'}>
         <PortList profileId={profileId} />
@@ -48,7 +48,7 @@ export function WebServicesScreen({ profileId, isVisible }: ServerToolProps) {
   const scanError = error ?? host.error;
   if (!isUnsupported && scanError === null) return <LoadingView label="Looking for web services" />;
 
-  const { title, message } = describeTelemetryError(scanError);
+  const { title, message } = describeError(scanError, { feature: 'telemetry' });
   const retryScan = () => void hostPoller?.refresh().then(() => discovery?.ports.refresh());
   const scanErrorView = isUnsupported ? (
     <Callout

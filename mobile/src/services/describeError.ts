@@ -1,28 +1,50 @@
 import { getErrorCode } from '../types/errors';
+import { ERROR_OVERRIDES, ERROR_TEXTS } from '../types/errorTexts';
+import type { ErrorOverrides, ErrorText } from '../types/errorTexts/errorText';
+import { formatHostAndPort } from './profiles/formatAddress';
+import { ConnectionError } from './sessions/openConnection';
+import { ToolError } from './telemetry/engine/probe';
 
-const SHARED_MESSAGES: Record<string, string> = {
-  timeout: 'The server did not answer in time.',
-  connectionLost: 'The server is not connected.',
-  sessionLimit:
-    'The server allows no more sessions on this connection (MaxSessions). Close a terminal pane and try again.',
-  forwardingProhibited: 'The server does not allow port forwarding (AllowTcpForwarding).',
-  targetRefused: 'Nothing accepted the connection at that address on the server.',
-  requestRefused: 'The server refused the request.',
-  outputLimit: 'The server sent more output than the app can read.',
-  storageFailed: 'Could not save on this device. Check that it has free space, then try again.',
-  screenLockMissing:
-    'This needs a screen lock. Set a passcode in the device settings, then try again.',
-  keyDerivationFailed: 'The key could not be unlocked. Try again.',
-  keyDamaged: 'This key is damaged or incomplete. Copy it again from its source.',
-  keychainFailed: 'Could not use the keychain. Unlock the device and try again.',
-};
+export interface ErrorContext {
+  /** Selects that feature's wording for codes that several features share. */
+  feature?: keyof typeof ERROR_OVERRIDES;
+  /** The target of a connection. A failure at any other hop names that jump host. */
+  profileId?: string;
+}
 
-/** Text for the user. `featureMessages` adds or overrides messages by error code. */
+export interface ErrorDescription {
+  title: string;
+  message: string;
+  /** What a tool on the server printed. */
+  detail: string | null;
+}
+
+function getErrorText(error: unknown, feature: ErrorContext['feature']): ErrorText {
+  const code = getErrorCode(error);
+  const hopOverrides: ErrorOverrides =
+    error instanceof ConnectionError ? ERROR_OVERRIDES.connection : {};
+  const featureOverrides: ErrorOverrides = feature ? ERROR_OVERRIDES[feature] : {};
+  return { ...ERROR_TEXTS[code], ...hopOverrides[code], ...featureOverrides[code] };
+}
+
+/** The text for the user, for anything that was thrown. */
 export function describeError(
   error: unknown,
-  featureMessages: Record<string, string> = {},
-): string {
-  const code = getErrorCode(error) ?? '';
-  const cause = error instanceof Error ? error.message : String(error);
-  return featureMessages[code] ?? SHARED_MESSAGES[code] ?? `Something went wrong: ${cause}`;
+  { feature, profileId }: ErrorContext = {},
+): ErrorDescription {
+  const { title, message } = getErrorText(error, feature);
+  const hop = error instanceof ConnectionError ? error.hop : undefined;
+  const parameters = {
+    cause: error instanceof Error ? error.message : String(error),
+    address: hop && formatHostAndPort(hop),
+    host: hop?.host,
+    username: hop?.username,
+  };
+  const text = typeof message === 'string' ? message : message(parameters);
+  const isJumpHost = hop !== undefined && profileId !== undefined && hop.id !== profileId;
+  return {
+    title,
+    message: isJumpHost ? `At jump host ${hop.name}: ${text}` : text,
+    detail: (error instanceof ToolError && error.detail) || null,
+  };
 }

@@ -1,10 +1,10 @@
+import { describeError } from '../services/describeError';
 import {
   createContainerActionProbe,
   type ContainerAction,
 } from '../services/telemetry/containers/containerCommands';
 import type { Container } from '../services/telemetry/containers/parseContainers';
 import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
-import { describeTelemetryError } from '../services/telemetry/describeTelemetryError';
 import type { ProcessRef } from '../services/telemetry/processes/processDetailsProbe';
 import {
   createSignalProbe,
@@ -62,7 +62,7 @@ export const CONTAINER_ACTION_TEXT: Record<
 /** The commands that change something on a server. Each asks first, and never rejects. */
 export function createMonitorActions({ prompts, notices }: CoreStores) {
   function showFailure(error: unknown): void {
-    const { title, message, detail } = describeTelemetryError(error);
+    const { title, message, detail } = describeError(error, { feature: 'telemetry' });
     notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}` });
   }
 

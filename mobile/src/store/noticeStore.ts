@@ -16,7 +16,7 @@ export function createNoticeStore() {
     showNotice: (notice: Notice) => store.setState({ notice }),
     /** For `promise.catch(notices.showError)`. */
     showError: (error: unknown) =>
-      store.setState({ notice: { text: describeError(error), tone: 'error' } }),
+      store.setState({ notice: { text: describeError(error).message, tone: 'error' } }),
     dismissNotice: () => store.setState({ notice: null }),
   };
 }

@@ -22,7 +22,7 @@ export interface FileHandle {
   close(): Promise<void>;
 }
 
-/** Paths are absolute and use `/`. Methods reject with a `CodedError<FileErrorCode>`. */
+/** Paths are absolute and use `/`. Methods reject with a `FileErrorCode`. */
 export interface FileSystem {
   /** Resolves symlinks. `.` is the home directory. */
   getRealPath(path: string): Promise<string>;

@@ -82,7 +82,7 @@ export interface RemoteListener {
   close(): void;
 }
 
-/** Requests reject with a `CodedError<SshErrorCode>`. */
+/** Requests reject with a `CodedError` of an `SshErrorCode`. */
 export interface SshConnection {
   id: string;
   /** Connects and exchanges keys until the server presents its host key. Sends no credential. */

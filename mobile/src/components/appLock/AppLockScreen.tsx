@@ -19,7 +19,10 @@ export function AppLockScreen() {
   const biometricLabel = useBiometricLabel();
   const [errorText, setErrorText] = useState<string>();
   const unlockApp = useCallback(
-    () => void appLock.unlockApp().catch((error: unknown) => setErrorText(describeError(error))),
+    () =>
+      void appLock
+        .unlockApp()
+        .catch((error: unknown) => setErrorText(describeError(error).message)),
     [appLock],
   );
 

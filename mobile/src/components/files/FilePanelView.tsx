@@ -7,7 +7,7 @@ import type { FileActions } from '../../hooks/useFileActions';
 import type { DropTarget, PanelHitTester } from '../../hooks/useFileDrag';
 import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
-import { describeFileError } from '../../services/files/describeFileError';
+import { describeError } from '../../services/describeError';
 import { filterEntries, type FilePanel } from '../../services/files/FilePanel';
 import { applyOpacity } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
@@ -80,7 +80,7 @@ export function FilePanelView({
         <PanelMessage
           icon="alert-triangle"
           tone="error"
-          message={describeFileError(error)}
+          message={describeError(error, { feature: 'files' }).message}
           action={{ label: 'Try again', onPress: () => panel.refreshEntries() }}
         />
       );

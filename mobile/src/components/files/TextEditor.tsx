@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRuntime } from '../../hooks/useRuntime';
-import { describeFileError } from '../../services/files/describeFileError';
+import { describeError } from '../../services/describeError';
 import { getEntryName } from '../../services/files/paths';
 import type { StagingArea } from '../../services/files/StagingArea';
 import { convertToEditor, saveTextFile } from '../../services/files/textFiles';
@@ -44,10 +44,13 @@ export function TextEditor({ staging, path, originalContent, banner, onSaved }: 
     } catch (error) {
       setIsSaving(false);
       if (getErrorCode(error) !== 'fileChanged')
-        return notices.showNotice({ text: describeFileError(error), tone: 'error' });
+        return notices.showNotice({
+          text: describeError(error, { feature: 'files' }).message,
+          tone: 'error',
+        });
       const isConfirmed = await prompts.requestConfirmation({
         title: `${name} has changed`,
-        message: `${describeFileError(error)} Saving now discards that change.`,
+        message: `${describeError(error, { feature: 'files' }).message} Saving now discards that change.`,
         confirmLabel: 'Overwrite',
         cancelLabel: 'Keep editing',
         isDestructive: true,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { describeFileError } from '../../services/files/describeFileError';
+import { describeError } from '../../services/describeError';
 import type { TransferQueue } from '../../services/transfers/TransferQueue';
 import { isTransferActive, type TransferProgress } from '../../services/transfers/transferTypes';
 import { space } from '../../theme/tokens';
@@ -23,7 +23,7 @@ function FailureList({ failures }: Pick<TransferProgress, 'failures'>) {
             {name}
           </AppText>
           <AppText variant="caption" tone="error">
-            {describeFileError(error)}
+            {describeError(error, { feature: 'files' }).message}
           </AppText>
         </View>
       ))}

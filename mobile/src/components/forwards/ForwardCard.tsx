@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import {
-  describeForwardEnds,
-  describeForwardError,
-  FORWARD_KIND_LABELS,
-} from '../../services/forwards/describeForward';
+import { describeError } from '../../services/describeError';
+import { describeForwardEnds, FORWARD_KIND_LABELS } from '../../services/forwards/describeForward';
 import type { StartedForwards } from '../../services/forwards/StartedForwards';
 import { Tunnel, type TunnelState } from '../../services/forwards/Tunnel';
 import type { Tone } from '../../theme/themes';
@@ -95,7 +92,7 @@ export function ForwardCard({ forward, startedForwards, onShowMenu }: ForwardCar
       {error !== null && (
         <Callout
           tone={status === 'error' ? 'error' : 'warning'}
-          message={describeForwardError(error)}
+          message={describeError(error, { feature: 'forwards' }).message}
         >
           {status === 'error' && (
             <Button label="Try again" variant="secondary" onPress={startForward} />

@@ -3,7 +3,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useRuntime } from '../../hooks/useRuntime';
-import { describeKeyError } from '../../services/keys/describeKey';
+import { describeError } from '../../services/describeError';
 import { KEY_SIZES, keyFormSchema, type KeyForm } from '../../services/keys/keyForm';
 import type { KeyType, SshKey } from '../../types/sshKey';
 import { AppText } from '../ui/AppText';
@@ -57,7 +57,7 @@ export function CreateKeySheet({ onAdded, onDismiss }: AddKeySheetProps) {
       onDismiss();
       onAdded(key);
     } catch (error) {
-      form.setError('root', { message: describeKeyError(error) });
+      form.setError('root', { message: describeError(error, { feature: 'keys' }).message });
     }
   }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useRuntime } from '../../hooks/useRuntime';
-import { describeKeyError } from '../../services/keys/describeKey';
+import { describeError } from '../../services/describeError';
 import { MAX_KEY_FILE_BYTES } from '../../services/keys/extractPrivateKey';
 import { CodedError, getErrorCode } from '../../types/errors';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -46,7 +46,8 @@ export function ImportKeySheet({ expectedFileName, onAdded, onDismiss }: ImportK
     setErrorText(undefined);
     setIsImporting(true);
     await action().catch((error: unknown) => {
-      if (getErrorCode(error) !== 'cancelled') setErrorText(describeKeyError(error));
+      if (getErrorCode(error) !== 'cancelled')
+        setErrorText(describeError(error, { feature: 'keys' }).message);
     });
     setIsImporting(false);
   }

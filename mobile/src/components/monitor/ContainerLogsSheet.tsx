@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 
+import { describeError } from '../../services/describeError';
 import { createContainerLogsProbe } from '../../services/telemetry/containers/containerCommands';
 import type { Container } from '../../services/telemetry/containers/parseContainers';
 import type { ServerTelemetry } from '../../services/telemetry/createServerTelemetry';
-import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -58,7 +58,7 @@ export function ContainerLogsSheet({ telemetry, container, onDismiss }: Containe
         ) : 'text' in result ? (
           <CodeBlock text={result.text || 'The container has logged nothing.'} />
         ) : (
-          <Callout tone="error" {...describeTelemetryError(result.error)} />
+          <Callout tone="error" {...describeError(result.error, { feature: 'telemetry' })} />
         )}
       </ScrollView>
     </BottomSheet>

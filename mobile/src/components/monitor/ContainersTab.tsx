@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useOpenTerminal } from '../../hooks/useOpenTerminal';
 import { useRuntime } from '../../hooks/useRuntime';
 import { usePolledReading } from '../../hooks/useTelemetry';
+import { describeError } from '../../services/describeError';
 import {
   buildContainerShellScript,
   getContainerActions,
@@ -15,7 +16,6 @@ import {
   type ContainerUsage,
 } from '../../services/telemetry/containers/containerStatsProbe';
 import type { Container } from '../../services/telemetry/containers/parseContainers';
-import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
 import { formatMemory, formatQuantity, joinLabels } from '../../services/telemetry/formatReadings';
 import { CONTAINER_ACTION_TEXT } from '../../store/monitorActions';
 import type { Tone } from '../../theme/themes';
@@ -103,7 +103,7 @@ function ContainerList({
       header={
         <Column gap="sm">
           {listing.failures.map(({ engine, error }) => {
-            const { title, message } = describeTelemetryError(error);
+            const { title, message } = describeError(error, { feature: 'telemetry' });
             return (
               <Callout
                 key={engine}

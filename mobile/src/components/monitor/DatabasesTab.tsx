@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useIsConnected } from '../../hooks/useSession';
 import { usePolledReading, useReading } from '../../hooks/useTelemetry';
+import { describeError } from '../../services/describeError';
 import { formatDuration } from '../../services/formatValues';
 import type { DatabaseStatus } from '../../services/telemetry/databases/databaseStatus';
-import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
 import {
   formatNumber,
   formatPercent,
@@ -65,7 +65,7 @@ function DatabaseErrorView({
   client: string;
   onRetry(): void;
 }) {
-  const { title, message, detail } = describeTelemetryError(error);
+  const { title, message, detail } = describeError(error, { feature: 'telemetry' });
   const isToolMissing = getErrorCode(error) === 'toolNotFound';
   return (
     <>

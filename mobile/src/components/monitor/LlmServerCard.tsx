@@ -1,4 +1,4 @@
-import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
+import { describeError } from '../../services/describeError';
 import { formatPercent, formatQuantity, joinLabels } from '../../services/telemetry/formatReadings';
 import { LLM_KINDS } from '../../services/telemetry/llm/llmKinds';
 import type { LlmMetrics } from '../../services/telemetry/llm/llmMetrics';
@@ -26,7 +26,7 @@ export function getLlmServerName({ kind }: LlmServer): string {
 }
 
 function getHint({ health, error, kind, metrics, models }: LlmServer): string | null {
-  if (error !== null) return describeTelemetryError(error).message;
+  if (error !== null) return describeError(error, { feature: 'telemetry' }).message;
   if (health === 'down') return 'Its process or container has stopped.';
   if (health === 'notReady') return 'It is loading a model, or its engine has failed.';
   if (health === 'unauthorized') return 'Set its API key to see everything it reports.';

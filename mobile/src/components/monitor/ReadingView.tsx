@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useIsConnected } from '../../hooks/useSession';
 import { usePolledReading, type ReadingSource } from '../../hooks/useTelemetry';
+import { describeError } from '../../services/describeError';
 import { formatAge } from '../../services/formatValues';
-import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
 import { space } from '../../theme/tokens';
-import { getErrorCode } from '../../types/errors';
+import { getErrorCode, type ErrorCode } from '../../types/errors';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CodeBlock } from '../ui/CodeBlock';
@@ -18,14 +18,19 @@ import { LoadingView, StateView } from '../ui/StateView';
 // Longer than the slowest interval plus a slow tool.
 const STALE_AGE_MS = 15_000;
 // A failure of these kinds says nothing about the values on screen, so they stay, dimmed.
-const TRANSIENT_CODES = new Set(['timeout', 'channelClosed', 'connectionLost', 'sessionLimit']);
+const TRANSIENT_CODES = new Set<ErrorCode>([
+  'timeout',
+  'channelClosed',
+  'connectionLost',
+  'sessionLimit',
+]);
 
 function isTransientError(error: unknown): boolean {
-  return TRANSIENT_CODES.has(getErrorCode(error) ?? '');
+  return TRANSIENT_CODES.has(getErrorCode(error));
 }
 
 export function ReadingErrorView({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const { title, message, detail } = describeTelemetryError(error);
+  const { title, message, detail } = describeError(error, { feature: 'telemetry' });
   return (
     <StateView icon="alert-triangle" tone="warning" title={title} message={message}>
       {detail !== null && <CodeBlock text={detail} />}
@@ -94,7 +99,7 @@ export function ReadingView<Value>({
   const isConnected = useIsConnected(profileId);
 
   if (value !== null && updatedAt !== null && (error === null || isTransientError(error))) {
-    const errorTitle = error === null ? null : describeTelemetryError(error).title;
+    const errorTitle = error === null ? null : describeError(error, { feature: 'telemetry' }).title;
     return (
       <StaleFrame updatedAt={updatedAt} cause={isConnected ? errorTitle : 'Not connected'}>
         {children(value)}
@@ -104,7 +109,13 @@ export function ReadingView<Value>({
   if (!isConnected) return <DisconnectedView />;
   if (error === null) return <LoadingView label={loadingLabel} />;
   if (missingTool && getErrorCode(error) === 'toolNotFound') {
-    return <StateView {...missingTool} tone="muted" title={describeTelemetryError(error).title} />;
+    return (
+      <StateView
+        {...missingTool}
+        tone="muted"
+        title={describeError(error, { feature: 'telemetry' }).title}
+      />
+    );
   }
   return <ReadingErrorView error={error} onRetry={() => void poller.refresh()} />;
 }

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { usePolledReading, useReading } from '../../hooks/useTelemetry';
+import { describeError } from '../../services/describeError';
 import { formatBytes, formatCount, formatDuration } from '../../services/formatValues';
 import type { ServerTelemetry } from '../../services/telemetry/createServerTelemetry';
-import { describeTelemetryError } from '../../services/telemetry/describeTelemetryError';
 import type { Reading } from '../../services/telemetry/engine/Poller';
 import {
   formatMemoryUsage,
@@ -39,7 +39,7 @@ function ReadingCaption({ reading, subject }: { reading: Reading<unknown>; subje
   if (reading.error === null) return reading.value === null ? <Note text="Reading…" /> : null;
   return (
     <AppText variant="caption" tone="warning">
-      {subject}: {describeTelemetryError(reading.error).title.toLowerCase()}
+      {subject}: {describeError(reading.error, { feature: 'telemetry' }).title.toLowerCase()}
     </AppText>
   );
 }

@@ -4,7 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScoped, useSessionState } from '../../hooks/useSession';
-import { describeConnectionError } from '../../services/sessions/describeConnectionError';
+import { describeError } from '../../services/describeError';
 import { isConnectionStep } from '../../services/sessions/ServerSession';
 import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -38,7 +38,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
   if (!isVisible || !session) return null;
   const { tone, label } = STATUS_APPEARANCE[status];
   const isConnecting = isConnectionStep(status);
-  const description = error && describeConnectionError(error, profileId);
+  const description = error && describeError(error, { profileId });
   const inactiveTitle = status === 'error' && description ? description.title : 'Disconnected';
   const detail = isRetryScheduled
     ? `${description?.title}. Retrying automatically.`

@@ -2,9 +2,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionState } from '../../hooks/useSession';
+import { describeError } from '../../services/describeError';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import type { ConnectionStep } from '../../services/sessions/connectionTypes';
-import { describeConnectionError } from '../../services/sessions/describeConnectionError';
 import { isConnectionStep } from '../../services/sessions/ServerSession';
 import { space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -77,7 +77,7 @@ export function ConnectionProgress({ profile }: { profile: ServerProfile }) {
   }
 
   const description = error
-    ? describeConnectionError(error, profile.id)
+    ? describeError(error, { profileId: profile.id })
     : { title: 'Not connected', message: formatLogin(profile) };
   return (
     <StateView

@@ -7,6 +7,7 @@ import {
   parseSshConfig,
   type SshConfig,
 } from '../../services/sshConfig/parseSshConfig';
+import { CodedError } from '../../types/errors';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -16,12 +17,6 @@ import { ScreenScrollView } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
 import { ConfigWarnings } from './ConfigWarnings';
 
-const CONFIG_MESSAGES = {
-  configTooLarge:
-    'This is larger than 1 MB, so it is probably not an ssh_config file. Choose another.',
-  notPlainText:
-    'This is not a plain text file. If it is your ssh_config, save it as UTF-8 and try again.',
-};
 const NO_HOSTS_MESSAGE =
   'No hosts were found. Each server needs a line such as “Host train-01”, without wildcards.';
 
@@ -34,8 +29,7 @@ interface ConfigSourceProps {
 export function ConfigSource({ pastedText, onChangeText, onParsed }: ConfigSourceProps) {
   const { adapters, appLock } = useRuntime();
   const [failure, setFailure] = useState<{ message: string; warnings?: string[] }>();
-  const showError = (error: unknown) =>
-    setFailure({ message: describeError(error, CONFIG_MESSAGES) });
+  const showError = (error: unknown) => setFailure({ message: describeError(error).message });
 
   async function readConfig(text: string) {
     const config = parseSshConfig(text);
@@ -47,8 +41,9 @@ export function ConfigSource({ pastedText, onChangeText, onParsed }: ConfigSourc
     const file = await appLock.runWithoutLocking(() =>
       adapters.textFiles.pickTextFile(MAX_CONFIG_BYTES),
     );
-    if (file?.text === null) setFailure({ message: CONFIG_MESSAGES.configTooLarge });
-    else if (file) await readConfig(file.text);
+    if (file?.text === null)
+      throw new CodedError('configTooLarge', `File is too large: maxBytes=${MAX_CONFIG_BYTES}`);
+    if (file) await readConfig(file.text);
   }
 
   return (

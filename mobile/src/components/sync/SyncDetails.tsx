@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { useNow } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { describeError } from '../../services/describeError';
 import { formatAge, formatCount } from '../../services/formatValues';
-import { describeSyncError } from '../../services/sync/describeSyncError';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { CodeBlock } from '../ui/CodeBlock';
@@ -28,7 +28,7 @@ export function SyncDetails() {
   const [shownCode, setShownCode] = useState<string | null>(null);
   const [isTurningOff, setIsTurningOff] = useState(false);
   const reportError = (cause: unknown) =>
-    notices.showNotice({ text: describeSyncError(cause), tone: 'error' });
+    notices.showNotice({ text: describeError(cause, { feature: 'sync' }).message, tone: 'error' });
   const lastSyncText =
     lastSyncedAt === null ? 'Not synced yet' : `Synced ${formatAge(lastSyncedAt, now)}`;
 
@@ -56,7 +56,7 @@ export function SyncDetails() {
           {...SYNC_PHASE_APPEARANCE[phase]}
           subtitle={
             error
-              ? `${describeSyncError(error)} Your changes are safe on this device.`
+              ? `${describeError(error, { feature: 'sync' }).message} Your changes are safe on this device.`
               : lastSyncText
           }
           accessory={

@@ -8,12 +8,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 
-const OPEN_ERROR_MESSAGES = {
-  requestRefused: 'The server refused to open a terminal for this account.',
-};
-
 function describeEnd({ status, exitCode, error }: ShellState): string | undefined {
-  if (status === 'failed') return describeError(error, OPEN_ERROR_MESSAGES);
+  if (status === 'failed') return describeError(error, { feature: 'terminal' }).message;
   if (status === 'interrupted') return 'The connection dropped. This command was not run again.';
   if (status === 'exited') return exitCode ? `Exited with code ${exitCode}.` : 'The shell exited.';
   return undefined;

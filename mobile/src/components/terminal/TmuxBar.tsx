@@ -6,7 +6,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { describeError } from '../../services/describeError';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
-import { TMUX_ERROR_MESSAGES, type TmuxController } from '../../services/terminal/TmuxController';
+import type { TmuxController } from '../../services/terminal/TmuxController';
 import type { TmuxAction } from '../../services/terminal/tmuxStatus';
 import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -32,7 +32,7 @@ const ACTION_KEYS: (Omit<KeyDefinition, 'onPress'> & { action: TmuxAction })[] =
 export function useShowTmuxError(): (error: unknown) => void {
   const { notices } = useRuntime();
   return (error) =>
-    notices.showNotice({ text: describeError(error, TMUX_ERROR_MESSAGES), tone: 'error' });
+    notices.showNotice({ text: describeError(error, { feature: 'tmux' }).message, tone: 'error' });
 }
 
 interface TmuxBarProps {

@@ -3,11 +3,7 @@ import { useStore } from 'zustand';
 
 import { describeError } from '../../services/describeError';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
-import {
-  TMUX_ERROR_MESSAGES,
-  validateSessionName,
-  type TmuxController,
-} from '../../services/terminal/TmuxController';
+import { validateSessionName, type TmuxController } from '../../services/terminal/TmuxController';
 import type { TmuxSession } from '../../services/terminal/tmuxStatus';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -48,7 +44,7 @@ export function TmuxSessionsSheet({ group, tmux, onDismiss }: TmuxSessionsSheetP
   return (
     <BottomSheet title="tmux sessions" onDismiss={onDismiss}>
       {error ? (
-        <Callout tone="warning" message={describeError(error, TMUX_ERROR_MESSAGES)}>
+        <Callout tone="warning" message={describeError(error, { feature: 'tmux' }).message}>
           <Button variant="secondary" label="Try again" onPress={() => void tmux.refreshStatus()} />
         </Callout>
       ) : !status ? (

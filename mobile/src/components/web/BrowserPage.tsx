@@ -7,8 +7,9 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { usePageAddress } from '../../hooks/usePageAddress';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useIsConnected } from '../../hooks/useSession';
+import { describeError } from '../../services/describeError';
 import { decideNavigation, parseWebLink } from '../../services/discovery/links';
-import { describeForwardError, formatEndpoint } from '../../services/forwards/describeForward';
+import { formatEndpoint } from '../../services/forwards/describeForward';
 import type { ServerWeb } from '../../store/webStores';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { BrowserNavigation, BrowserViewHandle } from '../../types/forwardAdapters';
@@ -44,7 +45,7 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
   const [loadError, setLoadError] = useState<string | null>(null);
   const [offeredUrl, setOfferedUrl] = useState<string | null>(null);
 
-  const errorText = error ? describeForwardError(error) : loadError;
+  const errorText = error ? describeError(error, { feature: 'forwards' }).message : loadError;
   const isPageShown = address !== undefined && errorText === null;
   const navigation = isPageShown ? lastNavigation : null;
   useBackButton(useIsFocused() && Boolean(navigation?.canGoBack), () => viewRef.current?.goBack());

@@ -1,7 +1,7 @@
-import { CodedError, getErrorCode } from '../../types/errors';
+import { CodedError } from '../../types/errors';
 import type { SshErrorCode } from '../../types/ssh';
 
-export function createSshError(code: SshErrorCode, message: string): CodedError<SshErrorCode> {
+export function createSshError(code: SshErrorCode, message: string): CodedError {
   return new CodedError(code, message);
 }
 
@@ -12,8 +12,8 @@ const SOCKET_ERROR_PATTERNS: [RegExp, SshErrorCode][] = [
   [/ETIMEDOUT|timed out|timeout|after \d+ms$/i, 'timeout'],
 ];
 
-export function convertSocketError(error: Error): CodedError<SshErrorCode> {
-  const description = `${getErrorCode(error) ?? ''} ${error.message}`;
+export function convertSocketError(error: Error & { code?: string }): CodedError {
+  const description = `${error.code ?? ''} ${error.message}`;
   const match = SOCKET_ERROR_PATTERNS.find(([pattern]) => pattern.test(description));
   return createSshError(match?.[1] ?? 'hostUnreachable', `TCP connect failed: ${error.message}`);
 }
@@ -23,12 +23,12 @@ const ADMINISTRATIVELY_PROHIBITED = 1;
 
 export type ChannelRequestError = Error & { reason?: number | string };
 
-export function convertSessionError(error: ChannelRequestError): CodedError<SshErrorCode> {
+export function convertSessionError(error: ChannelRequestError): CodedError {
   const isOpenFailure = typeof error.reason === 'number';
   return createSshError(isOpenFailure ? 'sessionLimit' : 'requestRefused', error.message);
 }
 
-export function convertForwardError(error: ChannelRequestError): CodedError<SshErrorCode> {
+export function convertForwardError(error: ChannelRequestError): CodedError {
   // With AllowTcpForwarding no, some OpenSSH versions send CONNECT_FAILED and "open failed".
   const isProhibited =
     error.reason === ADMINISTRATIVELY_PROHIBITED || error.message.endsWith('open failed');

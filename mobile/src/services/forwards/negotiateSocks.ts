@@ -1,4 +1,4 @@
-import { CodedError, getErrorCode } from '../../types/errors';
+import { CodedError, getErrorCode, type ErrorCode } from '../../types/errors';
 import { SSH_TIMEOUT_MS, type SshConnection } from '../../types/ssh';
 import type { ByteStream } from '../../types/stream';
 import type { StreamReader } from './StreamReader';
@@ -16,7 +16,7 @@ const REPLIES = {
   commandNotSupported: 7,
   addressTypeNotSupported: 8,
 };
-const REPLIES_BY_ERROR_CODE: Record<string, number> = {
+const REPLIES_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   forwardingProhibited: REPLIES.notAllowed,
   targetRefused: REPLIES.connectionRefused,
 };
@@ -80,7 +80,7 @@ export async function negotiateSocks(
     void sendReply(client, REPLIES.succeeded);
     return channel;
   } catch (error) {
-    const reply = REPLIES_BY_ERROR_CODE[getErrorCode(error) ?? ''] ?? REPLIES.hostUnreachable;
+    const reply = REPLIES_BY_ERROR_CODE[getErrorCode(error)] ?? REPLIES.hostUnreachable;
     await sendReply(client, reply);
     throw error;
   }

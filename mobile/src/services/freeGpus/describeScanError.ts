@@ -1,7 +1,6 @@
-import { getErrorCode } from '../../types/errors';
-import { describeConnectionError } from '../sessions/describeConnectionError';
+import { getErrorCode, type ErrorCode } from '../../types/errors';
+import { describeError } from '../describeError';
 import { ConnectionError } from '../sessions/openConnection';
-import { describeTelemetryError } from '../telemetry/describeTelemetryError';
 
 export interface ScanFailure {
   /** The server was left alone because it needs the user. */
@@ -9,23 +8,19 @@ export interface ScanFailure {
   text: string;
 }
 
-const SKIP_REASONS: Record<string, string> = {
-  interactionRequired: 'Needs you to sign in',
-  loginRejectedEarlier: 'Sign-in was rejected earlier',
-};
+const SKIP_CODES: ErrorCode[] = ['interactionRequired', 'loginRejectedEarlier'];
 
 export function isWithoutGpus(error: unknown): boolean {
-  return ['toolNotFound', 'noGpus', 'shellUnavailable'].includes(getErrorCode(error) ?? '');
+  return ['toolNotFound', 'noGpus', 'shellUnavailable'].includes(getErrorCode(error));
 }
 
 export function describeScanError(error: unknown, profileId: string): ScanFailure {
   if (!(error instanceof ConnectionError)) {
-    return { isSkipped: false, text: describeTelemetryError(error).title };
+    return { isSkipped: false, text: describeError(error, { feature: 'telemetry' }).title };
   }
-  const skipReason = SKIP_REASONS[error.code];
-  const text = skipReason ?? describeConnectionError(error, profileId).title;
+  const text = describeError(error, { feature: 'freeGpus' }).title;
   return {
-    isSkipped: skipReason !== undefined,
+    isSkipped: SKIP_CODES.includes(error.code),
     text: error.hop.id === profileId ? text : `${text} (jump host ${error.hop.name})`,
   };
 }

@@ -1,4 +1,4 @@
-import { CodedError } from '../../types/errors';
+import { CodedError, type ErrorCode } from '../../types/errors';
 
 /** The largest key that OpenSSH creates, RSA with 16384 bits, takes 13 KB. */
 export const MAX_KEY_FILE_BYTES = 64_000;
@@ -7,7 +7,7 @@ const BEGIN_MARKER = /-----BEGIN ((?:[A-Z]+ )?PRIVATE KEY)-----/;
 const ENCRYPTION_HEADER = /(Proc-Type|DEK-Info): *([\w,-]+)/g;
 const PUBLIC_KEY = /(?:ssh-|ecdsa-sha2-)\S{1,60} AAAA|BEGIN (?:[A-Z\d]+ )?PUBLIC KEY/;
 
-function getErrorCodeForText(text: string): string {
+function getErrorCodeForText(text: string): ErrorCode {
   if (text.includes('\0')) return 'notPlainText';
   if (text.includes('PuTTY-User-Key-File')) return 'keyIsPutty';
   return PUBLIC_KEY.test(text) ? 'keyIsPublic' : 'keyNotFound';

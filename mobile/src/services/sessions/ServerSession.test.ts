@@ -5,7 +5,7 @@ import {
   createFakeRuntime,
 } from '../../../../test/fakes/createFakeRuntime';
 import { FAKE_PASSWORD } from '../../../../test/fakes/FakeSshTransport';
-import { describeConnectionError } from './describeConnectionError';
+import { describeError } from '../describeError';
 
 let runtime;
 let transport;
@@ -44,7 +44,7 @@ test('gives each kind of failure its own title', async () => {
   for (const code of ['dnsFailure', 'connectionRefused', 'timeout', 'authenticationFailed']) {
     transport.connectErrorCode = code;
     await session.connect();
-    titles.add(describeConnectionError(session.store.getState().error, profile.id).title);
+    titles.add(describeError(session.store.getState().error, { profileId: profile.id }).title);
   }
   expect(titles.size).toBe(4);
 });

@@ -12,7 +12,7 @@ export class ConnectionError extends CodedError {
     cause: unknown,
     readonly hop: ServerProfile,
   ) {
-    super(getErrorCode(cause) ?? 'unknown', cause instanceof Error ? cause.message : String(cause));
+    super(getErrorCode(cause), cause instanceof Error ? cause.message : String(cause));
   }
 }
 

@@ -1,4 +1,4 @@
-import { CodedError } from '../../types/errors';
+import { CodedError, type ErrorCode } from '../../types/errors';
 import { SSH_TIMEOUT_MS, type SshConnection } from '../../types/ssh';
 
 export interface ScriptResult {
@@ -32,7 +32,7 @@ export async function runScript(
     const output = { stdout: '', stderr: '' };
     let byteCount = 0;
 
-    const abortScript = (code: string, message: string) => {
+    const abortScript = (code: ErrorCode, message: string) => {
       clearTimeout(timer);
       reject(new CodedError(code, message));
       channel.close();

@@ -23,12 +23,6 @@ const ATTACH_REFRESH_DELAY_MS = 300;
 // Any key can switch or rename the session. Each check costs a channel, so it is infrequent.
 const INPUT_REFRESH_DELAY_MS = 10_000;
 
-export const TMUX_ERROR_MESSAGES = {
-  toolNotFound: 'tmux: tool not found on server.',
-  tmuxKeyUnbound: 'Your tmux configuration has no key for this action.',
-  tmuxCommandFailed: 'tmux could not open that session. It may have just ended.',
-};
-
 /** Returns why tmux would change or reject `name`, in the user's words. */
 export function validateSessionName(name: string): string | undefined {
   if (name === '') return 'Enter a name.';

@@ -1,4 +1,4 @@
-import { CodedError } from '../../../types/errors';
+import { CodedError, type ErrorCode } from '../../../types/errors';
 
 export const DEFAULT_MAX_OUTPUT_BYTES = 4 * 1024 * 1024;
 
@@ -33,14 +33,14 @@ export interface Probe<Value> {
 export class ToolError extends CodedError {
   readonly detail: string;
 
-  constructor(code: string, output = '') {
+  constructor(code: ErrorCode, output = '') {
     const detail = output.trim().slice(-MAX_DETAIL_LENGTH);
     super(code, `Remote tool failed: code=${code} output=${detail}`);
     this.detail = detail;
   }
 }
 
-export type ErrorPatterns = [pattern: RegExp, code: string][];
+export type ErrorPatterns = [pattern: RegExp, code: ErrorCode][];
 
 /** The error for a failed command: the code of the first pattern that matches its output. */
 export function createToolError(result: CommandResult, patterns: ErrorPatterns = []): ToolError {

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../../../types/errors';
+import { getErrorCode, type ErrorCode } from '../../../types/errors';
 import type { SshConnection } from '../../../types/ssh';
 import { sendHttpGet, type HttpResponse } from '../sendHttpGet';
 import { LLM_KINDS, type LlmEndpoint, type LlmKind } from './llmKinds';
@@ -25,7 +25,7 @@ export interface LlmServer extends LlmEndpoint {
 type PathReader = (path: string, port?: number) => Promise<HttpResponse>;
 
 const HTTP_TIMEOUT_MS = 5000;
-const SERVER_FAILURE_CODES = new Set(['targetRefused', 'timeout', 'notHttp']);
+const SERVER_FAILURE_CODES = new Set<ErrorCode>(['targetRefused', 'timeout', 'notHttp']);
 
 export function createLlmServer(endpoint: LlmEndpoint, health: LlmHealth): LlmServer {
   return { ...endpoint, health, models: [], metrics: null, error: null };
@@ -108,7 +108,7 @@ export async function readLlmServer(
       error: null,
     };
   } catch (error) {
-    const health = SERVER_FAILURE_CODES.has(getErrorCode(error) ?? '') ? 'down' : 'unknown';
+    const health = SERVER_FAILURE_CODES.has(getErrorCode(error)) ? 'down' : 'unknown';
     return { ...createLlmServer(endpoint, health), kind: kind ?? previous?.kind ?? null, error };
   }
 }
