@@ -9,12 +9,14 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   workers: 2,
-  // A test that passes on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // Without retries, a flaky test fails the run.
+  retries: 0,
+  forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
     viewport: PHONE_VIEWPORT,
     hasTouch: true,
+    locale: 'en-GB',
     actionTimeout: 15_000,
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
