@@ -43,6 +43,8 @@ export function createStandIns(
     storage: createTabStorage(`${installationId} storage `),
     keychain: createTabStorage(`${installationId} keychain `),
     deviceEvents,
+    getHourCycle: () =>
+      new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12 ? 12 : 24,
     HtmlView: IframeHtmlView,
   };
 }

@@ -15,9 +15,10 @@ import {
   paddingAll,
   width,
 } from '@expo/ui/jetpack-compose/modifiers';
-import dayjs from 'dayjs';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 
+import { getHourCycle } from '../src/platform/getHourCycle';
+import { formatDateTime } from '../src/services/formatDates';
 import type { ServerStatus, StatusMetric, StatusSnapshot } from '../src/types/systemAdapters';
 
 interface WidgetProps {
@@ -75,7 +76,7 @@ const widget = createWidget<WidgetProps>('ServerStatus', StatusWidget, { servers
 /** Android redraws a widget only when the app asks, so an age would freeze. The time does not. */
 function formatCaption({ reading }: ServerStatus): string {
   if (!reading) return 'Tap to connect';
-  const time = `As of ${dayjs(reading.updatedAt).format('D MMM, HH:mm')}`;
+  const time = `As of ${formatDateTime(reading.updatedAt, getHourCycle())}`;
   return reading.gpuSummary ? `${reading.gpuSummary} · ${time}` : time;
 }
 

@@ -44,6 +44,7 @@ function createFakeAdapters() {
       setForeground: (isForeground: boolean) =>
         listeners.foreground.forEach((listener) => listener(isForeground)),
     },
+    getHourCycle: () => 24 as const,
     localFiles: new MemoryFileSystem(),
     cacheFiles: new MemoryFileSystem(),
     pickFiles: async () => [],

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { confirmDiscard } from '../services/confirmDiscard';
 import { useAppNavigation } from './useAppNavigation';
 import { useRuntime } from './useRuntime';
 
@@ -11,15 +12,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isLeaveAllowed.current ||
-      (await prompts.requestConfirmation({
-        title: 'Discard changes?',
-        message: 'What you typed here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const canLeave = isLeaveAllowed.current || (await confirmDiscard(prompts));
     if (canLeave) navigation.dispatch(data.action);
   });
 

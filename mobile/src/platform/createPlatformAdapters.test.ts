@@ -6,6 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 jest.mock('./createDeviceEvents', () => ({ createDeviceEvents: () => ({}) }));
 jest.mock('./files/createFileAdapters', () => ({ createFileAdapters: () => ({}) }));
+jest.mock('./getHourCycle', () => ({}));
 jest.mock('./keys/createKeyAdapters', () => ({ createKeyAdapters: () => ({}) }));
 jest.mock('./NativeHtmlView', () => ({}));
 jest.mock('./secureStoreKeychain', () => ({}));

@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '../types/adapters';
 import { createDeviceEvents } from './createDeviceEvents';
 import { createHttpSyncStore } from './createHttpSyncStore';
 import { createFileAdapters } from './files/createFileAdapters';
+import { getHourCycle } from './getHourCycle';
 import { createKeyAdapters } from './keys/createKeyAdapters';
 import { NativeHtmlView } from './NativeHtmlView';
 import { secureStoreKeychain } from './secureStoreKeychain';
@@ -23,6 +24,7 @@ export function createPlatformAdapters(): PlatformAdapters {
     storage: AsyncStorage,
     keychain: secureStoreKeychain,
     deviceEvents: createDeviceEvents(),
+    getHourCycle,
     buildSettings: {
       version: Constants.expoConfig?.version ?? '',
       syncUrl: Constants.expoConfig?.extra?.syncUrl,

@@ -1,5 +1,4 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import dayjs from 'dayjs';
 import { useState } from 'react';
 
 import { AlertRuleSheet } from '../components/alerts/AlertRuleSheet';
@@ -10,6 +9,7 @@ import type { IconName } from '../components/ui/Icon';
 import { ListRow } from '../components/ui/ListRow';
 import { ListSection } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { useHourCycle } from '../hooks/useHourCycle';
 import { useProfile, useRecord } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
 import { useIsConnected } from '../hooks/useSession';
@@ -23,6 +23,7 @@ import {
   type AlertMetric,
   type AlertRule,
 } from '../services/alerts/alertRules';
+import { formatDateTime } from '../services/formatDates';
 import type { RootStackParams } from '../types/navigation';
 
 const METRIC_ICONS: Record<AlertMetric, IconName> = {
@@ -34,14 +35,14 @@ const METRIC_ICONS: Record<AlertMetric, IconName> = {
   llmDown: 'message-square',
 };
 
-function renderEvent(event: AlertEvent) {
+function AlertEventRow({ event }: { event: AlertEvent }) {
+  const hourCycle = useHourCycle();
   return (
     <StatusRow
-      key={event.id}
       name={METRIC_DEFINITIONS[event.ruleMetric].alertTitle}
       status={event.cleared ? 'Cleared' : 'Active'}
       tone={event.cleared ? 'muted' : 'warning'}
-      lines={[describeEvent(event), dayjs(event.at).format('D MMM, HH:mm:ss')]}
+      lines={[describeEvent(event), formatDateTime(event.at, hourCycle, 'second')]}
     />
   );
 }
@@ -89,7 +90,9 @@ export function AlertsScreen({ route }: NativeStackScreenProps<RootStackParams, 
           })}
         </ListSection>
         <ListSection title="History">
-          {events.map(renderEvent)}
+          {events.map((event) => (
+            <AlertEventRow key={event.id} event={event} />
+          ))}
           {events.length === 0 && (
             <ListRow
               icon="check-circle"

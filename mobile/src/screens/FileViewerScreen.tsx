@@ -19,7 +19,8 @@ import { useScoped } from '../hooks/useSession';
 import { describeError } from '../services/describeError';
 import { getEntryName } from '../services/files/paths';
 import type { TextFile } from '../services/files/textFiles';
-import { formatBytes, formatDate } from '../services/formatValues';
+import { formatDate } from '../services/formatDates';
+import { formatBytes } from '../services/formatValues';
 import type { FileWorkspace } from '../store/fileStores';
 import type { RootStackParams } from '../types/navigation';
 

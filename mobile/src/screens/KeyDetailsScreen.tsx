@@ -20,7 +20,7 @@ import { useIsKeyMissing } from '../hooks/useCredentialStatus';
 import { useKeyActions } from '../hooks/useKeyActions';
 import { useRecord } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
-import { formatDate } from '../services/formatValues';
+import { formatDate } from '../services/formatDates';
 import { formatKeyType } from '../services/keys/describeKey';
 import type { RootStackParams } from '../types/navigation';
 import type { SshKey } from '../types/sshKey';

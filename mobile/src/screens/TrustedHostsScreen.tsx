@@ -7,7 +7,7 @@ import { Column, Row } from '../components/ui/Stack';
 import { StateView } from '../components/ui/StateView';
 import { useRecord } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
-import { formatDate } from '../services/formatValues';
+import { formatDate } from '../services/formatDates';
 import { formatHostAndPort } from '../services/profiles/formatAddress';
 import type { TrustedHost } from '../types/trustedHost';
 

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'];
 
 /** File sizes and rates, in decimal units. */
@@ -30,10 +28,6 @@ export function formatDuration(totalSeconds: number): string {
 export function formatAge(timestamp: number, now: number): string {
   const seconds = (now - timestamp) / 1000;
   return seconds < 5 ? 'just now' : `${formatDuration(seconds).split(' ', 2).join(' ')} ago`;
-}
-
-export function formatDate(timestamp: number): string {
-  return dayjs(timestamp).format('D MMM YYYY');
 }
 
 /** "1 server" or "3 servers". */

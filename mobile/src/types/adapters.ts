@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { FileAdapters } from './files';
+import type { HourCycle } from './hourCycle';
 import type { HtmlViewProps } from './htmlView';
 import type { KeyAdapters } from './keyAdapters';
 import type { SshTransport } from './ssh';
@@ -31,5 +32,6 @@ export interface PlatformAdapters
   storage: KeyValueStorage;
   keychain: Keychain;
   deviceEvents: DeviceEvents;
+  getHourCycle(): HourCycle;
   HtmlView: ComponentType<HtmlViewProps>;
 }

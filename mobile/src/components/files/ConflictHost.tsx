@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { formatBytes, formatDate } from '../../services/formatValues';
+import { formatDate } from '../../services/formatDates';
+import { formatBytes } from '../../services/formatValues';
 import { getConflictKind } from '../../services/transfers/ConflictResolver';
 import type {
   Conflict,

@@ -3,7 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { PanelEntry } from '../../services/files/FilePanel';
 import { getFileCategory, type FileCategory } from '../../services/files/getFileCategory';
-import { formatBytes, formatDate } from '../../services/formatValues';
+import { formatDate } from '../../services/formatDates';
+import { formatBytes } from '../../services/formatValues';
 import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';

@@ -20,13 +20,13 @@ import { formatMemory, formatQuantity, joinLabels } from '../../services/telemet
 import { CONTAINER_ACTION_TEXT } from '../../store/monitorActions';
 import type { Tone } from '../../theme/themes';
 import { Callout } from '../ui/Callout';
+import { GroupedList } from '../ui/GroupedList';
 import { MenuSheet } from '../ui/MenuSheet';
 import { Column } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { Touchable } from '../ui/Touchable';
 import { ContainerLogsSheet } from './ContainerLogsSheet';
 import { StatusRow } from './metricViews';
-import { GroupedList } from './GroupedList';
 import type { MonitorTabProps } from './monitorTabProps';
 import { ReadingView } from './ReadingView';
 

@@ -13,9 +13,9 @@ import {
   type Cluster,
 } from '../../services/telemetry/kubernetes/readCluster';
 import { Button } from '../ui/Button';
+import { GroupedList, type RowGroup } from '../ui/GroupedList';
 import { MenuSheet } from '../ui/MenuSheet';
 import { StatusRow } from './metricViews';
-import { GroupedList, type RowGroup } from './GroupedList';
 import type { MonitorTabProps } from './monitorTabProps';
 import { ReadingView } from './ReadingView';
 

@@ -1,8 +1,9 @@
-import dayjs from 'dayjs';
 import { useMemo, useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useHourCycle } from '../../hooks/useHourCycle';
+import { formatTime } from '../../services/formatDates';
 import { formatPercent } from '../../services/telemetry/formatReadings';
 import { findNearestSample } from '../../services/telemetry/history/chartSeries';
 import {
@@ -34,6 +35,7 @@ interface UsageChartProps {
 /** While a finger rests on the plot, the legend shows the sample under it. */
 export function UsageChart({ label, history, series }: UsageChartProps) {
   const styles = useStyles();
+  const hourCycle = useHourCycle();
   const latest = useStore(history.store, (state) => state.latest);
   const [rangeMs, setRangeMs] = useState(RANGES[0].durationMs);
   const [width, setWidth] = useState(0);
@@ -58,7 +60,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
   // During a move, Android's `locationX` is relative to whichever view is under the finger.
   const trackTouch = ({ nativeEvent: { pageX } }: GestureResponderEvent) =>
     setTouchX(Math.min(width, Math.max(0, pageX - plotPageX.current)));
-  const formatTime = (time: number) => (latest ? dayjs(time).format('HH:mm') : '');
+  const formatAxisTime = (time: number) => (latest ? formatTime(time, hourCycle) : '');
 
   return (
     <Card style={styles.card}>
@@ -117,16 +119,16 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
           </View>
           <Row style={styles.spread}>
             <AppText variant="micro" tone="muted">
-              {formatTime(startTime)}
+              {formatAxisTime(startTime)}
             </AppText>
             {touchTime !== null && (
               <AppText variant="micro" isBold>
-                {dayjs(touchTime).format('HH:mm:ss')}
+                {formatTime(touchTime, hourCycle, 'second')}
                 {!shownSample && ' · no reading'}
               </AppText>
             )}
             <AppText variant="micro" tone="muted">
-              {formatTime(endTime)}
+              {formatAxisTime(endTime)}
             </AppText>
           </Row>
         </Column>

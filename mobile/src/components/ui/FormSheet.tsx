@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { useRuntime } from '../../hooks/useRuntime';
+import { confirmDiscard } from '../../services/confirmDiscard';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Column } from './Stack';
@@ -28,16 +29,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   const submitForm = form.handleSubmit((values) => onSave(values).then(onDismiss));
 
   async function dismissSheet() {
-    const canDismiss =
-      !isDirty ||
-      (await prompts.requestConfirmation({
-        title: 'Discard changes?',
-        message: 'Your changes have not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canDismiss) onDismiss();
+    if (!isDirty || (await confirmDiscard(prompts))) onDismiss();
   }
 
   return (

@@ -9,7 +9,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useIsConnected } from '../../hooks/useSession';
 import { describeError } from '../../services/describeError';
 import { decideNavigation, parseWebLink } from '../../services/discovery/links';
-import { formatEndpoint } from '../../services/forwards/describeForward';
+import { formatHostAndPort } from '../../services/profiles/formatAddress';
 import type { ServerWeb } from '../../store/webStores';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { BrowserNavigation, BrowserViewHandle } from '../../types/forwardAdapters';
@@ -118,7 +118,9 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
       <BrowserToolbar
         viewRef={viewRef}
         navigation={navigation}
-        addressText={formatEndpoint(request.host ?? 'localhost', request.port) + path}
+        addressText={
+          formatHostAndPort({ host: request.host ?? 'localhost', port: request.port }) + path
+        }
         onReload={() => (isPageShown ? viewRef.current?.reload() : onRestart())}
       />
       {offeredUrl !== null && (

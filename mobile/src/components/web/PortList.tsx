@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { useListedPorts, useOpenPage, type ListedPort } from '../../hooks/useWebServices';
 import { requestPort } from '../../services/profiles/requestPort';
 import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { GroupedList, type RowGroup } from '../ui/GroupedList';
 import { Column } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { PortRow } from './PortRow';
@@ -54,68 +54,49 @@ export function PortList({ profileId, scanErrorView }: PortListProps) {
     );
   }
 
-  const sections = [
-    {
+  const createRow = (entry: ListedPort) => ({
+    key: String(entry.port),
+    render: () => (
+      <PortRow
+        entry={entry}
+        isScanned={!scanErrorView}
+        onOpen={() => void openEntry(entry)}
+        onPinChange={(isPinned) =>
+          web.setPortPinned(profileId, entry.port, isPinned).catch(notices.showError)
+        }
+      />
+    ),
+  });
+  const groups: RowGroup[] = [];
+  if (services.length > 0 || !scanErrorView) {
+    groups.push({
       title: 'Web services',
       note:
         services.length > 0 ? 'Pinned services are forwarded on every connect.' : DETECTION_TEXT,
-      data: services,
-    },
-    {
+      rows: services.map(createRow),
+    });
+  }
+  if (otherPorts.length > 0) {
+    groups.push({
       title: 'Other ports',
       note: 'The app connects to these only when you ask.',
-      data: otherPorts,
-    },
-  ].filter(({ data }, index) => data.length > 0 || (index === 0 && !scanErrorView));
+      rows: otherPorts.map(createRow),
+    });
+  }
 
   return (
-    <SectionList
-      sections={sections}
-      keyExtractor={({ port }) => String(port)}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={scanErrorView}
-      ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={openButton}
-      ListFooterComponentStyle={styles.header}
-      renderSectionHeader={({ section }) => (
-        <Column style={styles.sectionHeader}>
-          <AppText role="heading" variant="micro" tone="muted" isBold style={styles.sectionTitle}>
-            {section.title}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {section.note}
-          </AppText>
-        </Column>
-      )}
-      renderItem={({ item }) => (
-        <PortRow
-          entry={item}
-          isScanned={!scanErrorView}
-          onOpen={() => void openEntry(item)}
-          onPinChange={(isPinned) =>
-            web.setPortPinned(profileId, item.port, isPinned).catch(notices.showError)
-          }
-        />
-      )}
-    />
+    <Column isFlexible style={styles.list}>
+      <GroupedList
+        groups={groups}
+        hasCardPerRow
+        header={scanErrorView && <Column style={styles.accessory}>{scanErrorView}</Column>}
+        footer={<Column style={styles.accessory}>{openButton}</Column>}
+      />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-    paddingBottom: space.xxl,
-  },
-  header: { marginTop: space.md },
-  sectionHeader: {
-    gap: 2,
-    paddingHorizontal: space.xs,
-    paddingTop: space.md,
-    paddingBottom: space.sm,
-  },
-  sectionTitle: { letterSpacing: 0.8, textTransform: 'uppercase' },
+  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  accessory: { paddingTop: space.md },
 });

@@ -1,11 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import type { ListedPort } from '../../hooks/useWebServices';
 import { getServiceName } from '../../services/discovery/serviceKinds';
 import { formatAge } from '../../services/formatValues';
 import { applyOpacity, radius, space } from '../../theme/tokens';
-import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
@@ -28,7 +28,6 @@ function StartTime({ firstSeen }: { firstSeen: number }) {
 }
 
 export function PortRow({ entry, isScanned, onOpen, onPinChange }: PortRowProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { port, kind, isPinned, listener } = entry;
   const { icon, tone } = getServiceAppearance(kind);
@@ -38,7 +37,7 @@ export function PortRow({ entry, isScanned, onOpen, onPinChange }: PortRowProps)
   const program = listener ? (listener.program?.split(' ')[0] ?? 'Another user') : missingText;
 
   return (
-    <View style={styles.card}>
+    <View style={styles.row}>
       <Touchable
         label={kind ? `${name}, port ${port}` : name}
         onPress={() => onOpen()}
@@ -75,17 +74,8 @@ export function PortRow({ entry, isScanned, onOpen, onPinChange }: PortRowProps)
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: space.sm,
-    paddingRight: space.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   target: {
     flex: 1,
     minWidth: 0,
@@ -101,4 +91,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.input,
   },
-}));
+});

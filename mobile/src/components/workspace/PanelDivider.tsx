@@ -1,11 +1,5 @@
-import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-
 import type { Frame } from '../../services/terminal/paneLayout';
-import { radius } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
+import { Divider } from '../ui/Divider';
 
 const ACCESSIBILITY_STEP = 40;
 // Long and thin: a square target would cover the keys and rows on both sides of the edge.
@@ -39,52 +33,18 @@ function getTargetFrame({ left, top, width, height }: Frame, edge: PanelDividerP
 }
 
 export function PanelDivider({ label, frame, edge, onResize, onResizeEnd }: PanelDividerProps) {
-  const styles = useStyles();
-  const isHorizontal = edge === 'top';
-  const size = isHorizontal ? frame.height : frame.width;
-  const growthSign = edge === 'right' ? 1 : -1;
-  // The grip moves with the finger, so the drag is measured in window coordinates.
-  const dragOrigin = useSharedValue(0);
-  const dragGesture = usePanGesture({
-    minDistance: 1,
-    onBegin: ({ absoluteX, absoluteY }) => {
-      'worklet';
-      dragOrigin.set((isHorizontal ? absoluteY : absoluteX) - growthSign * size);
-    },
-    onUpdate: ({ absoluteX, absoluteY }) => {
-      'worklet';
-      const position = isHorizontal ? absoluteY : absoluteX;
-      scheduleOnRN(onResize, growthSign * (position - dragOrigin.get()));
-    },
-    onDeactivate: () => {
-      'worklet';
-      scheduleOnRN(onResizeEnd);
-    },
-  });
-
+  const size = edge === 'top' ? frame.height : frame.width;
   return (
-    <GestureDetector gesture={dragGesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={`${size} points`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          onResize(size + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP);
-          onResizeEnd();
-        }}
-        style={[styles.target, getTargetFrame(frame, edge)]}
-      >
-        <View style={[styles.grip, isHorizontal ? styles.horizontal : styles.vertical]} />
-      </View>
-    </GestureDetector>
+    <Divider
+      label={label}
+      dragAxis={edge === 'top' ? 'y' : 'x'}
+      value={size}
+      valueText={`${size} points`}
+      valuePerPoint={edge === 'right' ? 1 : -1}
+      accessibilityStep={ACCESSIBILITY_STEP}
+      style={getTargetFrame(frame, edge)}
+      onChange={onResize}
+      onChangeEnd={onResizeEnd}
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  grip: { borderRadius: radius.pill, backgroundColor: colors.strongBorder },
-  vertical: { width: 5, height: 44 },
-  horizontal: { width: 44, height: 5 },
-}));

@@ -1,4 +1,5 @@
 import type { ForwardKind, PortForward } from '../../types/portForward';
+import { formatHostAndPort } from '../profiles/formatAddress';
 
 export const FORWARD_KIND_LABELS: Record<ForwardKind, string> = {
   local: 'Local',
@@ -16,11 +17,11 @@ export function describeForwardEnds(forward: PortForward) {
     forward.kind === 'remote' ? ['Server', 'Device'] : ['Device', 'Server'];
   return {
     listenSide,
-    listenAddress: formatEndpoint('127.0.0.1', forward.bindPort),
+    listenAddress: formatHostAndPort({ host: '127.0.0.1', port: forward.bindPort }),
     targetSide,
     targetAddress:
       forward.kind === 'socks'
         ? 'any address'
-        : formatEndpoint(forward.targetHost, forward.targetPort),
+        : formatHostAndPort({ host: forward.targetHost, port: forward.targetPort }),
   };
 }

@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { GroupedRow, SectionNote, SectionTitle } from './ListSection';
+import { Column } from './Stack';
+
+export interface RowGroup {
+  title: string;
+  /** Shown under the title. */
+  note?: string;
+  rows: { key: string; render(): ReactNode }[];
+  /** Shown as the only row when there are no rows. */
+  emptyText?: string;
+}
+
+interface GroupedListProps {
+  groups: RowGroup[];
+  /** Draws a card for each row, instead of one for each group. */
+  hasCardPerRow?: boolean;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+type ListItem =
+  | { type: 'heading'; key: string; group: RowGroup }
+  | { type: 'row'; key: string; render(): ReactNode; isFirst: boolean; isLast: boolean };
+
+function getVisibleRows({ rows, emptyText }: RowGroup): RowGroup['rows'] {
+  if (rows.length > 0 || emptyText === undefined) return rows;
+  const render = () => (
+    <AppText variant="caption" tone="muted" style={styles.emptyText}>
+      {emptyText}
+    </AppText>
+  );
+  return [{ key: 'empty', render }];
+}
+
+function flattenGroups(groups: RowGroup[]): ListItem[] {
+  return groups.flatMap((group, groupIndex): ListItem[] => [
+    { type: 'heading', key: `heading:${groupIndex}`, group },
+    ...getVisibleRows(group).map(({ key, render }, index, rows): ListItem => ({
+      type: 'row',
+      key: `${groupIndex}:${key}`,
+      render,
+      isFirst: index === 0,
+      isLast: index === rows.length - 1,
+    })),
+  ]);
+}
+
+/** A virtualised sequence of `ListSection`s, for groups whose length is unbounded. */
+export function GroupedList({ groups, hasCardPerRow, header, footer }: GroupedListProps) {
+  function renderItem({ item }: { item: ListItem }) {
+    if (item.type === 'heading') {
+      return (
+        <Column style={styles.heading}>
+          <SectionTitle>{item.group.title}</SectionTitle>
+          {item.group.note !== undefined && <SectionNote>{item.group.note}</SectionNote>}
+        </Column>
+      );
+    }
+    const { isFirst, isLast } = hasCardPerRow ? { isFirst: true, isLast: true } : item;
+    return (
+      <Column style={hasCardPerRow && styles.separateCard}>
+        <GroupedRow isFirst={isFirst} isLast={isLast}>
+          {item.render()}
+        </GroupedRow>
+      </Column>
+    );
+  }
+
+  return (
+    <FlashList
+      data={flattenGroups(groups)}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  heading: { gap: 2, paddingTop: space.md, paddingBottom: space.sm },
+  separateCard: { paddingBottom: space.sm },
+  emptyText: { padding: space.md + 2 },
+});
