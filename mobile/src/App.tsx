@@ -1,11 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { AlertBannerHost } from './components/alerts/AlertBannerHost';
-import { AppErrorFallback } from './components/app/AppErrorFallback';
+import { AppErrorBoundary } from './components/app/AppErrorBoundary';
 import { AppRoot } from './components/app/AppRoot';
 import { KeepAwakeHost } from './components/app/KeepAwakeHost';
 import { LibraryProviders } from './components/app/LibraryProviders';
@@ -47,14 +46,14 @@ function WindowContent() {
       <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />
       {storageStatus !== 'loading' && (
         <AppLockGate>
-          <ErrorBoundary FallbackComponent={AppErrorFallback}>
+          <AppErrorBoundary>
             <LibraryProviders>
               {storageStatus === 'ready' ? <RootNavigator /> : <StorageErrorScreen />}
               <ShortcutHost />
               <KeepAwakeHost />
               <ActiveWindowHosts />
             </LibraryProviders>
-          </ErrorBoundary>
+          </AppErrorBoundary>
         </AppLockGate>
       )}
     </>

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { AppSettingsScreen } from '../screens/AppSettingsScreen';
+import { DiagnosticLogScreen } from '../screens/DiagnosticLogScreen';
 import { FileViewerScreen } from '../screens/FileViewerScreen';
 import { FreeGpusScreen } from '../screens/FreeGpusScreen';
 import { KeyDetailsScreen } from '../screens/KeyDetailsScreen';
@@ -40,6 +41,7 @@ export function RootNavigator() {
       <Stack.Screen name="WebBrowser" component={WebBrowserScreen} />
       <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="DiagnosticLog" component={DiagnosticLogScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
       <Stack.Screen name="WorkspaceGuide" component={WorkspaceGuideScreen} />
     </Stack.Navigator>

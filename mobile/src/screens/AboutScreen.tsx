@@ -42,6 +42,12 @@ export function AboutScreen() {
         <ListSection>
           <ListRow icon="monitor" title="Tensorside on a big screen" onPress={openDesktopPage} />
           <ListRow
+            icon="file-text"
+            title="Diagnostic log"
+            subtitle="Errors and connection steps"
+            onPress={() => navigation.navigate('DiagnosticLog')}
+          />
+          <ListRow
             icon="book-open"
             title="Open-source licences"
             onPress={() => navigation.navigate('Licences')}

@@ -19,6 +19,7 @@ export type RootStackParams = {
   WorkspaceGuide: undefined;
   Licences: undefined;
   About: undefined;
+  DiagnosticLog: undefined;
   SyncSettings: undefined;
   WebBrowser: WebBrowserParams;
 };
