@@ -125,10 +125,17 @@ test('answers 413 above the body limit', async () => {
   ).toBe(413);
 });
 
-test('reports its health, and exits with 0 on SIGTERM', async () => {
+test('reports its health', async () => {
   const { url, stop } = await spawnSyncServer({ DATABASE_URL: database.url });
-  const { status } = await fetch(`${url}/health`);
-  expect([status, await stop()]).toEqual([200, 0]);
+  const { status } = await fetch(`${url}/health`).finally(stop);
+  expect(status).toBe(200);
+});
+
+test('exits with 0 on SIGTERM', async () => {
+  const { url, stop } = await spawnSyncServer({ DATABASE_URL: database.url });
+  // The request leaves a keep-alive connection open.
+  await fetch(`${url}/health`);
+  expect(await stop()).toBe(0);
 });
 
 test('names a missing DATABASE_URL', () => {

@@ -80,7 +80,7 @@ function waitForStatus(status) {
 }
 
 describe.each(DIRECTIONS)('%s', (direction) => {
-  test('copies unusual names and empty directories', async () => {
+  test('copies unusual names', async () => {
     await connectWorkspace();
     const [source, destination] = getDirectories(direction);
     const names = [
@@ -93,10 +93,15 @@ describe.each(DIRECTIONS)('%s', (direction) => {
       'back\\slash',
       'x'.repeat(255),
     ];
-    writeFiles(source, {
-      'tree/empty-file': '',
-      ...Object.fromEntries(names.map((name) => [`tree/${name}`, name])),
-    });
+    writeFiles(source, Object.fromEntries(names.map((name) => [`tree/${name}`, name])));
+    await transferNames(workspace, direction, ['tree']);
+    expect(hashTree(path.join(destination, 'tree'))).toEqual(hashTree(path.join(source, 'tree')));
+  });
+
+  test('copies empty entries', async () => {
+    await connectWorkspace();
+    const [source, destination] = getDirectories(direction);
+    writeFiles(source, { 'tree/empty-file': '' });
     fs.mkdirSync(path.join(source, 'tree/empty/nested'), { recursive: true });
     await transferNames(workspace, direction, ['tree']);
     expect(hashTree(path.join(destination, 'tree'))).toEqual(hashTree(path.join(source, 'tree')));
@@ -194,17 +199,24 @@ test('reads and writes beyond 4 GiB', async () => {
   ).toBe('\nend');
 });
 
-test('reports a symlink loop and a FIFO, and copies the rest', async () => {
-  await connectWorkspace();
-  writeFiles(remoteDirectory, { 'tree/inner/file': 'content' });
-  fs.symlinkSync('..', path.join(remoteDirectory, 'tree/inner/loop'));
-  execFileSync('mkfifo', [path.join(remoteDirectory, 'tree/fifo')]);
-  const { failures, copiedFileCount } = await transferNames(workspace, 'download', ['tree']);
-  expect([copiedFileCount, ...failures.map(({ error }) => error.code).sort()]).toEqual([
-    1,
-    'symlinkLoop',
-    'unsupportedKind',
-  ]);
+describe.each([
+  ['a symlink loop', 'symlinkLoop', (entryPath) => fs.symlinkSync('..', entryPath)],
+  ['a FIFO', 'unsupportedKind', (entryPath) => execFileSync('mkfifo', [entryPath])],
+])('downloading a tree with %s', (_name, code, createEntry) => {
+  async function downloadTree() {
+    await connectWorkspace();
+    writeFiles(remoteDirectory, { 'tree/inner/file': 'content' });
+    createEntry(path.join(remoteDirectory, 'tree/inner/entry'));
+    return transferNames(workspace, 'download', ['tree']);
+  }
+
+  test(`reports ${code}`, async () => {
+    expect((await downloadTree()).failures).toMatchObject([{ error: { code } }]);
+  });
+
+  test('copies the other files', async () => {
+    expect((await downloadTree()).copiedFileCount).toBe(1);
+  });
 });
 
 test('deletes only the link of a symlink to a directory', async () => {

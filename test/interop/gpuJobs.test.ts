@@ -104,7 +104,7 @@ describe('real tqdm in real tmux', () => {
     await daemon.stop();
   });
 
-  test('groups two ranks under their launcher, and reads their progress from the pane', async () => {
+  test('groups two ranks under their launcher', async () => {
     const jobs = await startJob(`${PYTHON} torchrun`, 2);
     expect(jobs).toMatchObject([
       {
@@ -113,6 +113,10 @@ describe('real tqdm in real tmux', () => {
         pane: { label: 'my run:0' },
       },
     ]);
+  });
+
+  test('reads the progress of two ranks from their pane', async () => {
+    const jobs = await startJob(`${PYTHON} torchrun`, 2);
     expect(await readProgress(jobs[0])).toMatchObject({
       bar: { percent: 63, step: '126/200', remainingSeconds: expect.any(Number) },
       loss: '1.82',

@@ -133,18 +133,35 @@ describe('with bash', () => {
     await startDaemon();
   });
 
-  test('ignores .bashrc output and the locale, and writes nothing to a read-only home', async () => {
+  async function readGpus() {
+    await connectDaemon();
+    return (await readPoller(telemetry, telemetry.gpus)).gpus;
+  }
+
+  test('ignores .bashrc output', async () => {
     writeFileSync(
       path.join(daemon.homeDirectory, '.bashrc'),
       'printf "Welcome, 0, 1"; echo warning >&2',
     );
-    chmodSync(daemon.homeDirectory, 0o500);
+    installNvidiaSmi();
+    expect(await readGpus()).toMatchObject([{ powerWatts: 612.4 }]);
+  });
+
+  test('runs tools in the C locale', async () => {
     installTool('nvidia-smi', `[ "$LC_ALL" = C ] && printf '${formatGpuRow()}'`);
-    await connectDaemon();
-    expect((await readPoller(telemetry, telemetry.gpus)).gpus).toMatchObject([
-      { powerWatts: 612.4 },
-    ]);
-    expect(readdirSync(daemon.homeDirectory).sort()).toEqual(['.bashrc', '.ssh']);
+    expect(await readGpus()).toMatchObject([{ powerWatts: 612.4 }]);
+  });
+
+  test('reads GPUs with a read-only home directory', async () => {
+    chmodSync(daemon.homeDirectory, 0o500);
+    installNvidiaSmi();
+    expect(await readGpus()).toMatchObject([{ powerWatts: 612.4 }]);
+  });
+
+  test('writes nothing to the home directory', async () => {
+    installNvidiaSmi();
+    await readGpus();
+    expect(readdirSync(daemon.homeDirectory)).toEqual(['.ssh']);
   });
 
   test('finds a tool outside the non-interactive PATH', async () => {
@@ -158,21 +175,37 @@ describe('with bash', () => {
     );
   });
 
-  test('keeps GPU readings live while df hangs, and kills df at its timeout', async () => {
-    installNvidiaSmi();
-    installTool('df', `echo $$ >>${directory}/df.pids; sleep 60`);
-    await connectDaemon();
-    let gpuReadCount = 0;
-    telemetry.gpus.store.subscribe(() => (gpuReadCount += 1));
-    const error = await waitUntil(() => telemetry.disks.store.getState().error);
-    const pids = readFileSync(`${directory}/df.pids`, 'utf8').trim().split('\n');
-    expect([error.code, pids.length, isRunning(pids[0])]).toEqual(['timeout', 1, false]);
-    expect(gpuReadCount).toBeGreaterThan(1);
+  describe('while df hangs', () => {
+    beforeEach(async () => {
+      installNvidiaSmi();
+      installTool('df', `echo $$ >>${directory}/df.pids; sleep 60`);
+      await connectDaemon();
+    });
+
+    const waitForDiskError = () => waitUntil(() => telemetry.disks.store.getState().error);
+
+    test('keeps GPU readings live', async () => {
+      let gpuReadCount = 0;
+      telemetry.gpus.store.subscribe(() => (gpuReadCount += 1));
+      await waitForDiskError();
+      expect(gpuReadCount).toBeGreaterThan(1);
+    });
+
+    test('kills df at its timeout', async () => {
+      const error = await waitForDiskError();
+      const pids = readFileSync(`${directory}/df.pids`, 'utf8').trim().split('\n');
+      expect([error.code, pids.length, isRunning(pids[0])]).toEqual(['timeout', 1, false]);
+    });
   });
 
-  test('cuts off endless output and recovers', async () => {
+  test('rejects endless output with outputLimit', async () => {
     await connectDaemon();
     await expect(runCommand('yes')).rejects.toMatchObject({ code: 'outputLimit' });
+  });
+
+  test('runs the next command after outputLimit', async () => {
+    await connectDaemon();
+    await runCommand('yes').catch(() => {});
     expect(await runCommand('echo ok; exit 3')).toEqual({ output: 'ok\n', exitCode: 3 });
   });
 

@@ -93,12 +93,16 @@ describe('iOS project', () => {
     );
   });
 
-  it('asks only for Face ID and the local network, and for no background mode', () => {
+  it('asks only for Face ID and the local network', () => {
     const keys = Object.keys(readPlist('ios/Tensorside/Info.plist'));
-    expect(keys.filter((key) => /UsageDescription|BackgroundModes/.test(key)).sort()).toEqual([
+    expect(keys.filter((key) => key.includes('UsageDescription')).sort()).toEqual([
       'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',
     ]);
+  });
+
+  it('declares no background mode', () => {
+    expect(readPlist('ios/Tensorside/Info.plist')).not.toHaveProperty('UIBackgroundModes');
   });
 
   it('allows cleartext to local addresses only', () => {
@@ -155,8 +159,11 @@ describe('Android project', () => {
     ]);
   });
 
-  it('excludes app data from backups and from device transfer', () => {
+  it('excludes app data from backups', () => {
     expect(readProjectFile(MANIFEST)).toContain('android:allowBackup="false"');
+  });
+
+  it('excludes app data from device transfer', () => {
     expect(readProjectFile(MANIFEST)).toContain(
       'android:dataExtractionRules="@xml/data_extraction_rules"',
     );

@@ -44,12 +44,20 @@ test('shows unreported GPU readings as unknown', async () => {
   ).toBeOnTheScreen();
 });
 
-test('lists a GPU process without a /proc entry, and offers no Kill', async () => {
-  server.replies.nvidiaSmi = [formatGpuRow(), 'GPU-0, 4242, 2048, python'];
-  server.replies.processDetails = ['', '', ''];
-  await openMonitor();
-  expect(screen.getByText('PID 4242 · 2 GiB')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Kill/ })).toBeNull();
+describe('a GPU process without a /proc entry', () => {
+  beforeEach(async () => {
+    server.replies.nvidiaSmi = [formatGpuRow(), 'GPU-0, 4242, 2048, python'];
+    server.replies.processDetails = ['', '', ''];
+    await openMonitor();
+  });
+
+  test('is listed', () => {
+    expect(screen.getByText('PID 4242 · 2 GiB')).toBeOnTheScreen();
+  });
+
+  test('has no Kill button', () => {
+    expect(screen.queryByRole('button', { name: /^Kill/ })).toBeNull();
+  });
 });
 
 test('offers SIGKILL when a process survives SIGTERM', async () => {

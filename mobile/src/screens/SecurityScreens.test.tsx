@@ -126,11 +126,15 @@ describe('server editor', () => {
 });
 
 describe('profile card', () => {
-  test('flags a missing key and a missing password', async () => {
+  test('flags a missing key', async () => {
     await addProfile(runtime, { authType: 'key' });
-    await addProfile(runtime, { name: 'other' }, '');
     await openScreen();
     await expectText('Key needed');
+  });
+
+  test('flags a missing password', async () => {
+    await addProfile(runtime, {}, '');
+    await openScreen();
     await expectText('No saved password');
   });
 

@@ -97,10 +97,15 @@ test('renders nothing for terminal output', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
-test('keeps the first page mounted on a split, and moves the keys to the new pane', async () => {
+test('keeps the first page mounted on a split', async () => {
   await openTerminal();
   await splitPane(1);
   expect(pages).toHaveLength(2);
+});
+
+test('moves the keyboard focus to the new pane on a split', async () => {
+  await openTerminal();
+  await splitPane(1);
   expect(pages.map(({ messages }) => messages.at(-1).type)).toEqual(['blur', 'focus']);
 });
 

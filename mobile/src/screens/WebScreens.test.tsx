@@ -161,9 +161,13 @@ describe('NativeBrowserView', () => {
     return mockWebView.props;
   }
 
-  test('is incognito and has no message bridge', async () => {
-    const { incognito, onMessage, injectedJavaScript } = await renderView();
-    expect([incognito, onMessage, injectedJavaScript]).toEqual([true, undefined, undefined]);
+  test('is incognito', async () => {
+    expect((await renderView()).incognito).toBe(true);
+  });
+
+  test('has no message bridge', async () => {
+    const { onMessage, injectedJavaScript } = await renderView();
+    expect([onMessage, injectedJavaScript]).toEqual([undefined, undefined]);
   });
 
   test('hands no URL to the OS', async () => {

@@ -80,10 +80,12 @@ describe('keyFiles', () => {
     expect([...(await keyFiles.readFile('a'))]).toEqual([1, 2]);
   });
 
-  test('treats an absent file as null, and as already deleted', async () => {
-    const { keyFiles } = createKeyAdapters();
-    await keyFiles.deleteFile('a');
-    expect(await keyFiles.readFile('a')).toBeNull();
+  test('reads an absent file as null', async () => {
+    expect(await createKeyAdapters().keyFiles.readFile('a')).toBeNull();
+  });
+
+  test('deletes an absent file without an error', async () => {
+    await expect(createKeyAdapters().keyFiles.deleteFile('a')).resolves.toBeUndefined();
   });
 });
 

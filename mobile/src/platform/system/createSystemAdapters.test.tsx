@@ -71,12 +71,23 @@ beforeEach(() => {
   warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
-it('starts without the native module, and offers no second window', async () => {
-  const { windowManager, hardwareKeyboard, backgroundService, appLinks } =
-    createSystemAdapters(null);
-  hardwareKeyboard.setKeyBindings([]);
-  await backgroundService.setActivity(ACTIVITY);
-  expect([windowManager.canOpenWindow, await appLinks.takeLaunchLink()]).toEqual([false, null]);
+describe('without the native module', () => {
+  it('offers no second window', () => {
+    expect(createSystemAdapters(null).windowManager.canOpenWindow).toBe(false);
+  });
+
+  it('has no launch link', async () => {
+    expect(await createSystemAdapters(null).appLinks.takeLaunchLink()).toBeNull();
+  });
+
+  it('ignores key bindings', () => {
+    expect(() => createSystemAdapters(null).hardwareKeyboard.setKeyBindings([])).not.toThrow();
+  });
+
+  it('ignores background activity', async () => {
+    const { backgroundService } = createSystemAdapters(null);
+    await expect(backgroundService.setActivity(ACTIVITY)).resolves.toBeUndefined();
+  });
 });
 
 it('reports the keyboard at once and at each change', () => {
@@ -87,21 +98,32 @@ it('reports the keyboard at once and at each change', () => {
   expect(listener.mock.calls).toEqual([[true], [false]]);
 });
 
-it('delivers URLs and quick actions as links', () => {
+it('delivers a URL as a link', () => {
   const listener = jest.fn();
   createSystemAdapters(null).appLinks.onLink(listener);
-  Linking.addEventListener.mock.lastCall[1]({ url: 'first' });
-  QuickActions.addListener.mock.lastCall[0]({ id: 'second' });
-  expect(listener.mock.calls).toEqual([['first'], ['second']]);
+  Linking.addEventListener.mock.lastCall[1]({ url: 'link' });
+  expect(listener.mock.calls).toEqual([['link']]);
 });
 
-it('publishes quick actions whose ids are links, and only when they change', async () => {
-  const { publishStatus } = createSystemAdapters(null);
-  await publishStatus(SNAPSHOT);
-  await publishStatus(SNAPSHOT);
+it('delivers a quick action as a link', () => {
+  const listener = jest.fn();
+  createSystemAdapters(null).appLinks.onLink(listener);
+  QuickActions.addListener.mock.lastCall[0]({ id: 'link' });
+  expect(listener.mock.calls).toEqual([['link']]);
+});
+
+it('publishes quick actions whose ids are links', async () => {
+  await createSystemAdapters(null).publishStatus(SNAPSHOT);
   expect(QuickActions.setItems.mock.calls).toMatchObject([
     [[{ id: 'tensorside://connect?server=p1' }, { id: 'tensorside://status?server=p1' }]],
   ]);
+});
+
+it('does not publish unchanged quick actions again', async () => {
+  const { publishStatus } = createSystemAdapters(null);
+  await publishStatus(SNAPSHOT);
+  await publishStatus(SNAPSHOT);
+  expect(QuickActions.setItems).toHaveBeenCalledTimes(1);
 });
 
 it('publishes to the other targets when the widget fails', async () => {
@@ -146,16 +168,30 @@ if (Platform.OS === 'ios') {
     ]);
   });
 
-  it('delivers a queued App Intent, and discards a stale one', async () => {
+  async function deliverQueuedIntent(createdAt) {
     AppIntents.getPendingInvocationsAsync.mockResolvedValueOnce([
-      { id: 'a', params: { url: 'stale' }, createdAt: 0 },
-      { id: 'b', params: { url: 'recent' }, createdAt: Date.now() },
+      { id: 'a', params: { url: 'link' }, createdAt },
     ]);
     const listener = jest.fn();
     createSystemAdapters(null).appLinks.onLink(listener);
     await flushPromises();
-    expect(listener.mock.calls).toEqual([['recent']]);
-    expect(AppIntents.removePendingInvocationAsync.mock.calls).toEqual([['a'], ['b']]);
+    return listener.mock.calls;
+  }
+
+  it('delivers a queued App Intent', async () => {
+    expect(await deliverQueuedIntent(Date.now())).toEqual([['link']]);
+  });
+
+  it('discards a stale App Intent', async () => {
+    expect(await deliverQueuedIntent(0)).toEqual([]);
+  });
+
+  it.each([
+    ['delivered', Date.now],
+    ['stale', () => 0],
+  ])('removes a %s App Intent from the queue', async (_name, getCreatedAt) => {
+    await deliverQueuedIntent(getCreatedAt());
+    expect(AppIntents.removePendingInvocationAsync.mock.calls).toEqual([['a']]);
   });
 } else {
   it('keeps the headless task pending until the activity ends', async () => {

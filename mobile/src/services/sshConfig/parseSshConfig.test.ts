@@ -28,9 +28,14 @@ test.each([
   });
 });
 
-test('lists each alias once, and no pattern', () => {
-  const { hosts } = parseSshConfig('Host a b gpu-* !c\nHost a');
+test('lists each alias once', () => {
+  const { hosts } = parseSshConfig('Host a b\nHost a');
   expect(hosts.map(({ alias }) => alias)).toEqual(['a', 'b']);
+});
+
+test('does not list a pattern as a host', () => {
+  const { hosts } = parseSshConfig('Host a gpu-* !c');
+  expect(hosts.map(({ alias }) => alias)).toEqual(['a']);
 });
 
 test('keeps the backslashes of a Windows key path', () => {
@@ -116,7 +121,11 @@ describe('planImport', () => {
     'Host a b\n ProxyJump bastion\n IdentityFile ~/.ssh/lab\nHost c\n ProxyCommand nc %h %p',
   );
 
-  test('adds a shared jump host once, and no refused host', () => {
+  test('omits a refused host', () => {
+    expect(planImport(hosts, [], options).map(({ name }) => name)).not.toContain('c');
+  });
+
+  test('adds a shared jump host once', () => {
     const [bastion, ...others] = planImport(hosts, [], options);
     expect(others).toMatchObject([
       { name: 'a', username: 'me', authType: 'key', keyId: null, jumpHostId: bastion.id },

@@ -101,12 +101,21 @@ test.each([
   expect(hasRequest()).toBe(true);
 });
 
-test('keeps a bounded tail without a page, and marks the gap', () => {
-  for (let index = 0; index < 300; index += 1) appendText('x'.repeat(32_768));
-  const page = attachPage();
-  jest.runAllTimers();
-  expect(page.getTexts()[0]).toContain('Earlier output was skipped');
-  expect(page.getTexts().join('').length).toBeLessThan(1.05 * MAX_JOURNAL_LENGTH);
+describe('after more output without a page than the journal holds', () => {
+  function replayOverflow() {
+    for (let index = 0; index < 300; index += 1) appendText('x'.repeat(32_768));
+    const page = attachPage();
+    jest.runAllTimers();
+    return page.getTexts();
+  }
+
+  test('replays a bounded tail', () => {
+    expect(replayOverflow().join('').length).toBeLessThan(1.05 * MAX_JOURNAL_LENGTH);
+  });
+
+  test('marks the gap', () => {
+    expect(replayOverflow()[0]).toContain('Earlier output was skipped');
+  });
 });
 
 test('asks a full-screen program to redraw after a gap', () => {

@@ -92,17 +92,28 @@ test('writes nothing for listed names that leave the directory', async () => {
   expect([localFiles.listPaths(), failures.length]).toEqual([['/tree'], 3]);
 });
 
-test('copies the other files when one fails, and that one on retry', async () => {
-  writeFiles(remoteFiles, { '/a': 'text', '/b': 'text' });
-  let isDenied = true;
-  interceptReads(({ path }) => {
-    if (isDenied && path === '/a') throw new CodedError('permissionDenied', 'Denied');
+describe('when one file is denied', () => {
+  let isDenied;
+  let transfer;
+
+  beforeEach(async () => {
+    writeFiles(remoteFiles, { '/a': 'text', '/b': 'text' });
+    isDenied = true;
+    interceptReads(({ path }) => {
+      if (isDenied && path === '/a') throw new CodedError('permissionDenied', 'Denied');
+    });
+    transfer = await transferNames(workspace, 'download', ['a', 'b']);
   });
-  const { id } = await transferNames(workspace, 'download', ['a', 'b']);
-  expect(localFiles.listPaths()).toEqual(['/b']);
-  isDenied = false;
-  await workspace.transferQueue.retryTransfer(id);
-  expect(localFiles.listPaths()).toEqual(['/a', '/b']);
+
+  test('copies the other files', () => {
+    expect(localFiles.listPaths()).toEqual(['/b']);
+  });
+
+  test('copies that file on retry', async () => {
+    isDenied = false;
+    await workspace.transferQueue.retryTransfer(transfer.id);
+    expect(localFiles.listPaths()).toEqual(['/a', '/b']);
+  });
 });
 
 test('deletes the partial file on cancel', async () => {

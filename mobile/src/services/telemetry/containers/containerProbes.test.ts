@@ -5,12 +5,25 @@ import { createContainerStatsProbe } from './containerStatsProbe';
 const listContainers = (engine, entry) =>
   parseReply(createContainerListProbe(engine), JSON.stringify(entry));
 
-test('expands port ranges, and omits unpublished ports and IPv6 duplicates', async () => {
-  const Ports = '80/tcp, 0.0.0.0:7000-7001->6006-6007/tcp, [::]:7000-7001->6006-6007/tcp';
+async function parsePorts(Ports) {
   const [{ ports }] = await listContainers('docker', { ID: 'a', Names: 'web', Image: 'x', Ports });
-  expect(ports).toMatchObject([
+  return ports;
+}
+
+test('expands a port range', async () => {
+  expect(await parsePorts('0.0.0.0:7000-7001->6006-6007/tcp')).toMatchObject([
     { hostAddress: '0.0.0.0', hostPort: 7000, containerPort: 6006 },
     { hostPort: 7001, containerPort: 6007 },
+  ]);
+});
+
+test('omits an unpublished port', async () => {
+  expect(await parsePorts('80/tcp')).toEqual([]);
+});
+
+test('omits the IPv6 duplicate of a port', async () => {
+  expect(await parsePorts('0.0.0.0:7000->6006/tcp, [::]:7000->6006/tcp')).toMatchObject([
+    { hostAddress: '0.0.0.0' },
   ]);
 });
 

@@ -24,10 +24,14 @@ test.each([
   expect(parseDistribution(text)).toBe(expected);
 });
 
-test('computes CPU use from two samples, and none from one', async () => {
+test('computes CPU use from two samples', async () => {
   const first = await readSample({}, '');
   const second = await readSample({}, 'cpu cpu 175 0 100 825 0 0 0 0', first);
-  expect([first.cpuPct, second.cpuPct]).toEqual([null, 75]);
+  expect(second.cpuPct).toBe(75);
+});
+
+test('reports no CPU use from one sample', async () => {
+  expect((await readSample({}, '')).cpuPct).toBeNull();
 });
 
 test.each([
@@ -64,17 +68,25 @@ test('reads package sensors and omits per-core ones', async () => {
   });
 });
 
-test('keeps each data mount once and marks network mounts', () => {
+test('keeps each data mount once', () => {
   const text = [
     '/dev/sda1 / ext4 rw 0 0',
     '/dev/sda1 /var/bind ext4 rw 0 0',
     '/dev/loop0 /mnt/image iso9660 ro 0 0',
     'proc /proc proc rw 0 0',
-    'nas:/x /mnt/my\\040data nfs4 rw 0 0',
   ].join('\n');
-  expect(parseMounts(text)).toEqual([
-    { path: '/', isNetwork: false },
-    { path: '/mnt/my data', isNetwork: true },
+  expect(parseMounts(text)).toEqual([{ path: '/', isNetwork: false }]);
+});
+
+test('marks a network mount', () => {
+  expect(parseMounts('nas:/x /mnt/data nfs4 rw 0 0')).toEqual([
+    { path: '/mnt/data', isNetwork: true },
+  ]);
+});
+
+test('decodes an escaped space in a mount path', () => {
+  expect(parseMounts('/dev/sdb1 /mnt/my\\040data ext4 rw 0 0')).toMatchObject([
+    { path: '/mnt/my data' },
   ]);
 });
 
