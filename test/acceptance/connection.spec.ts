@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { DemoServer } from '../../dev/demo-server/startDemoServer';
 import { connectToServer, expect, pressButton, test } from '../support/previewTest';
-import { readTerminalText } from '../support/terminalPage';
+import { expectTerminalText, waitForPrompt } from '../support/terminalPage';
 
 function getFingerprint(server: DemoServer): string {
   const keyBlob = Buffer.from(server.getPublicHostKey().split(' ')[1], 'base64');
@@ -19,26 +19,39 @@ test('acceptance check 1: a fresh install shows the empty state with Add and Imp
   await expect(page.getByRole('button', { name: 'Import from ssh_config' })).toBeVisible();
 });
 
-test('acceptance check 2: a new profile connects, shows a prompt and trusts the fingerprint', async ({
-  page,
-  openApp,
-  startServer,
-}) => {
-  const server = await startServer({ workloads: 'none' });
-  const { username, host, port, password } = server.login;
-  await openApp();
-  await pressButton(page, 'Add server');
-  await page.getByLabel('Host', { exact: true }).fill(`ssh -p ${port} ${username}@${host}`);
-  await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await pressButton(page, 'Save');
+test.describe('acceptance check 2: a new profile', () => {
+  let server: DemoServer;
 
-  await pressButton(page, `${host}, Offline`);
-  await expect(page.getByText(getFingerprint(server))).toBeVisible();
-  await pressButton(page, 'Trust');
-  await expect.poll(() => readTerminalText(page)).toContain('ml@train-01:~$');
-  expect(await page.evaluate('runtime.trustedHosts.record.getValue()')).toMatchObject([
-    { host, port, fingerprint: getFingerprint(server) },
-  ]);
+  test.beforeEach(async ({ page, openApp, startServer }) => {
+    server = await startServer({ workloads: 'none' });
+    const { username, host, port, password } = server.login;
+    await openApp();
+    await pressButton(page, 'Add server');
+    await page.getByLabel('Host', { exact: true }).fill(`ssh -p ${port} ${username}@${host}`);
+    await page.getByRole('textbox', { name: 'Password' }).fill(password);
+    await pressButton(page, 'Save');
+    await pressButton(page, `${host}, Offline`);
+  });
+
+  test('shows the fingerprint before it connects', async ({ page }) => {
+    await expect(page.getByText(getFingerprint(server))).toBeVisible();
+  });
+
+  test('shows a shell prompt after Trust', async ({ page }) => {
+    await pressButton(page, 'Trust');
+    await expectTerminalText(page, 'ml@train-01:~$');
+  });
+
+  test('is listed in Trusted hosts after Trust', async ({ page }) => {
+    await pressButton(page, 'Trust');
+    await waitForPrompt(page);
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Settings');
+    await pressButton(page, /^Trusted hosts/);
+    const { host, port } = server.login;
+    await expect(page.getByRole('button', { name: `Remove ${host}:${port}` })).toBeVisible();
+    await expect(page.getByText(getFingerprint(server))).toBeVisible();
+  });
 });
 
 test('acceptance check 3: a changed host key blocks until Replace is confirmed', async ({

@@ -7,20 +7,29 @@ test.beforeEach(async ({ page, openApp, startServer }) => {
   await openDemoRuns(page);
 });
 
-test('acceptance check 5: a download shows progress, and cancelling leaves no partial file', async ({
-  page,
-}) => {
-  await selectEntries(page, ['eval-samples', 'metrics.csv', 'adapter.safetensors']);
-  await pressButton(page, 'Download');
-  await expect(page.getByText('Downloading 14 of 14')).toBeVisible();
-  await expect(page.getByText(/MB of 1.3 GB/)).toBeVisible();
-  expect((await listLocalPaths(page)).filter((path) => path.endsWith('.part'))).toHaveLength(1);
+test.describe('acceptance check 5: a download', () => {
+  test.beforeEach(async ({ page }) => {
+    await selectEntries(page, ['eval-samples', 'metrics.csv', 'adapter.safetensors']);
+    await pressButton(page, 'Download');
+  });
 
-  await pressButton(page, 'Cancel');
-  await expect(page.getByText('Download cancelled')).toBeVisible();
-  expect(
-    (await listLocalPaths(page)).filter((path) => !path.startsWith('/eval-samples/step')),
-  ).toEqual(['/eval-samples', '/metrics.csv']);
+  test('shows progress', async ({ page }) => {
+    await expect(page.getByText('Downloading 14 of 14')).toBeVisible();
+    await expect(page.getByText(/MB of 1.3 GB/)).toBeVisible();
+  });
+
+  test('leaves no partial file when it is cancelled', async ({ page }) => {
+    await expect(page.getByText('Downloading 14 of 14')).toBeVisible();
+    await expect
+      .poll(async () => (await listLocalPaths(page)).filter((path) => path.endsWith('.part')))
+      .toHaveLength(1);
+
+    await pressButton(page, 'Cancel');
+    await expect(page.getByText('Download cancelled')).toBeVisible();
+    expect(
+      (await listLocalPaths(page)).filter((path) => !path.startsWith('/eval-samples/step')),
+    ).toEqual(['/eval-samples', '/metrics.csv']);
+  });
 });
 
 test('dragging a file to the other panel downloads it', async ({ page }) => {

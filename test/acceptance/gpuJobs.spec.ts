@@ -1,5 +1,11 @@
 import { openMonitor } from '../support/openMonitor';
-import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
+import {
+  connectToServer,
+  disconnectFromServer,
+  expect,
+  pressButton,
+  test,
+} from '../support/previewTest';
 import { expectTerminalText, runInTerminal } from '../support/terminalPage';
 
 test('a terminal opened from Free GPUs sees exactly the chosen GPU', async ({
@@ -12,9 +18,7 @@ test('a terminal opened from Free GPUs sees exactly the chosen GPU', async ({
   await openApp([gpuServer.login, busyServer.login]);
   for (const name of ['train-01', 'inference']) {
     await connectToServer(page, name);
-    await page.evaluate(
-      'runtime.sessions.closeSession(runtime.sessions.getSessions()[0].profileId)',
-    );
+    await disconnectFromServer(page, name);
   }
 
   await pressButton(page, /^Find a free GPU|GPUs free$/);
@@ -34,21 +38,23 @@ test('a job shows its progress', async ({ page, startServer, openApp }) => {
   await expect(page.getByText(/^mmlu · step \d+\/1400$/)).toBeVisible();
 });
 
-test('a job that ended while disconnected is reported on connect', async ({
-  page,
-  startServer,
-  openApp,
-}) => {
-  await openApp([(await startServer()).login]);
-  await openMonitor(page, 'GPU');
-  const killButton = page.getByRole('button', { name: /^Kill launcher/ });
-  const launcherPid = Number((await killButton.getAttribute('aria-label'))?.split(' ').at(-1));
-  await selectTab(page, 'Terminal');
-  await page.evaluate('runtime.sessions.getSessions()[0].disconnect()');
-  process.kill(launcherPid);
+test.describe('a job that ended while disconnected', () => {
+  test.beforeEach(async ({ page, startServer, openApp }) => {
+    await openApp([(await startServer()).login]);
+    await openMonitor(page, 'GPU');
+    const killButton = page.getByRole('button', { name: /^Kill launcher/ });
+    const launcherPid = Number((await killButton.getAttribute('aria-label'))?.split(' ').at(-1));
+    await disconnectFromServer(page);
+    process.kill(launcherPid);
+    await pressButton(page, 'train-01, Offline');
+  });
 
-  await page.evaluate('runtime.sessions.getSessions()[0].connect()');
-  await expect(page.getByText('python train.py ended')).toBeVisible();
-  await pressButton(page, 'Dismiss news');
-  await expect(page.getByText('Since you were last here')).toBeHidden();
+  test('is reported on connect', async ({ page }) => {
+    await expect(page.getByText('python train.py ended')).toBeVisible();
+  });
+
+  test('can be dismissed', async ({ page }) => {
+    await pressButton(page, 'Dismiss news');
+    await expect(page.getByText('Since you were last here')).toBeHidden();
+  });
 });

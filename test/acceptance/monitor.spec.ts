@@ -4,21 +4,20 @@ import { once } from 'node:events';
 import { openMonitor } from '../support/openMonitor';
 import { expect, pressButton, selectTab, test } from '../support/previewTest';
 
-test('acceptance check 7: the GPU tab shows each GPU, or the not-found notice', async ({
+test('acceptance check 7: the GPU tab shows each GPU', async ({ page, startServer, openApp }) => {
+  await openApp([(await startServer()).login]);
+  await openMonitor(page, 'GPU');
+  const gpuName = /^GPU \d, utilisation \d+%, [\d.]+ \/ 79\.6 GiB, \d+ °C/;
+  await expect(page.getByRole('button', { name: gpuName })).toHaveCount(8);
+});
+
+test('acceptance check 7: the GPU tab reports a missing GPU tool', async ({
   page,
   startServer,
   openApp,
 }) => {
-  const gpuServer = await startServer();
-  const plainServer = await startServer({ name: 'web-01', workloads: 'none' });
-  await openApp([gpuServer.login, plainServer.login]);
-
+  await openApp([(await startServer({ workloads: 'none' })).login]);
   await openMonitor(page, 'GPU');
-  const gpuName = /^GPU \d, utilisation \d+%, [\d.]+ \/ 79\.6 GiB, \d+ °C/;
-  await expect(page.getByRole('button', { name: gpuName })).toHaveCount(8);
-
-  await pressButton(page, 'Back');
-  await openMonitor(page, 'GPU', 'web-01');
   await expect(page.getByText('Tool not found on server')).toBeVisible();
 });
 

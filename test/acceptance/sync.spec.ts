@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { startSyncServer } from '../../dev/startSyncServer';
+import { addSnippet } from '../support/addSnippet';
 import { createTestDatabase } from '../support/createTestDatabase';
-import { expect, pressButton, test } from '../support/previewTest';
+import { expect, pressButton, test as previewTest } from '../support/previewTest';
 
 const LOGIN = {
   name: 'train-01',
@@ -24,41 +25,66 @@ async function turnOnSync(page: Page, url: string, code?: string): Promise<void>
   await expect(page.getByText('Synced just now')).toBeVisible();
 }
 
-test('acceptance check 11: a second device gets profiles and snippets, and no keys', async ({
-  page,
-  browser,
-  openApp,
-}) => {
-  const database = await createTestDatabase();
-  const { server, url } = await startSyncServer({ DATABASE_URL: database.url });
-  const secondPage = await browser.newPage();
-  try {
-    await openApp([LOGIN]);
-    await page.evaluate(
-      `runtime.snippets.saveSnippet({ title: 'Watch GPUs', command: 'nvidia-smi -l', scope: 'global' })`,
-    );
-    await pressButton(page, 'Keys');
-    await pressButton(page, 'Create key');
-    await pressButton(page, 'Create');
-    await expect.poll(() => page.evaluate('runtime.keys.record.getValue().length')).toBe(1);
-    await page.reload();
-    await turnOnSync(page, url);
-    await pressButton(page, 'Show code');
-    const code = await page.getByText(/^(\w{4}-){21}\w{4}$/).innerText();
+interface SyncFixtures {
+  /** Turns on sync in the test's page, then in a new page, which it returns on Sessions. */
+  syncSecondDevice(): Promise<Page>;
+}
 
-    await openApp([], secondPage);
-    await turnOnSync(secondPage, url, code);
-    await secondPage.reload();
-    await expect(secondPage.getByText('ml@gpu.example')).toBeVisible();
-    await pressButton(secondPage, 'Snippets');
-    await expect(secondPage.getByText('Watch GPUs')).toBeVisible();
-    expect(await secondPage.evaluate('runtime.keys.record.getValue()')).toEqual([]);
-    expect(await secondPage.evaluate('JSON.stringify(sessionStorage)')).not.toContain(
-      LOGIN.password,
-    );
-  } finally {
+const test = previewTest.extend<SyncFixtures>({
+  async syncSecondDevice({ page, browser, openApp }, provide) {
+    const database = await createTestDatabase();
+    const { server, url } = await startSyncServer({ DATABASE_URL: database.url });
+    const secondPage = await browser.newPage();
+    await provide(async () => {
+      await page.reload();
+      await turnOnSync(page, url);
+      await pressButton(page, 'Show code');
+      const code = await page.getByText(/^(\w{4}-){21}\w{4}$/).innerText();
+
+      await openApp([], secondPage);
+      await turnOnSync(secondPage, url, code);
+      await secondPage.reload();
+      await expect(secondPage.getByRole('heading', { name: 'Sessions' })).toBeVisible();
+      return secondPage;
+    });
     await secondPage.close();
     await server.close();
     await database.drop();
-  }
+  },
+});
+
+test.beforeEach(({ openApp }) => openApp([LOGIN]));
+
+test.describe('acceptance check 11: a second device', () => {
+  test('gets the profiles', async ({ syncSecondDevice }) => {
+    const secondPage = await syncSecondDevice();
+    await expect(secondPage.getByText('ml@gpu.example')).toBeVisible();
+  });
+
+  test('gets the snippets', async ({ page, syncSecondDevice }) => {
+    await pressButton(page, 'Snippets');
+    await addSnippet(page, 'Watch GPUs', 'nvidia-smi -l');
+
+    const secondPage = await syncSecondDevice();
+    await pressButton(secondPage, 'Snippets');
+    await expect(secondPage.getByText('Watch GPUs')).toBeVisible();
+  });
+
+  test('gets no keys', async ({ page, syncSecondDevice }) => {
+    await pressButton(page, 'Keys');
+    await pressButton(page, 'Create key');
+    await pressButton(page, 'Create');
+    await expect(page.getByText(/^ssh-ed25519 /)).toBeVisible();
+
+    const secondPage = await syncSecondDevice();
+    await pressButton(secondPage, 'Keys');
+    await expect(secondPage.getByText('Sign in without passwords')).toBeVisible();
+  });
+
+  test('gets no passwords', async ({ syncSecondDevice }) => {
+    const secondPage = await syncSecondDevice();
+    expect(await secondPage.evaluate('JSON.stringify(sessionStorage)')).not.toContain(
+      LOGIN.password,
+    );
+  });
 });

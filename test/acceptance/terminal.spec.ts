@@ -1,3 +1,6 @@
+import type { Page } from '@playwright/test';
+
+import { addSnippet } from '../support/addSnippet';
 import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
 import {
   expectTerminalText,
@@ -7,6 +10,12 @@ import {
   waitForPrompt,
 } from '../support/terminalPage';
 import { createFinger } from '../support/touchInput';
+
+async function splitFirstPane(page: Page): Promise<void> {
+  await pressButton(page, 'Split and other actions for pane 1');
+  await pressButton(page, 'Split down');
+  await waitForPrompt(page, 2);
+}
 
 test('acceptance check 12: a snippet scoped to server A is not listed for server B', async ({
   page,
@@ -42,71 +51,106 @@ test('acceptance check 12: a snippet scoped to server A is not listed for server
   await expect(sheet.getByText('Only on A')).toHaveCount(0);
 });
 
-test('keeps the shell and its screen through a split, a tab change and a visit to Sessions', async ({
-  page,
-  startServer,
-  openApp,
-}) => {
+test.describe('the shell and its screen survive', () => {
+  test.beforeEach(async ({ page, startServer, openApp }) => {
+    await openApp([(await startServer()).login]);
+    await connectToServer(page);
+    await runInTerminal(page, 'marker=kept; echo before-$marker');
+  });
+
+  async function expectSameShell(page: Page): Promise<void> {
+    await runInTerminal(page, 'echo after-$marker');
+    await expectTerminalText(page, /before-kept[^]*after-kept/);
+  }
+
+  test('a split', async ({ page }) => {
+    await splitFirstPane(page);
+    await expectSameShell(page);
+  });
+
+  test('a tab change', async ({ page }) => {
+    await selectTab(page, 'Ports');
+    await selectTab(page, 'Terminal');
+    await expectSameShell(page);
+  });
+
+  test('navigation to Sessions', async ({ page }) => {
+    await pressButton(page, 'Back');
+    await pressButton(page, 'train-01, Connected');
+    await expectSameShell(page);
+  });
+});
+
+test('Sessions counts the open panes', async ({ page, startServer, openApp }) => {
   await openApp([(await startServer()).login]);
   await connectToServer(page);
-  await runInTerminal(page, 'marker=kept; echo before-$marker');
-  await pressButton(page, 'Split and other actions for pane 1');
-  await pressButton(page, 'Split down');
-  await waitForPrompt(page, 2);
-  await selectTab(page, 'Ports');
+  await splitFirstPane(page);
   await pressButton(page, 'Back');
   await expect(page.getByText('2 open')).toBeVisible();
-
-  await pressButton(page, 'train-01, Connected');
-  await runInTerminal(page, 'echo after-$marker');
-  await expectTerminalText(page, /before-kept[^]*after-kept/);
 });
 
-test('keeps the scrollback and opens a new shell after a reconnect', async ({
-  page,
-  startServer,
-  openApp,
-}) => {
-  const server = await startServer();
-  await openApp([server.login]);
-  await connectToServer(page);
-  await runInTerminal(page, 'echo sum=$((1 + 1))');
-  await expectTerminalText(page, 'sum=2');
-  server.dropConnections();
-  await expectTerminalText(page, /sum=2[^]*Connection lost[^]*\$$/);
-  await typeInTerminal(page, 'echo sum=$((2 + 2))\n');
-  await expectTerminalText(page, 'sum=4');
-  expect((await readTerminalText(page)).match(/sum=2/g)).toHaveLength(1);
+test.describe('after a reconnect', () => {
+  test.beforeEach(async ({ page, startServer, openApp }) => {
+    const server = await startServer();
+    await openApp([server.login]);
+    await connectToServer(page);
+    await runInTerminal(page, 'echo sum=$((1 + 1))');
+    await expectTerminalText(page, 'sum=2');
+    server.dropConnections();
+    await expectTerminalText(page, /Connection lost[^]*\$$/);
+  });
+
+  test('the scrollback holds the old output once', async ({ page }) => {
+    expect((await readTerminalText(page)).match(/sum=2|Connection lost/g)).toEqual([
+      'sum=2',
+      'Connection lost',
+    ]);
+  });
+
+  test('a new shell runs commands', async ({ page }) => {
+    await typeInTerminal(page, 'echo sum=$((2 + 2))\n');
+    await expectTerminalText(page, 'sum=4');
+  });
 });
 
-test('resizes the pty after a divider drag and after a pinch', async ({
-  page,
-  startServer,
-  openApp,
-}) => {
-  await openApp([(await startServer()).login]);
-  await connectToServer(page);
-  await pressButton(page, 'Split and other actions for pane 1');
-  await pressButton(page, 'Split down');
-  await runInTerminal(page, 'while sleep 0.1; do stty size; done');
-  await expectTerminalText(page, /\d+ \d+$/);
-  const readSize = async () => (await readTerminalText(page)).split(/\s/).slice(-2).map(Number);
-  const finger = await createFinger(page);
+test.describe('the pty is resized', () => {
+  test.beforeEach(async ({ page, startServer, openApp }) => {
+    await openApp([(await startServer()).login]);
+    await connectToServer(page);
+    await splitFirstPane(page);
+    await runInTerminal(page, 'while sleep 0.1; do stty size; done');
+    await expectTerminalText(page, /\d+ \d+$/);
+  });
 
-  const grip = (await page.getByRole('slider', { name: 'Pane divider' }).boundingBox())!;
-  await finger.dragFinger({ x: grip.x + 22, y: grip.y + 22 }, { x: grip.x + 22, y: grip.y + 200 });
-  await expect.poll(async () => (await readSize())[0]).toBeGreaterThan(24);
-  await finger.pinchFingers({ x: 195, y: 250 }, 40, 120);
-  await expect.poll(async () => (await readSize())[1]).toBeLessThan(45);
+  async function readPtySize(page: Page) {
+    const [rowCount, columnCount] = (await readTerminalText(page))
+      .split(/\s/)
+      .slice(-2)
+      .map(Number);
+    return { rowCount, columnCount };
+  }
+
+  test('after a divider drag', async ({ page }) => {
+    const finger = await createFinger(page);
+    const grip = (await page.getByRole('slider', { name: 'Pane divider' }).boundingBox())!;
+    await finger.dragFinger(
+      { x: grip.x + 22, y: grip.y + 22 },
+      { x: grip.x + 22, y: grip.y + 200 },
+    );
+    await expect.poll(async () => (await readPtySize(page)).rowCount).toBeGreaterThan(24);
+  });
+
+  test('after a pinch', async ({ page }) => {
+    const finger = await createFinger(page);
+    await finger.pinchFingers({ x: 195, y: 250 }, 40, 120);
+    await expect.poll(async () => (await readPtySize(page)).columnCount).toBeLessThan(45);
+  });
 });
 
 test('reorders snippets by dragging a handle', async ({ page, openApp }) => {
   await openApp();
-  for (const title of ['A', 'B', 'C'])
-    await page.evaluate(
-      `runtime.snippets.saveSnippet({ title: '${title}', command: 'ls', scope: 'global' })`,
-    );
   await pressButton(page, 'Snippets');
+  for (const title of ['A', 'B', 'C']) await addSnippet(page, title, 'ls');
   const handle = (await page.getByRole('slider', { name: 'Reorder A' }).boundingBox())!;
   const start = { x: handle.x + 20, y: handle.y + 20 };
   await (await createFinger(page)).dragFinger(start, { ...start, y: start.y + 3 * handle.height });

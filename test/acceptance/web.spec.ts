@@ -24,7 +24,7 @@ async function selectPort(preferredPort: number): Promise<number> {
   return port ?? findFreePort();
 }
 
-test('acceptance check 6: a new HTTP server is listed and opens in the app', async ({
+test('acceptance check 6: a new HTTP server opens in the app from the Web tab', async ({
   page,
   openApp,
   startServer,

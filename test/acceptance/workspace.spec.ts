@@ -11,7 +11,7 @@ test.beforeEach(async ({ page, startServer, openApp }) => {
   await runInTerminal(page, 'MARK=first');
 });
 
-test('a shell survives a dragged divider and a fold to phone width', async ({ page }) => {
+test('dragging the divider resizes the side panel', async ({ page }) => {
   const monitorPanel = page.getByRole('region', { name: 'Monitor panel' });
   const divider = (await page.getByRole('slider', { name: 'Side panel width' }).boundingBox())!;
   await page.mouse.move(divider.x + 12, divider.y + 40);
@@ -19,7 +19,9 @@ test('a shell survives a dragged divider and a fold to phone width', async ({ pa
   await page.mouse.move(divider.x - 88, divider.y + 40, { steps: 5 });
   await page.mouse.up();
   await expect.poll(async () => (await monitorPanel.boundingBox())?.width).toBe(460);
+});
 
+test('a shell survives a fold to phone width', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS[390]);
   await expect(page.getByRole('tab', { name: 'Terminal' })).toBeVisible();
   await runInTerminal(page, 'echo "$MARK shell"');
@@ -27,7 +29,12 @@ test('a shell survives a dragged divider and a fold to phone width', async ({ pa
   await expectTerminalText(page, 'first shell');
 });
 
-test('shortcuts split the pane, and typing continues in the focused one', async ({ page }) => {
+test('a shortcut splits the pane', async ({ page }) => {
+  await page.keyboard.press('Control+Shift+D');
+  await expectTerminalText(page, 'ml@train-01:~$', 2);
+});
+
+test('typing continues in the pane that a shortcut focused', async ({ page }) => {
   await page.keyboard.press('Control+Shift+D');
   await waitForPrompt(page, 2);
   await page.keyboard.press('Control+Shift+BracketLeft');
@@ -38,32 +45,44 @@ test('shortcuts split the pane, and typing continues in the focused one', async 
   await expectTerminalText(page, 'first shell');
 });
 
-test('a second window has its own shell, and closing it leaves the first', async ({ page }) => {
-  await pressButton(page, 'Server actions');
-  await pressButton(page, 'Open in new window');
-  // Each half of the screen is below 700 points, so each window has the phone layout.
-  await expect(page.getByRole('tab', { name: 'Terminal' })).toHaveCount(2);
-  await runInTerminal(page, 'echo "${MARK:-second} shell"');
-  await expectTerminalText(page, 'second shell');
+test.describe('a second window', () => {
+  test.beforeEach(async ({ page }) => {
+    await pressButton(page, 'Server actions');
+    await pressButton(page, 'Open in new window');
+    // Each half of the screen is below 700 points, so each window has the phone layout.
+    await expect(page.getByRole('tab', { name: 'Terminal' })).toHaveCount(2);
+  });
 
-  await pressButton(page, 'Close window');
-  await expect(page.getByRole('slider', { name: 'Sessions width' })).toBeVisible();
-  await runInTerminal(page, 'echo "$MARK shell"');
+  test('has its own shell', async ({ page }) => {
+    await runInTerminal(page, 'echo "${MARK:-second} shell"');
+    await expectTerminalText(page, 'second shell');
+  });
 
-  await expectTerminalText(page, 'first shell');
+  test('leaves the first shell running when it closes', async ({ page }) => {
+    await waitForPrompt(page);
+    await pressButton(page, 'Close window');
+    await expect(page.getByRole('slider', { name: 'Sessions width' })).toBeVisible();
+    await runInTerminal(page, 'echo "$MARK shell"');
+    await expectTerminalText(page, 'first shell');
+  });
 });
 
-test('the device types into the external display, and unplugging brings the terminal back', async ({
-  page,
-}) => {
-  await sendSystemEvent(page, 'display', true);
-  await expectExternalTerminalText(page, /MARK=first/);
-  const keyboardPage = page.frameLocator('iframe[title="Keyboard for the external display"]');
-  await expect(keyboardPage.locator('textarea')).toBeFocused();
-  await page.keyboard.type('echo "$MARK shell"\n');
-  await expectExternalTerminalText(page, /first shell/);
+test.describe('an external display', () => {
+  test.beforeEach(async ({ page }) => {
+    await sendSystemEvent(page, 'display', true);
+    await expectExternalTerminalText(page, /MARK=first/);
+    const keyboardPage = page.frameLocator('iframe[title="Keyboard for the external display"]');
+    await expect(keyboardPage.locator('textarea')).toBeFocused();
+    await page.keyboard.type('echo "$MARK shell"\n');
+  });
 
-  await sendSystemEvent(page, 'display', false);
+  test('shows the output of a command typed on the device', async ({ page }) => {
+    await expectExternalTerminalText(page, /first shell/);
+  });
 
-  await expectTerminalText(page, 'first shell');
+  test('returns the terminal to the device when it is unplugged', async ({ page }) => {
+    await expectExternalTerminalText(page, /first shell/);
+    await sendSystemEvent(page, 'display', false);
+    await expectTerminalText(page, 'first shell');
+  });
 });

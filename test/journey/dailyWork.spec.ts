@@ -36,11 +36,7 @@ async function installKey(page: Page, { login }: DemoServer): Promise<void> {
 const setOnline = (page: Page, isOnline: boolean) =>
   page.evaluate(`dispatchEvent(new CustomEvent('stand-in:network', { detail: ${isOnline} }))`);
 
-test('a new user imports servers, runs a job through a network loss and downloads its results', async ({
-  page,
-  openApp,
-  startServer,
-}) => {
+test('a new user completes a working day', async ({ page, openApp, startServer }) => {
   findProgram('tmux');
   const bastion = await startServer({ name: 'bastion', workloads: 'none' });
   const gpuServer = await startServer();
@@ -48,7 +44,7 @@ test('a new user imports servers, runs a job through a network loss and download
   const hostNames = recordHostNames(page);
   await openApp();
 
-  await test.step('import an ssh_config and create a key', async () => {
+  await test.step('import an ssh_config with a new key', async () => {
     await pressButton(page, 'Import from ssh_config');
     await page
       .getByLabel('ssh_config text')

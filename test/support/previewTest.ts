@@ -78,6 +78,14 @@ export async function connectToServer(page: Page, name = 'train-01'): Promise<vo
   await expect(page.getByLabel('Status: Connected').filter({ visible: true }).last()).toBeVisible();
 }
 
+/** From a server's screen: closes its session and returns to Sessions. */
+export async function disconnectFromServer(page: Page, name = 'train-01'): Promise<void> {
+  await pressButton(page, 'Back');
+  await pressButton(page, `Actions for ${name}`);
+  await pressButton(page, 'Disconnect');
+  await expect(page.getByRole('button', { name: `${name}, Offline` })).toBeVisible();
+}
+
 export async function selectTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
