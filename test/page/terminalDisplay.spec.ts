@@ -18,14 +18,16 @@ test('receives a message on window, as iOS sends it', async ({ page, host }) => 
   expect(await host.readInput()).toBe('|');
 });
 
-test('renders a character and an escape sequence that are split across messages', async ({
-  page,
-  host,
-}) => {
-  for (const byte of Buffer.from('\x1b[38;2;1;2;3m学🚀─')) host.postOutput(Uint8Array.of(byte));
+test('renders characters that are split across messages', async ({ page, host }) => {
+  for (const byte of Buffer.from('学🚀─')) host.postOutput(Uint8Array.of(byte));
   await host.writeOutput('');
   expect(await readPageText(page)).toBe('学🚀─');
   expect(await page.evaluate('terminal.buffer.active.cursorX')).toBe(2 + 2 + 1);
+});
+
+test('applies an escape sequence that is split across messages', async ({ page, host }) => {
+  for (const byte of Buffer.from('\x1b[38;2;1;2;3m')) host.postOutput(Uint8Array.of(byte));
+  await host.writeOutput('a');
   expect(await page.evaluate('terminal.buffer.active.getLine(0).getCell(0).getFgColor()')).toBe(
     0x010203,
   );
@@ -90,10 +92,15 @@ test('lets the server write the clipboard but not read it', async ({ host }) => 
   expect(await host.readInput()).toBe('');
 });
 
-test('ignores queries and clipboard writes in replayed output', async ({ host }) => {
-  await host.writeOutput('\x1b[6n\x1b]52;c;b2xk\x07', { replaySize: { columns: 40, rows: 10 } });
+test('ignores a query in replayed output', async ({ host }) => {
+  await host.writeOutput('\x1b[6n', { replaySize: { columns: 40, rows: 10 } });
   await host.writeOutput('\x1b[5n');
   expect(await host.readInput()).toBe('\x1b[0n');
+});
+
+test('ignores a clipboard write in replayed output', async ({ host }) => {
+  await host.writeOutput('\x1b]52;c;b2xk\x07', { replaySize: { columns: 40, rows: 10 } });
+  await host.writeOutput('');
   expect(host.getMessages('copy')).toEqual([]);
 });
 

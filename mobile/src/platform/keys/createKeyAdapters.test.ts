@@ -90,19 +90,24 @@ describe('keyFiles', () => {
 });
 
 describe('textFiles', () => {
-  test.each([
-    [100, 'Host a'],
-    [3, null],
-  ])('with maxBytes=%i returns %p and deletes the cached copy', async (maxBytes, text) => {
+  function pickTextFile(maxBytes) {
     mockFiles.set('/app/cache/picked', Buffer.from('\uFEFFHost a'));
     getDocumentAsync.mockResolvedValue({
       canceled: false,
       assets: [{ name: 'config', uri: '/app/cache/picked' }],
     });
-    expect(await createKeyAdapters().textFiles.pickTextFile(maxBytes)).toEqual({
-      name: 'config',
-      text,
-    });
+    return createKeyAdapters().textFiles.pickTextFile(maxBytes);
+  }
+
+  test.each([
+    [100, 'Host a'],
+    [3, null],
+  ])('with maxBytes=%i returns %p', async (maxBytes, text) => {
+    expect(await pickTextFile(maxBytes)).toEqual({ name: 'config', text });
+  });
+
+  test.each([100, 3])('with maxBytes=%i deletes the cached copy', async (maxBytes) => {
+    await pickTextFile(maxBytes);
     expect(mockFiles.size).toBe(0);
   });
 
