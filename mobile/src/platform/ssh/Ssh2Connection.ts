@@ -26,7 +26,7 @@ const WINDOW_SIZES = {
 
 const BROWSER_SIGN_IN_TIMEOUT_MS = 10 * 60_000;
 
-/** Additions from patches/ssh2+2.1.0.patch. */
+/** Additions from the ssh2 patches client-ping and channel-window-sizes. */
 type PatchedClient = Client & { ping(onReply: () => void): void };
 type PatchedConfig = ConnectConfig & { windowSizes: typeof WINDOW_SIZES };
 
