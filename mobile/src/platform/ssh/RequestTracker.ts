@@ -1,3 +1,5 @@
+import { withTimeout } from '../../types/withTimeout';
+import { createDeferred } from './deferred';
 import { createSshError, type ChannelRequestError } from './sshErrors';
 
 export interface RequestOptions<Value> {
@@ -16,34 +18,28 @@ export class RequestTracker {
 
   constructor(readonly timeoutMs: number) {}
 
-  sendRequest<Value>(options: RequestOptions<Value>): Promise<Value> {
-    if (this.closeError) return Promise.reject(this.closeError);
-    return new Promise((resolve, reject) => {
-      const removeRequest = () => {
-        clearTimeout(timer);
-        return this.pendingRejections.delete(rejectRequest);
-      };
-      const rejectRequest = (error: Error) => {
-        removeRequest();
-        reject(error);
-      };
-      const timer = setTimeout(() => {
-        const message = `${options.description} timed out: timeoutMs=${this.timeoutMs}`;
-        rejectRequest(createSshError('timeout', message));
-      }, this.timeoutMs);
-      this.pendingRejections.add(rejectRequest);
+  async sendRequest<Value>(options: RequestOptions<Value>): Promise<Value> {
+    if (this.closeError) throw this.closeError;
+    const reply = createDeferred<Value>();
+    this.pendingRejections.add(reply.reject);
+    try {
+      options.send((error, value) => {
+        if (error) reply.reject(options.convertError(error));
+        else reply.resolve(value);
+      });
+    } catch (error) {
+      // ssh2 throws when the socket has ended and 'close' is still to come.
+      reply.reject(createSshError('connectionLost', `${options.description} failed: ${error}`));
+    }
 
-      try {
-        options.send((error, value) => {
-          if (error) rejectRequest(options.convertError(error));
-          else if (removeRequest()) resolve(value);
-          else options.disposeValue(value);
-        });
-      } catch (error) {
-        // ssh2 throws when the socket has ended and 'close' is still to come.
-        rejectRequest(createSshError('connectionLost', `${options.description} failed: ${error}`));
-      }
-    });
+    try {
+      return await withTimeout(reply.promise, options.description, this.timeoutMs);
+    } catch (error) {
+      reply.promise.then(options.disposeValue, () => {});
+      throw error;
+    } finally {
+      this.pendingRejections.delete(reply.reject);
+    }
   }
 
   rejectAll(error: Error): void {

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '../../types/subscription';
@@ -75,12 +76,9 @@ export class ServiceDiscovery {
   }
 
   private refreshContainers(): Promise<void> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(resolve, CONTAINER_WAIT_MS);
-      void this.telemetry.containers.refresh().then(() => {
-        clearTimeout(timer);
-        resolve();
-      });
+    return pTimeout(this.telemetry.containers.refresh(), {
+      milliseconds: CONTAINER_WAIT_MS,
+      message: false,
     });
   }
 

@@ -1,5 +1,7 @@
-import { CodedError, type ErrorCode } from '../../types/errors';
+import { CodedError } from '../../types/errors';
 import { SSH_TIMEOUT_MS, type SshConnection } from '../../types/ssh';
+import type { ByteStream } from '../../types/stream';
+import { withTimeout } from '../../types/withTimeout';
 
 export interface ScriptResult {
   /** Null when the script was ended by a signal. */
@@ -28,30 +30,33 @@ export async function runScript(
   { timeoutMs = SSH_TIMEOUT_MS, maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES }: ScriptOptions = {},
 ): Promise<ScriptResult> {
   const channel = await connection.openExec('sh');
+  const result = collectResult(channel, maxOutputBytes);
+  // The braces make sh read the whole script first, so that no command consumes the rest of it.
+  const input = `printf %s '${START_MARKER}'\n{\n${script}\n} </dev/null\n`;
+  void channel.write(new TextEncoder().encode(input));
+  channel.end();
+  try {
+    return await withTimeout(result, 'Script', timeoutMs);
+  } catch (error) {
+    channel.close();
+    throw error;
+  }
+}
+
+function collectResult(channel: ByteStream, maxOutputBytes: number): Promise<ScriptResult> {
   return new Promise((resolve, reject) => {
     const output = { stdout: '', stderr: '' };
     let byteCount = 0;
-
-    const abortScript = (code: ErrorCode, message: string) => {
-      clearTimeout(timer);
-      reject(new CodedError(code, message));
-      channel.close();
-    };
-    const timer = setTimeout(
-      () => abortScript('timeout', `Script timed out: timeoutMs=${timeoutMs}`),
-      timeoutMs,
-    );
     const createCollector = (streamName: keyof typeof output) => {
       const decoder = new TextDecoder();
       return (data: Uint8Array) => {
         byteCount += data.length;
-        if (byteCount <= maxOutputBytes)
+        if (byteCount <= maxOutputBytes) {
           output[streamName] += decoder.decode(data, { stream: true });
-        else
-          abortScript(
-            'outputLimit',
-            `Script output is too large: maxOutputBytes=${maxOutputBytes}`,
-          );
+        } else {
+          const message = `Script output is too large: maxOutputBytes=${maxOutputBytes}`;
+          reject(new CodedError('outputLimit', message));
+        }
       };
     };
 
@@ -59,16 +64,11 @@ export async function runScript(
       onData: createCollector('stdout'),
       onErrorData: createCollector('stderr'),
       onClose(exitCode) {
-        clearTimeout(timer);
         const markerIndex = output.stdout.indexOf(START_MARKER);
         const stdout =
           markerIndex < 0 ? '' : output.stdout.slice(markerIndex + START_MARKER.length);
         resolve({ exitCode, stdout, stderr: output.stderr });
       },
     });
-    // The braces make sh read the whole script first, so that no command consumes the rest of it.
-    const input = `printf %s '${START_MARKER}'\n{\n${script}\n} </dev/null\n`;
-    void channel.write(new TextEncoder().encode(input));
-    channel.end();
   });
 }

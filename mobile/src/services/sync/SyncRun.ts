@@ -2,6 +2,7 @@ import { SYNC_LIMITS, type PullResponse, type SyncRecord } from '@tensorside/sha
 
 import { CodedError } from '../../types/errors';
 import { SYNC_TIMEOUT_MS, type SyncStore } from '../../types/sync';
+import { withTimeout } from '../../types/withTimeout';
 import type { PersistedValue } from '../storage/PersistedValue';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { decryptRecord, encryptRecord, type RecordHeader } from './recordCipher';
@@ -14,14 +15,7 @@ const MAX_BATCH_PAYLOAD_LENGTH = SYNC_LIMITS.maxBodyBytes / 2;
 const RECORDS_PER_STEP = 25;
 
 export function limitSyncDuration<Result>(request: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(new CodedError('timeout', `Sync request timed out: timeoutMs=${SYNC_TIMEOUT_MS}`)),
-      SYNC_TIMEOUT_MS,
-    );
-    request.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  return withTimeout(request, 'Sync request', SYNC_TIMEOUT_MS);
 }
 
 /** One exchange with the store. Each step is safe to repeat after a failure at any point. */

@@ -1,5 +1,6 @@
 import { CodedError } from '../../types/errors';
 import { SSH_TIMEOUT_MS, type SshConnection } from '../../types/ssh';
+import { withTimeout } from '../../types/withTimeout';
 
 export interface HttpRequest {
   /** An address on the server. */
@@ -58,16 +59,11 @@ export async function sendHttpGet(
   const { timeoutMs = SSH_TIMEOUT_MS, maxResponseBytes = DEFAULT_MAX_RESPONSE_BYTES } = request;
   const requestText = formatRequest(request);
   const channel = await connection.openTcp(request.host, request.port);
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const responseText = await new Promise<string>((resolve, reject) => {
+  const responseText = new Promise<string>((resolve, reject) => {
     const decoder = new TextDecoder();
     let text = '';
     let byteCount = 0;
-    timer = setTimeout(
-      () => reject(new CodedError('timeout', `HTTP GET timed out: timeoutMs=${timeoutMs}`)),
-      timeoutMs,
-    );
     channel.listen({
       onData(data) {
         byteCount += data.length;
@@ -78,9 +74,10 @@ export async function sendHttpGet(
       onClose: () => resolve(text),
     });
     void channel.write(new TextEncoder().encode(requestText));
-  }).finally(() => {
-    clearTimeout(timer);
-    channel.close();
   });
-  return parseResponse(responseText);
+  try {
+    return parseResponse(await withTimeout(responseText, 'HTTP GET', timeoutMs));
+  } finally {
+    channel.close();
+  }
 }
