@@ -5,12 +5,12 @@ import type {
   Authenticator,
   HostKey,
   ShellChannel,
-  SshConnection,
   SshConnectionListener,
   SshErrorCode,
   SshTarget,
   SshTransport,
   TerminalSize,
+  TransportConnection,
 } from '../../mobile/src/types/ssh';
 import type { ByteStreamListener } from '../../mobile/src/types/stream';
 
@@ -24,12 +24,14 @@ export class FakeChannel implements ShellChannel {
   isClosed = false;
   onInput?: (text: string) => void;
   onInputEnd?: () => void;
+  private resolveClose!: () => void;
+  private readonly closePromise = new Promise<void>((resolve) => (this.resolveClose = resolve));
   private listener: ByteStreamListener | null = null;
   private readonly pendingEvents: ((listener: ByteStreamListener) => void)[] = [];
 
   /** `request` is the command, `host:port`, or undefined for a login shell. */
   constructor(
-    readonly kind: 'shell' | 'exec' | 'tcp',
+    readonly kind: 'shell' | 'exec' | 'sftp' | 'tcp',
     readonly request?: string,
     public size?: TerminalSize,
   ) {}
@@ -46,6 +48,11 @@ export class FakeChannel implements ShellChannel {
       listener.onClose(exitCode);
     });
     this.isClosed = true;
+    this.resolveClose();
+  }
+
+  waitForClose(): Promise<void> {
+    return this.closePromise;
   }
 
   listen(listener: ByteStreamListener): void {
@@ -87,6 +94,15 @@ export class FakeChannel implements ShellChannel {
   }
 }
 
+/** The real transport returns plain objects, which the channel pool copies with a spread. */
+function convertToPlainObject<Value extends object>(instance: Value): Value {
+  const methods = instance as Record<string, (...parameters: unknown[]) => unknown>;
+  const names = Object.getOwnPropertyNames(Object.getPrototypeOf(instance));
+  return Object.fromEntries(
+    names.map((name) => [name, (...parameters: unknown[]) => methods[name]?.(...parameters)]),
+  ) as Value;
+}
+
 /** An in-memory server that replays canned output and drops its connections on demand. */
 export class FakeSshTransport implements SshTransport {
   hostKey: HostKey = { keyType: 'ssh-ed25519', fingerprint: 'SHA256:first' };
@@ -97,6 +113,8 @@ export class FakeSshTransport implements SshTransport {
   /** Called for each new channel. Throw to refuse it. */
   onChannel?: (channel: FakeChannel) => void;
   sftpClient: SftpClient | null = null;
+  /** MaxSessions. */
+  maxSessionCount = Infinity;
   readonly targets: SshTarget[] = [];
   readonly attempts: AuthenticationAttempt[] = [];
   readonly channels: FakeChannel[] = [];
@@ -119,7 +137,7 @@ export class FakeSshTransport implements SshTransport {
   async createConnection(
     target: SshTarget,
     listener: SshConnectionListener,
-  ): Promise<SshConnection> {
+  ): Promise<TransportConnection> {
     const channels: FakeChannel[] = [];
     const lostError = new CodedError('connectionLost', 'Fake connection closed');
     const closeConnection = () => {
@@ -129,11 +147,17 @@ export class FakeSshTransport implements SshTransport {
     };
     const openChannel = async (channel: FakeChannel) => {
       if (!this.closeFunctions.has(closeConnection)) throw lostError;
+      const sessionCount = channels.filter(
+        ({ kind, isClosed }) => kind !== 'tcp' && !isClosed,
+      ).length;
+      if (channel.kind !== 'tcp' && sessionCount >= this.maxSessionCount) {
+        throw new CodedError('sessionLimit', 'Fake server is at MaxSessions');
+      }
       if (channel.kind === 'exec') channel.onInputEnd = () => this.replayScript(channel);
       this.onChannel?.(channel);
       channels.push(channel);
       this.channels.push(channel);
-      return channel;
+      return convertToPlainObject(channel);
     };
     this.closeFunctions.add(closeConnection);
 
@@ -153,8 +177,11 @@ export class FakeSshTransport implements SshTransport {
       openTcp: (host, port) => openChannel(new FakeChannel('tcp', `${host}:${port}`)),
       listenRemote: async (port) => ({ port, close: () => {} }),
       openSftp: async () => {
-        if (this.sftpClient) return this.sftpClient;
-        throw new CodedError('requestRefused', 'Fake server has no SFTP subsystem');
+        const { sftpClient } = this;
+        if (!sftpClient)
+          throw new CodedError('requestRefused', 'Fake server has no SFTP subsystem');
+        const { close, waitForClose } = await openChannel(new FakeChannel('sftp'));
+        return { ...convertToPlainObject(sftpClient), close, waitForClose };
       },
       close: closeConnection,
     };

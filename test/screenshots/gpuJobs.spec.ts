@@ -125,6 +125,8 @@ test('MaxSessions 1', async ({ page, openApp }) => {
     await connectToServer(page);
     await selectTab(page, 'Monitor');
     await captureWhenShown(page, /MaxSessions/, 'monitor-max-sessions');
+    await selectTab(page, 'Files');
+    await captureWhenShown(page, /allows no more at once/, 'files-max-sessions');
   } finally {
     await daemon.stop();
   }

@@ -5,6 +5,7 @@ import { Image, StyleSheet } from 'react-native';
 import { ClosedSessionCallout } from '../components/files/ClosedSessionCallout';
 import { TextEditor } from '../components/files/TextEditor';
 import { TextPreview } from '../components/files/TextPreview';
+import { ChannelWaitBanner } from '../components/sessions/ChannelWaitBanner';
 import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
 import { SessionEndedView } from '../components/sessions/SessionEndedView';
 import { Button } from '../components/ui/Button';
@@ -53,7 +54,12 @@ function FileViewer({
     void workspace.panels[side].reloadEntries();
   }
 
-  const connectionBanner = side === 'remote' && <ConnectionBanner profileId={profileId} />;
+  const connectionBanner = side === 'remote' && (
+    <>
+      <ConnectionBanner profileId={profileId} />
+      <ChannelWaitBanner profileId={profileId} />
+    </>
+  );
 
   if (editedFile) {
     return (

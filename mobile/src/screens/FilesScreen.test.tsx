@@ -37,6 +37,14 @@ test('shows hidden files after the switch is turned on', async () => {
   expect(await screen.findByText('.hidden', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+test('says that it waits while panes hold every session channel', async () => {
+  runtime.adapters.sshTransport.maxSessionCount = 1;
+  await openFiles();
+  expect(
+    await screen.findByText(/^This server allows no more at once/, {}, { timeout: 10_000 }),
+  ).toBeOnTheScreen();
+});
+
 test('deletes a directory only after confirmation', async () => {
   await openFiles();
   await pressControl('Select runs', 'checkbox');

@@ -12,14 +12,15 @@ import {
   formatGpuRow,
 } from '../../../test/fakes/FakeProbeServer';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+import { BACKGROUND_WAIT_TIMEOUT_MS } from '../services/sessions/ChannelRequestQueue';
 
 let runtime, server, profileId;
 
 /** Fake timers skip the start delay. They end before rendering, where animation frames need real ones. */
-async function openMonitor(tabName?) {
+async function openMonitor(tabName?, elapsedMs = 1100) {
   jest.useFakeTimers();
   await connectProfile(runtime, profileId);
-  await jest.advanceTimersByTimeAsync(1100);
+  await jest.advanceTimersByTimeAsync(elapsedMs);
   jest.useRealTimers();
   await renderApp(runtime);
   await pressControl(/^train-01, /);
@@ -102,7 +103,7 @@ test('shows a notice on a server that is not Linux', async () => {
 
 test('names MaxSessions when no channel opens', async () => {
   server.maxSessionCount = 0;
-  await openMonitor();
+  await openMonitor(undefined, 1100 + BACKGROUND_WAIT_TIMEOUT_MS);
   expect(screen.getByText(/MaxSessions/)).toBeOnTheScreen();
 });
 

@@ -73,7 +73,16 @@ export interface TerminalSize {
   rows: number;
 }
 
-export interface ShellChannel extends ByteStream {
+/** A channel that counts against the server's MaxSessions: a shell, a command or SFTP. */
+export interface SessionChannel {
+  close(): void;
+  /** Resolves when the server has closed the channel too, or the connection has ended. */
+  waitForClose(): Promise<void>;
+}
+
+export interface ExecChannel extends ByteStream, SessionChannel {}
+
+export interface ShellChannel extends ExecChannel {
   resize(size: TerminalSize): void;
 }
 
@@ -83,7 +92,7 @@ export interface RemoteListener {
 }
 
 /** Requests reject with a `CodedError` of an `SshErrorCode`. */
-export interface SshConnection {
+export interface TransportConnection {
   id: string;
   /** Connects and exchanges keys until the server presents its host key. Sends no credential. */
   readHostKey(): Promise<HostKey>;
@@ -92,16 +101,57 @@ export interface SshConnection {
   /** Opens a pty that runs the login shell, or `command` through the login shell. */
   openShell(size: TerminalSize, command?: string): Promise<ShellChannel>;
   /** Runs `command` through the login shell, without a pty. */
-  openExec(command: string): Promise<ByteStream>;
+  openExec(command: string): Promise<ExecChannel>;
   /** Opens a direct-tcpip channel. The server resolves `host`. */
   openTcp(host: string, port: number): Promise<ByteStream>;
   /** Listens on the server's loopback interface. */
   listenRemote(port: number, onConnection: (stream: ByteStream) => void): Promise<RemoteListener>;
-  openSftp(): Promise<SftpClient>;
+  openSftp(): Promise<SftpClient & SessionChannel>;
   close(): void;
 }
 
 export interface SshTransport {
   /** Resolves without network activity, so that the caller can cancel any later step. */
-  createConnection(target: SshTarget, listener: SshConnectionListener): Promise<SshConnection>;
+  createConnection(
+    target: SshTarget,
+    listener: SshConnectionListener,
+  ): Promise<TransportConnection>;
+}
+
+/** The order in which waiting requests get a session channel. */
+export type ChannelPriority =
+  | 'terminal'
+  /** An action of the user. The screen says that it is waiting. */
+  | 'interactive'
+  /** Periodic work, which waits briefly and without a notice. */
+  | 'background'
+  /** Never waits. Check `hasFreeChannel` first. */
+  | 'optional';
+
+export interface ChannelOptions {
+  /** Default: `interactive`. */
+  priority?: ChannelPriority;
+  /** Aborting ends the wait with `cancelled`. It does not close an open channel. */
+  signal?: AbortSignal;
+}
+
+/** A channel starts busy, and the pool never takes a busy channel. */
+export type PooledChannel<Channel> = Channel & {
+  /** Until `markBusy`, the pool may call `reclaim`, even at once. `reclaim` must close the channel. */
+  markIdle(reclaim: () => void): void;
+  markBusy(): void;
+};
+
+/** The connection that features get. Its `SessionChannelPool` grants every session channel. */
+export interface SshConnection extends Pick<TransportConnection, 'openTcp' | 'listenRemote'> {
+  /** Has the priority `terminal`. */
+  openShell(
+    size: TerminalSize,
+    command?: string,
+    options?: Pick<ChannelOptions, 'signal'>,
+  ): Promise<ShellChannel>;
+  openExec(command: string, options?: ChannelOptions): Promise<PooledChannel<ExecChannel>>;
+  openSftp(): Promise<PooledChannel<SftpClient & SessionChannel>>;
+  /** False when the server is known to have no session slot left. */
+  hasFreeChannel(): boolean;
 }

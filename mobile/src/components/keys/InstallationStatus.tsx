@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
 import type { Installation } from '../../hooks/useKeyInstallation';
+import { useSessionState } from '../../hooks/useSession';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -22,7 +23,8 @@ interface InstallationStatusProps {
 
 export function InstallationStatus({ installation, onRetry, onDismiss }: InstallationStatusProps) {
   const { colors } = useTheme();
-  const { name } = installation.profile;
+  const { id, name } = installation.profile;
+  const isWaiting = useSessionState(id, (state) => state.isWaitingForChannel);
   if (installation.status === 'failed') {
     return (
       <Callout tone="error" title={`Could not set up ${name}`} message={installation.message}>
@@ -42,7 +44,9 @@ export function InstallationStatus({ installation, onRetry, onDismiss }: Install
             {name}
           </AppText>
           <AppText variant="caption" tone="muted">
-            {STEP_LABELS[installation.status]}
+            {isWaiting && installation.status === 'installing'
+              ? 'Waiting for a free session. Closing a terminal pane frees one.'
+              : STEP_LABELS[installation.status]}
           </AppText>
         </Column>
         <Button label="Cancel" variant="plain" onPress={onDismiss} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSessionState } from '../../hooks/useSession';
 import type { ServerProfile } from '../../types/profile';
 import { JobChangesCard } from '../jobs/JobChangesCard';
+import { ChannelWaitBanner } from './ChannelWaitBanner';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConnectionProgress } from './ConnectionProgress';
 
@@ -19,6 +20,7 @@ export function ServerContent({
   return (
     <>
       <ConnectionBanner profileId={profile.id} />
+      <ChannelWaitBanner profileId={profile.id} />
       <JobChangesCard profileId={profile.id} />
       {children}
     </>

@@ -48,7 +48,7 @@ export function TmuxBar({ group, pane, tmux }: TmuxBarProps) {
     pane.shell.store,
     (state) => state.tmuxSessionName !== null || state.isFullScreen,
   );
-  useEffect(() => void tmux.refreshStatus(), [tmux]);
+  useEffect(() => void tmux.refreshStatus('background'), [tmux]);
   const showSessions = () => group.showSheet({ kind: 'tmuxSessions' });
 
   if (!mayBeInTmux) {

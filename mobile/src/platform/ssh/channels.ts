@@ -1,6 +1,6 @@
-import type { Client, ClientChannel, TcpConnectionDetails } from 'ssh2';
+import type { Client, ClientCallback, ClientChannel, TcpConnectionDetails } from 'ssh2';
 
-import type { RemoteListener, ShellChannel, TerminalSize } from '../../types/ssh';
+import type { ExecChannel, RemoteListener, ShellChannel, TerminalSize } from '../../types/ssh';
 import type { ByteStream } from '../../types/stream';
 import type { RequestTracker } from './RequestTracker';
 import { convertForwardError, convertSessionError, createSshError } from './sshErrors';
@@ -12,38 +12,52 @@ function closeChannel(channel: ClientChannel): void {
   wrapDuplex(channel).close();
 }
 
-export async function openShellChannel(
+/** Call inside ssh2's callback: a short command can close before a promise continuation runs. */
+function wrapExecChannel(channel: ClientChannel): ExecChannel {
+  const closePromise = new Promise<void>((resolve) => channel.once('close', () => resolve()));
+  return { ...wrapDuplex(channel), waitForClose: () => closePromise };
+}
+
+function wrapShellChannel(channel: ClientChannel): ShellChannel {
+  return {
+    ...wrapExecChannel(channel),
+    resize: ({ columns, rows }) => void channel.setWindow(rows, columns, 0, 0),
+  };
+}
+
+export function openShellChannel(
   client: Client,
   requests: RequestTracker,
   size: TerminalSize,
   command: string | undefined,
 ): Promise<ShellChannel> {
   const pty = { term: 'xterm-256color', cols: size.columns, rows: size.rows };
-  const channel = await requests.sendRequest<ClientChannel>({
+  return requests.sendRequest<ShellChannel>({
     description: 'Shell request',
-    send: (callback) =>
-      command === undefined ? client.shell(pty, callback) : client.exec(command, { pty }, callback),
+    send(callback) {
+      const handleReply: ClientCallback = (error, channel) =>
+        callback(error, channel && wrapShellChannel(channel));
+      if (command === undefined) client.shell(pty, handleReply);
+      else client.exec(command, { pty }, handleReply);
+    },
     convertError: convertSessionError,
-    disposeValue: closeChannel,
+    disposeValue: (channel) => channel.close(),
   });
-  return {
-    ...wrapDuplex(channel),
-    resize: ({ columns, rows }) => void channel.setWindow(rows, columns, 0, 0),
-  };
 }
 
 export function openExecChannel(
   client: Client,
   requests: RequestTracker,
   command: string,
-): Promise<ByteStream> {
-  // Wrapped inside the callback: a short command can close before a promise continuation runs.
-  return requests.sendRequest<ByteStream>({
+): Promise<ExecChannel> {
+  return requests.sendRequest<ExecChannel>({
     description: 'Exec request',
     send: (callback) =>
-      client.exec(command, (error, channel) => callback(error, channel && wrapDuplex(channel))),
+      client.exec(command, (error, channel) =>
+        callback(error, channel && wrapExecChannel(channel)),
+      ),
     convertError: convertSessionError,
-    disposeValue: (stream) => stream.close(),
+    disposeValue: (channel) => channel.close(),
   });
 }
 

@@ -2,6 +2,7 @@ import type { Client, FileEntryWithStats, SFTPWrapper, Stats } from 'ssh2';
 
 import { CodedError, getErrorCode } from '../../types/errors';
 import type { FileEntry, FileHandle, FileStatus, SftpClient } from '../../types/files';
+import type { SessionChannel } from '../../types/ssh';
 import type { RequestTracker } from './RequestTracker';
 import { SftpRequestSender, type SftpError } from './SftpRequestSender';
 import { convertSessionError, createSshError } from './sshErrors';
@@ -36,7 +37,7 @@ function convertOpenError(error: Error): Error {
 export async function openSftpClient(
   client: Client,
   requests: RequestTracker,
-): Promise<SftpClient> {
+): Promise<SftpClient & SessionChannel> {
   const sftp = await requests.sendRequest<SFTPWrapper>({
     description: 'SFTP subsystem request',
     send: (callback) => client.sftp(callback),
@@ -46,6 +47,7 @@ export async function openSftpClient(
   const sender = new SftpRequestSender(requests.timeoutMs, () => sftp.end());
   const closeClient = () => sender.close(createSshError('connectionLost', 'SFTP channel closed'));
   sftp.on('error', closeClient).on('end', closeClient).on('close', closeClient);
+  const closePromise = new Promise<void>((resolve) => sftp.once('close', () => resolve()));
 
   function wrapHandle(path: string, handle: Buffer): FileHandle {
     return {
@@ -182,5 +184,6 @@ export async function openSftpClient(
         }
       }),
     close: closeClient,
+    waitForClose: () => closePromise,
   };
 }

@@ -1,7 +1,7 @@
 import { getErrorCode } from '../../types/errors';
-import type { FileHandle, FileSystem, SftpClient } from '../../types/files';
-import type { SshConnection } from '../../types/ssh';
+import type { FileSystem, SftpClient } from '../../types/files';
 import type { ServerSession } from '../sessions/ServerSession';
+import { SftpChannel } from './SftpChannel';
 
 /** True when the SFTP channel has closed, rather than one request having been refused. */
 export function isChannelFailure(error: unknown): boolean {
@@ -9,32 +9,37 @@ export function isChannelFailure(error: unknown): boolean {
   return code === 'connectionLost' || code === 'timeout';
 }
 
-/** The server's files across reconnects. It opens one SFTP channel when first needed. */
+/** The server's files across reconnects. It opens one SFTP channel whenever it needs one. */
 export function createRemoteFileSystem(session: ServerSession): FileSystem {
-  let channel: { connection: SshConnection; client: Promise<SftpClient> } | null = null;
+  let currentChannel: SftpChannel | null = null;
 
-  async function runOnClient<Result>(
-    operation: (client: SftpClient) => Promise<Result>,
+  async function runOnChannel<Result>(
+    operation: (channel: SftpChannel) => Promise<Result>,
   ): Promise<Result> {
     const connection = session.getConnection();
-    if (channel?.connection !== connection) channel = { connection, client: connection.openSftp() };
-    const usedChannel = channel;
-    let client: SftpClient | undefined;
+    if (currentChannel?.connection !== connection || currentChannel.isClosed) {
+      currentChannel = new SftpChannel(connection);
+    }
+    const channel = currentChannel;
     try {
-      client = await usedChannel.client;
-      return await operation(client);
+      return await operation(channel);
     } catch (error) {
-      if (channel === usedChannel && (!client || isChannelFailure(error))) channel = null;
+      if (isChannelFailure(error)) channel.close();
       throw error;
     }
   }
+
+  const runOnClient = <Result>(operation: (client: SftpClient) => Promise<Result>) =>
+    runOnChannel((channel) => channel.runOperation(operation));
 
   return {
     getRealPath: (path) => runOnClient((client) => client.getRealPath(path)),
     getStatus: (path) => runOnClient((client) => client.getStatus(path)),
     listDirectory: (path) => runOnClient((client) => client.listDirectory(path)),
-    openFile: (path, access) => runOnClient<FileHandle>((client) => client.openFile(path, access)),
-    createFile: (path, mode) => runOnClient((client) => client.createFile(path, mode)),
+    openFile: (path, access) =>
+      runOnChannel((channel) => channel.openHandle((client) => client.openFile(path, access))),
+    createFile: (path, mode) =>
+      runOnChannel((channel) => channel.openHandle((client) => client.createFile(path, mode))),
     createDirectory: (path) => runOnClient((client) => client.createDirectory(path)),
     removeFile: (path) => runOnClient((client) => client.removeFile(path)),
     removeDirectory: (path) => runOnClient((client) => client.removeDirectory(path)),

@@ -40,8 +40,11 @@ exit 0`;
 export async function appendAuthorizedKey(
   connection: SshConnection,
   publicKey: string,
+  signal?: AbortSignal,
 ): Promise<void> {
-  const { exitCode, stderr } = await runScript(connection, createInstallScript(publicKey));
+  const { exitCode, stderr } = await runScript(connection, createInstallScript(publicKey), {
+    signal,
+  });
   if (exitCode !== 0) {
     throw new CodedError(
       'keyInstallFailed',
@@ -92,7 +95,7 @@ export async function installPublicKey(
   };
   const appendKey = (target: SshConnection) => {
     onStep('installing');
-    return appendAuthorizedKey(target, key.publicKey);
+    return appendAuthorizedKey(target, key.publicKey, signal);
   };
 
   const isProfileKey = profile.authType === 'key' && profile.keyId === key.id;

@@ -21,6 +21,8 @@ export interface SessionState {
   /** True once this session has been connected, so tools have content to keep on screen. */
   hasConnected: boolean;
   isRetryScheduled: boolean;
+  /** True while an action of the user waits for a session channel. */
+  isWaitingForChannel: boolean;
 }
 
 export const IDLE_SESSION_STATE: SessionState = {
@@ -32,6 +34,7 @@ export const IDLE_SESSION_STATE: SessionState = {
   latencyMs: null,
   hasConnected: false,
   isRetryScheduled: false,
+  isWaitingForChannel: false,
 };
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 15_000];
@@ -143,6 +146,7 @@ export class ServerSession {
         onStep: (status, currentHop) => updateState({ status, currentHop }),
         onBanner: (text) => updateState({ banner: this.store.getState().banner + text }),
         onLatency: (latencyMs) => updateState({ latencyMs }),
+        onChannelWait: (isWaitingForChannel) => updateState({ isWaitingForChannel }),
         onLoss: (error) => this.handleLoss(error),
       });
     } catch (error) {
@@ -184,7 +188,13 @@ export class ServerSession {
     const { abortController } = this;
     this.abortController = null;
     clearTimeout(this.retryTimer);
-    this.store.setState({ connection: null, latencyMs: null, isRetryScheduled: false, ...state });
+    this.store.setState({
+      connection: null,
+      latencyMs: null,
+      isRetryScheduled: false,
+      isWaitingForChannel: false,
+      ...state,
+    });
     abortController?.abort();
   }
 

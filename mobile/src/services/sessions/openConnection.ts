@@ -1,9 +1,11 @@
 import { CodedError, getErrorCode } from '../../types/errors';
 import type { ServerProfile } from '../../types/profile';
-import type { PrivateKeyText, SshConnection } from '../../types/ssh';
+import type { PrivateKeyText, SshConnection, TransportConnection } from '../../types/ssh';
 import { resolveJumpChain } from '../profiles/resolveJumpChain';
 import type { ConnectionDependencies, ConnectionStep, Interaction } from './connectionTypes';
+import { createPooledConnection } from './createPooledConnection';
 import { HopAuthenticator } from './HopAuthenticator';
+import { SessionChannelPool } from './SessionChannelPool';
 import { getHostAddress, verifyHostKey } from './verifyHostKey';
 
 /** A failure to connect, or the loss of a connection, at one hop. */
@@ -24,6 +26,8 @@ export interface ConnectionOptions {
   onStep?(step: ConnectionStep, hop: ServerProfile): void;
   onBanner?(text: string): void;
   onLatency?(latencyMs: number): void;
+  /** An action of the user started or stopped waiting for a session channel. */
+  onChannelWait?(isWaiting: boolean): void;
   /** The established connection closed, other than through `signal`. */
   onLoss?(error: ConnectionError): void;
 }
@@ -47,7 +51,10 @@ export function openConnection(
 class ChainConnector implements Interaction {
   private readonly abortController = new AbortController();
   readonly signal = this.abortController.signal;
-  private readonly connections: SshConnection[] = [];
+  private readonly connections: TransportConnection[] = [];
+  private readonly channelPool = new SessionChannelPool((isWaiting) =>
+    this.options.onChannelWait?.(isWaiting),
+  );
   private readonly privateKeys = new Map<ServerProfile['keyId'], PrivateKeyText>();
   private currentHop: ServerProfile;
   private firstError: ConnectionError | null = null;
@@ -82,10 +89,14 @@ class ChainConnector implements Interaction {
       for (const [index, hop] of jumpHosts.entries()) {
         await this.connectHop(hop, chain.slice(0, index));
       }
-      const lastHop = await this.connectHop(this.profile, jumpHosts);
+      const { connection, isKeyAccepted } = await this.connectHop(this.profile, jumpHosts);
       this.throwIfClosed();
       this.isEstablished = true;
-      return { ...lastHop, canReconnectUnattended: this.canReconnectUnattended };
+      return {
+        connection: createPooledConnection(connection, this.channelPool),
+        isKeyAccepted,
+        canReconnectUnattended: this.canReconnectUnattended,
+      };
     } catch (error) {
       throw this.closeChain(error, this.currentHop);
     }
@@ -106,7 +117,7 @@ class ChainConnector implements Interaction {
   private async connectHop(
     hop: ServerProfile,
     jumpHosts: ServerProfile[],
-  ): Promise<Pick<EstablishedConnection, 'connection' | 'isKeyAccepted'>> {
+  ): Promise<{ connection: TransportConnection; isKeyAccepted: boolean }> {
     const { dependencies, options } = this;
     const address = getHostAddress(hop, jumpHosts);
     this.currentHop = hop;
@@ -177,6 +188,7 @@ class ChainConnector implements Interaction {
       this.abortController.abort();
       // Reported before channels close, so that their owners see the session as disconnected.
       if (this.isEstablished) this.options.onLoss?.(error);
+      this.channelPool.dispose();
     }
     for (const connection of this.connections.splice(0).reverse()) connection.close();
     return error;

@@ -1,5 +1,5 @@
 import { CodedError } from '../../types/errors';
-import { SSH_TIMEOUT_MS, type SshConnection } from '../../types/ssh';
+import { SSH_TIMEOUT_MS, type ChannelOptions, type SshConnection } from '../../types/ssh';
 import type { ByteStream } from '../../types/stream';
 import { withTimeout } from '../../types/withTimeout';
 
@@ -10,7 +10,8 @@ export interface ScriptResult {
   stderr: string;
 }
 
-export interface ScriptOptions {
+export interface ScriptOptions extends ChannelOptions {
+  /** Starts when the channel is open. */
   timeoutMs?: number;
   maxOutputBytes?: number;
 }
@@ -27,9 +28,13 @@ const START_MARKER = '--tensorside-output--\n';
 export async function runScript(
   connection: SshConnection,
   script: string,
-  { timeoutMs = SSH_TIMEOUT_MS, maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES }: ScriptOptions = {},
+  {
+    timeoutMs = SSH_TIMEOUT_MS,
+    maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES,
+    ...channelOptions
+  }: ScriptOptions = {},
 ): Promise<ScriptResult> {
-  const channel = await connection.openExec('sh');
+  const channel = await connection.openExec('sh', channelOptions);
   const result = collectResult(channel, maxOutputBytes);
   // The braces make sh read the whole script first, so that no command consumes the rest of it.
   const input = `printf %s '${START_MARKER}'\n{\n${script}\n} </dev/null\n`;

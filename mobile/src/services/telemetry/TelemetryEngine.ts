@@ -10,7 +10,7 @@ import type { ProbeContext, ServerPoller } from './engine/probeContext';
 import { ProbeRunner } from './engine/ProbeRunner';
 import { hostProbe, type HostInfo } from './system/hostProbe';
 
-// Lets the terminal open its channel first, on a server that allows only two.
+// Keeps the login shells of the probes from delaying the terminal's first prompt.
 const START_DELAY_MS = 1000;
 const HOST_INTERVAL_MS = 120_000;
 

@@ -33,6 +33,7 @@ export class PaneShell {
   readonly output: OutputStream;
   /** The reply to XTVERSION. tmux lists it as `client_termtype`, which identifies this pane. */
   readonly terminalName = `Tensorside(${createUuid().slice(0, 8)})`;
+  private readonly abortController = new AbortController();
   private connection: SshConnection | null = null;
   private channel: ShellChannel | null = null;
   private nextLaunch: PaneLaunch;
@@ -91,6 +92,7 @@ export class PaneShell {
 
   dispose(): void {
     this.connection = null;
+    this.abortController.abort();
     this.closeChannel();
     this.output.detachPage();
   }
@@ -99,7 +101,8 @@ export class PaneShell {
     const { nextLaunch: launch, size } = this;
     this.store.setState({ status: 'opening' });
     try {
-      const channel = await connection.openShell(size, getLaunchCommand(launch));
+      const { signal } = this.abortController;
+      const channel = await connection.openShell(size, getLaunchCommand(launch), { signal });
       if (connection !== this.connection) return channel.close();
       if (size !== this.size) channel.resize(this.size);
       this.attachChannel(channel, launch);

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { CodedError } from '../../types/errors';
+import type { ChannelPriority } from '../../types/ssh';
 import type { ServerSession } from '../sessions/ServerSession';
 import { quoteShellArgument } from '../shell/quoteShellArgument';
 import { runScript } from '../shell/runScript';
@@ -43,7 +44,7 @@ export class TmuxController {
   ) {}
 
   /** Never rejects: the result is in `store`. */
-  async refreshStatus(): Promise<void> {
+  async refreshStatus(priority: ChannelPriority = 'interactive'): Promise<void> {
     this.cancelRefresh();
     // A pane that changes while the script runs is newer than the script's result.
     const previousStates = new Map(
@@ -53,6 +54,7 @@ export class TmuxController {
       const { exitCode, stdout } = await runScript(
         this.session.getConnection(),
         TMUX_STATUS_SCRIPT,
+        { priority },
       );
       if (exitCode === COMMAND_NOT_FOUND)
         throw new CodedError('toolNotFound', 'tmux is not on PATH');
@@ -81,7 +83,7 @@ export class TmuxController {
 
   /** Runs a scheduled refresh now, before the OS suspends the app. */
   flushRefresh(): void {
-    if (this.refreshTimer !== undefined) void this.refreshStatus();
+    if (this.refreshTimer !== undefined) void this.refreshStatus('background');
   }
 
   cancelRefresh(): void {
@@ -120,7 +122,7 @@ export class TmuxController {
   }
 
   private scheduleRefresh(delayMs: number): void {
-    this.refreshTimer ??= setTimeout(() => void this.refreshStatus(), delayMs);
+    this.refreshTimer ??= setTimeout(() => void this.refreshStatus('background'), delayMs);
   }
 
   private findClient(shell: PaneShell): TmuxClient | undefined {

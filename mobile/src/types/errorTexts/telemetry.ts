@@ -87,9 +87,9 @@ export const TELEMETRY_ERROR_OVERRIDES = {
     message: 'The command is stuck or very slow. The app keeps trying.',
   },
   sessionLimit: {
-    title: 'No session left for the monitor',
+    title: 'Waiting for a free session',
     message:
-      'The server limits the sessions of one connection (MaxSessions). Close a terminal pane, or raise the limit in sshd_config.',
+      'The server limits the sessions of one connection (MaxSessions). Readings resume when one is free. Close a terminal pane, or raise the limit in sshd_config.',
   },
   targetRefused: { title: 'Not answering', message: 'Nothing is listening on this port.' },
   unknown: { title: 'Could not read from the server' },

@@ -3,7 +3,7 @@ import { SSH_TIMEOUT_MS, type SshConnection } from '../../../types/ssh';
 import type { CommandResult, Probe } from './probe';
 import { ProbeShell } from './ProbeShell';
 
-// sshd allows ten session channels by default. Panes, SFTP and actions need the rest.
+// Enough for /proc, the tools, and two tools that hang. Each is a process on the server.
 const MAX_CHANNEL_COUNT = 4;
 // Most commands end within this time, so a probe that waits longer is behind a slow one.
 const EXTRA_CHANNEL_DELAY_MS = 300;
@@ -21,7 +21,8 @@ interface Job {
 
 /**
  * Runs probes on up to four channels of one connection, opened on demand. With two or more, the
- * first is reserved for inline probes. Pass `maxChannelCount` 1 for a one-off scan.
+ * first is reserved for inline probes. The pool may reclaim any between two probes.
+ * Pass `maxChannelCount` 1 for a one-off scan.
  */
 export class ProbeRunner {
   private shells: ProbeShell[] = [];
@@ -34,7 +35,7 @@ export class ProbeRunner {
 
   constructor(
     private readonly connection: SshConnection,
-    private maxChannelCount = MAX_CHANNEL_COUNT,
+    private readonly maxChannelCount = MAX_CHANNEL_COUNT,
   ) {}
 
   async runProbe<Value>(probe: Probe<Value>): Promise<Value> {
@@ -62,50 +63,57 @@ export class ProbeRunner {
   private dispatchJobs(): void {
     clearTimeout(this.dispatchTimer);
     if (this.isDisposed) return;
-    this.closeExcessShells();
+    this.shells = this.shells.filter((shell) => !shell.isClosed);
+    // After the first shell was reclaimed, one that runs no tool takes over the inline probes.
+    this.shells.sort((a, b) => Number(this.isRunningTool(a)) - Number(this.isRunningTool(b)));
     this.queue = this.queue.filter((job) => {
       const shell = this.getEligibleShells(job).find((shell) => !this.runningJobs.has(shell));
       if (shell) this.startJob(shell, job);
       return !shell;
     });
 
-    const job = this.queue.find((job) => !job.probe.isInline || this.shells.length === 0);
-    if (!job || this.isOpening || this.shells.length >= this.maxChannelCount) return;
+    const needsInlineShell = this.shells.every((shell) => this.isRunningTool(shell));
+    const job = this.queue.find((job) => !job.probe.isInline || needsInlineShell);
+    if (!job || this.isOpening || !this.canAddShell()) return;
     const hasEligibleShell = this.getEligibleShells(job).length > 0;
     const delayMs = hasEligibleShell ? job.queuedAt + EXTRA_CHANNEL_DELAY_MS - Date.now() : 0;
     if (delayMs > 0) this.dispatchTimer = setTimeout(() => this.dispatchJobs(), delayMs);
     else void this.openShell();
   }
 
-  private getEligibleShells({ probe }: Job): ProbeShell[] {
-    return probe.isInline || this.maxChannelCount === 1
-      ? this.shells.slice(0, 1)
-      : this.shells.slice(1);
+  private isRunningTool(shell: ProbeShell): boolean {
+    const job = this.runningJobs.get(shell);
+    return job !== undefined && !job.probe.isInline;
   }
 
-  private closeExcessShells(): void {
-    for (const shell of this.shells.slice(this.maxChannelCount)) {
-      if (!this.runningJobs.has(shell)) shell.close(createDisposedError());
-    }
-    this.shells = this.shells.filter((shell) => !shell.isClosed);
+  /** Only the first shell waits for a channel. The others use channels that are free. */
+  private canAddShell(): boolean {
+    const shellCount = this.shells.length;
+    return (
+      shellCount === 0 || (shellCount < this.maxChannelCount && this.connection.hasFreeChannel())
+    );
+  }
+
+  private getEligibleShells({ probe }: Job): ProbeShell[] {
+    const isOnlyShell = this.shells.length === 1 && !this.isOpening && !this.canAddShell();
+    return probe.isInline || isOnlyShell ? this.shells.slice(0, 1) : this.shells.slice(1);
   }
 
   private async openShell(): Promise<void> {
+    const priority = this.shells.length === 0 ? 'background' : 'optional';
+    let shell: ProbeShell | undefined;
     this.isOpening = true;
     try {
-      const channel = await this.connection.openExec('exec sh');
-      if (this.isDisposed) channel.close();
-      else this.shells.push(new ProbeShell(channel));
+      shell = new ProbeShell(await this.connection.openExec('exec sh', { priority }));
+      if (this.isDisposed) shell.close(createDisposedError());
+      else this.shells.push(shell);
     } catch (error) {
-      if (getErrorCode(error) === 'sessionLimit' && this.shells.length > 0) {
-        // The server is at its limit. Releasing one channel leaves room for a terminal pane.
-        this.maxChannelCount = Math.max(1, this.shells.length - 1);
-      } else {
-        this.rejectQueue(error);
-      }
+      const isDispensable = priority === 'optional' && getErrorCode(error) === 'sessionLimit';
+      if (!isDispensable) this.rejectQueue(error);
     }
     this.isOpening = false;
     this.dispatchJobs();
+    if (shell && !this.runningJobs.has(shell)) shell.markIdle();
   }
 
   private startJob(shell: ProbeShell, job: Job): void {
@@ -122,6 +130,7 @@ export class ProbeRunner {
       clearTimeout(job.timer);
       if (isOverdue) this.overdueNames.delete(name);
       this.runningJobs.delete(shell);
+      shell.markIdle();
       this.dispatchJobs();
     };
     this.runningJobs.set(shell, job);

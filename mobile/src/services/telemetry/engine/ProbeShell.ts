@@ -1,8 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { CodedError } from '../../../types/errors';
-import { SSH_TIMEOUT_MS } from '../../../types/ssh';
-import type { ByteStream } from '../../../types/stream';
+import { SSH_TIMEOUT_MS, type ExecChannel, type PooledChannel } from '../../../types/ssh';
 import { quoteShellArgument } from '../../shell/quoteShellArgument';
 import { DEFAULT_MAX_OUTPUT_BYTES, type CommandResult, type Probe } from './probe';
 
@@ -48,7 +47,7 @@ export class ProbeShell {
   /** The script that the shell holds in a variable, by probe name, so that it is sent once. */
   private readonly storedScripts = new Map<string, string>();
 
-  constructor(private readonly channel: ByteStream) {
+  constructor(private readonly channel: PooledChannel<ExecChannel>) {
     const decoder = new TextDecoder();
     channel.listen({
       onData: (data) =>
@@ -68,6 +67,7 @@ export class ProbeShell {
     const marker = createUuid().slice(-12);
     const endLine = `\n${marker} end\n`;
 
+    this.channel.markBusy();
     return new Promise<string>((resolve, reject) => {
       const chunks: string[] = [];
       let tail = '';
@@ -91,6 +91,13 @@ export class ProbeShell {
       };
       this.sendRequest(probe, marker);
     }).then((output) => splitResults(probe, marker, output));
+  }
+
+  /** Lets the pool close this shell for another request, until the next `runCommands`. */
+  markIdle(): void {
+    this.channel.markIdle(() =>
+      this.close(new CodedError('channelClosed', 'Probe shell was reclaimed')),
+    );
   }
 
   close(error: Error): void {
