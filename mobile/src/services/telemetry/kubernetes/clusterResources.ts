@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { parseNumber } from '../parseValues';
 import { createKubectlProbe } from './kubectlProbe';
+import { DEPLOYMENT_TEMPLATE, NODE_TEMPLATE, POD_TEMPLATE } from './kubectlTemplates';
 
 export interface ClusterNode {
   name: string;
@@ -33,7 +34,7 @@ export interface Pod {
   gpuCount: number;
 }
 
-const scalar = z.coerce.string().optional();
+const scalar = z.coerce.string().nullish();
 const metadata = z.object({ name: z.string(), namespace: scalar, deletionTimestamp: scalar });
 const gpuResources = z
   .object({ 'nvidia.com/gpu': scalar, 'amd.com/gpu': scalar, 'gpu.intel.com/i915': scalar })
@@ -88,7 +89,7 @@ const podSchema = z.object({
 });
 
 /** Kubernetes omits a count that is zero. */
-function sumCounts(values: (string | undefined)[]): number {
+function sumCounts(values: (string | null | undefined)[]): number {
   return values.reduce((sum, value) => sum + (parseNumber(value) ?? 0), 0);
 }
 
@@ -112,10 +113,11 @@ export function createNodesProbe() {
   return createKubectlProbe(
     'nodes',
     null,
+    NODE_TEMPLATE,
     nodeSchema,
     ({ metadata, spec, status }): ClusterNode => {
       const readiness = status?.conditions?.find(({ type }) => type === 'Ready')?.status;
-      const [product] = Object.values(metadata.labels ?? {});
+      const product = Object.values(metadata.labels ?? {}).find(Boolean);
       return {
         name: metadata.name,
         status: readiness === 'True' ? 'Ready' : readiness === 'False' ? 'NotReady' : 'Unknown',
@@ -131,6 +133,7 @@ export function createDeploymentsProbe(namespace: string | null) {
   return createKubectlProbe(
     'deployments',
     namespace,
+    DEPLOYMENT_TEMPLATE,
     deploymentSchema,
     ({ metadata, spec, status }): Deployment => ({
       name: metadata.name,
@@ -142,7 +145,7 @@ export function createDeploymentsProbe(namespace: string | null) {
 }
 
 export function createPodsProbe(namespace: string | null) {
-  return createKubectlProbe('pods', namespace, podSchema, (pod): Pod => {
+  return createKubectlProbe('pods', namespace, POD_TEMPLATE, podSchema, (pod): Pod => {
     const { metadata, spec, status } = pod;
     const statuses = status?.containerStatuses ?? [];
     return {

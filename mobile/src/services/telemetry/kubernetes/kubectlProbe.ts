@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { quoteShellArgument } from '../../shell/quoteShellArgument';
 import { requireOutput, type ErrorPatterns, type Probe } from '../engine/probe';
 import { flatMapInBatches, parseJson, parseWithSchema } from '../parseValues';
+import { createListTemplate } from './kubectlTemplates';
 
 const ERROR_PATTERNS: ErrorPatterns = [
   [/current-context is not set/, 'clusterNotConfigured'],
@@ -13,33 +14,15 @@ const ERROR_PATTERNS: ErrorPatterns = [
 
 const listSchema = z.object({ items: z.array(z.unknown()).nullable() });
 
-/** A Go template that prints the fields of `schema` as JSON, with every scalar as a string. */
-function buildTemplate(schema: z.core.$ZodType): string {
-  if (schema instanceof z.ZodOptional || schema instanceof z.ZodNullable) {
-    return buildTemplate(schema.unwrap());
-  }
-  if (schema instanceof z.ZodArray) {
-    return `[{{range $i, $_ := .}}{{if $i}},{{end}}${buildTemplate(schema.element)}{{end}}]`;
-  }
-  if (!(schema instanceof z.ZodObject)) return '{{printf "%q" (print .)}}';
-  const fields = Object.entries<z.core.$ZodType>(schema.shape).map(
-    ([key, field]) => `{{with index . "${key}"}},"${key}":${buildTemplate(field)}{{end}}`,
-  );
-  // The first member lets each of the others start with a comma.
-  return `{"":0${fields.join('')} }`;
-}
-
-/**
- * Lists a resource. The full JSON of 1,000 pods is over 10 MB, so kubectl prints only the fields
- * of `itemSchema`, and omits those that are empty, zero or false. `namespace` null lists all.
- */
+/** Lists a resource through `itemTemplate`. `namespace` null lists all namespaces. */
 export function createKubectlProbe<Item, Value>(
   resource: string,
   namespace: string | null,
+  itemTemplate: string,
   itemSchema: z.ZodType<Item>,
   convertItem: (item: Item) => Value,
 ): Probe<Value[]> {
-  const template = buildTemplate(z.object({ items: z.array(itemSchema) }));
+  const template = createListTemplate(itemTemplate);
   const scope = namespace === null ? '-A' : `--namespace=${quoteShellArgument(namespace)}`;
   return {
     name: resource,
