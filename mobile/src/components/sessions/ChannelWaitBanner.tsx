@@ -23,9 +23,7 @@ export function ChannelWaitBanner({ profileId }: { profileId: string }) {
         <AppText variant="caption" isBold>
           Waiting for a free session
         </AppText>
-        <AppText variant="micro">
-          This server allows no more at once. Closing a terminal pane frees one.
-        </AppText>
+        <AppText variant="micro">This server allows no more at once. Close a pane.</AppText>
       </Column>
     </Row>
   );
