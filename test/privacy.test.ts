@@ -23,8 +23,10 @@ test('the app contacts only the server and the sync address', async () => {
 
   const runtime = await createSshRuntime({ createSyncStore: createHttpSyncStore });
   const { profileId } = await connectLogin(runtime, demoServer.login);
-  await waitUntil(() => runtime.telemetry.getState()[profileId].listeners.store.getState().value);
-  await runtime.files.workspaces.getState()[profileId].panels.remote.reloadEntries();
+  await waitUntil(
+    () => runtime.sessions.getServices(profileId).telemetry.listeners.store.getState().value,
+  );
+  await runtime.sessions.getServices(profileId).files.panels.remote.reloadEntries();
   await runtime.sync.enableSync(syncServer.url);
   await runtime.sync.disableSync({ isServerCopyDeleted: true });
   for (const [[{ host, port }]] of connectSpy.mock.calls) contactedAddresses.add(`${host}:${port}`);

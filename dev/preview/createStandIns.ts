@@ -16,6 +16,10 @@ import { subscribeToStandInEvent } from './standInEvents';
 /** Survives a reload of the tab, and nothing else. */
 function createTabStorage(keyPrefix: string): KeyValueStorage {
   return {
+    getAllKeys: async () =>
+      Object.keys(sessionStorage)
+        .filter((key) => key.startsWith(keyPrefix))
+        .map((key) => key.slice(keyPrefix.length)),
     getItem: async (key) => sessionStorage.getItem(keyPrefix + key),
     setItem: async (key, value) => sessionStorage.setItem(keyPrefix + key, value),
     removeItem: async (key) => sessionStorage.removeItem(keyPrefix + key),

@@ -17,7 +17,7 @@ async function saveDemoProfiles(
   logins: DemoLogin[],
 ): Promise<void> {
   await loaded;
-  if (records.store.getState().status !== 'ready' || profiles.record.getValue().length > 0) return;
+  if (records.store.getState().status !== 'ready' || profiles.store.getState().length > 0) return;
   for (const { password, ...fields } of logins) {
     await profiles.saveProfile({ ...DEFAULT_PROFILE_FIELDS, ...fields }, { password });
   }

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useStore } from 'zustand';
 
 import { AlertBannerHost } from './components/alerts/AlertBannerHost';
 import { AppErrorBoundary } from './components/app/AppErrorBoundary';
@@ -14,7 +13,8 @@ import { AppLockGate } from './components/appLock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
 import { PromptHost } from './components/prompts/PromptHost';
 import { WebServiceNotices } from './components/web/WebServiceNotices';
-import { RuntimeContext, useRuntime } from './hooks/useRuntime';
+import { RuntimeContext } from './hooks/useRuntime';
+import { useRecordStore } from './hooks/useStores';
 import { MAIN_WINDOW_ID, WindowIdContext } from './hooks/useWindowId';
 import { useIsActiveWindow } from './hooks/useWindowState';
 import { ActiveWindowNavigation } from './navigation/ActiveWindowNavigation';
@@ -40,7 +40,7 @@ function ActiveWindowHosts() {
 }
 
 function WindowContent() {
-  const storageStatus = useStore(useRuntime().records.store, (state) => state.status);
+  const storageStatus = useRecordStore((state) => state.status);
   return (
     <>
       <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />

@@ -1,21 +1,21 @@
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppRoot } from './components/app/AppRoot';
 import { LibraryProviders } from './components/app/LibraryProviders';
 import { useIsContentHidden } from './hooks/useIsContentHidden';
 import { RuntimeContext, useRuntime } from './hooks/useRuntime';
+import { useRecordStore, useWindowStore } from './hooks/useStores';
 import { WindowIdContext } from './hooks/useWindowId';
 import { ExternalDisplayScreen } from './screens/ExternalDisplayScreen';
 import { getAppRuntime } from './store/appRuntime';
 import type { PlatformAdapters } from './types/adapters';
 
 function ActiveWindowContent() {
-  const { windows, records } = useRuntime();
-  const windowId = useStore(windows.store, ({ windowIds }) => windowIds.at(-1));
-  const isReady = useStore(records.store, ({ status }) => status === 'ready');
+  const { windows } = useRuntime();
+  const windowId = useWindowStore(({ windowIds }) => windowIds.at(-1));
+  const isReady = useRecordStore(({ status }) => status === 'ready');
   const isHidden = useIsContentHidden();
 
   useEffect(() => {

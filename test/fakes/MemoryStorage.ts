@@ -3,6 +3,10 @@ import type { KeyValueStorage } from '../../mobile/src/types/adapters';
 export class MemoryStorage implements KeyValueStorage {
   readonly items = new Map<string, string>();
 
+  async getAllKeys(): Promise<string[]> {
+    return [...this.items.keys()];
+  }
+
   async getItem(key: string): Promise<string | null> {
     return this.items.get(key) ?? null;
   }

@@ -98,5 +98,5 @@ export async function connectProfile(
 }
 
 export function closeSessions({ sessions }: AppRuntime): void {
-  for (const { profileId } of sessions.getSessions()) sessions.closeSession(profileId);
+  sessions.closeAllSessions();
 }

@@ -10,7 +10,7 @@ export async function openFakeTerminal(fields: Partial<ProfileFields> = {}) {
   const session = await connectProfile(runtime, profileId);
   const transport = runtime.adapters.sshTransport;
   const getShellChannels = () => transport.channels.filter(({ kind }) => kind === 'shell');
-  const group = runtime.terminals.openPaneGroup(profileId, 'main')!;
+  const group = runtime.windows.openPaneGroup(profileId, 'main')!;
   const [pane, channel] = [group.getFocusedPane()!, getShellChannels()[0]!];
   return { runtime, profileId, session, transport, getShellChannels, group, pane, channel };
 }

@@ -84,7 +84,7 @@ test('trusts the fingerprint that ssh-keygen prints', async () => {
     ['-l', '-f', path.join(daemon.directory, 'host_ed25519')],
     { encoding: 'utf8' },
   );
-  expect(runtime.trustedHosts.record.getValue()[0].fingerprint).toBe(listing.split(' ')[1]);
+  expect(runtime.trustedHosts.store.getState()[0].fingerprint).toBe(listing.split(' ')[1]);
 });
 
 async function restartWithHostKeys(initialTypes: string[], laterTypes: string[]) {

@@ -61,10 +61,10 @@ async function closeAndFindLeaks() {
 }
 
 async function openEveryChannelKind({ profileId }) {
-  runtime.terminals.openPaneGroup(profileId, 'main');
+  runtime.windows.openPaneGroup(profileId, 'main');
   await Promise.all([
-    runtime.telemetry.getState()[profileId].engine.runProbe(ECHO_PROBE),
-    runtime.files.workspaces.getState()[profileId].panels.remote.reloadEntries(),
+    runtime.sessions.getServices(profileId).telemetry.engine.runProbe(ECHO_PROBE),
+    runtime.sessions.getServices(profileId).files.panels.remote.reloadEntries(),
   ]);
 }
 

@@ -12,7 +12,7 @@ import { createNodeFileSystem } from '../support/createNodeFileSystem';
 import { startLinkProxy } from '../support/startLinkProxy';
 import { startOpenSsh } from '../support/startSshDaemon';
 import { connectLogin, createSshRuntime } from '../support/testRuntime';
-import { transferNames } from '../support/transfers';
+import { getFileWorkspace, transferNames } from '../support/transfers';
 import { waitUntil } from '../support/waitUntil';
 
 const DIRECTIONS = ['download', 'upload'];
@@ -28,7 +28,7 @@ async function connectWorkspace(daemonOptions = {}, linkOptions = {}) {
   proxy = await startLinkProxy(daemon.login.port, linkOptions);
   runtime = await createSshRuntime({ localFiles: createNodeFileSystem(localDirectory) });
   session = await connectLogin(runtime, { ...daemon.login, port: proxy.port });
-  workspace = runtime.files.workspaces.getState()[session.profileId];
+  workspace = getFileWorkspace(runtime, session);
   remoteFiles = workspace.panels.remote.fileSystem;
 }
 
@@ -69,7 +69,7 @@ function listPartialFiles(directory) {
 }
 
 async function answerConflict(resolution) {
-  (await waitUntil(() => runtime.files.conflicts.store.getState().prompts[0])).respond({
+  (await waitUntil(() => runtime.fileConflicts.store.getState().prompts[0])).respond({
     resolution,
     isAppliedToAll: false,
   });

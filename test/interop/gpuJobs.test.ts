@@ -145,7 +145,9 @@ describe('real tqdm in real tmux', () => {
     await waitUntil(async () => {
       runtime.adapters.deviceEvents.setForeground(false);
       runtime.adapters.deviceEvents.setForeground(true);
-      return (await runtime.adapters.storage.getItem('lastVisits'))?.includes('train.py');
+      return (await runtime.adapters.storage.getItem(`lastVisits.${session.profileId}`))?.includes(
+        'train.py',
+      );
     });
     session.disconnect();
     writeFileSync(path.join(directory, 'fail'), '');
@@ -155,7 +157,7 @@ describe('real tqdm in real tmux', () => {
     );
     await session.connect();
     const changes = await waitUntil(
-      () => runtime.jobTrackers.getState()[session.profileId].store.getState().changes,
+      () => runtime.sessions.getServices(session.profileId).jobs.store.getState().changes,
     );
     expect(changes.endedJobs).toMatchObject([
       { lastOutput: { isOutOfMemory: true, bar: { percent: 63 } } },
@@ -185,7 +187,7 @@ describe('demo server', () => {
     void runtime.monitorActions.killProcess(telemetry, job.launcher);
     (await waitUntil(() => runtime.prompts.store.getState().prompts[0])).respond(true);
     const gpus = await waitUntil(() => {
-      const { gpus } = runtime.freeGpus.snapshots.getState()[session.profileId];
+      const { gpus } = runtime.gpuSnapshots.store.getState()[session.profileId];
       return gpus[0].processes.length === 0 && gpus;
     });
     expect(gpus.map(({ processes }) => processes.length)).toEqual([0, 0, 0, 0, 1, 1, 0, 0]);

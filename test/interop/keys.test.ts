@@ -152,7 +152,7 @@ describe('installPublicKey', () => {
       onStep: () => {},
     };
     await installPublicKey(
-      runtime.sessions.dependencies,
+      runtime.sessions.connectionDependencies,
       await addLogin(daemon, fields),
       key,
       options,
@@ -258,9 +258,9 @@ describe('jump hosts', () => {
 
   test('checks the host key of each hop', async () => {
     await connectProfile(runtime, (await addChain()).target.id);
-    expect(runtime.trustedHosts.record.getValue().map(({ jumpChain }) => jumpChain.length)).toEqual(
-      [0, 1, 2],
-    );
+    expect(runtime.trustedHosts.store.getState().map(({ jumpChain }) => jumpChain.length)).toEqual([
+      0, 1, 2,
+    ]);
   });
 
   test('names the hop that rejects its key', async () => {

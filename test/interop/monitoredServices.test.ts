@@ -86,7 +86,7 @@ beforeAll(async () => {
   const session = await connectLogin(runtime, daemon.login);
   profileId = session.profileId;
   telemetry = getTelemetry(runtime, session);
-  await runtime.alerts.updateRule(profileId, 'llmDown', { enabled: false });
+  await runtime.alertRules.updateRule(profileId, 'llmDown', { enabled: false });
 });
 afterAll(async () => {
   closeSessions(runtime);

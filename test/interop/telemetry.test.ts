@@ -66,7 +66,7 @@ async function startDaemon(options = {}) {
 
 async function connectDaemon() {
   session = await connectLogin(runtime, daemon.login);
-  await runtime.alerts.updateRule(session.profileId, 'llmDown', { enabled: false });
+  await runtime.alertRules.updateRule(session.profileId, 'llmDown', { enabled: false });
   telemetry = getTelemetry(runtime, session);
 }
 

@@ -60,13 +60,13 @@ async function openTerminal({
     { ...daemon.login, port: link.port },
     { startupMode },
   );
-  const group = runtime.terminals.openPaneGroup(session.profileId, 'main')!;
+  const group = runtime.windows.openPaneGroup(session.profileId, 'main')!;
   const pane = await waitForRunningPane(group);
   return {
     session,
     group,
     pane,
-    tmux: runtime.terminals.scope.getState()[session.profileId]!.tmux,
+    tmux: runtime.sessions.getServices(session.profileId).terminals!.tmux,
   };
 }
 

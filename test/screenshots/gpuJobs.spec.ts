@@ -112,7 +112,7 @@ test('a lost GPU, a stopped engine and a server that is not Linux', async ({
   await captureWhenShown(page, 'The monitor needs Linux', 'monitor-not-linux');
 
   rmSync(path.join(host.binDirectory, 'uname'));
-  await page.evaluate('Object.values(runtime.telemetry.getState())[0].engine.host.refresh()');
+  await page.evaluate('runtime.sessions.listServices()[0].telemetry.engine.host.refresh()');
   await captureWhenShown(page, 'GPU 1 is not responding', 'monitor-lost-gpu');
   await selectTab(page, 'Containers');
   await captureWhenShown(page, 'The container engine is not running', 'monitor-stopped-engine');

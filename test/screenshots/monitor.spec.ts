@@ -53,7 +53,7 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await captureWhenShown(page, 'Watch this', 'alert-rule');
   await pressButton(page, 'Save');
   await captureWhenShown(page, 'GPU running hot', 'alerts');
-  await page.evaluate('runtime.alerts.banners.setState({ events: [] })');
+  await page.evaluate('runtime.alerts.store.setState({ banners: [] })');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await captureWhenShown(page, '8 × H100', 'profile-card');

@@ -43,7 +43,7 @@ test('connection states', async ({ page, openApp, startServer }) => {
 test('key recovery', async ({ page, openApp, startServer }) => {
   await openApp([{ ...(await startServer({ workloads: 'none' })).login, password: '' }]);
   await page.evaluate(
-    `runtime.profiles.updateProfile(runtime.profiles.record.getValue()[0].id, { authType: 'key' })`,
+    `runtime.profiles.updateProfile(runtime.profiles.store.getState()[0].id, { authType: 'key' })`,
   );
   await pressButton(page, 'train-01, Offline');
   await captureScreen(page, 'connection-key-missing');

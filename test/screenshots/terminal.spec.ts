@@ -37,7 +37,7 @@ const SNIPPETS = [
 
 async function addSnippets(page: Page): Promise<void> {
   for (const [index, [title, command]] of SNIPPETS.entries()) {
-    const scope = index === 1 ? 'runtime.profiles.record.getValue()[0].id' : '"global"';
+    const scope = index === 1 ? 'runtime.profiles.store.getState()[0].id' : '"global"';
     await page.evaluate(
       `runtime.snippets.saveSnippet({ ...${JSON.stringify({ title, command })}, scope: ${scope} })`,
     );

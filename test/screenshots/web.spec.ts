@@ -66,9 +66,7 @@ test('browser loading and after its session', async ({ page, openApp, startServe
   await pressButton(page, /^Open Jupyter/);
   await expect(page.getByRole('progressbar', { name: 'Loading page' })).toBeVisible();
   await captureScreen(page, 'web-browser-loading');
-  await page.evaluate(
-    'runtime.web.scope.setState({ [runtime.sessions.getSessions()[0].profileId]: undefined })',
-  );
+  await page.evaluate('runtime.sessions.closeAllSessions()');
   await expect(page.getByText('The session has ended')).toBeVisible();
   await captureScreen(page, 'web-browser-ended');
 });
@@ -83,8 +81,8 @@ test('web services of an idle server', async ({ page, openApp, startServer }) =>
   const setReadings = (hostState: string) =>
     page.evaluate(`{
       dispatchEvent(new CustomEvent('stand-in:foreground', { detail: false }));
-      Object.values(runtime.web.scope.getState())[0].discovery.ports.store.setState({ value: null });
-      Object.values(runtime.telemetry.getState())[0].engine.host.store.setState(${hostState});
+      runtime.sessions.listServices()[0].web.discovery.ports.store.setState({ value: null });
+      runtime.sessions.listServices()[0].telemetry.engine.host.store.setState(${hostState});
     }`);
   await setReadings('{}');
   await captureScreen(page, 'web-services-loading');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** Prepends 15 minutes of samples with a dip and a gap, so that the charts have a line. */
-const FILL_HISTORY_SCRIPT = `for (const { history } of Object.values(runtime.telemetry.getState())) {
+const FILL_HISTORY_SCRIPT = `for (const { telemetry: { history } } of runtime.sessions.listServices()) {
   const latest = history.store.getState().latest;
   history.samples.length = history.nextIndex = 0;
   for (let age = 450; age >= 0; age -= 1) {

@@ -32,8 +32,8 @@ export function addKey(runtime: AppRuntime, name = 'phone'): Promise<SshKey> {
 }
 
 /** Plays the key derivation page, which only a rendered app has. */
-export function runKeyDerivations({ keys }: AppRuntime): void {
-  keys.derivations.store.subscribe(({ jobs: [job] }) => {
+export function runKeyDerivations({ keyDerivations }: AppRuntime): void {
+  keyDerivations.store.subscribe(({ jobs: [job] }) => {
     const message = job && deriveKey(job.request);
     job?.finish(message?.type === 'derived' ? message.derivedKey : null);
   });

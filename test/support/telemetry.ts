@@ -5,7 +5,7 @@ import type { AppRuntime } from '../../mobile/src/store/appRuntime';
 import { waitUntil } from './waitUntil';
 
 export function getTelemetry(runtime: AppRuntime, { profileId }: ServerSession): ServerTelemetry {
-  const telemetry = runtime.telemetry.getState()[profileId];
+  const telemetry = runtime.sessions.getServices(profileId)?.telemetry;
   if (!telemetry) throw new Error(`Session has no telemetry: profileId=${profileId}`);
   return telemetry;
 }

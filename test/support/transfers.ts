@@ -1,9 +1,17 @@
+import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
 import type {
   TransferDirection,
   TransferProgress,
   TransferRequest,
 } from '../../mobile/src/services/transfers/transferTypes';
-import type { FileWorkspace } from '../../mobile/src/store/fileStores';
+import type { AppRuntime } from '../../mobile/src/store/appRuntime';
+import type { FileWorkspace } from '../../mobile/src/store/session/createFileWorkspace';
+
+export function getFileWorkspace(runtime: AppRuntime, { profileId }: ServerSession): FileWorkspace {
+  const services = runtime.sessions.getServices(profileId);
+  if (!services) throw new Error(`Session is not open: profileId=${profileId}`);
+  return services.files;
+}
 
 /** The request that selecting `names` in one home directory makes. */
 export async function createTransferRequest(

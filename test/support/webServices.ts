@@ -9,21 +9,21 @@ type ForwardFields<Forward = PortForward> = Forward extends unknown
   : never;
 
 export function getServerWeb(runtime: AppRuntime, { profileId }: ServerSession) {
-  const serverWeb = runtime.web.scope.getState()[profileId];
+  const serverWeb = runtime.sessions.getServices(profileId)?.web;
   if (!serverWeb) throw new Error(`Session is not open: profileId=${profileId}`);
   return serverWeb;
 }
 
 /** Saves and starts a forward, and resolves once it is running or has failed. */
 export async function addForward(
-  { forwards }: AppRuntime,
+  { forwards, sessions }: AppRuntime,
   { profileId }: ServerSession,
   fields: ForwardFields,
 ) {
   const forward = { ...fields, id: crypto.randomUUID(), profileId };
   await forwards.saveForward(forward);
   const tunnel = await waitUntil(
-    () => forwards.scope.getState()[profileId]?.store.getState()[forward.id],
+    () => sessions.getServices(profileId)?.forwards.store.getState()[forward.id],
   );
   await waitUntil(() => ['running', 'error'].includes(tunnel.store.getState().status));
   return { forward, getState: () => tunnel.store.getState() };

@@ -4,13 +4,13 @@ import type { ConfigHost } from '../services/sshConfig/HostResolver';
 import {
   getFileName,
   getHops,
+  getHostRouteKey,
   getProfileIdsByRoute,
-  getRouteKey,
   planImport,
 } from '../services/sshConfig/planImport';
 import type { SshKey } from '../types/sshKey';
-import { useProfiles, useRecord } from './useRecord';
 import { useRuntime } from './useRuntime';
+import { useKeyStore, useProfileStore } from './useStores';
 
 export interface ImportEntry {
   host: ConfigHost;
@@ -23,8 +23,8 @@ export interface ImportEntry {
 /** The user's choices for the hosts of one ssh_config file. */
 export function useConfigImport(hosts: ConfigHost[]) {
   const runtime = useRuntime();
-  const profiles = useProfiles();
-  const keys = useRecord(runtime.keys.record);
+  const profiles = useProfileStore();
+  const keys = useKeyStore();
   const [usernameText, setUsernameText] = useState('');
   const [choices, setChoices] = useState(new Map<ConfigHost, boolean>());
   const [assignedKeys, setAssignedKeys] = useState(new Map<string, SshKey>());
@@ -40,7 +40,7 @@ export function useConfigImport(hosts: ConfigHost[]) {
 
   const aliasesByRoute = new Map<string, string>();
   const entries = hosts.map((host): ImportEntry => {
-    const routeKey = getRouteKey(getHops(host), defaultUsername);
+    const routeKey = getHostRouteKey(host, defaultUsername);
     const previousAlias = aliasesByRoute.get(routeKey);
     if (!previousAlias && !host.failure) aliasesByRoute.set(routeKey, host.alias);
     const sameAsNote = previousAlias ? `Same server as ${previousAlias}` : null;
@@ -57,7 +57,7 @@ export function useConfigImport(hosts: ConfigHost[]) {
   /** Resolves with the number of profiles added, including jump hosts. */
   async function importHosts(): Promise<number> {
     let addedCount = 0;
-    await runtime.profiles.record.updateValue((currentProfiles) => {
+    await runtime.profiles.updateProfiles((currentProfiles) => {
       const newProfiles = planImport(selectedHosts, currentProfiles, { defaultUsername, findKey });
       addedCount = newProfiles.length;
       return [...currentProfiles, ...newProfiles];

@@ -2,16 +2,16 @@ import { useEffect, useState } from 'react';
 
 import { hasSavedPassword } from '../services/profiles/savedPasswords';
 import type { ServerProfile } from '../types/profile';
-import { useProfiles, useRecord } from './useRecord';
 import { useRuntime } from './useRuntime';
 import { useIsConnected } from './useSession';
+import { useKeyStore, useProfileStore } from './useStores';
 
 // Both hooks report false until the keychain has answered, and when it cannot be read.
 
 /** True when this device does not hold the private half of the key. */
 export function useIsKeyMissing(keyId: string | null): boolean {
   const { keys } = useRuntime();
-  const key = useRecord(keys.record).find(({ id }) => id === keyId);
+  const key = useKeyStore().find(({ id }) => id === keyId);
   const [isSecretMissing, setIsSecretMissing] = useState(false);
   useEffect(() => {
     if (!key) return;
@@ -26,7 +26,7 @@ export function useIsKeyMissing(keyId: string | null): boolean {
 /** True when this device holds no password for the profile's current address. */
 export function useIsPasswordMissing(profile: ServerProfile | undefined): boolean {
   const { passwords } = useRuntime();
-  const profiles = useProfiles();
+  const profiles = useProfileStore();
   // The sign-in prompt can save a password.
   const isConnected = useIsConnected(profile?.id ?? '');
   const [isMissing, setIsMissing] = useState(false);

@@ -4,11 +4,11 @@ import { useRuntime } from './useRuntime';
 
 /** Returns a function that closes a session, after confirmation if that cancels a transfer. */
 export function useDisconnect(): (profile: ServerProfile) => Promise<void> {
-  const { sessions, files, prompts } = useRuntime();
+  const { sessions, prompts } = useRuntime();
   return async ({ id, name }) => {
-    const isTransferring = files.workspaces
-      .getState()
-      [id]?.transferQueue.store.getState()
+    const isTransferring = sessions
+      .getServices(id)
+      ?.files.transferQueue.store.getState()
       .transfers.some(isTransferActive);
     const isConfirmed =
       !isTransferring ||

@@ -3,7 +3,7 @@ import { deleteEntries, findUnusedName } from '../services/files/fileOperations'
 import type { PanelEntry } from '../services/files/FilePanel';
 import { getEntryName, joinPath } from '../services/files/paths';
 import { formatCount } from '../services/formatValues';
-import type { FileWorkspace } from '../store/fileStores';
+import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { FileSide } from '../types/files';
 import { useAppNavigation } from './useAppNavigation';
 import { useRuntime } from './useRuntime';

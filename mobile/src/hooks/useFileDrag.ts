@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import type { PanelEntry } from '../services/files/FilePanel';
 import { joinPath } from '../services/files/paths';
-import type { FileWorkspace } from '../store/fileStores';
+import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { FileSide } from '../types/files';
 import { playHaptic } from './playHaptic';
 import type { FileActions } from './useFileActions';

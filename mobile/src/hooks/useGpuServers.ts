@@ -1,18 +1,17 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import type { GpuSnapshot } from '../services/freeGpus/gpuSnapshot';
 import { listGpuServers, type GpuFilter, type GpuServer } from '../services/freeGpus/listFreeGpus';
 import { useNow } from './useNow';
-import { useProfiles } from './useRecord';
 import { useRuntime } from './useRuntime';
 import { useIsConnected } from './useSession';
+import { useGpuSnapshotStore, useProfileStore } from './useStores';
 
 export const AGE_REFRESH_INTERVAL_MS = 10_000;
 
 export function useGpuServers(filter: GpuFilter): GpuServer[] {
-  const profiles = useProfiles();
-  const snapshots = useStore(useRuntime().freeGpus.snapshots);
+  const profiles = useProfileStore();
+  const snapshots = useGpuSnapshotStore();
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   return useMemo(
     () => listGpuServers(profiles, snapshots, filter, now),
@@ -22,10 +21,10 @@ export function useGpuServers(filter: GpuFilter): GpuServer[] {
 
 /** `isLive` is true while the profile's session keeps the snapshot up to date. */
 export function useGpuSnapshot(profileId: string): { snapshot?: GpuSnapshot; isLive: boolean } {
-  const { freeGpus, telemetry } = useRuntime();
-  const snapshot = useStore(freeGpus.snapshots, (snapshots) => snapshots[profileId]);
+  const { sessions } = useRuntime();
+  const snapshot = useGpuSnapshotStore((snapshots) => snapshots[profileId]);
   const isConnected = useIsConnected(profileId);
   // Each change of the reading also replaces the snapshot, which renders again.
-  const reading = telemetry.getState()[profileId]?.gpus.store.getState();
+  const reading = sessions.getServices(profileId)?.telemetry.gpus.store.getState();
   return { snapshot, isLive: isConnected && !!reading?.value && reading.error === null };
 }

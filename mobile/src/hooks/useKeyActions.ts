@@ -59,7 +59,7 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
   }
 
   async function deleteKey() {
-    const names = findProfilesUsingKey(profiles.record.getValue(), key.id).map(({ name }) => name);
+    const names = findProfilesUsingKey(profiles.store.getState(), key.id).map(({ name }) => name);
     const usageWarning =
       names.length > 0
         ? `It signs in to ${names.join(', ')}, which cannot connect until you choose another key. `

@@ -41,8 +41,8 @@ export function useKeyInstallation(key: SshKey, onInstalled?: () => void) {
       if (!signal.aborted) setInstallation(next);
     };
     try {
-      await installPublicKey(sessions.dependencies, profile, key, {
-        connection: sessions.store.getState()[profile.id]?.store.getState().connection ?? null,
+      await installPublicKey(sessions.connectionDependencies, profile, key, {
+        connection: sessions.getServices(profile.id)?.session?.store.getState().connection ?? null,
         isProfileKeyAvailable: await keys.isKeyAvailable(profile.keyId),
         signal,
         onStep: (status) => updateInstallation({ profile, status }),

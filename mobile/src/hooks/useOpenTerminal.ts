@@ -10,13 +10,13 @@ export type { TerminalRequest };
 /** Returns a function that shows the server's terminal with a new pane that runs the request. */
 export function useOpenTerminal(): (profileId: string, request: TerminalRequest) => void {
   const openServer = useOpenServer();
-  const { terminals } = useRuntime();
+  const { windows } = useRuntime();
   const windowId = useWindowId();
   return useCallback(
     (profileId, request) => {
       openServer(profileId, 'Terminal');
-      void terminals.openPaneGroup(profileId, windowId)?.openLaunch({ kind: 'script', ...request });
+      void windows.openPaneGroup(profileId, windowId)?.openLaunch({ kind: 'script', ...request });
     },
-    [openServer, terminals, windowId],
+    [openServer, windows, windowId],
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { PageAddress } from '../services/discovery/ServerPages';
-import type { ServerWeb } from '../store/webStores';
+import type { ServerWeb } from '../store/session/createServerWeb';
 import type { PageRequest } from '../types/webBrowser';
 
 /**

@@ -5,12 +5,14 @@ import type { ServerTool } from '../types/navigation';
 import { useAppNavigation, useOpenServer } from './useAppNavigation';
 import { useBreakpoint } from './useBreakpoint';
 import { useRuntime } from './useRuntime';
+import { useSetFontSize } from './useSetFontSize';
 import { useWindowId } from './useWindowId';
 import { useWorkspaceControls } from './useWorkspaceControls';
 
 /** What each shortcut does in this window. One that needs a server does nothing without one. */
 export function useShortcutActions(): Record<ShortcutId, () => void> {
-  const { terminals, sessions, profiles, settings, windows, keyboard } = useRuntime();
+  const { sessions, profiles, settings, windows, keyboard } = useRuntime();
+  const setFontSize = useSetFontSize();
   const windowId = useWindowId();
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
@@ -29,18 +31,18 @@ export function useShortcutActions(): Record<ShortcutId, () => void> {
 
   function runOnPanes(action: (group: PaneGroup) => void) {
     const profileId = getProfileId();
-    const session = profileId && sessions.store.getState()[profileId];
+    const session = profileId && sessions.getServices(profileId)?.session;
     if (!session || !session.store.getState().hasConnected) return;
     showTool('Terminal');
-    const group = terminals.openPaneGroup(profileId, windowId);
+    const group = windows.openPaneGroup(profileId, windowId);
     if (group) action(group);
   }
 
   function switchServer(step: 1 | -1) {
-    const openIds = profiles.record
-      .getValue()
+    const openIds = profiles.store
+      .getState()
       .map(({ id }) => id)
-      .filter((id) => sessions.store.getState()[id]);
+      .filter((id) => sessions.getServices(id));
     const index = openIds.indexOf(getProfileId() ?? '');
     const profileId = openIds.at(index < 0 ? 0 : (index + step) % openIds.length);
     if (profileId) openServer(profileId);
@@ -51,8 +53,7 @@ export function useShortcutActions(): Record<ShortcutId, () => void> {
     else navigation.navigate('Sessions', undefined, { pop: true });
   }
 
-  const zoomText = (step: number) =>
-    terminals.setFontSize(settings.record.getValue().fontSize + step);
+  const zoomText = (step: number) => setFontSize(settings.store.getState().fontSize + step);
 
   return {
     chooseServer: () => toggleSheet('serverSwitcher'),

@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
-import type { AlertEvent } from '../services/alerts/alertRules';
 import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
 import { EMPTY_READING, type Reading } from '../services/telemetry/engine/Poller';
-import { useRuntime } from './useRuntime';
-import { useScoped } from './useSession';
+import { useSessionServices } from './useSession';
+import { useAlertStore } from './useStores';
 
 export interface ReadingSource<Value> {
   store: StoreApi<Reading<Value>>;
@@ -18,7 +17,7 @@ const emptyStore = createStore(() => EMPTY_READING);
 
 /** Undefined while the profile has no open session. */
 export function useTelemetry(profileId: string): ServerTelemetry | undefined {
-  return useScoped(useRuntime().telemetry, profileId);
+  return useSessionServices(profileId)?.telemetry;
 }
 
 /** Follows a poller without causing it to poll. */
@@ -38,6 +37,7 @@ export function usePolledReading<Value>(
 }
 
 export function useActiveAlertCount(profileId: string): number {
-  const isActive = (event: AlertEvent) => event.profileId === profileId && !event.cleared;
-  return useStore(useRuntime().alerts.history.store, ({ value }) => value.filter(isActive).length);
+  return useAlertStore(
+    ({ history }) => history[profileId]?.filter(({ cleared }) => !cleared).length ?? 0,
+  );
 }

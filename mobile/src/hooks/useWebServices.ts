@@ -2,12 +2,12 @@ import { useCallback } from 'react';
 
 import type { DiscoveredPort } from '../services/discovery/ServiceDiscovery';
 import type { ServiceKind } from '../services/discovery/serviceKinds';
-import type { ServerWeb } from '../store/webStores';
+import type { ServerWeb } from '../store/session/createServerWeb';
 import type { PageRequest } from '../types/webBrowser';
 import { useAppNavigation } from './useAppNavigation';
-import { useProfile } from './useRecord';
 import { useRuntime } from './useRuntime';
-import { useScoped } from './useSession';
+import { useSessionServices } from './useSession';
+import { useProfile } from './useStores';
 import { useReading } from './useTelemetry';
 
 export interface ListedPort {
@@ -20,7 +20,7 @@ export interface ListedPort {
 
 /** Undefined while the profile has no open session. */
 export function useServerWeb(profileId: string): ServerWeb | undefined {
-  return useScoped(useRuntime().web.scope, profileId);
+  return useSessionServices(profileId)?.web;
 }
 
 /** `services` holds the pinned ports, then the identified ones. */
@@ -43,12 +43,12 @@ export function useListedPorts(profileId: string) {
 /** Returns a function that shows a page of a server with an open session in the in-app browser. */
 export function useOpenPage(): (profileId: string, request: PageRequest) => void {
   const navigation = useAppNavigation();
-  const { web } = useRuntime();
+  const { sessions } = useRuntime();
   return useCallback(
     (profileId, request) => {
-      const requestId = web.scope.getState()[profileId]?.pages.addRequest(request);
+      const requestId = sessions.getServices(profileId)?.web.pages.addRequest(request);
       if (requestId) navigation.navigate('WebBrowser', { profileId, requestId });
     },
-    [navigation, web],
+    [navigation, sessions],
   );
 }

@@ -19,7 +19,7 @@ export function useWorkspaceControls() {
   const isWide = useWindowWidth() >= MIN_WIDE_WIDTH;
 
   return useMemo(() => {
-    const store = windows.getWindowStore(windowId);
+    const store = windows.getWindowStateStore(windowId);
     const saveLayout = () => windows.saveLayout(windowId);
     function updateLayout(getNextLayout: (layout: WorkspaceLayout) => WorkspaceLayout) {
       store.setState(({ layout }) => ({ layout: getNextLayout(layout) }));

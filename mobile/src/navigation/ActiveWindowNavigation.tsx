@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useAppNavigation, useOpenServer } from '../hooks/useAppNavigation';
 import { useBackButton } from '../hooks/useBackButton';
 import { useRuntime } from '../hooks/useRuntime';
+import { useWindowStore } from '../hooks/useStores';
 
 /** Applies the navigation that is not addressed to one window. Mount it in the active one. */
 export function ActiveWindowNavigation() {
   const { store } = useRuntime().windows;
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
-  const serverRequest = useStore(store, (state) => state.serverRequest);
-  const hasOtherWindows = useStore(store, ({ windowIds }) => windowIds.length > 1);
+  const serverRequest = useWindowStore((state) => state.serverRequest);
+  const hasOtherWindows = useWindowStore(({ windowIds }) => windowIds.length > 1);
 
   useEffect(() => {
     if (!serverRequest) return;

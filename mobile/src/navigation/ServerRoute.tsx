@@ -6,10 +6,9 @@ import { ServerContent } from '../components/sessions/ServerContent';
 import { ServerHeader } from '../components/sessions/ServerHeader';
 import { Screen } from '../components/ui/Screen';
 import { useBreakpoint } from '../hooks/useBreakpoint';
-import { useProfile } from '../hooks/useRecord';
-import { useRuntime } from '../hooks/useRuntime';
-import { useScoped } from '../hooks/useSession';
-import { useWindowStore } from '../hooks/useWindowState';
+import { useSessionServices } from '../hooks/useSession';
+import { useProfile } from '../hooks/useStores';
+import { useWindowStateStore } from '../hooks/useWindowState';
 import { ServerWorkspace } from './ServerWorkspace';
 import type { RootStackParams } from '../types/navigation';
 import { ServerTabs } from './ServerTabs';
@@ -20,9 +19,9 @@ export function ServerRoute({
 }: NativeStackScreenProps<RootStackParams, 'Server'>) {
   const { profileId } = route.params;
   const profile = useProfile(profileId);
-  const isOpen = useScoped(useRuntime().sessions.store, profileId) !== undefined;
+  const isOpen = useSessionServices(profileId)?.session !== undefined;
   const isExpanded = useBreakpoint() === 'expanded';
-  const windowStore = useWindowStore();
+  const windowStore = useWindowStateStore();
   const isFocused = useIsFocused();
 
   useEffect(() => {

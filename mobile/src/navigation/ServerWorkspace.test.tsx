@@ -85,7 +85,7 @@ it('connects to the first match of the server switcher on Enter', async () => {
   await pressShortcut('chooseServer');
   await fireEvent.changeText(await screen.findByLabelText('Server name'), 'infer');
   await fireEvent(screen.getByLabelText('Server name'), 'submitEditing');
-  expect(runtime.windows.getWindowStore('main').getState().profileId).toBe(id);
+  expect(runtime.windows.getWindowStateStore('main').getState().profileId).toBe(id);
 });
 
 it('lists the shortcuts in the help sheet', async () => {

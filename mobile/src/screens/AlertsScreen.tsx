@@ -10,9 +10,9 @@ import { ListRow } from '../components/ui/ListRow';
 import { ListSection } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 import { useHourCycle } from '../hooks/useHourCycle';
-import { useProfile, useRecord } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
 import { useIsConnected } from '../hooks/useSession';
+import { useAlertRuleStore, useAlertStore, useProfile } from '../hooks/useStores';
 import {
   ALERT_METRICS,
   describeEvent,
@@ -52,8 +52,8 @@ export function AlertsScreen({ route }: NativeStackScreenProps<RootStackParams, 
   const { alerts, prompts, notices } = useRuntime();
   const profile = useProfile(profileId);
   const isConnected = useIsConnected(profileId);
-  const savedRules = useRecord(alerts.rules);
-  const events = useRecord(alerts.history).filter((event) => event.profileId === profileId);
+  const savedRules = useAlertRuleStore((rules) => rules[profileId]) ?? [];
+  const events = useAlertStore(({ history }) => history[profileId]) ?? [];
   const [editedRule, setEditedRule] = useState<AlertRule | null>(null);
 
   async function deleteHistory() {

@@ -1,13 +1,10 @@
-import { useStore } from 'zustand';
-
 import { DisplayCanvas } from '../components/externalDisplay/DisplayCanvas';
 import { DisplayHeader } from '../components/externalDisplay/DisplayHeader';
 import { DisplayMonitor } from '../components/externalDisplay/DisplayMonitor';
 import { DisplayTerminal } from '../components/externalDisplay/DisplayTerminal';
 import { ServerDashboard } from '../components/externalDisplay/ServerDashboard';
 import { StateView } from '../components/ui/StateView';
-import { useProfile, useSetting } from '../hooks/useRecord';
-import { useRuntime } from '../hooks/useRuntime';
+import { useProfile, useSessionStore, useSetting } from '../hooks/useStores';
 import { useTelemetry } from '../hooks/useTelemetry';
 import { useWindowState } from '../hooks/useWindowState';
 
@@ -17,7 +14,7 @@ const CANVAS_WIDTHS = { message: 640, dashboard: 960, monitor: 1600 };
 export function ExternalDisplayScreen() {
   const mode = useSetting('externalDisplayMode');
   const shownProfileId = useWindowState((state) => state.profileId);
-  const connectedProfileId = useStore(useRuntime().sessions.connectedProfileIds, (ids) => ids[0]);
+  const connectedProfileId = useSessionStore(({ connectedProfileIds }) => connectedProfileIds[0]);
   // Readings stay up while the device is on Sessions. A terminal would have no keyboard there.
   const profile = useProfile(shownProfileId ?? (mode === 'terminal' ? null : connectedProfileId));
   const telemetry = useTelemetry(profile?.id ?? '');

@@ -15,14 +15,13 @@ import { LoadingView, StateView } from '../components/ui/StateView';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useFileActions } from '../hooks/useFileActions';
 import { useFilePreview } from '../hooks/useFilePreview';
-import { useRuntime } from '../hooks/useRuntime';
-import { useScoped } from '../hooks/useSession';
+import { useSessionServices } from '../hooks/useSession';
 import { describeError } from '../services/describeError';
 import { getEntryName } from '../services/files/paths';
 import type { TextFile } from '../services/files/textFiles';
 import { formatDate } from '../services/formatDates';
 import { formatBytes } from '../services/formatValues';
-import type { FileWorkspace } from '../store/fileStores';
+import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { RootStackParams } from '../types/navigation';
 
 function FileViewer({
@@ -145,7 +144,7 @@ function FileViewer({
 }
 
 export function FileViewerScreen({ route }: NativeStackScreenProps<RootStackParams, 'FileViewer'>) {
-  const workspace = useScoped(useRuntime().files.workspaces, route.params.profileId);
+  const workspace = useSessionServices(route.params.profileId)?.files;
   // Kept after the session closes, so that the editor and its unsaved text stay mounted.
   const [lastWorkspace, setLastWorkspace] = useState(workspace);
   if (workspace && workspace !== lastWorkspace) setLastWorkspace(workspace);

@@ -5,9 +5,8 @@ import { SelectionBar } from '../components/files/SelectionBar';
 import { TransferPanel } from '../components/files/TransferPanel';
 import { Column } from '../components/ui/Stack';
 import { useFileActions } from '../hooks/useFileActions';
-import { useRuntime } from '../hooks/useRuntime';
-import { useIsConnected, useScoped } from '../hooks/useSession';
-import type { FileWorkspace } from '../store/fileStores';
+import { useIsConnected, useSessionServices } from '../hooks/useSession';
+import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { ServerToolProps } from '../types/navigation';
 
 function FileBrowser({
@@ -37,6 +36,6 @@ function FileBrowser({
 }
 
 export function FilesScreen(props: ServerToolProps) {
-  const workspace = useScoped(useRuntime().files.workspaces, props.profileId);
+  const workspace = useSessionServices(props.profileId)?.files;
   return workspace ? <FileBrowser {...props} workspace={workspace} /> : null;
 }

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { FreeGpuControls } from '../components/freeGpus/FreeGpuControls';
 import { FreeGpuServerCard } from '../components/freeGpus/FreeGpuServerCard';
@@ -14,8 +13,8 @@ import { Column, Row } from '../components/ui/Stack';
 import { StateView } from '../components/ui/StateView';
 import { useGpuServers } from '../hooks/useGpuServers';
 import { useOpenTerminal } from '../hooks/useOpenTerminal';
-import { useProfiles } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
+import { useFreeGpuStore, useProfileStore } from '../hooks/useStores';
 import { formatCount } from '../services/formatValues';
 import {
   createGpuTerminalRequest,
@@ -35,7 +34,7 @@ type ListItem =
 
 function NoGpusView({ hasReadings }: { hasReadings: boolean }) {
   const { freeGpus } = useRuntime();
-  const { isRunning, finishedCount } = useStore(freeGpus.scan);
+  const { isRunning, finishedCount } = useFreeGpuStore();
   if (isRunning) return null;
   if (hasReadings) {
     const message = 'Lower the minimum memory, include GPUs in use, or check again.';
@@ -89,11 +88,11 @@ function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SnapshotGpu[]
 }
 
 function useListItems(servers: GpuServer[]): ListItem[] {
-  const failures = useStore(useRuntime().freeGpus.scan, (state) => state.failures);
+  const failures = useFreeGpuStore((state) => state.failures);
   const serverItems = servers
     .filter(({ gpus }) => gpus.length > 0)
     .map((server): ListItem => ({ kind: 'server', key: server.profile.id, server }));
-  const failureItems = useProfiles().flatMap((profile): ListItem[] => {
+  const failureItems = useProfileStore().flatMap((profile): ListItem[] => {
     const failure = failures[profile.id];
     return failure ? [{ kind: 'failure', key: `failure:${profile.id}`, profile, failure }] : [];
   });
@@ -106,7 +105,7 @@ export function FreeGpusScreen() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { freeGpus } = useRuntime();
-  const isScanning = useStore(freeGpus.scan, ({ isRunning }) => isRunning);
+  const isScanning = useFreeGpuStore(({ isRunning }) => isRunning);
   const [filter, setFilter] = useState(DEFAULT_GPU_FILTER);
   const servers = useGpuServers(filter);
   const items = useListItems(servers);

@@ -18,8 +18,7 @@ import { StateView } from '../components/ui/StateView';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useIsKeyMissing } from '../hooks/useCredentialStatus';
 import { useKeyActions } from '../hooks/useKeyActions';
-import { useRecord } from '../hooks/useRecord';
-import { useRuntime } from '../hooks/useRuntime';
+import { useKeyStore } from '../hooks/useStores';
 import { formatDate } from '../services/formatDates';
 import { formatKeyType } from '../services/keys/describeKey';
 import type { RootStackParams } from '../types/navigation';
@@ -107,7 +106,7 @@ export function KeyDetailsScreen({
   route,
   navigation,
 }: NativeStackScreenProps<RootStackParams, 'KeyDetails'>) {
-  const sshKey = useRecord(useRuntime().keys.record).find(({ id }) => id === route.params.keyId);
+  const sshKey = useKeyStore().find(({ id }) => id === route.params.keyId);
   if (sshKey) return <KeyDetails sshKey={sshKey} onDeleted={navigation.goBack} />;
   return (
     <Screen>

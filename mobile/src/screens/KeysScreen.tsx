@@ -10,13 +10,12 @@ import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen'
 import { Column } from '../components/ui/Stack';
 import { StateView } from '../components/ui/StateView';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useRecord } from '../hooks/useRecord';
-import { useRuntime } from '../hooks/useRuntime';
+import { useKeyStore } from '../hooks/useStores';
 import type { SshKey } from '../types/sshKey';
 
 export function KeysScreen() {
   const navigation = useAppNavigation();
-  const keys = useRecord(useRuntime().keys.record);
+  const keys = useKeyStore();
   const [sheet, setSheet] = useState<'create' | 'import' | null>(null);
   const showKey = ({ id }: SshKey) => navigation.navigate('KeyDetails', { keyId: id });
 

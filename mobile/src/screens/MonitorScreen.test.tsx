@@ -114,7 +114,7 @@ test('shows a stopped container engine', async () => {
 });
 
 test('mutes a rule from its banner', async () => {
-  await runtime.alerts.updateRule(profileId, 'gpuTemp', { threshold: 50, durationSec: 0 });
+  await runtime.alertRules.updateRule(profileId, 'gpuTemp', { threshold: 50, durationSec: 0 });
   await openMonitor();
   await pressControl('Mute this rule');
   await pressControl('Alerts, 1');

@@ -9,9 +9,9 @@ import { Section } from '../components/ui/ListSection';
 import { MenuSheet } from '../components/ui/MenuSheet';
 import { ScreenScrollView } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
-import { useRecord } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
-import { useScoped } from '../hooks/useSession';
+import { useSessionServices } from '../hooks/useSession';
+import { useForwardStore } from '../hooks/useStores';
 import { describeForwardEnds, FORWARD_KIND_LABELS } from '../services/forwards/describeForward';
 import type { ServerToolProps } from '../types/navigation';
 import type { PortForward } from '../types/portForward';
@@ -20,10 +20,8 @@ type Sheet = { type: 'menu'; forward: PortForward } | { type: 'editor'; forward?
 
 export function PortForwardsScreen({ profileId }: ServerToolProps) {
   const { forwards, prompts, notices } = useRuntime();
-  const startedForwards = useScoped(forwards.scope, profileId);
-  const savedForwards = useRecord(forwards.record).filter(
-    (forward) => forward.profileId === profileId,
-  );
+  const startedForwards = useSessionServices(profileId)?.forwards;
+  const savedForwards = useForwardStore((allForwards) => allForwards[profileId]) ?? [];
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const dismissSheet = () => setSheet(null);
 

@@ -7,7 +7,7 @@ import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
 import { useBiometricLabel } from '../hooks/useBiometricLabel';
 import { useProfileAuthorization } from '../hooks/useProfileAuthorization';
-import { useProfile } from '../hooks/useRecord';
+import { useProfile } from '../hooks/useStores';
 import type { RootStackParams } from '../types/navigation';
 import type { ServerProfile } from '../types/profile';
 

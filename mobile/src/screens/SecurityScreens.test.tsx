@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 afterEach(() => act(() => closeSessions(runtime)));
 
-const getProfiles = () => runtime.profiles.record.getValue();
+const getProfiles = () => runtime.profiles.store.getState();
 const expectText = async (text: string | RegExp) =>
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const setForeground = (isForeground: boolean) =>
@@ -238,7 +238,7 @@ describe('ssh_config import', () => {
     await expectText('lab missing');
     runtime.adapters.textFiles.pickedFile = { name: 'lab (1)', text: generateOpenSshKey().private };
     for (const name of ['Import lab', 'Choose key file', 'Import 1 host']) await pressControl(name);
-    expect(getProfiles()[0].keyId).toBe(runtime.keys.record.getValue()[0].id);
+    expect(getProfiles()[0].keyId).toBe(runtime.keys.store.getState()[0].id);
   });
 
   test('assigns one key to every host whose key is missing', async () => {
@@ -281,7 +281,7 @@ describe('app lock', () => {
   test('is turned on in Settings', async () => {
     await openScreen('Settings');
     await pressControl('App lock', 'switch');
-    await waitFor(() => expect(runtime.settings.record.getValue().appLock).toBe(true));
+    await waitFor(() => expect(runtime.settings.store.getState().appLock).toBe(true));
   });
 
   test('mounts nothing before the first unlock', async () => {

@@ -10,7 +10,7 @@ import { Column, Row } from '../components/ui/Stack';
 import { SessionsSidebar, SIDEBAR_WIDTH } from '../components/workspace/SessionsSidebar';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useBreakpoint, useWindowWidth } from '../hooks/useBreakpoint';
-import { useProfiles } from '../hooks/useRecord';
+import { useProfileStore } from '../hooks/useStores';
 import { space } from '../theme/tokens';
 
 const MIN_GRID_COLUMN_WIDTH = 300;
@@ -72,7 +72,7 @@ function TabletSessions({ onAddServer }: { onAddServer?(): void }) {
 
 export function SessionsScreen() {
   const navigation = useAppNavigation();
-  const hasProfiles = useProfiles().length > 0;
+  const hasProfiles = useProfileStore().length > 0;
   const Layout = useBreakpoint() === 'expanded' ? TabletSessions : PhoneSessions;
   return (
     <Screen>

@@ -7,13 +7,12 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../components/ui/Floa
 import { Section } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
-import { useRecord } from '../hooks/useRecord';
-import { useRuntime } from '../hooks/useRuntime';
+import { useSnippetStore } from '../hooks/useStores';
 import { sortSnippets } from '../services/snippets/snippetLists';
 import type { Snippet } from '../types/snippet';
 
 export function SnippetsScreen() {
-  const snippets = sortSnippets(useRecord(useRuntime().snippets.record));
+  const snippets = sortSnippets(useSnippetStore());
   const [editor, setEditor] = useState<{ snippet?: Snippet } | null>(null);
   const addSnippet = () => setEditor({});
 

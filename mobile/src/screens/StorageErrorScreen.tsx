@@ -1,18 +1,18 @@
-import { useStore } from 'zustand';
-
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
 import { useRuntime } from '../hooks/useRuntime';
+import { useRecordStore } from '../hooks/useStores';
 
 export function StorageErrorScreen() {
   const { records, prompts, notices } = useRuntime();
-  const labels = useStore(records.store, (state) => state.unreadableLabels).join(', ');
+  const labels = useRecordStore((state) => state.unreadableLabels).join(', ');
 
   async function resetRecords() {
     const isConfirmed = await prompts.requestConfirmation({
       title: `Start without your ${labels}?`,
-      message: 'The unreadable data is set aside on this device, and the app starts without it.',
+      message:
+        'The app starts without the unreadable data. A copy stays on this device, unless it is too large or there is no space.',
       confirmLabel: 'Start without',
       isDestructive: true,
     });

@@ -1,7 +1,7 @@
 import { SyncDetails } from '../components/sync/SyncDetails';
 import { SyncSetupForm } from '../components/sync/SyncSetupForm';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
-import { useSetting } from '../hooks/useRecord';
+import { useSetting } from '../hooks/useStores';
 
 export function SyncSettingsScreen() {
   const isEnabled = useSetting('syncEnabled');

@@ -9,8 +9,7 @@ import { TerminalSheets } from '../components/terminal/TerminalSheets';
 import { Button } from '../components/ui/Button';
 import { StateView } from '../components/ui/StateView';
 import { ServiceChips } from '../components/web/ServiceChips';
-import { useRuntime } from '../hooks/useRuntime';
-import { useScoped } from '../hooks/useSession';
+import { useSessionServices } from '../hooks/useSession';
 import { useWindowId } from '../hooks/useWindowId';
 import type { PaneGroup } from '../services/terminal/PaneGroup';
 import type { ServerTerminals } from '../services/terminal/ServerTerminals';
@@ -57,7 +56,7 @@ function WindowPanes(props: ServerPanesProps) {
 
 /** Only a view: the shells belong to the session and keep running while this is unmounted. */
 export function TerminalPanesScreen({ profileId, isVisible }: ServerToolProps) {
-  const server = useScoped(useRuntime().terminals.scope, profileId);
+  const server = useSessionServices(profileId)?.terminals;
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -5,8 +5,8 @@ import { IconButton } from '../components/ui/IconButton';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 import { Column, Row } from '../components/ui/Stack';
 import { StateView } from '../components/ui/StateView';
-import { useRecord } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
+import { useTrustedHostStore } from '../hooks/useStores';
 import { formatDate } from '../services/formatDates';
 import { formatHostAndPort } from '../services/profiles/formatAddress';
 import type { TrustedHost } from '../types/trustedHost';
@@ -57,7 +57,7 @@ function TrustedHostCard({ trustedHost }: { trustedHost: TrustedHost }) {
 }
 
 export function TrustedHostsScreen() {
-  const trustedHosts = useRecord(useRuntime().trustedHosts.record);
+  const trustedHosts = useTrustedHostStore();
   return (
     <Screen>
       <ScreenHeader title="Trusted hosts" />

@@ -1,6 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useLayoutEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
 import { SessionEndedView } from '../components/sessions/SessionEndedView';
@@ -9,8 +8,8 @@ import { IconButton } from '../components/ui/IconButton';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
 import { BrowserPage } from '../components/web/BrowserPage';
-import { useProfile } from '../hooks/useRecord';
 import { useRuntime } from '../hooks/useRuntime';
+import { useProfile, useWebStore } from '../hooks/useStores';
 import { useReading } from '../hooks/useTelemetry';
 import { useServerWeb } from '../hooks/useWebServices';
 import { getServiceName } from '../services/discovery/serviceKinds';
@@ -21,13 +20,13 @@ export function WebBrowserScreen({
   navigation,
 }: NativeStackScreenProps<RootStackParams, 'WebBrowser'>) {
   const { profileId, requestId } = route.params;
-  const { web, adapters, notices } = useRuntime();
+  const { web, adapters, notices, profiles } = useRuntime();
   const profile = useProfile(profileId);
   const serverWeb = useServerWeb(profileId);
   const ports = useReading(serverWeb?.discovery.ports).value;
   const [attemptCount, setAttemptCount] = useState(0);
 
-  const isActive = useStore(web.store, ({ activeRequestId }) => activeRequestId === requestId);
+  const isActive = useWebStore(({ activeRequestId }) => activeRequestId === requestId);
   const activatePage = useCallback(
     () => web.store.setState({ activeRequestId: requestId }),
     [web, requestId],
@@ -60,7 +59,9 @@ export function WebBrowserScreen({
             icon="bookmark"
             label={isPinned ? 'Unpin service' : 'Pin service'}
             isSelected={isPinned}
-            onPress={() => web.setPortPinned(profileId, port, !isPinned).catch(notices.showError)}
+            onPress={() =>
+              profiles.setPortPinned(profileId, port, !isPinned).catch(notices.showError)
+            }
           />
         )}
       </ScreenHeader>

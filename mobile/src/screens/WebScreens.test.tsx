@@ -47,7 +47,7 @@ async function showTab(name: string, fields = {}) {
 
 async function showScannedTab(name: string, fields = {}) {
   await showTab(name, fields);
-  const { ports } = runtime.web.scope.getState()[profileId].discovery;
+  const { ports } = runtime.sessions.getServices(profileId).web.discovery;
   await waitFor(() => expect(ports.store.getState().value).not.toBeNull(), TIMEOUT);
 }
 

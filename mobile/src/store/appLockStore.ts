@@ -1,17 +1,32 @@
 import { AppLock } from '../services/appLock/AppLock';
-import type { CoreStores } from './coreStores';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
+import type { PlatformAdapters } from '../types/adapters';
+import type { AppSettingsStore } from './appSettingsStore';
+import type { DeviceStore } from './deviceStore';
+import type { NoticeStore } from './noticeStore';
+
+interface Dependencies {
+  adapters: PlatformAdapters;
+  records: RecordRegistry;
+  settings: AppSettingsStore;
+  device: DeviceStore;
+  notices: NoticeStore;
+}
+
+export type AppLockStore = AppLock;
 
 /** Connects the lock to the settings and to foreground changes. */
-export function createAppLock({ adapters, settings, device, notices }: CoreStores): AppLock {
-  const appLock = new AppLock(adapters.biometrics, () => settings.record.getValue());
+export function createAppLockStore(dependencies: Dependencies): AppLockStore {
+  const { adapters, records, settings, device, notices } = dependencies;
+  const appLock = new AppLock(adapters.biometrics, settings.store.getState);
 
-  // Unreadable settings never become ready, so the app then stays locked.
-  settings.record.store.subscribe(({ status, value }, previous) => {
-    if (status === 'ready' && previous.status !== 'ready') appLock.handleSettingsLoaded();
-    if (value.appLock !== previous.value.appLock)
-      adapters.setAppSwitcherPrivacy(value.appLock).catch(notices.showError);
+  // With unreadable settings, the app stays locked.
+  records.store.subscribe(() => settings.isLoaded() && appLock.handleSettingsLoaded());
+  settings.store.subscribe(({ appLock: isEnabled }, previous) => {
+    if (isEnabled !== previous.appLock)
+      adapters.setAppSwitcherPrivacy(isEnabled).catch(notices.showError);
   });
-  device.subscribe(({ isForeground }, previous) => {
+  device.store.subscribe(({ isForeground }, previous) => {
     if (isForeground === previous.isForeground) return;
     if (isForeground) appLock.handleForeground();
     else appLock.handleBackground();

@@ -1,44 +1,179 @@
+import { LocalPortRegistry } from '../services/forwards/LocalPortRegistry';
+import { createAssignmentsDefinition } from '../services/forwards/portAssignments';
+import { KeyDerivationQueue } from '../services/keys/KeyDerivationQueue';
+import { PasswordStore } from '../services/profiles/PasswordStore';
+import type { ConnectionDependencies } from '../services/sessions/connectionTypes';
+import { DEVICE_ID } from '../services/storage/profileRows';
+import { RecordRegistry } from '../services/storage/RecordRegistry';
+import { SecretStore } from '../services/storage/SecretStore';
 import type { PlatformAdapters } from '../types/adapters';
-import { createCoreStores } from './coreStores';
-import { createFileStores } from './fileStores';
-import { createMonitorStores } from './monitorStores';
-import { createSecurityStores } from './securityStores';
+import { createAlertRuleStore } from './alertRuleStore';
+import { createAlertStore } from './alertStore';
+import { createAppLockStore } from './appLockStore';
+import { createAppSettingsStore } from './appSettingsStore';
+import { createBackgroundActivity } from './backgroundActivity';
+import { createSessionServices } from './createSessionServices';
+import { createDeviceStore } from './deviceStore';
+import { createDiagnosticLogStore } from './diagnosticLogStore';
+import { createFileConflictStore } from './fileConflictStore';
+import { createFileSettingsStore } from './fileSettingsStore';
+import { createForwardStore } from './forwardStore';
+import { createFreeGpuStore } from './freeGpuStore';
+import { createGpuSnapshotStore } from './gpuSnapshotStore';
+import { createJobSnapshotStore } from './jobSnapshotStore';
+import { createKeyboardStore } from './keyboardStore';
+import { createKeyProvider } from './keyProvider';
+import { createKeyStore } from './keyStore';
+import { startLinkHandler } from './linkHandler';
+import { createMonitorActions } from './monitorActions';
+import { createMonitorSettingsStore } from './monitorSettingsStore';
+import { createNoticeStore } from './noticeStore';
+import { persistDiagnosticLog } from './persistDiagnosticLog';
+import { startProfileCleanup } from './profileCleanup';
+import { createProfileStore, type ProfileStore } from './profileStore';
+import { createPromptStore } from './promptStore';
+import { createRejectedLoginStore } from './rejectedLoginStore';
 import { createSessionStore } from './sessionStore';
+import { createSnippetStore } from './snippetStore';
+import { createStatusReadingStore } from './statusReadingStore';
 import { createSyncStore } from './syncStore';
-import { createSystemStores } from './systemStores';
-import { createTerminalStores } from './terminalStores';
-import { createWebStores } from './webStores';
+import { createTemporaryFileStore } from './temporaryFileStore';
+import { createTerminalSizeStore } from './terminalSizeStore';
+import { createTrustedHostStore } from './trustedHostStore';
+import { createWebStore } from './webStore';
+import { createWindowStore } from './windowStore';
 
 /** Every store of the app. It lives outside React, and all windows share it. */
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
 function createAppRuntime(adapters: PlatformAdapters) {
-  const core = createCoreStores(adapters);
-  const security = createSecurityStores(core);
-  const sessions = createSessionStore(
-    {
-      transport: adapters.sshTransport,
-      prompter: core.prompts,
-      passwords: core.passwords,
-      trustedHosts: core.trustedHosts,
-      keyProvider: security.keyProvider,
-      getProfiles: () => core.profiles.record.getValue(),
-    },
-    core.profiles,
-    core.device,
-  );
-  const context = { ...core, sessions };
-  const terminal = createTerminalStores(context);
-  const monitor = createMonitorStores(context);
-  const files = createFileStores(context);
-  const features = { ...context, ...security, ...terminal, ...monitor, ...files };
-  const sync = createSyncStore(features);
-  const web = createWebStores(features);
-  const system = createSystemStores(features);
+  const diagnosticLog = createDiagnosticLogStore();
+  const notices = createNoticeStore();
+  const prompts = createPromptStore();
+  const device = createDeviceStore(adapters.deviceEvents);
 
-  core.secrets.deleteSecretsOfPreviousInstallation(adapters.storage).catch(core.notices.showError);
-  const loaded = core.records.loadRecords();
-  return { ...features, ...web, ...system, sync, loaded };
+  const secrets = new SecretStore(adapters.keychain);
+  const passwords = new PasswordStore(secrets);
+  const records = new RecordRegistry(adapters.storage, {
+    logError: (error) => diagnosticLog.logError('storage', error),
+    hasProfile: (id) => id === DEVICE_ID || profiles.findProfile(id) !== undefined,
+  });
+
+  const settings = createAppSettingsStore({ records });
+  const profiles: ProfileStore = createProfileStore({ records, passwords });
+  const trustedHosts = createTrustedHostStore({ records });
+  const snippets = createSnippetStore({ records });
+  const appLock = createAppLockStore({ adapters, records, settings, device, notices });
+  const keyDerivations = new KeyDerivationQueue();
+  const keys = createKeyStore({ adapters, records, secrets, prompts, keyDerivations });
+  const monitorSettings = createMonitorSettingsStore({ records, secrets, profiles });
+  const alertRules = createAlertRuleStore({ records });
+  const alerts = createAlertStore({ records, alertRules });
+  const gpuSnapshots = createGpuSnapshotStore({ records });
+  const jobSnapshots = createJobSnapshotStore({ records });
+  const rejectedLogins = createRejectedLoginStore({ records, profiles });
+  const statusReadings = createStatusReadingStore({ adapters, records, profiles });
+  const terminalSize = createTerminalSizeStore();
+  const fileSettings = createFileSettingsStore({ records });
+  const fileConflicts = createFileConflictStore();
+  const temporaryFiles = createTemporaryFileStore({ adapters, records });
+  const web = createWebStore();
+  const localPorts = new LocalPortRegistry(
+    records.defineRecord(createAssignmentsDefinition(profiles.store.getState)),
+    adapters.tcpSockets,
+  );
+  const backgroundActivity = createBackgroundActivity({ adapters, device, appLock });
+
+  const connectionDependencies: ConnectionDependencies = {
+    transport: adapters.sshTransport,
+    prompter: prompts,
+    passwords,
+    trustedHosts,
+    keyProvider: createKeyProvider({ profiles, keys, appLock }),
+    getProfiles: profiles.store.getState,
+  };
+  const appStores = {
+    adapters,
+    diagnosticLog,
+    notices,
+    prompts,
+    device,
+    records,
+    settings,
+    profiles,
+    appLock,
+    monitorSettings,
+    alertRules,
+    alerts,
+    gpuSnapshots,
+    jobSnapshots,
+    rejectedLogins,
+    statusReadings,
+    terminalSize,
+    fileSettings,
+    fileConflicts,
+    temporaryFiles,
+    web,
+    localPorts,
+    backgroundActivity,
+  };
+  const sessions = createSessionStore({
+    connectionDependencies,
+    device,
+    createServices: (session) => createSessionServices(session, appStores),
+  });
+
+  const forwards = createForwardStore({ records, sessions });
+  const freeGpus = createFreeGpuStore({ profiles, sessions, device, gpuSnapshots, rejectedLogins });
+  const windows = createWindowStore({ adapters, records, settings, sessions, notices });
+  const keyboard = createKeyboardStore({ adapters, prompts, appLock, windows });
+  const monitorActions = createMonitorActions({ prompts, notices });
+  const sync = createSyncStore({
+    adapters,
+    records,
+    secrets,
+    settings,
+    device,
+    notices,
+    profiles,
+    snippets,
+    trustedHosts,
+  });
+
+  persistDiagnosticLog({ records, diagnosticLog });
+  startProfileCleanup({ records, secrets, profiles, sessions, snippets, notices });
+  startLinkHandler({
+    adapters,
+    records,
+    device,
+    profiles,
+    sessions,
+    prompts,
+    notices,
+    appLock,
+    windows,
+  });
+  adapters.backgroundService.onDisconnectRequest(sessions.closeAllSessions);
+  device.store.subscribe(({ isForeground }) => isForeground || void records.saveCaches());
+  secrets.deleteSecretsOfPreviousInstallation(adapters.storage).catch(notices.showError);
+
+  return {
+    ...appStores,
+    secrets,
+    passwords,
+    trustedHosts,
+    snippets,
+    keys,
+    keyDerivations,
+    sessions,
+    forwards,
+    freeGpus,
+    windows,
+    keyboard,
+    monitorActions,
+    sync,
+    loaded: records.loadRecords(),
+  };
 }
 
 const runtimes = new WeakMap<PlatformAdapters, AppRuntime>();

@@ -1,18 +1,32 @@
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
-import { appSettingsSchema, DEFAULT_APP_SETTINGS, type AppSettings } from '../types/settings';
+import {
+  appSettingsSchema,
+  DEFAULT_APP_SETTINGS,
+  MAX_FONT_SIZE,
+  MIN_FONT_SIZE,
+  type AppSettings,
+} from '../types/settings';
 
-export function createAppSettingsStore(records: RecordRegistry) {
+export type AppSettingsStore = ReturnType<typeof createAppSettingsStore>;
+
+export function createAppSettingsStore({ records }: { records: RecordRegistry }) {
   const record = records.defineRecord<AppSettings>({
     key: 'settings',
     label: 'settings',
-    version: 1,
     schema: appSettingsSchema,
     defaultValue: DEFAULT_APP_SETTINGS,
+    // The unreadable settings may have had the lock on.
+    recoveryValue: { ...DEFAULT_APP_SETTINGS, appLock: true },
   });
 
   function updateSettings(changes: Partial<AppSettings>): Promise<void> {
     return record.updateValue((settings) => ({ ...settings, ...changes }));
   }
 
-  return { record, updateSettings };
+  function setFontSize(requestedSize: number): Promise<void> {
+    const fontSize = Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, Math.round(requestedSize)));
+    return updateSettings({ fontSize });
+  }
+
+  return { store: record.store, isLoaded: () => record.isLoaded, updateSettings, setFontSize };
 }

@@ -1,33 +1,40 @@
+import { DisposableStore, type Disposable } from '../services/DisposableStore';
 import { formatCount } from '../services/formatValues';
-import type { AppLock } from '../services/appLock/AppLock';
+import type { ServerSession } from '../services/sessions/ServerSession';
+import type { TransferQueue } from '../services/transfers/TransferQueue';
 import { isTransferActive } from '../services/transfers/transferTypes';
+import type { PlatformAdapters } from '../types/adapters';
 import type { BackgroundActivity } from '../types/systemAdapters';
-import type { FeatureContext } from './coreStores';
-import type { createFileStores } from './fileStores';
+import type { AppLockStore } from './appLockStore';
+import type { DeviceStore } from './deviceStore';
 
-type BackgroundContext = FeatureContext &
-  ReturnType<typeof createFileStores> & { appLock: AppLock };
+interface Dependencies {
+  adapters: PlatformAdapters;
+  device: DeviceStore;
+  appLock: AppLockStore;
+}
+
+export type BackgroundActivityReporter = ReturnType<typeof createBackgroundActivity>;
 
 /** Runs the background service while a session is connected or may reconnect. */
-export function startBackgroundActivity({
+export function createBackgroundActivity({
   adapters: { backgroundService },
-  sessions,
-  files,
   device,
   appLock,
-}: BackgroundContext): void {
+}: Dependencies) {
+  const transferQueues = new Map<ServerSession, TransferQueue>();
   let reportedActivity: BackgroundActivity | null = null;
   let hasRequestedPermission = false;
 
   /** It names no server, because a notification shows on the lock screen. */
   function describeActivity(): BackgroundActivity | null {
-    const sessionCount = sessions.getSessions().filter(({ store }) => {
+    const sessionCount = [...transferQueues.keys()].filter(({ store }) => {
       const { hasConnected, status } = store.getState();
       return hasConnected && status !== 'error';
     }).length;
     if (sessionCount === 0) return null;
-    const transferCount = Object.values(files.workspaces.getState())
-      .flatMap((workspace) => workspace?.transferQueue.store.getState().transfers ?? [])
+    const transferCount = [...transferQueues.values()]
+      .flatMap(({ store }) => store.getState().transfers)
       .filter(isTransferActive).length;
     return {
       title: formatCount(sessionCount, 'open session'),
@@ -55,17 +62,18 @@ export function startBackgroundActivity({
     if (reportedActivity) await backgroundService.setActivity(reportedActivity).catch(() => {});
   }
 
-  sessions.createScope((session) => {
-    const { transferQueue } = files.workspaces.getState()[session.profileId]!;
-    const subscriptions = [
-      session.store.subscribe(reportActivity),
-      transferQueue.store.subscribe(reportActivity),
-    ];
-    return { dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()) };
-  });
-  sessions.store.subscribe(reportActivity);
-  device.subscribe(reportActivity);
-  backgroundService.onDisconnectRequest(() =>
-    sessions.getSessions().forEach(({ profileId }) => sessions.closeSession(profileId)),
-  );
+  function watchSession(session: ServerSession, transferQueue: TransferQueue): Disposable {
+    transferQueues.set(session, transferQueue);
+    const disposables = new DisposableStore();
+    disposables.addSubscription(() => {
+      transferQueues.delete(session);
+      reportActivity();
+    });
+    disposables.addSubscription(session.store.subscribe(reportActivity));
+    disposables.addSubscription(transferQueue.store.subscribe(reportActivity));
+    return disposables;
+  }
+
+  device.store.subscribe(reportActivity);
+  return { watchSession };
 }

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { DeviceEvents } from '../types/adapters';
 
@@ -9,9 +9,9 @@ interface DeviceState {
   resumeCount: number;
 }
 
-export type DeviceStore = StoreApi<DeviceState>;
+export type DeviceStore = ReturnType<typeof createDeviceStore>;
 
-export function createDeviceStore(deviceEvents: DeviceEvents): DeviceStore {
+export function createDeviceStore(deviceEvents: DeviceEvents) {
   const store = createStore<DeviceState>(() => ({
     isOnline: true,
     isForeground: true,
@@ -29,5 +29,5 @@ export function createDeviceStore(deviceEvents: DeviceEvents): DeviceStore {
       resumeCount: resumeCount + Number(isForeground),
     })),
   );
-  return store;
+  return { store };
 }

@@ -1,67 +1,42 @@
 import { z } from 'zod';
 
-import { createBoundAddressProbe } from '../services/discovery/serverProbes';
-import { StartedForwards } from '../services/forwards/StartedForwards';
+import { splitByField } from '../services/storage/profileRows';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import { upsertById } from '../services/storage/records';
 import { portForwardSchema, type PortForward } from '../types/portForward';
-import type { FeatureContext } from './coreStores';
-import type { createMonitorStores } from './monitorStores';
+import type { SessionStore } from './sessionStore';
 
-/** The saved forwards of every profile, and those that are started in each session. */
-export function createForwardStore({
-  adapters,
-  records,
-  profiles,
-  sessions,
-  notices,
-  telemetry,
-}: FeatureContext & ReturnType<typeof createMonitorStores>) {
-  const record = records.defineRecord<PortForward[]>({
+interface Dependencies {
+  records: RecordRegistry;
+  sessions: SessionStore;
+}
+
+/** The saved forwards of every profile. */
+export function createForwardStore({ records, sessions }: Dependencies) {
+  const record = records.defineProfileRecord<PortForward[]>({
     key: 'portForwards',
     label: 'port forwards',
-    version: 1,
     schema: z.array(portForwardSchema),
+    splitSharedRow: splitByField('profileId'),
     defaultValue: [],
-  });
-
-  const scope = sessions.createScope((session) => {
-    const engine = telemetry.getState()[session.profileId]?.engine;
-    return new StartedForwards(session, {
-      tcpSockets: adapters.tcpSockets,
-      // An account that may only forward cannot run the probe.
-      readBoundAddresses: async (port) =>
-        (await engine?.runProbe(createBoundAddressProbe(port)).catch(() => [])) ?? [],
-    });
   });
 
   /** Starts a new forward, and restarts an edited one that was started. */
   async function saveForward(forward: PortForward): Promise<void> {
-    const isNew = !record.getValue().some(({ id }) => id === forward.id);
-    await record.updateValue((forwards) => upsertById(forwards, forward));
-    const startedForwards = scope.getState()[forward.profileId];
+    const isNew = !record.getValue(forward.profileId).some(({ id }) => id === forward.id);
+    await record.updateValue(forward.profileId, (forwards) => upsertById(forwards, forward));
+    const startedForwards = sessions.getServices(forward.profileId)?.forwards;
     if (isNew || startedForwards?.store.getState()[forward.id]) {
       startedForwards?.startForward(forward);
     }
   }
 
   async function deleteForward({ id, profileId }: PortForward): Promise<void> {
-    await record.updateValue((forwards) => forwards.filter((forward) => forward.id !== id));
-    scope.getState()[profileId]?.stopForward(id);
+    await record.updateValue(profileId, (forwards) =>
+      forwards.filter((forward) => forward.id !== id),
+    );
+    sessions.getServices(profileId)?.forwards.stopForward(id);
   }
 
-  /** True for a port that the app itself has opened on the server. */
-  function isRemoteForwardPort(profileId: string, port: number): boolean {
-    const tunnels = scope.getState()[profileId]?.store.getState();
-    return record
-      .getValue()
-      .some(({ id, kind, bindPort }) => kind === 'remote' && bindPort === port && tunnels?.[id]);
-  }
-
-  profiles.onProfileDeleted((profileId) => {
-    record
-      .updateValue((forwards) => forwards.filter((forward) => forward.profileId !== profileId))
-      .catch(notices.showError);
-  });
-
-  return { record, scope, saveForward, deleteForward, isRemoteForwardPort };
+  return { store: record.store, saveForward, deleteForward };
 }

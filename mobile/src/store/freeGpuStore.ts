@@ -1,19 +1,18 @@
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
-import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
 import {
   describeScanError,
   isWithoutGpus,
   type ScanFailure,
 } from '../services/freeGpus/describeScanError';
-import { createGpuSnapshot, gpuSnapshotSchema } from '../services/freeGpus/gpuSnapshot';
 import { ServerScan } from '../services/freeGpus/ServerScan';
 import type { ServerProfile } from '../types/profile';
-import type { FeatureContext } from './coreStores';
-import { createServerCache } from './createServerCache';
-import { createRejectedLoginStore } from './rejectedLoginStore';
-import type { SessionScope } from './sessionStore';
+import type { DeviceStore } from './deviceStore';
+import type { GpuSnapshotStore } from './gpuSnapshotStore';
+import type { ProfileStore } from './profileStore';
+import type { RejectedLoginStore } from './rejectedLoginStore';
+import type { SessionStore } from './sessionStore';
 
 const SCAN_CONCURRENCY = 16;
 
@@ -32,54 +31,49 @@ const IDLE_SCAN_STATE: ScanState = {
   failures: {},
 };
 
-/** The last GPU reading of every server, from its session or from "Check all". */
-export function createFreeGpuStore(
-  context: FeatureContext,
-  telemetry: SessionScope<ServerTelemetry>,
-) {
-  const { sessions, profiles, device } = context;
-  const snapshots = createServerCache(context, {
-    key: 'gpuSnapshots',
-    label: 'last GPU readings',
-    entrySchema: gpuSnapshotSchema,
-  });
-  const rejectedLogins = createRejectedLoginStore(context);
-  const scan = createStore<ScanState>(() => IDLE_SCAN_STATE);
+interface Dependencies {
+  profiles: ProfileStore;
+  sessions: SessionStore;
+  device: DeviceStore;
+  gpuSnapshots: GpuSnapshotStore;
+  rejectedLogins: RejectedLoginStore;
+}
+
+/** "Check all": one pass over the GPUs of every server. */
+export function createFreeGpuStore({
+  profiles,
+  sessions,
+  device,
+  gpuSnapshots,
+  rejectedLogins,
+}: Dependencies) {
+  const store = createStore<ScanState>(() => IDLE_SCAN_STATE);
   let controller = new AbortController();
 
-  function recordFailure(profileId: string, error: unknown): void {
-    const snapshot = snapshots.store.getState()[profileId];
-    if (isWithoutGpus(error)) snapshots.removeEntry(profileId);
-    else if (snapshot) snapshots.setEntry(profileId, { ...snapshot, isOutdated: true });
-  }
-
   function setFailure(profileId: string, failure: ScanFailure | undefined): void {
-    const { failures } = scan.getState();
+    const { failures } = store.getState();
     if (failures[profileId] !== failure)
-      scan.setState({ failures: { ...failures, [profileId]: failure } });
+      store.setState({ failures: { ...failures, [profileId]: failure } });
   }
 
   async function checkServer(serverScan: ServerScan, profile: ServerProfile): Promise<void> {
-    const poller = telemetry.getState()[profile.id]?.gpus;
-    if (!poller || !sessions.connectedProfileIds.getState().includes(profile.id)) {
-      return snapshots.setEntry(
-        profile.id,
-        createGpuSnapshot(await serverScan.readServer(profile)),
-      );
+    const poller = sessions.getServices(profile.id)?.telemetry.gpus;
+    if (!poller || !sessions.store.getState().connectedProfileIds.includes(profile.id)) {
+      return gpuSnapshots.recordReport(profile.id, await serverScan.readServer(profile));
     }
     await poller.refresh();
     const { error } = poller.store.getState();
     if (error !== null) throw error;
   }
 
-  /** Never rejects. Each result enters `snapshots` or `scan` as it arrives. */
+  /** Never rejects. Each result enters `gpuSnapshots` or `store` as it arrives. */
   async function checkAllServers(): Promise<void> {
-    if (scan.getState().isRunning) return;
+    if (store.getState().isRunning) return;
     controller = new AbortController();
     const { signal } = controller;
-    const serverScan = new ServerScan(sessions.dependencies, rejectedLogins, signal);
-    const allProfiles = profiles.record.getValue();
-    scan.setState({ ...IDLE_SCAN_STATE, isRunning: true, totalCount: allProfiles.length });
+    const serverScan = new ServerScan(sessions.connectionDependencies, rejectedLogins, signal);
+    const allProfiles = profiles.store.getState();
+    store.setState({ ...IDLE_SCAN_STATE, isRunning: true, totalCount: allProfiles.length });
     await new PQueue({ concurrency: SCAN_CONCURRENCY }).addAll(
       allProfiles.map((profile) => async () => {
         if (signal.aborted) return;
@@ -88,29 +82,26 @@ export function createFreeGpuStore(
         } catch (error) {
           if (signal.aborted) return;
           const failure = describeScanError(error, profile.id);
-          if (!failure.isSkipped) recordFailure(profile.id, error);
+          if (!failure.isSkipped) gpuSnapshots.recordFailure(profile.id, error);
           if (!isWithoutGpus(error)) setFailure(profile.id, failure);
         }
-        scan.setState(({ finishedCount }) => ({ finishedCount: finishedCount + 1 }));
+        store.setState(({ finishedCount }) => ({ finishedCount: finishedCount + 1 }));
       }),
     );
-    scan.setState({ isRunning: false });
-    snapshots.saveEntries();
+    store.setState({ isRunning: false });
+    await gpuSnapshots.saveSnapshots();
   }
 
   const stopScan = () => controller.abort();
 
-  device.subscribe(({ isForeground }) => isForeground || stopScan());
-  sessions.createScope(({ profileId }) => {
-    const unsubscribe = telemetry
-      .getState()
-      [profileId]?.gpus.store.subscribe(({ value, error }) => {
-        if (error !== null) return recordFailure(profileId, error);
-        if (value) snapshots.setEntry(profileId, createGpuSnapshot(value));
+  device.store.subscribe(({ isForeground }) => isForeground || stopScan());
+  gpuSnapshots.store.subscribe((snapshots, previous) => {
+    for (const profileId of Object.keys(store.getState().failures)) {
+      const snapshot = snapshots[profileId];
+      if (snapshot !== previous[profileId] && snapshot?.isOutdated === false)
         setFailure(profileId, undefined);
-      });
-    return { dispose: () => unsubscribe?.() };
+    }
   });
 
-  return { snapshots: snapshots.store, scan, checkAllServers, stopScan };
+  return { store, checkAllServers, stopScan };
 }

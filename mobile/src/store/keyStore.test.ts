@@ -95,7 +95,7 @@ describe('import', () => {
   test('does not add a key twice', async () => {
     await runtime.keys.importKey('first', keyPair.private);
     await runtime.keys.importKey('second', keyPair.private);
-    expect(runtime.keys.record.getValue()).toMatchObject([{ name: 'first' }]);
+    expect(runtime.keys.store.getState()).toMatchObject([{ name: 'first' }]);
   });
 
   test('restores a key whose keychain entry is gone', async () => {
@@ -143,7 +143,7 @@ describe('passphrase', () => {
   test('stores nothing when the derivation is cancelled', async () => {
     answerInputs(runtime, [PASSPHRASE]);
     const importing = runtime.keys.importKey('id', encryptedKey.private);
-    (await waitUntil(() => runtime.keys.derivations.store.getState().jobs[0])).cancel();
+    (await waitUntil(() => runtime.keyDerivations.store.getState().jobs[0])).cancel();
     await expect(importing).rejects.toMatchObject({ code: 'cancelled' });
     expect(runtime.adapters.keyFiles.files.size).toBe(0);
   });

@@ -2,28 +2,45 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { extractPrivateKey } from '../services/keys/extractPrivateKey';
-import { KeyDerivationQueue } from '../services/keys/KeyDerivationQueue';
+import type { KeyDerivationQueue } from '../services/keys/KeyDerivationQueue';
 import type { KeyForm } from '../services/keys/keyForm';
 import { KeyUnlocker } from '../services/keys/KeyUnlocker';
 import { PrivateKeyStorage } from '../services/keys/PrivateKeyStorage';
 import type { Interaction } from '../services/sessions/connectionTypes';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import { upsertById } from '../services/storage/records';
+import type { SecretStore } from '../services/storage/SecretStore';
+import type { PlatformAdapters } from '../types/adapters';
 import { CodedError } from '../types/errors';
 import type { PrivateKeyText } from '../types/ssh';
 import { sshKeySchema, type SshKey } from '../types/sshKey';
-import type { CoreStores } from './coreStores';
+import type { PromptStore } from './promptStore';
 
-export function createKeyStore({ adapters, records, secrets, prompts }: CoreStores) {
+interface Dependencies {
+  adapters: PlatformAdapters;
+  records: RecordRegistry;
+  secrets: SecretStore;
+  prompts: PromptStore;
+  keyDerivations: KeyDerivationQueue;
+}
+
+export type KeyStore = ReturnType<typeof createKeyStore>;
+
+export function createKeyStore({
+  adapters,
+  records,
+  secrets,
+  prompts,
+  keyDerivations,
+}: Dependencies) {
   const record = records.defineRecord<SshKey[]>({
     key: 'keys',
     label: 'keys',
-    version: 1,
     schema: z.array(sshKeySchema),
     defaultValue: [],
   });
   const storage = new PrivateKeyStorage(secrets, adapters.keyFiles);
-  const derivations = new KeyDerivationQueue();
-  const unlocker = new KeyUnlocker(adapters.keyCodec, prompts, derivations);
+  const unlocker = new KeyUnlocker(adapters.keyCodec, prompts, keyDerivations);
 
   function findKey(keyId: string | null): SshKey | undefined {
     return record.getValue().find(({ id }) => id === keyId);
@@ -88,13 +105,12 @@ export function createKeyStore({ adapters, records, secrets, prompts }: CoreStor
 
   /** Profiles keep their `keyId`, so they report a missing key instead of trying a password. */
   async function deleteKey(key: SshKey): Promise<void> {
-    await storage.deletePrivateKey(key);
     await record.updateValue((keys) => keys.filter(({ id }) => id !== key.id));
+    await storage.deletePrivateKey(key);
   }
 
   return {
-    record,
-    derivations,
+    store: record.store,
     isKeyAvailable,
     createKey,
     importKey,

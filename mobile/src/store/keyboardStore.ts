@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AppLock } from '../services/appLock/AppLock';
 import { listKeyBindings, SHORTCUTS, type ShortcutId } from '../services/keyboard/shortcutTable';
+import type { PlatformAdapters } from '../types/adapters';
 import type { Unsubscribe } from '../types/subscription';
-import type { FeatureContext } from './coreStores';
-import type { WindowStores } from './windowStore';
+import type { AppLockStore } from './appLockStore';
+import type { PromptStore } from './promptStore';
+import type { WindowStore } from './windowStore';
 
 // One key press can be reported by both the terminal page and the system.
 const DUPLICATE_INTERVAL_MS = 150;
@@ -15,12 +16,19 @@ interface ShortcutPress {
   source: 'page' | 'system';
 }
 
+interface Dependencies {
+  adapters: PlatformAdapters;
+  prompts: PromptStore;
+  appLock: AppLockStore;
+  windows: WindowStore;
+}
+
 export function createKeyboardStore({
   adapters: { hardwareKeyboard },
   prompts,
   appLock,
   windows,
-}: FeatureContext & { appLock: AppLock; windows: WindowStores }) {
+}: Dependencies) {
   const store = createStore(() => ({ isKeyBarHidden: false }));
   const handlers = new Map<string, (shortcutId: ShortcutId) => void>();
   let lastPress: (ShortcutPress & { time: number }) | undefined;

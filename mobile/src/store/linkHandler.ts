@@ -1,7 +1,25 @@
-import type { AppLock } from '../services/appLock/AppLock';
 import { findLinkedProfile, parseServerLink } from '../services/links/serverLinks';
-import type { FeatureContext } from './coreStores';
-import type { WindowStores } from './windowStore';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
+import type { PlatformAdapters } from '../types/adapters';
+import type { AppLockStore } from './appLockStore';
+import type { DeviceStore } from './deviceStore';
+import type { NoticeStore } from './noticeStore';
+import type { ProfileStore } from './profileStore';
+import type { PromptStore } from './promptStore';
+import type { SessionStore } from './sessionStore';
+import type { WindowStore } from './windowStore';
+
+interface Dependencies {
+  adapters: PlatformAdapters;
+  records: RecordRegistry;
+  device: DeviceStore;
+  profiles: ProfileStore;
+  sessions: SessionStore;
+  prompts: PromptStore;
+  notices: NoticeStore;
+  appLock: AppLockStore;
+  windows: WindowStore;
+}
 
 /** Turns links into requests for the active window to show a saved server. */
 export function startLinkHandler({
@@ -14,13 +32,13 @@ export function startLinkHandler({
   notices,
   appLock,
   windows,
-}: FeatureContext & { appLock: AppLock; windows: WindowStores }): void {
+}: Dependencies): void {
   let pendingUrl: string | null = null;
 
   async function openLink(url: string): Promise<void> {
     const link = parseServerLink(url);
     if (!link) return;
-    const profile = findLinkedProfile(link, profiles.record.getValue());
+    const profile = findLinkedProfile(link, profiles.store.getState());
     if (!profile) {
       return notices.showNotice({
         text: 'That link does not match one of your saved servers.',
@@ -28,7 +46,7 @@ export function startLinkHandler({
       });
     }
     // Any web page can guess a name, and connecting runs the profile's startup command.
-    const needsConfirmation = link.server !== profile.id && !sessions.store.getState()[profile.id];
+    const needsConfirmation = link.server !== profile.id && !sessions.getServices(profile.id);
     const isConfirmed =
       !needsConfirmation ||
       (await prompts.requestConfirmation({
@@ -45,7 +63,7 @@ export function startLinkHandler({
     // A link arrives before the foreground event, at which a delayed lock engages.
     const isReady =
       records.store.getState().status === 'ready' &&
-      device.getState().isForeground &&
+      device.store.getState().isForeground &&
       !appLock.store.getState().isLocked;
     const url = pendingUrl;
     if (url === null || !isReady) return;
@@ -59,7 +77,8 @@ export function startLinkHandler({
   }
 
   appLinks.onLink(receiveLink);
-  for (const store of [records.store, device, appLock.store]) store.subscribe(openPendingLink);
+  for (const store of [records.store, device.store, appLock.store])
+    store.subscribe(openPendingLink);
   windows.store.subscribe(({ windowIds }, previous) => {
     if (windowIds.length > previous.windowIds.length)
       appLinks.takeLaunchLink().then(receiveLink, notices.showError);

@@ -11,8 +11,9 @@ import {
   type KillSignal,
   type SignalOutcome,
 } from '../services/telemetry/processes/signalProbe';
-import type { CoreStores } from './coreStores';
 import type { Notice } from './noticeStore';
+import type { NoticeStore } from './noticeStore';
+import type { PromptStore } from './promptStore';
 
 const MAX_DETAIL_LENGTH = 300;
 
@@ -59,8 +60,13 @@ export const CONTAINER_ACTION_TEXT: Record<
   },
 };
 
+interface Dependencies {
+  prompts: PromptStore;
+  notices: NoticeStore;
+}
+
 /** The commands that change something on a server. Each asks first, and never rejects. */
-export function createMonitorActions({ prompts, notices }: CoreStores) {
+export function createMonitorActions({ prompts, notices }: Dependencies) {
   function showFailure(error: unknown): void {
     const { title, message, detail } = describeError(error, { feature: 'telemetry' });
     notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}` });

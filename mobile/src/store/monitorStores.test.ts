@@ -15,7 +15,7 @@ import { MAX_EVENTS_PER_SERVER } from './alertStore';
 let runtime, server, session, telemetry, profileId;
 
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
-const getEvents = () => runtime.alerts.history.getValue();
+const getEvents = () => Object.values(runtime.alerts.store.getState().history).flat();
 const reportGpus = (...rows) => (server.replies.nvidiaSmi = [rows.map(formatGpuRow).join(''), '']);
 
 beforeEach(async () => {
@@ -146,7 +146,7 @@ describe('alerts', () => {
     await advanceSeconds(32);
     reportGpus({});
     await advanceSeconds(2);
-    expect([getEvents()[0].cleared, runtime.alerts.banners.getState().events]).toEqual([true, []]);
+    expect([getEvents()[0].cleared, runtime.alerts.store.getState().banners]).toEqual([true, []]);
   });
 
   test('stays active while the value is unknown', async () => {
@@ -181,7 +181,7 @@ describe('alerts', () => {
     ['mem', 20],
     ['disk', 30],
   ])('applies an edited %s threshold', async (metric, threshold) => {
-    await runtime.alerts.updateRule(profileId, metric, { threshold, durationSec: 0 });
+    await runtime.alertRules.updateRule(profileId, metric, { threshold, durationSec: 0 });
     await advanceSeconds(2);
     expect(getEvents()).toMatchObject([{ ruleMetric: metric }]);
   });
@@ -193,17 +193,17 @@ describe('alerts', () => {
   });
 
   test('records a muted rule without a banner', async () => {
-    await runtime.alerts.updateRule(profileId, 'gpuTemp', {
+    await runtime.alertRules.updateRule(profileId, 'gpuTemp', {
       threshold: 50,
       durationSec: 0,
       isMuted: true,
     });
     await advanceSeconds(2);
-    expect([getEvents().length, runtime.alerts.banners.getState().events.length]).toEqual([1, 0]);
+    expect([getEvents().length, runtime.alerts.store.getState().banners.length]).toEqual([1, 0]);
   });
 
   test('bounds the history', async () => {
-    await runtime.alerts.updateRule(profileId, 'gpuTemp', { durationSec: 0 });
+    await runtime.alertRules.updateRule(profileId, 'gpuTemp', { durationSec: 0 });
     for (let index = 0; index < 2 * MAX_EVENTS_PER_SERVER + 10; index += 1) {
       reportGpus({ temperature: index % 2 ? 60 : 90 });
       await advanceSeconds(2);
@@ -212,11 +212,11 @@ describe('alerts', () => {
   });
 
   test('deletes rules and history with the profile', async () => {
-    await runtime.alerts.updateRule(profileId, 'gpuTemp', { threshold: 50, durationSec: 0 });
+    await runtime.alertRules.updateRule(profileId, 'gpuTemp', { threshold: 50, durationSec: 0 });
     await advanceSeconds(2);
     await runtime.profiles.deleteProfile(profileId);
     await advanceSeconds(0);
-    expect([runtime.alerts.rules.getValue(), getEvents()]).toEqual([[], []]);
+    expect([runtime.alertRules.store.getState(), getEvents()]).toEqual([{}, []]);
   });
 });
 
@@ -225,7 +225,7 @@ describe('API keys', () => {
 
   test('keeps the key in the keychain only', async () => {
     expect(await runtime.monitorSettings.readApiKey(profileId, 8000)).toBe('secret-key');
-    expect(await runtime.adapters.storage.getItem('monitorSettings')).not.toContain('secret-key');
+    expect([...runtime.adapters.storage.items.values()].join()).not.toContain('secret-key');
   });
 
   test('withholds the key after the profile points at another host', async () => {

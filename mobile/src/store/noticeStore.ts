@@ -8,6 +8,8 @@ export interface Notice {
   action?: { label: string; onPress(): void };
 }
 
+export type NoticeStore = ReturnType<typeof createNoticeStore>;
+
 /** The transient message on screen. A new notice replaces the previous one. */
 export function createNoticeStore() {
   const store = createStore<{ notice: Notice | null }>(() => ({ notice: null }));

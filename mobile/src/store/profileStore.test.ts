@@ -16,7 +16,7 @@ test('reads saved profiles at the next launch', async () => {
   const runtime = await createFakeRuntime();
   const profile = await addProfile(runtime);
   const relaunched = await createFakeRuntime({ storage: runtime.adapters.storage });
-  expect(relaunched.profiles.record.getValue()).toEqual([profile]);
+  expect(relaunched.profiles.store.getState()).toEqual([profile]);
 });
 
 describe.each([
@@ -50,13 +50,13 @@ test('leaves the list unchanged when a write fails', async () => {
   const runtime = await createFakeRuntime();
   runtime.adapters.storage.setItem = () => Promise.reject(new Error('Disk is full'));
   await expect(addProfile(runtime)).rejects.toMatchObject({ code: 'storageFailed' });
-  expect(runtime.profiles.record.getValue()).toEqual([]);
+  expect(runtime.profiles.store.getState()).toEqual([]);
 });
 
 test('keeps both of two concurrent saves', async () => {
   const runtime = await createFakeRuntime();
   await Promise.all([addProfile(runtime), addProfile(runtime)]);
-  expect(runtime.profiles.record.getValue()).toHaveLength(2);
+  expect(runtime.profiles.store.getState()).toHaveLength(2);
 });
 
 test('writes no password to storage', async () => {

@@ -1,25 +1,25 @@
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
+import { findJumpChain } from '../services/profiles/findJumpChain';
 import type { PasswordStore } from '../services/profiles/PasswordStore';
 import { resolveJumpChain } from '../services/profiles/resolveJumpChain';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import { getNextUpdatedAt, upsertById } from '../services/storage/records';
-import type { SecretStore } from '../services/storage/SecretStore';
-import type { Unsubscribe } from '../types/subscription';
+import { CodedError } from '../types/errors';
 import { serverProfileSchema, type ProfileFields, type ServerProfile } from '../types/profile';
+
+interface Dependencies {
+  records: RecordRegistry;
+  passwords: PasswordStore;
+}
 
 export type ProfileStore = ReturnType<typeof createProfileStore>;
 
-export function createProfileStore(
-  records: RecordRegistry,
-  secrets: SecretStore,
-  passwords: PasswordStore,
-) {
+export function createProfileStore({ records, passwords }: Dependencies) {
   const record = records.defineRecord<ServerProfile[]>({
     key: 'profiles',
     label: 'servers',
-    version: 1,
     schema: z.array(serverProfileSchema),
     defaultValue: [],
   });
@@ -28,10 +28,26 @@ export function createProfileStore(
     return record.getValue().find(({ id }) => id === profileId);
   }
 
-  /** Creates a profile, or updates `options.profileId`. Rejects a jump chain with a cycle. */
+  /** Null for a deleted profile or a broken jump chain. */
+  function findChain(profileId: string): ServerProfile[] | null {
+    const profile = findProfile(profileId);
+    return profile ? findJumpChain(profile, record.getValue()) : null;
+  }
+
+  /** Throws where `findChain` returns null. */
+  function resolveChain(profileId: string): ServerProfile[] {
+    const profile = findProfile(profileId);
+    if (!profile) throw new CodedError('unknown', `Profile does not exist: profileId=${profileId}`);
+    return resolveJumpChain(profile, record.getValue());
+  }
+
+  /**
+   * Creates a profile, or updates `options.profileId`. Rejects a jump chain with a cycle.
+   * A null `options.password` deletes the saved one, and an empty one keeps it.
+   */
   async function saveProfile(
     fields: ProfileFields,
-    options: { profileId?: string; password?: string } = {},
+    options: { profileId?: string; password?: string | null } = {},
   ): Promise<ServerProfile> {
     const previous = findProfile(options.profileId);
     const profile: ServerProfile = {
@@ -41,8 +57,9 @@ export function createProfileStore(
       updatedAt: getNextUpdatedAt(previous?.updatedAt),
     };
     const chain = resolveJumpChain(profile, record.getValue());
-    if (options.password) await passwords.writePassword(chain, options.password);
-    await record.updateValue((profiles) => upsertById(profiles, profile));
+    const saveRecord = () => record.updateValue((profiles) => upsertById(profiles, profile));
+    if (options.password === undefined || options.password === '') await saveRecord();
+    else await passwords.writePassword(chain, options.password, saveRecord);
     return profile;
   }
 
@@ -64,32 +81,29 @@ export function createProfileStore(
     );
   }
 
-  function deleteProfileSecrets(profileId: string): Promise<void> {
-    return secrets.deleteSecrets((name) => name.includes(profileId));
-  }
-
   /** Dependants keep their `jumpHostId`, so they fail instead of connecting directly. */
-  async function deleteProfile(profileId: string): Promise<void> {
-    await deleteProfileSecrets(profileId);
-    await record.updateValue((profiles) => profiles.filter(({ id }) => id !== profileId));
+  function deleteProfile(profileId: string): Promise<void> {
+    return record.updateValue((profiles) => profiles.filter(({ id }) => id !== profileId));
   }
 
-  /** Lets each feature remove its own data for a profile, whether deleted here or by sync. */
-  function onProfileDeleted(listener: (profileId: string) => void): Unsubscribe {
-    return record.store.subscribe(({ value }, previous) => {
-      const remainingIds = new Set(value.map(({ id }) => id));
-      for (const { id } of previous.value) if (!remainingIds.has(id)) listener(id);
+  function setPortPinned(profileId: string, port: number, isPinned: boolean): Promise<void> {
+    const pinnedPorts = findProfile(profileId)?.pinnedServicePorts ?? [];
+    const otherPorts = pinnedPorts.filter((pinnedPort) => pinnedPort !== port);
+    return updateProfile(profileId, {
+      pinnedServicePorts: isPinned ? [...otherPorts, port] : otherPorts,
     });
   }
 
   return {
-    record,
+    store: record.store,
     findProfile,
+    findChain,
+    resolveChain,
     saveProfile,
     updateProfile,
+    updateProfiles: record.updateValue,
     duplicateProfile,
     deleteProfile,
-    deleteProfileSecrets,
-    onProfileDeleted,
+    setPortPinned,
   };
 }

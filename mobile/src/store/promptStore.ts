@@ -12,6 +12,8 @@ type PromptContent =
   | { kind: 'hostKey'; request: HostKeyRequest; respond(isTrusted: boolean): void }
   | { kind: 'input'; request: InputRequest; respond(response: InputResponse | null): void };
 
+export type PromptStore = ReturnType<typeof createPromptStore>;
+
 /** The queue of dialogs that await an answer. `PromptHost` shows the first. */
 export function createPromptStore() {
   const { store, enqueuePrompt } = createPromptQueue<PromptContent>();

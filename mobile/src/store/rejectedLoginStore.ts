@@ -1,45 +1,57 @@
 import { z } from 'zod';
 
-import { findJumpChain } from '../services/profiles/findJumpChain';
+import type { Disposable } from '../services/DisposableStore';
 import type { ConnectionError } from '../services/sessions/openConnection';
-import type { RejectedLogins } from '../services/freeGpus/ServerScan';
-import { timestampSchema } from '../types/profile';
-import type { FeatureContext } from './coreStores';
-import { createServerCache } from './createServerCache';
+import type { ServerSession } from '../services/sessions/ServerSession';
+import { splitByKey } from '../services/storage/profileRows';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
+import type { ErrorCode } from '../types/errors';
+import { timestampSchema, type ServerProfile } from '../types/profile';
+import type { ProfileStore } from './profileStore';
 
-const REJECTION_CODES = ['authenticationFailed', 'keyRejected', 'passwordNotAccepted'];
+const REJECTION_CODES: ErrorCode[] = ['authenticationFailed', 'keyRejected', 'passwordNotAccepted'];
+
+interface Dependencies {
+  records: RecordRegistry;
+  profiles: ProfileStore;
+}
+
+export type RejectedLoginStore = ReturnType<typeof createRejectedLoginStore>;
 
 /**
  * Repeated failed logins lock accounts and trigger fail2ban. A rejection counts until the profile
  * is edited or a session signs in through it.
  */
-export function createRejectedLoginStore(context: FeatureContext): RejectedLogins {
-  const { sessions, profiles } = context;
+export function createRejectedLoginStore({ records, profiles }: Dependencies) {
   /** The `updatedAt` of each profile when its login was rejected. */
-  const cache = createServerCache(context, {
+  const cache = records.defineProfileCache({
     key: 'rejectedLogins',
-    label: 'rejected sign-ins',
-    entrySchema: z.object({ updatedAt: timestampSchema }),
+    schema: z.object({ updatedAt: timestampSchema }),
+    splitSharedRow: splitByKey,
+    isRouteBound: true,
+    // Dropped last: it is a few bytes, and protects an account.
+    getOldestTime: () => Infinity,
   });
 
   function recordError({ code, hop }: ConnectionError): void {
     if (!REJECTION_CODES.includes(code)) return;
-    cache.setEntry(hop.id, { updatedAt: hop.updatedAt });
-    cache.saveEntries();
+    cache.setValue(hop.id, { updatedAt: hop.updatedAt });
+    void cache.saveValues();
   }
 
-  sessions.createScope((session) => ({
-    dispose: session.store.subscribe(({ status, error }, previous) => {
+  function watchSession(session: ServerSession): Disposable {
+    const dispose = session.store.subscribe(({ status, error }, previous) => {
       if (error && error !== previous.error) recordError(error);
       if (status !== 'connected' || previous.status === 'connected') return;
-      const profile = profiles.findProfile(session.profileId);
-      const chain = profile && findJumpChain(profile, profiles.record.getValue());
-      chain?.forEach(({ id }) => cache.removeEntry(id));
-    }),
-  }));
+      profiles.findChain(session.profileId)?.forEach(({ id }) => void cache.deleteValue(id));
+    });
+    return { dispose };
+  }
 
   return {
-    isRejected: ({ id, updatedAt }) => cache.store.getState()[id]?.updatedAt === updatedAt,
+    store: cache.store,
+    isRejected: ({ id, updatedAt }: ServerProfile) => cache.getValue(id)?.updatedAt === updatedAt,
     recordError,
+    watchSession,
   };
 }

@@ -161,7 +161,7 @@ describe('jump hosts', () => {
     };
     await connectProfile(runtime, (await addServerBehind('west')).id);
     expect(
-      runtime.trustedHosts.record.getValue().filter(({ host }) => host === '10.0.0.5'),
+      runtime.trustedHosts.store.getState().filter(({ host }) => host === '10.0.0.5'),
     ).toMatchObject([
       { jumpChain: ['east.example:22'], fingerprint: 'SHA256:first' },
       { jumpChain: ['west.example:22'], fingerprint: 'SHA256:second' },

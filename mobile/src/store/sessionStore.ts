@@ -1,74 +1,79 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { ConnectionDependencies } from '../services/sessions/connectionTypes';
 import { ServerSession } from '../services/sessions/ServerSession';
+import type { SessionServices } from './createSessionServices';
 import type { DeviceStore } from './deviceStore';
-import type { ProfileStore } from './profileStore';
 
-/** One object per open session, by profile id. */
-export type SessionScope<Value> = StoreApi<Partial<Record<string, Value>>>;
+interface SessionListState {
+  /** By profile id, for each open session. */
+  services: Partial<Record<string, SessionServices>>;
+  /** In the order of their connection. */
+  connectedProfileIds: string[];
+}
+
+interface Dependencies {
+  connectionDependencies: ConnectionDependencies;
+  device: DeviceStore;
+  createServices(session: ServerSession): SessionServices;
+}
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
-export function createSessionStore(
-  dependencies: ConnectionDependencies,
-  profiles: ProfileStore,
-  device: DeviceStore,
-) {
-  const store: SessionScope<ServerSession> = createStore(() => ({}));
-  const scopes: {
-    addSession(session: ServerSession): void;
-    removeSession(profileId: string): void;
-  }[] = [];
+export function createSessionStore({
+  connectionDependencies,
+  device,
+  createServices,
+}: Dependencies) {
+  const store = createStore<SessionListState>(() => ({ services: {}, connectedProfileIds: [] }));
+
+  /** Undefined while the profile has no open session. */
+  function getServices(profileId: string): SessionServices | undefined {
+    return store.getState().services[profileId];
+  }
+
+  function listServices(): SessionServices[] {
+    return Object.values(store.getState().services).filter((services) => services !== undefined);
+  }
 
   function getSessions(): ServerSession[] {
-    return Object.values(store.getState()).filter((session) => session !== undefined);
+    return listServices().map(({ session }) => session);
+  }
+
+  function setConnected(profileId: string, isConnected: boolean): void {
+    const otherIds = store.getState().connectedProfileIds.filter((id) => id !== profileId);
+    store.setState({ connectedProfileIds: isConnected ? [...otherIds, profileId] : otherIds });
   }
 
   /** Returns the profile's session, and creates an idle one if it has none. */
   function openSession(profileId: string): ServerSession {
-    const existingSession = store.getState()[profileId];
-    if (existingSession) return existingSession;
-    const session = new ServerSession(profileId, dependencies);
-    for (const scope of scopes) scope.addSession(session);
-    store.setState({ [profileId]: session });
+    const existingServices = getServices(profileId);
+    if (existingServices) return existingServices.session;
+    const session = new ServerSession(profileId, connectionDependencies);
+    // The subscription ends with the session, which is not used again once it is closed.
+    session.onConnected(() => {
+      setConnected(profileId, true);
+      return () => setConnected(profileId, false);
+    });
+    const services = createServices(session);
+    store.setState((state) => ({ services: { ...state.services, [profileId]: services } }));
     return session;
   }
 
-  /** Disconnects, and disposes of everything that features hold for the session. */
+  /** Disposes of the session's services, then disconnects. */
   function closeSession(profileId: string): void {
-    const session = store.getState()[profileId];
-    if (!session) return;
-    removeEntry(store, profileId);
-    for (const scope of [...scopes].reverse()) scope.removeSession(profileId);
-    session.disconnect();
+    const { [profileId]: closedServices, ...services } = store.getState().services;
+    if (!closedServices) return;
+    store.setState({ services });
+    closedServices.dispose();
+    closedServices.session.disconnect();
   }
 
-  /** Creates a feature's object for each session when it opens, and disposes of it when it closes. */
-  function createScope<Value extends { dispose(): void }>(
-    createValue: (session: ServerSession) => Value,
-  ): SessionScope<Value> {
-    const scope: SessionScope<Value> = createStore(() => ({}));
-    scopes.push({
-      addSession: (session) => scope.setState({ [session.profileId]: createValue(session) }),
-      removeSession(profileId) {
-        scope.getState()[profileId]?.dispose();
-        removeEntry(scope, profileId);
-      },
-    });
-    return scope;
+  function closeAllSessions(): void {
+    for (const { profileId } of getSessions()) closeSession(profileId);
   }
 
-  const connectedProfileIds = createStore<string[]>(() => []);
-  createScope((session) => ({
-    dispose: session.onConnected(() => {
-      connectedProfileIds.setState((ids) => [...ids, session.profileId], true);
-      return () =>
-        connectedProfileIds.setState((ids) => ids.filter((id) => id !== session.profileId), true);
-    }),
-  }));
-  profiles.onProfileDeleted(closeSession);
-  device.subscribe((state, previous) => {
+  device.store.subscribe((state, previous) => {
     for (const session of getSessions()) {
       if (previous.isOnline && !state.isOnline) session.handleNetworkLoss();
       else if (state.resumeCount !== previous.resumeCount) session.retryImmediately();
@@ -77,16 +82,12 @@ export function createSessionStore(
 
   return {
     store,
-    connectedProfileIds,
-    dependencies,
+    connectionDependencies,
+    getServices,
+    listServices,
     getSessions,
     openSession,
     closeSession,
-    createScope,
+    closeAllSessions,
   };
-}
-
-function removeEntry<Value>(scope: SessionScope<Value>, profileId: string): void {
-  const { [profileId]: _removed, ...remaining } = scope.getState();
-  scope.setState(remaining, true);
 }

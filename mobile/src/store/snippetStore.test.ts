@@ -4,7 +4,7 @@ import { snippetFormSchema } from '../services/snippets/snippetForm';
 import { sortSnippets } from '../services/snippets/snippetLists';
 
 let runtime;
-const getSnippets = () => sortSnippets(runtime.snippets.record.getValue());
+const getSnippets = () => sortSnippets(runtime.snippets.store.getState());
 const addSnippet = (title, scope = 'global') =>
   runtime.snippets.saveSnippet({ title, command: 'ls', scope });
 

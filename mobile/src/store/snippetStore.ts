@@ -2,15 +2,16 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { sortSnippets } from '../services/snippets/snippetLists';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import { getNextUpdatedAt, upsertById } from '../services/storage/records';
 import { snippetSchema, type Snippet, type SnippetFields } from '../types/snippet';
-import type { CoreStores } from './coreStores';
 
-export function createSnippetStore({ records, profiles, notices }: CoreStores) {
+export type SnippetStore = ReturnType<typeof createSnippetStore>;
+
+export function createSnippetStore({ records }: { records: RecordRegistry }) {
   const record = records.defineRecord<Snippet[]>({
     key: 'snippets',
     label: 'snippets',
-    version: 1,
     schema: z.array(snippetSchema),
     defaultValue: [],
   });
@@ -48,11 +49,16 @@ export function createSnippetStore({ records, profiles, notices }: CoreStores) {
     });
   }
 
-  profiles.onProfileDeleted((profileId) => {
-    record
-      .updateValue((snippets) => snippets.filter(({ scope }) => scope !== profileId))
-      .catch(notices.showError);
-  });
+  function deleteSnippetsInScope(profileId: string): Promise<void> {
+    return record.updateValue((snippets) => snippets.filter(({ scope }) => scope !== profileId));
+  }
 
-  return { record, saveSnippet, deleteSnippet, moveSnippet };
+  return {
+    store: record.store,
+    saveSnippet,
+    updateSnippets: record.updateValue,
+    deleteSnippet,
+    deleteSnippetsInScope,
+    moveSnippet,
+  };
 }

@@ -108,7 +108,7 @@ test.each([
   await prepareDevice(second);
   await trustKey(second, 'SHA256:new');
   await syncDevices(second, first, second);
-  expect([first, second].map(({ trustedHosts }) => trustedHosts.record.getValue())).toMatchObject([
+  expect([first, second].map(({ trustedHosts }) => trustedHosts.store.getState())).toMatchObject([
     [{ fingerprint: 'SHA256:old' }],
     [{ fingerprint: 'SHA256:new' }],
   ]);
@@ -118,7 +118,7 @@ test('lists a host once when two devices trusted the same key', async () => {
   const [first, second] = [await createDevice(), await createDevice()];
   await Promise.all([trustKey(first, 'SHA256:same'), trustKey(second, 'SHA256:same')]);
   await syncDevices(first, second, first, second);
-  expect([first, second].map(({ trustedHosts }) => trustedHosts.record.getValue().length)).toEqual([
+  expect([first, second].map(({ trustedHosts }) => trustedHosts.store.getState().length)).toEqual([
     1, 1,
   ]);
 });
@@ -146,10 +146,10 @@ test.each([
   ],
 ])('rejects a record with a changed %s', async (field, changeValue) => {
   const { first } = await createPairWithProfile();
-  const profilesBefore = first.profiles.record.getValue();
+  const profilesBefore = first.profiles.store.getState();
   log.push({ ...log[0], [field]: changeValue(log[0][field]) });
   await syncDevices(first);
-  expect([first.sync.store.getState().rejectedCount, first.profiles.record.getValue()]).toEqual([
+  expect([first.sync.store.getState().rejectedCount, first.profiles.store.getState()]).toEqual([
     1,
     profilesBefore,
   ]);
@@ -162,7 +162,7 @@ test('ignores a replayed record of a deleted profile', async () => {
   await syncDevices(first);
   log.push(oldRecord);
   await syncDevices(first);
-  expect(first.profiles.record.getValue()).toEqual([]);
+  expect(first.profiles.store.getState()).toEqual([]);
 });
 
 test('is pending after 8 s without an answer', async () => {
@@ -228,7 +228,7 @@ test('keeps local data when sync is turned off and the server copy deleted', asy
 });
 
 test('three devices converge after random edits, deletions and outages', async () => {
-  const pickItem = ({ record }, index) => record.getValue()[index % record.getValue().length];
+  const pickItem = ({ store }, index) => store.getState()[index % store.getState().length];
   const failNextCall = (store, method, isApplied) => {
     const original = store[method];
     store[method] = async (input) => {
@@ -269,7 +269,7 @@ test('three devices converge after random edits, deletions and outages', async (
   });
   const getContents = ({ profiles, snippets }) =>
     Object.fromEntries(
-      [...profiles.record.getValue(), ...snippets.record.getValue()].map((item) => [item.id, item]),
+      [...profiles.store.getState(), ...snippets.store.getState()].map((item) => [item.id, item]),
     );
 
   await fc.assert(

@@ -1,15 +1,22 @@
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
+import type { SecretStore } from '../services/storage/SecretStore';
 import { generateSyncCode, parseSyncCode } from '../services/sync/syncCode';
 import { createSyncedCollection, recordDeletions } from '../services/sync/SyncedCollection';
 import { syncUrlSchema } from '../services/sync/syncForm';
 import { PROFILE_POLICY, SNIPPET_POLICY, TRUSTED_HOST_POLICY } from '../services/sync/syncPolicies';
 import { limitSyncDuration, SyncRun } from '../services/sync/SyncRun';
-import { INITIAL_SYNC_STATE, syncStateSchema } from '../services/sync/syncTypes';
+import { INITIAL_SYNC_STATE, syncStateSchema, type SyncState } from '../services/sync/syncTypes';
+import type { PlatformAdapters } from '../types/adapters';
 import { CodedError } from '../types/errors';
-import type { CoreStores } from './coreStores';
-import type { createSnippetStore } from './snippetStore';
+import type { AppSettingsStore } from './appSettingsStore';
+import type { DeviceStore } from './deviceStore';
+import type { NoticeStore } from './noticeStore';
+import type { ProfileStore } from './profileStore';
+import type { SnippetStore } from './snippetStore';
+import type { TrustedHostStore } from './trustedHostStore';
 
 const CODE_SECRET_NAME = 'sync-code';
 // Joins a burst of edits, such as an import, into one sync.
@@ -30,7 +37,17 @@ const INITIAL_STATUS: SyncStatus = {
   oversizedCount: 0,
 };
 
-type SyncContext = CoreStores & { snippets: ReturnType<typeof createSnippetStore> };
+interface Dependencies {
+  adapters: PlatformAdapters;
+  records: RecordRegistry;
+  secrets: SecretStore;
+  settings: AppSettingsStore;
+  device: DeviceStore;
+  notices: NoticeStore;
+  profiles: ProfileStore;
+  snippets: SnippetStore;
+  trustedHosts: TrustedHostStore;
+}
 
 export function createSyncStore({
   adapters,
@@ -42,25 +59,32 @@ export function createSyncStore({
   profiles,
   snippets,
   trustedHosts,
-}: SyncContext) {
+}: Dependencies) {
   const record = records.defineRecord({
     key: 'sync',
     label: 'sync progress',
-    version: 1,
     schema: syncStateSchema,
     defaultValue: INITIAL_SYNC_STATE,
   });
-  const store = createStore<SyncStatus>(() => INITIAL_STATUS);
+  const store = createStore<SyncStatus & Pick<SyncState, 'url' | 'lastSyncedAt'>>(() => ({
+    ...INITIAL_STATUS,
+    url: null,
+    lastSyncedAt: null,
+  }));
   const queue = new PQueue({ concurrency: 1 });
   const collections = [
-    createSyncedCollection(profiles.record, PROFILE_POLICY),
-    createSyncedCollection(snippets.record, SNIPPET_POLICY),
-    createSyncedCollection(trustedHosts.record, TRUSTED_HOST_POLICY),
+    createSyncedCollection(profiles.store, profiles.updateProfiles, PROFILE_POLICY),
+    createSyncedCollection(snippets.store, snippets.updateSnippets, SNIPPET_POLICY),
+    createSyncedCollection(
+      trustedHosts.store,
+      trustedHosts.updateTrustedHosts,
+      TRUSTED_HOST_POLICY,
+    ),
   ];
   let editTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isEnabled = () =>
-    records.store.getState().status === 'ready' && settings.record.getValue().syncEnabled;
+    records.store.getState().status === 'ready' && settings.store.getState().syncEnabled;
   const readSyncCode = () => secrets.readSecret(CODE_SECRET_NAME);
 
   async function openStore() {
@@ -132,13 +156,11 @@ export function createSyncStore({
       editTimer = setTimeout(() => void syncNow(), EDIT_DELAY_MS);
     });
   }
-  profiles.onProfileDeleted(
-    (profileId) => void profiles.deleteProfileSecrets(profileId).catch(notices.showError),
-  );
+  record.store.subscribe(({ url, lastSyncedAt }) => store.setState({ url, lastSyncedAt }));
   records.onReady(() => void syncNow());
-  device.subscribe(({ resumeCount }, previous) => {
+  device.store.subscribe(({ resumeCount }, previous) => {
     if (resumeCount !== previous.resumeCount) void syncNow();
   });
 
-  return { record, store, syncNow, enableSync, disableSync, readSyncCode };
+  return { store, syncNow, enableSync, disableSync, readSyncCode };
 }

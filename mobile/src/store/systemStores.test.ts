@@ -105,7 +105,7 @@ describe('status snapshot', () => {
   async function addReadServer() {
     const { id } = await addProfile(runtime);
     runtime.sessions.openSession(id);
-    const telemetry = runtime.telemetry.getState()[id];
+    const telemetry = runtime.sessions.getServices(id).telemetry;
     const idleGpu = createGpu(1, { util: 0, memUsed: 0, memTotal: 80, processes: [] });
     telemetry.gpus.store.setState({ value: { gpus: [createGpu(0, { util: 90 }), idleGpu] } });
     telemetry.system.store.setState({
@@ -152,7 +152,8 @@ describe('status snapshot', () => {
     const id = await addReadServer();
     await runtime.profiles.deleteProfile(id);
     expect(await listNames()).toEqual([]);
-    expect(await runtime.adapters.storage.getItem('statusReadings')).not.toContain(id);
+    await runtime.records.saveCaches();
+    expect((await runtime.adapters.storage.getAllKeys()).join()).not.toContain(id);
   });
 });
 
@@ -169,7 +170,7 @@ describe('background activity', () => {
   });
 
   it('counts active transfers', () => {
-    const [{ transferQueue }] = Object.values(runtime.files.workspaces.getState());
+    const { transferQueue } = runtime.sessions.listServices()[0].files;
     transferQueue.store.setState({ transfers: [{ status: 'running' }, { status: 'done' }] });
     expect(system.backgroundActivity.text).toBe('1 transfer in progress');
   });
@@ -184,12 +185,12 @@ describe('windows', () => {
   it('ends only the shells of the closed window', async () => {
     const { id } = await addProfile(runtime);
     await connectProfile(runtime, id);
-    const mainShell = runtime.terminals.openPaneGroup(id, 'main').getFocusedPane().shell;
-    runtime.terminals.openPaneGroup(id, 'second');
+    const mainShell = runtime.windows.openPaneGroup(id, 'main').getFocusedPane().shell;
+    runtime.windows.openPaneGroup(id, 'second');
 
     system.windowEvents.emit({ windowId: 'second', type: 'closed' });
 
-    expect(runtime.terminals.scope.getState()[id].store.getState().shells).toEqual([mainShell]);
+    expect(runtime.sessions.getServices(id).terminals.store.getState().shells).toEqual([mainShell]);
   });
 
   it('hides every window from the app switcher while the app lock is on', async () => {

@@ -101,16 +101,16 @@ test('gives the space of a closed pane to its sibling', async () => {
 
 test('ends only the shells of a closed window', async () => {
   fake = await openFakeTerminal();
-  fake.runtime.terminals.openPaneGroup(fake.profileId, 'second');
+  fake.runtime.windows.openPaneGroup(fake.profileId, 'second');
   await flushPromises();
-  fake.runtime.terminals.closeWindow('second');
+  fake.runtime.sessions.listServices()[0].terminals.closeGroup('second');
   await flushPromises();
   expect(fake.getShellChannels().map(({ isClosed }) => isClosed)).toEqual([false, true]);
 });
 
 test('reports a missing tmux', async () => {
   fake = await openFakeTerminal();
-  const { tmux } = fake.runtime.terminals.scope.getState()[fake.profileId];
+  const { tmux } = fake.runtime.sessions.getServices(fake.profileId).terminals;
   await expect(tmux.runAction(fake.pane, 'newWindow')).rejects.toMatchObject({
     code: 'toolNotFound',
   });

@@ -11,11 +11,12 @@ import {
   type TrustedHost,
 } from '../types/trustedHost';
 
-export function createTrustedHostStore(records: RecordRegistry) {
+export type TrustedHostStore = ReturnType<typeof createTrustedHostStore>;
+
+export function createTrustedHostStore({ records }: { records: RecordRegistry }) {
   const record = records.defineRecord<TrustedHost[]>({
     key: 'trustedHosts',
     label: 'trusted hosts',
-    version: 1,
     schema: z.array(trustedHostSchema),
     defaultValue: [],
   });
@@ -45,5 +46,11 @@ export function createTrustedHostStore(records: RecordRegistry) {
     );
   }
 
-  return { record, findTrustedHost, trustHostKey, removeTrustedHost };
+  return {
+    store: record.store,
+    updateTrustedHosts: record.updateValue,
+    findTrustedHost,
+    trustHostKey,
+    removeTrustedHost,
+  };
 }

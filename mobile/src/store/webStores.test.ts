@@ -169,7 +169,7 @@ describe('local ports', () => {
 
   test('closes the listener of an unpinned service', async () => {
     await connectPinned();
-    await runtime.web.setPortPinned(session.profileId, 8888, false);
+    await runtime.profiles.setPortPinned(session.profileId, 8888, false);
     await flushEvents();
     expect(getLocalPorts()).toEqual([]);
   });
@@ -226,7 +226,7 @@ describe('local ports', () => {
     await runtime.forwards.saveForward({ id, profileId, kind: 'socks', bindPort: 1080 });
     await runtime.profiles.deleteProfile(profileId);
     await flushEvents();
-    expect([runtime.forwards.record.getValue(), getLocalPorts()]).toEqual([[], []]);
+    expect([runtime.forwards.store.getState(), getLocalPorts()]).toEqual([{}, []]);
   });
 });
 
@@ -238,7 +238,7 @@ test('retries a remote forward until the server releases its port', async () => 
   const id = crypto.randomUUID();
   const target = { targetHost: 'localhost', targetPort: 80 };
   await runtime.forwards.saveForward({ id, profileId, kind: 'remote', bindPort: 9000, ...target });
-  const tunnel = runtime.forwards.scope.getState()[profileId].store.getState()[id];
+  const tunnel = runtime.sessions.getServices(profileId).forwards.store.getState()[id];
   await flushEvents();
   const firstErrorCode = tunnel.store.getState().error.code;
   await jest.advanceTimersByTimeAsync(16_000);

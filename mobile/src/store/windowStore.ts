@@ -1,13 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import {
   DEFAULT_WORKSPACE_LAYOUT,
   workspaceLayoutSchema,
   type WorkspaceLayout,
 } from '../services/workspace/workspaceLayout';
+import type { PlatformAdapters } from '../types/adapters';
 import type { ServerTool } from '../types/navigation';
-import type { FeatureContext } from './coreStores';
-import type { createTerminalStores } from './terminalStores';
+import type { AppSettingsStore } from './appSettingsStore';
+import type { NoticeStore } from './noticeStore';
+import type { SessionStore } from './sessionStore';
 
 export interface WindowState {
   /** The server that the window shows. */
@@ -31,19 +34,26 @@ interface WindowListState {
   hasExternalDisplay: boolean;
 }
 
-export type WindowStores = ReturnType<typeof createWindowStores>;
+interface Dependencies {
+  adapters: PlatformAdapters;
+  records: RecordRegistry;
+  settings: AppSettingsStore;
+  sessions: SessionStore;
+  notices: NoticeStore;
+}
 
-export function createWindowStores({
+export type WindowStore = ReturnType<typeof createWindowStore>;
+
+export function createWindowStore({
   adapters: { windowManager },
   records,
   settings,
   notices,
-  terminals,
-}: FeatureContext & ReturnType<typeof createTerminalStores>) {
+  sessions,
+}: Dependencies) {
   const savedLayout = records.defineRecord<WorkspaceLayout>({
     key: 'workspaceLayout',
     label: 'workspace layout',
-    version: 1,
     schema: workspaceLayoutSchema,
     defaultValue: DEFAULT_WORKSPACE_LAYOUT,
   });
@@ -56,7 +66,7 @@ export function createWindowStores({
   let newWindowRequest: ServerRequest | null = null;
 
   /** Call after the records have loaded. The state outlives rotation and a change of server. */
-  function getWindowStore(windowId: string): StoreApi<WindowState> {
+  function getWindowStateStore(windowId: string): StoreApi<WindowState> {
     const windowStore =
       windowStores.get(windowId) ??
       createStore<WindowState>(() => ({
@@ -71,7 +81,7 @@ export function createWindowStores({
 
   /** The next window, and the next launch, start with the saved layout. */
   function saveLayout(windowId: string): void {
-    const { layout } = getWindowStore(windowId).getState();
+    const { layout } = getWindowStateStore(windowId).getState();
     savedLayout.updateValue(() => layout).catch(notices.showError);
   }
 
@@ -104,14 +114,27 @@ export function createWindowStores({
     });
   }
 
+  /** The controller of a window's panes. Undefined while the profile has no open session. */
+  function openPaneGroup(profileId: string, windowId: string) {
+    return sessions.getServices(profileId)?.terminals.openGroup(windowId);
+  }
+
   windowManager.onWindowEvent(({ windowId, type }) => {
     if (type === 'focused') return activateWindow(windowId);
-    terminals.closeWindow(windowId);
+    for (const { terminals } of sessions.listServices()) terminals.closeGroup(windowId);
     windowStores.delete(windowId);
   });
-  settings.record.store.subscribe(({ value }, previous) => {
-    if (value.appLock !== previous.value.appLock) windowManager.setWindowPrivacy(value.appLock);
+  settings.store.subscribe(({ appLock }, previous) => {
+    if (appLock !== previous.appLock) windowManager.setWindowPrivacy(appLock);
   });
 
-  return { store, getWindowStore, saveLayout, activateWindow, mountWindow, openWindow };
+  return {
+    store,
+    getWindowStateStore,
+    saveLayout,
+    activateWindow,
+    mountWindow,
+    openWindow,
+    openPaneGroup,
+  };
 }

@@ -10,14 +10,16 @@ import type { SyncAdapters } from './sync';
 import type { SystemAdapters } from './systemAdapters';
 import type { ForwardAdapters } from './forwardAdapters';
 
-export interface KeyValueStorage {
+/** Keys may contain only letters, digits, `.`, `-` and `_`. */
+export interface Keychain {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
 
-/** Keys may contain only letters, digits, `.`, `-` and `_`. */
-export type Keychain = KeyValueStorage;
+export interface KeyValueStorage extends Keychain {
+  getAllKeys(): Promise<readonly string[]>;
+}
 
 export interface DeviceEvents {
   /** Reports each change of connectivity or of network interface. */

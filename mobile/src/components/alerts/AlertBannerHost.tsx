@@ -2,12 +2,11 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useProfile } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useAlertStore, useProfile } from '../../hooks/useStores';
 import {
   describeEvent,
   METRIC_DEFINITIONS,
@@ -29,7 +28,7 @@ function AlertBanner({ event }: { event: AlertEvent }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const { alerts, notices } = useRuntime();
+  const { alerts, notices, alertRules } = useRuntime();
   const { id, profileId, ruleMetric } = event;
   const { alertTitle, label } = METRIC_DEFINITIONS[ruleMetric];
   const description = joinLabels(useProfile(profileId)?.name, describeEvent(event));
@@ -43,7 +42,7 @@ function AlertBanner({ event }: { event: AlertEvent }) {
   }, [alerts, id, announcement]);
 
   async function muteRule() {
-    await alerts.updateRule(profileId, ruleMetric, { isMuted: true });
+    await alertRules.updateRule(profileId, ruleMetric, { isMuted: true });
     alerts.dismissBanner(id);
     notices.showNotice({
       text: `${label} is muted on this server. Its alerts still enter the history.`,
@@ -92,7 +91,7 @@ function AlertBanner({ event }: { event: AlertEvent }) {
 
 /** Shows new alerts one at a time, over any screen. */
 export function AlertBannerHost() {
-  const event = useStore(useRuntime().alerts.banners, ({ events }) => events[0]);
+  const event = useAlertStore(({ banners }) => banners[0]);
   if (!event) return null;
   return (
     <Portal>

@@ -14,7 +14,7 @@ import { SwitchRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 
 export function AlertRuleSheet({ rule, onDismiss }: { rule: AlertRule; onDismiss(): void }) {
-  const { alerts } = useRuntime();
+  const { alertRules } = useRuntime();
   const definition = METRIC_DEFINITIONS[rule.metric];
   const [enabled, setEnabled] = useState(rule.enabled);
   const [isMuted, setIsMuted] = useState(rule.isMuted);
@@ -29,7 +29,7 @@ export function AlertRuleSheet({ rule, onDismiss }: { rule: AlertRule; onDismiss
       form={form}
       onDismiss={onDismiss}
       onSave={(fields) =>
-        alerts.updateRule(rule.profileId, rule.metric, { ...fields, enabled, isMuted })
+        alertRules.updateRule(rule.profileId, rule.metric, { ...fields, enabled, isMuted })
       }
     >
       <ListSection>

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { WindowWidthContext } from '../../hooks/useBreakpoint';
-import { useSetting } from '../../hooks/useRecord';
+import { useSetting } from '../../hooks/useStores';
 import { THEMES } from '../../theme/themes';
 import { ThemeContext } from '../../theme/useTheme';
 

@@ -1,17 +1,14 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
-import { useStore } from 'zustand';
 
-import { useSetting } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSessionStore, useSetting } from '../../hooks/useStores';
 
 /** Keeps the screen on as the keep-awake setting asks. */
 export function KeepAwakeHost() {
   const tag = useId();
   const mode = useSetting('keepAwake');
-  const hasConnection = useStore(
-    useRuntime().sessions.connectedProfileIds,
-    (ids) => ids.length > 0,
+  const hasConnection = useSessionStore(
+    ({ connectedProfileIds }) => connectedProfileIds.length > 0,
   );
   const isAwake = mode === 'always' || (mode === 'connected' && hasConnection);
 

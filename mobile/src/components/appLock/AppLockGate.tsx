@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useStore } from 'zustand';
 
 import { useIsContentHidden } from '../../hooks/useIsContentHidden';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAppLockStore } from '../../hooks/useStores';
 import { useIsActiveWindow } from '../../hooks/useWindowState';
 import { KeyDerivationHost } from '../keys/KeyDerivationHost';
 import { AppLockScreen } from './AppLockScreen';
@@ -14,7 +13,7 @@ import { AppLockScreen } from './AppLockScreen';
  * them, so terminals and typed text survive.
  */
 export function AppLockGate({ children }: { children: ReactNode }) {
-  const isLocked = useStore(useRuntime().appLock.store, (state) => state.isLocked);
+  const isLocked = useAppLockStore((state) => state.isLocked);
   const isHidden = useIsContentHidden();
   const isActiveWindow = useIsActiveWindow();
   const [hasUnlocked, setHasUnlocked] = useState(!isLocked);

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { useStore } from 'zustand';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useBiometricLabel } from '../../hooks/useBiometricLabel';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useAppLockStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -15,7 +15,7 @@ import { StateView } from '../ui/StateView';
 /** Not a route: `AppLockGate` lays it over the navigator. */
 export function AppLockScreen() {
   const { appLock } = useRuntime();
-  const isPromptPending = useStore(appLock.store, (state) => state.isPromptPending);
+  const isPromptPending = useAppLockStore((state) => state.isPromptPending);
   const biometricLabel = useBiometricLabel();
   const [errorText, setErrorText] = useState<string>();
   const unlockApp = useCallback(

@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useWindowWidth } from '../../hooks/useBreakpoint';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useScoped } from '../../hooks/useSession';
+import { useSessionServices } from '../../hooks/useSession';
 import { useWindowId } from '../../hooks/useWindowId';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import type { ServerTerminals } from '../../services/terminal/ServerTerminals';
@@ -37,6 +36,6 @@ function WindowPane({ server }: { server: ServerTerminals }) {
 
 /** Shows the focused pane of the active window, at the display's size. */
 export function DisplayTerminal({ profileId }: { profileId: string }) {
-  const server = useScoped(useRuntime().terminals.scope, profileId);
+  const server = useSessionServices(profileId)?.terminals;
   return server ? <WindowPane server={server} /> : null;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useProfile } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useProfile } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { useFileConflictStore } from '../../hooks/useStores';
 import { formatDate } from '../../services/formatDates';
 import { formatBytes } from '../../services/formatValues';
 import { getConflictKind } from '../../services/transfers/ConflictResolver';
@@ -83,7 +82,7 @@ function ConflictDialog({
 
 /** At the root, because a transfer can meet a conflict while another screen is open. */
 export function ConflictHost() {
-  const request = useStore(useRuntime().files.conflicts.store, ({ prompts }) => prompts[0]);
+  const request = useFileConflictStore(({ prompts }) => prompts[0]);
   return request ? (
     <ConflictDialog key={request.id} conflict={request.conflict} respond={request.respond} />
   ) : null;

@@ -5,8 +5,7 @@ import { useStore } from 'zustand';
 
 import type { FileActions } from '../../hooks/useFileActions';
 import type { DropTarget, PanelHitTester } from '../../hooks/useFileDrag';
-import { useRecord } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useFileSettingsStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
 import { filterEntries, type FilePanel } from '../../services/files/FilePanel';
 import { applyOpacity } from '../../theme/tokens';
@@ -43,7 +42,7 @@ export function FilePanelView({
   const styles = useStyles();
   const { colors } = useTheme();
   const { path, entries, status, error, selectedNames, filter } = useStore(panel.store);
-  const { isHiddenShown, sortOrder } = useRecord(useRuntime().files.settings);
+  const { isHiddenShown, sortOrder } = useFileSettingsStore();
   const visibleEntries = useMemo(
     () => filterEntries(entries, filter, isHiddenShown),
     [entries, filter, isHiddenShown],

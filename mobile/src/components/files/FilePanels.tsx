@@ -4,9 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getOppositeSide, type FileActions } from '../../hooks/useFileActions';
 import { useFileDrag, type PanelHitTester } from '../../hooks/useFileDrag';
-import { useRecord } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
-import type { FileWorkspace } from '../../store/fileStores';
+import { useFileSettingsStore } from '../../hooks/useStores';
+import type { FileWorkspace } from '../../store/session/createFileWorkspace';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { FileSide } from '../../types/files';
 import { DragPreview } from './DragPreview';
@@ -22,7 +21,7 @@ interface FilePanelsProps {
 
 export function FilePanels({ workspace, actions, isConnected }: FilePanelsProps) {
   const styles = useStyles();
-  const settings = useRecord(useRuntime().files.settings);
+  const settings = useFileSettingsStore();
   const [canStack, setCanStack] = useState(true);
   const isSideBySide = !canStack || settings.isSideBySide;
   const remoteRef = useRef<PanelHitTester>(null);

@@ -1,5 +1,5 @@
-import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useFileSettingsStore } from '../../hooks/useStores';
 import { SORT_FIELDS } from '../../services/files/sortEntries';
 import { space } from '../../theme/tokens';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -29,11 +29,11 @@ export function PanelOptionsSheet({
   canStack,
   onDismiss,
 }: PanelOptionsSheetProps) {
-  const { files, notices } = useRuntime();
-  const settings = useRecord(files.settings);
+  const { notices, fileSettings } = useRuntime();
+  const settings = useFileSettingsStore();
   const { sortOrder } = settings;
   const updateSettings = (changes: Partial<typeof settings>) =>
-    files.settings.updateValue((value) => ({ ...value, ...changes })).catch(notices.showError);
+    fileSettings.updateSettings(changes).catch(notices.showError);
 
   return (
     <BottomSheet title={title} subtitle={path} dismissLabel="Done" onDismiss={onDismiss}>

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { useFreeGpuStore } from '../../hooks/useStores';
 import { formatCount } from '../../services/formatValues';
 import type { GpuFilter } from '../../services/freeGpus/listFreeGpus';
 import { space } from '../../theme/tokens';
@@ -18,7 +17,7 @@ const MEMORY_OPTIONS = [0, 16, 24, 40, 80].map((gigabytes) => ({
 }));
 
 function ScanProgress() {
-  const { isRunning, finishedCount, totalCount } = useStore(useRuntime().freeGpus.scan);
+  const { isRunning, finishedCount, totalCount } = useFreeGpuStore();
   if (!isRunning) return null;
   return (
     <Column gap="xs" role="status">

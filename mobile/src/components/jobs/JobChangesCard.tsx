@@ -3,8 +3,7 @@ import { useStore } from 'zustand';
 
 import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/useGpuServers';
 import { useNow } from '../../hooks/useNow';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useScoped } from '../../hooks/useSession';
+import { useSessionServices } from '../../hooks/useSession';
 import { useReading, useTelemetry } from '../../hooks/useTelemetry';
 import { formatAge, formatDuration } from '../../services/formatValues';
 import { joinLabels } from '../../services/telemetry/formatReadings';
@@ -110,7 +109,7 @@ function TrackerCard({ profileId, tracker }: { profileId: string; tracker: JobTr
 
 /** Renders nothing while there is no news. */
 export function JobChangesCard({ profileId }: { profileId: string }) {
-  const tracker = useScoped(useRuntime().jobTrackers, profileId);
+  const tracker = useSessionServices(profileId)?.jobs;
   return tracker ? <TrackerCard profileId={profileId} tracker={tracker} /> : null;
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useOpenServer } from '../../hooks/useAppNavigation';
-import { useProfiles } from '../../hooks/useRecord';
+import { useProfileStore } from '../../hooks/useStores';
 import { filterProfiles } from '../../services/profiles/filterProfiles';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import { radius } from '../../theme/tokens';
@@ -21,7 +21,7 @@ export function ServerSwitcherSheet({ onDismiss }: { onDismiss(): void }) {
   const styles = useStyles();
   const openServer = useOpenServer();
   const [query, setQuery] = useState('');
-  const matches = filterProfiles(useProfiles(), query).slice(0, MAX_MATCH_COUNT);
+  const matches = filterProfiles(useProfileStore(), query).slice(0, MAX_MATCH_COUNT);
 
   function chooseServer(profileId: string) {
     onDismiss();

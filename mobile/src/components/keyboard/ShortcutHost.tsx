@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShortcutActions } from '../../hooks/useShortcutActions';
 import { useWindowId } from '../../hooks/useWindowId';
-import { useWindowState, useWindowStore } from '../../hooks/useWindowState';
+import { useWindowState, useWindowStateStore } from '../../hooks/useWindowState';
 import type { ShortcutId } from '../../services/keyboard/shortcutTable';
 import { ServerSwitcherSheet } from './ServerSwitcherSheet';
 import { ShortcutHelpSheet } from './ShortcutHelpSheet';
@@ -12,7 +12,7 @@ import { ShortcutHelpSheet } from './ShortcutHelpSheet';
 export function ShortcutHost() {
   const { keyboard } = useRuntime();
   const windowId = useWindowId();
-  const windowStore = useWindowStore();
+  const windowStore = useWindowStateStore();
   const sheet = useWindowState((state) => state.sheet);
   const actions = useShortcutActions();
   const runShortcut = useEffectEvent((shortcutId: ShortcutId) => actions[shortcutId]());

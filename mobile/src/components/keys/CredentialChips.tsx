@@ -1,7 +1,6 @@
 import { useIsKeyMissing, useIsPasswordMissing } from '../../hooks/useCredentialStatus';
-import { useRecord } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionState } from '../../hooks/useSession';
+import { useKeyStore } from '../../hooks/useStores';
 import type { ServerProfile } from '../../types/profile';
 import { Chip } from '../ui/Chip';
 
@@ -12,7 +11,7 @@ interface CredentialChipProps {
 }
 
 function KeyChip({ profile, showsSavedCredential }: CredentialChipProps) {
-  const key = useRecord(useRuntime().keys.record).find(({ id }) => id === profile.keyId);
+  const key = useKeyStore().find(({ id }) => id === profile.keyId);
   if (useIsKeyMissing(profile.keyId) || !key)
     return <Chip icon="key" tone="warning" label="Key needed" />;
   return showsSavedCredential && <Chip icon="key" label={key.name} />;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useIsKeyMissing } from '../../hooks/useCredentialStatus';
-import { useProfiles } from '../../hooks/useRecord';
+import { useProfileStore } from '../../hooks/useStores';
 import { formatCount } from '../../services/formatValues';
 import { formatKeyType } from '../../services/keys/describeKey';
 import { findProfilesUsingKey } from '../../services/keys/keyUsage';
@@ -18,7 +18,7 @@ import { Touchable } from '../ui/Touchable';
 export function KeyCard({ sshKey, onPress }: { sshKey: SshKey; onPress(): void }) {
   const styles = useStyles();
   const isMissing = useIsKeyMissing(sshKey.id);
-  const serverNames = findProfilesUsingKey(useProfiles(), sshKey.id).map(({ name }) => name);
+  const serverNames = findProfilesUsingKey(useProfileStore(), sshKey.id).map(({ name }) => name);
   const usage =
     serverNames.length > 2 ? formatCount(serverNames.length, 'server') : serverNames.join(', ');
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { useRecord } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useKeyStore } from '../../hooks/useStores';
 import { formatKeyType } from '../../services/keys/describeKey';
 import type { SshKey } from '../../types/sshKey';
 import { MenuSheet } from '../ui/MenuSheet';
@@ -16,7 +15,7 @@ interface KeyChoiceSheetProps {
 
 /** Selects an existing key, or continues in the sheet that creates or imports one. */
 export function KeyChoiceSheet({ selectedKeyId, onSelect, onDismiss }: KeyChoiceSheetProps) {
-  const keys = useRecord(useRuntime().keys.record);
+  const keys = useKeyStore();
   const [step, setStep] = useState<'choose' | 'create' | 'import'>('choose');
 
   if (step === 'create') return <CreateKeySheet onAdded={onSelect} onDismiss={onDismiss} />;

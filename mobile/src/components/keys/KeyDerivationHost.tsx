@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { KEY_DERIVATION_PAGE_HTML } from '../../generated/keyDerivationPage';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useKeyDerivationStore } from '../../hooks/useStores';
 import type { KeyDerivationJob } from '../../services/keys/KeyDerivationQueue';
 import { useTheme } from '../../theme/useTheme';
 import type { HtmlViewHandle } from '../../types/htmlView';
@@ -49,7 +49,7 @@ function KeyDerivationDialog({ job }: { job: KeyDerivationJob }) {
 
 /** Runs each queued bcrypt_pbkdf in a WebView, which is discarded along with the passphrase. */
 export function KeyDerivationHost() {
-  const job = useStore(useRuntime().keys.derivations.store, ({ jobs }) => jobs[0]);
+  const job = useKeyDerivationStore(({ jobs }) => jobs[0]);
   return job ? <KeyDerivationDialog key={job.id} job={job} /> : null;
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKeyInstallation } from '../../hooks/useKeyInstallation';
-import { useProfiles } from '../../hooks/useRecord';
+import { useProfileStore } from '../../hooks/useStores';
 import { findProfilesUsingKey } from '../../services/keys/keyUsage';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import type { SshKey } from '../../types/sshKey';
@@ -15,7 +15,7 @@ import { InstallationStatus } from './InstallationStatus';
 /** The servers that use a key, and its installation on another. */
 export function KeyServers({ sshKey, canInstall }: { sshKey: SshKey; canInstall: boolean }) {
   const navigation = useAppNavigation();
-  const profiles = useProfiles();
+  const profiles = useProfileStore();
   const usingProfiles = findProfilesUsingKey(profiles, sshKey.id);
   const { installation, startInstallation, dismissInstallation } = useKeyInstallation(sshKey);
   const [isChoosingServer, setIsChoosingServer] = useState(false);

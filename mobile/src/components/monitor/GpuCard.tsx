@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useRecord } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAlertRuleStore } from '../../hooks/useStores';
 import { findRule } from '../../services/alerts/alertRules';
 import {
   formatMemoryUsage,
@@ -65,7 +64,7 @@ interface GpuCardProps {
 
 export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCardProps) {
   const styles = useStyles();
-  const { threshold } = findRule(useRecord(useRuntime().alerts.rules), profileId, 'gpuTemp');
+  const { threshold } = findRule(useAlertRuleStore()[profileId] ?? [], profileId, 'gpuTemp');
   const title = `GPU ${gpu.index}`;
   if (gpu.fault !== null) {
     return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useProfiles } from '../../hooks/useRecord';
+import { useProfileStore } from '../../hooks/useStores';
 import { findJumpChain } from '../../services/profiles/findJumpChain';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import { findJumpHostError, type ProfileFormInput } from '../../services/profiles/profileForm';
@@ -12,7 +12,7 @@ import { PickerField } from './PickerField';
 
 export function JumpHostField({ profileId }: { profileId: string | undefined }) {
   const { field } = useController<ProfileFormInput, 'jumpHostId'>({ name: 'jumpHostId' });
-  const profiles = useProfiles();
+  const profiles = useProfileStore();
   const [isChoosing, setIsChoosing] = useState(false);
   const jumpHost = profiles.find(({ id }) => id === field.value);
   const error = findJumpHostError(profileId, field.value, profiles);

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useIsKeyMissing } from '../../hooks/useCredentialStatus';
-import { useRecord } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useKeyStore } from '../../hooks/useStores';
 import { formatKeyType } from '../../services/keys/describeKey';
 import type { ProfileFormInput } from '../../services/profiles/profileForm';
 import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
@@ -13,7 +12,7 @@ import { PickerField } from './PickerField';
 
 export function KeyPicker() {
   const { field, fieldState } = useController<ProfileFormInput, 'keyId'>({ name: 'keyId' });
-  const keys = useRecord(useRuntime().keys.record);
+  const keys = useKeyStore();
   const selectedKey = keys.find(({ id }) => id === field.value);
   const isMissing = useIsKeyMissing(field.value);
   const [isChoosing, setIsChoosing] = useState(false);

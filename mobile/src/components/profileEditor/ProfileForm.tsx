@@ -12,6 +12,7 @@ import {
   type ProfileFormOutput,
 } from '../../services/profiles/profileForm';
 import { findProfilesLosingPassword } from '../../services/profiles/savedPasswords';
+import { upsertById } from '../../services/storage/records';
 import { DEFAULT_PROFILE_FIELDS, type ServerProfile } from '../../types/profile';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
@@ -39,7 +40,7 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
 
   async function confirmPasswordLoss(editedProfile: ServerProfile, isOwnPasswordReplaced: boolean) {
     const names = (
-      await findProfilesLosingPassword(passwords, editedProfile, profiles.record.getValue())
+      await findProfilesLosingPassword(passwords, editedProfile, profiles.store.getState())
     )
       .filter(({ id }) => !(isOwnPasswordReplaced && id === editedProfile.id))
       .map(({ name }) => name);
@@ -54,8 +55,9 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
 
   /** A session's panes and transfers must not resume on a different host, port, user or route. */
   function findProfilesToDisconnect(editedProfile: ServerProfile): ServerProfile[] {
-    return findReroutedProfiles(editedProfile, profiles.record.getValue()).filter(
-      ({ id }) => sessions.store.getState()[id]?.store.getState().hasConnected,
+    const savedProfiles = profiles.store.getState();
+    return findReroutedProfiles(savedProfiles, upsertById(savedProfiles, editedProfile)).filter(
+      ({ id }) => sessions.getServices(id)?.session.store.getState().hasConnected,
     );
   }
 
@@ -78,7 +80,7 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
     const jumpHostError = findJumpHostError(
       profile?.id,
       fields.jumpHostId,
-      profiles.record.getValue(),
+      profiles.store.getState(),
     );
     if (jumpHostError) return notices.showNotice({ text: jumpHostError, tone: 'error' });
     const isPasswordReplaced = password !== '' || isPasswordRemoved;
@@ -86,8 +88,10 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
       return;
     const disconnectedProfiles = profile ? findProfilesToDisconnect({ ...profile, ...fields }) : [];
     if (!(await confirmDisconnect(disconnectedProfiles))) return;
-    if (profile && isPasswordRemoved) await passwords.deletePassword(profile.id);
-    const savedProfile = await profiles.saveProfile(fields, { profileId: profile?.id, password });
+    const savedProfile = await profiles.saveProfile(fields, {
+      profileId: profile?.id,
+      password: isPasswordRemoved && password === '' ? null : password,
+    });
     leaveScreen();
     for (const { id } of disconnectedProfiles) sessions.closeSession(id);
     openNextScreen?.(savedProfile.id);

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useNoticeStore } from '../../hooks/useStores';
 import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -24,7 +24,7 @@ export function NoticeHost() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { notices } = useRuntime();
-  const notice = useStore(notices.store, (state) => state.notice);
+  const notice = useNoticeStore((state) => state.notice);
 
   useEffect(() => {
     if (!notice) return;

@@ -1,12 +1,10 @@
-import { useStore } from 'zustand';
-
-import { useRuntime } from '../../hooks/useRuntime';
+import { usePromptStore } from '../../hooks/useStores';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { HostKeyDialog } from './HostKeyDialog';
 import { InputDialog } from './InputDialog';
 
 export function PromptHost() {
-  const prompt = useStore(useRuntime().prompts.store, ({ prompts }) => prompts[0]);
+  const prompt = usePromptStore(({ prompts }) => prompts[0]);
   switch (prompt?.kind) {
     case 'confirmation':
       return (

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKeyInstallation } from '../../hooks/useKeyInstallation';
 import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
-import { useProfile, useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useKeyStore, useProfile } from '../../hooks/useStores';
 import type { ConnectionError } from '../../services/sessions/openConnection';
 import type { ServerProfile } from '../../types/profile';
 import type { SshKey } from '../../types/sshKey';
@@ -84,9 +84,9 @@ interface ConnectionActionsProps {
 /** The next steps for a session that is not connected. They act on the hop that failed. */
 export function ConnectionActions({ profile, error }: ConnectionActionsProps) {
   const navigation = useAppNavigation();
-  const { sessions, keys } = useRuntime();
+  const { sessions } = useRuntime();
   const hop = useProfile(error?.hop.id) ?? profile;
-  const hopKey = useRecord(keys.record).find(({ id }) => id === hop.keyId);
+  const hopKey = useKeyStore().find(({ id }) => id === hop.keyId);
   const rejectedKey = error?.code === 'keyRejected' ? hopKey : undefined;
   const needsKey = error?.code === 'keyMissing' || error?.code === 'passwordNotAccepted';
   const connectSession = () => void sessions.openSession(profile.id).connect();

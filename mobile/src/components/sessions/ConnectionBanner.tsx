@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { useScoped, useSessionState } from '../../hooks/useSession';
+import { useSessionServices, useSessionState } from '../../hooks/useSession';
 import { describeError } from '../../services/describeError';
 import { isConnectionStep } from '../../services/sessions/ServerSession';
 import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
@@ -20,7 +19,7 @@ const RECONNECTED_DURATION_MS = 2000;
 /** Reports the loss and return of a session that has been connected. */
 export function ConnectionBanner({ profileId }: { profileId: string }) {
   const { colors } = useTheme();
-  const session = useScoped(useRuntime().sessions.store, profileId);
+  const session = useSessionServices(profileId)?.session;
   const status = useSessionState(profileId, (state) => state.status);
   const error = useSessionState(profileId, (state) => state.error);
   const banner = useSessionState(profileId, (state) => state.banner);

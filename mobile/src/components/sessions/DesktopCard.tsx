@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { useOpenDesktopPage } from '../../hooks/useOpenDesktopPage';
-import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useAppSettingsStore } from '../../hooks/useStores';
 import { isDesktopCardShown } from '../../services/isDesktopCardShown';
 import { space } from '../../theme/tokens';
 import type { AppSettings } from '../../types/settings';
@@ -17,7 +17,7 @@ const HOUR_MS = 3_600_000;
 export function DesktopCard() {
   const { settings, notices } = useRuntime();
   const openDesktopPage = useOpenDesktopPage();
-  const isShown = isDesktopCardShown(useRecord(settings.record), useNow(HOUR_MS));
+  const isShown = isDesktopCardShown(useAppSettingsStore(), useNow(HOUR_MS));
   const hideCard = (desktopCard: AppSettings['desktopCard']) =>
     settings
       .updateSettings({ desktopCard, desktopCardHiddenAt: Date.now() })

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useProfile } from '../../hooks/useRecord';
 import { useSessionState } from '../../hooks/useSession';
+import { useProfile } from '../../hooks/useStores';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
-import { useProfile, useProfiles } from '../../hooks/useRecord';
+import { useProfile, useProfileStore } from '../../hooks/useStores';
 import { filterProfiles } from '../../services/profiles/filterProfiles';
 import { space } from '../../theme/tokens';
 import { FreeGpuSummary } from '../freeGpus/FreeGpuSummary';
@@ -32,7 +32,7 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
   const { bottom } = useSafeAreaInsets();
-  const profiles = useProfiles();
+  const profiles = useProfileStore();
   const [query, setQuery] = useState('');
   const [menuProfileId, setMenuProfileId] = useState<string | null>(null);
   const menuProfile = useProfile(menuProfileId);

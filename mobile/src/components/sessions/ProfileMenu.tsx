@@ -2,7 +2,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisconnect } from '../../hooks/useDisconnect';
 import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useScoped } from '../../hooks/useSession';
+import { useSessionServices } from '../../hooks/useSession';
 import { findDependants } from '../../services/profiles/findJumpChain';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import type { ServerProfile } from '../../types/profile';
@@ -17,10 +17,10 @@ interface ProfileMenuProps {
 
 export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenuProps) {
   const navigation = useAppNavigation();
-  const { profiles, sessions, prompts, notices } = useRuntime();
+  const { profiles, prompts, notices } = useRuntime();
   const authorizeProfile = useProfileAuthorization();
   const disconnect = useDisconnect();
-  const hasSession = useScoped(sessions.store, profile.id) !== undefined;
+  const hasSession = useSessionServices(profile.id)?.session !== undefined;
 
   async function duplicateProfile() {
     if (!(await authorizeProfile(profile))) return;
@@ -29,7 +29,7 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
   }
 
   async function deleteProfile() {
-    const dependantNames = findDependants(profile.id, profiles.record.getValue()).map(
+    const dependantNames = findDependants(profile.id, profiles.store.getState()).map(
       ({ name }) => name,
     );
     const dependantWarning =

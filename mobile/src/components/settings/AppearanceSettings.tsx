@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSetFontSize } from '../../hooks/useSetFontSize';
+import { useAppSettingsStore } from '../../hooks/useStores';
 import { TYPEFACE_NAMES } from '../../services/terminal/typefaces';
 import { space } from '../../theme/tokens';
 import {
@@ -36,8 +37,9 @@ function showSampleOutput(page: PageHandle | null): void {
 }
 
 export function AppearanceSettings() {
-  const { settings, terminals, notices } = useRuntime();
-  const { theme, typeface, fontSize } = useRecord(settings.record);
+  const { settings, notices } = useRuntime();
+  const setFontSize = useSetFontSize();
+  const { theme, typeface, fontSize } = useAppSettingsStore();
   const updateSettings = (changes: Partial<AppSettings>) =>
     void settings.updateSettings(changes).catch(notices.showError);
 
@@ -63,7 +65,7 @@ export function AppearanceSettings() {
               icon="minus"
               label="Smaller text"
               isDisabled={fontSize <= MIN_FONT_SIZE}
-              onPress={() => terminals.setFontSize(fontSize - 1)}
+              onPress={() => setFontSize(fontSize - 1)}
             />
             <AppText isMonospace aria-live="polite">
               {fontSize} pt
@@ -72,7 +74,7 @@ export function AppearanceSettings() {
               icon="plus"
               label="Larger text"
               isDisabled={fontSize >= MAX_FONT_SIZE}
-              onPress={() => terminals.setFontSize(fontSize + 1)}
+              onPress={() => setFontSize(fontSize + 1)}
             />
           </Row>
         }

@@ -1,8 +1,6 @@
-import { useStore } from 'zustand';
-
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSetting } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSetting, useSyncStore } from '../../hooks/useStores';
 import { SYNC_PHASE_APPEARANCE } from '../sync/SyncDetails';
 import { ListRow } from '../ui/ListRow';
 import { ListSection, Section } from '../ui/ListSection';
@@ -33,9 +31,9 @@ export function KeepAwakeSettings() {
 
 export function GeneralSettings() {
   const navigation = useAppNavigation();
-  const { sync, adapters } = useRuntime();
+  const { adapters } = useRuntime();
   const isSyncEnabled = useSetting('syncEnabled');
-  const phase = useStore(sync.store, (state) => state.phase);
+  const phase = useSyncStore((state) => state.phase);
   return (
     <ListSection title="General">
       <ListRow

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { useSetting } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useWindowStore } from '../../hooks/useWindowState';
+import { useSetting } from '../../hooks/useStores';
+import { useWindowStateStore } from '../../hooks/useWindowState';
 import type { AppSettings } from '../../types/settings';
 import { ListRow, SwitchRow } from '../ui/ListRow';
 import { ListSection, Section } from '../ui/ListSection';
@@ -22,7 +22,7 @@ const DISPLAY_MODE_DESCRIPTIONS = {
 
 export function LargeScreenSettings() {
   const { settings, notices } = useRuntime();
-  const windowStore = useWindowStore();
+  const windowStore = useWindowStateStore();
   const displayMode = useSetting('externalDisplayMode');
   const isOptionMeta = useSetting('optionAsMeta');
   const saveSettings = (changes: Partial<AppSettings>) =>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBiometricLabel } from '../../hooks/useBiometricLabel';
-import { useRecord, useSetting } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useKeyStore, useSetting, useTrustedHostStore } from '../../hooks/useStores';
 import { formatDuration } from '../../services/formatValues';
 import type { AppSettings } from '../../types/settings';
 import { ListRow, SwitchRow } from '../ui/ListRow';
@@ -18,11 +18,11 @@ function formatLockDelay(seconds: number): string {
 
 export function SecuritySettings() {
   const navigation = useAppNavigation();
-  const { appLock, settings, keys, trustedHosts, notices } = useRuntime();
+  const { appLock, settings, notices } = useRuntime();
   const isLockEnabled = useSetting('appLock');
   const lockDelaySeconds = useSetting('appLockDelaySeconds');
-  const keyCount = useRecord(keys.record).length;
-  const trustedHostCount = useRecord(trustedHosts.record).length;
+  const keyCount = useKeyStore().length;
+  const trustedHostCount = useTrustedHostStore().length;
   const biometricLabel = useBiometricLabel();
   const [isChoosingDelay, setIsChoosingDelay] = useState(false);
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { playHaptic } from '../../hooks/playHaptic';
-import { useProfiles } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useProfileStore } from '../../hooks/useStores';
 import { snippetFormSchema } from '../../services/snippets/snippetForm';
 import { GLOBAL_SCOPE, type Snippet } from '../../types/snippet';
 import { FormSheet } from '../ui/FormSheet';
@@ -27,7 +27,7 @@ export function SnippetEditor({
   onDismiss,
 }: SnippetEditorProps) {
   const { snippets, prompts, notices } = useRuntime();
-  const scopes = [{ id: GLOBAL_SCOPE, name: 'All servers' }, ...useProfiles()];
+  const scopes = [{ id: GLOBAL_SCOPE, name: 'All servers' }, ...useProfileStore()];
   const [isChoosingScope, setIsChoosingScope] = useState(false);
   const form = useForm({
     resolver: zodResolver(snippetFormSchema),

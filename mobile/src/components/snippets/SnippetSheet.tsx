@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useProfile, useRecord } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useProfile, useSnippetStore } from '../../hooks/useStores';
 import { findSnippets } from '../../services/snippets/snippetLists';
 import { radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -25,7 +24,7 @@ interface SnippetSheetProps {
 /** The global snippets and those of one server, for its terminal. */
 export function SnippetSheet({ profileId, onInsert, onRun, onDismiss }: SnippetSheetProps) {
   const styles = useStyles();
-  const snippets = useRecord(useRuntime().snippets.record);
+  const snippets = useSnippetStore();
   const profile = useProfile(profileId);
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);

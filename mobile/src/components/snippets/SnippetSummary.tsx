@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useProfile } from '../../hooks/useRecord';
+import { useProfile } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
 import { GLOBAL_SCOPE, type Snippet } from '../../types/snippet';
 import { AppText } from '../ui/AppText';

@@ -1,10 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useNow } from '../../hooks/useNow';
-import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSyncStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
 import { formatAge, formatCount } from '../../services/formatValues';
 import { Button } from '../ui/Button';
@@ -22,8 +21,7 @@ export const SYNC_PHASE_APPEARANCE = {
 
 export function SyncDetails() {
   const { sync, notices, prompts } = useRuntime();
-  const { phase, error, rejectedCount, oversizedCount } = useStore(sync.store);
-  const { url, lastSyncedAt } = useRecord(sync.record);
+  const { phase, error, rejectedCount, oversizedCount, url, lastSyncedAt } = useSyncStore();
   const now = useNow(10_000);
   const [shownCode, setShownCode] = useState<string | null>(null);
   const [isTurningOff, setIsTurningOff] = useState(false);

@@ -1,7 +1,5 @@
-import { useStore } from 'zustand';
-
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSyncStore } from '../../hooks/useStores';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -12,7 +10,7 @@ const ROW_STYLE = { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } as con
 
 export function SyncPendingNotice() {
   const navigation = useAppNavigation();
-  const hasFailed = useStore(useRuntime().sync.store, ({ error }) => error !== null);
+  const hasFailed = useSyncStore(({ error }) => error !== null);
   if (!hasFailed) return null;
   return (
     <Touchable label="Sync pending" onPress={() => navigation.navigate('SyncSettings')}>

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useRecord } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSyncStore } from '../../hooks/useStores';
 import { syncFormSchema } from '../../services/sync/syncForm';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -18,7 +18,7 @@ const MODE_OPTIONS = [
 
 export function SyncSetupForm() {
   const { sync, adapters, notices } = useRuntime();
-  const previousUrl = useRecord(sync.record).url;
+  const previousUrl = useSyncStore(({ url }) => url);
   const form = useForm({
     resolver: zodResolver(syncFormSchema),
     defaultValues: {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { useKeyboardStore } from '../../hooks/useStores';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import type { TmuxController } from '../../services/terminal/TmuxController';
@@ -47,7 +47,7 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
   const modifiers = useStore(group.store, (state) => state.modifiers);
   const accessory = useStore(group.store, (state) => state.accessory);
   const [width, setWidth] = useState(useWindowDimensions().width);
-  const isHidden = useStore(useRuntime().keyboard.store, (state) => state.isKeyBarHidden);
+  const isHidden = useKeyboardStore((state) => state.isKeyBarHidden);
   if (isHidden && accessory !== 'search') return null;
 
   function toggleModifier(name: keyof KeyModifiers) {

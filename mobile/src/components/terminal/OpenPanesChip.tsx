@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { useScoped } from '../../hooks/useSession';
+import { useSessionServices } from '../../hooks/useSession';
 import type { ServerTerminals } from '../../services/terminal/ServerTerminals';
 import { Chip } from '../ui/Chip';
 
@@ -11,6 +10,6 @@ function PaneCountChip({ server }: { server: ServerTerminals }) {
 }
 
 export function OpenPanesChip({ profileId }: { profileId: string }) {
-  const server = useScoped(useRuntime().terminals.scope, profileId);
+  const server = useSessionServices(profileId)?.terminals;
   return server ? <PaneCountChip server={server} /> : null;
 }

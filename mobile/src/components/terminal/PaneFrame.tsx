@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAppLockStore, useDeviceStore } from '../../hooks/useStores';
 import { useHasExternalTerminal } from '../../hooks/useWindowState';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import type { Frame } from '../../services/terminal/paneLayout';
@@ -37,9 +37,8 @@ export function PaneFrame({
   const styles = useStyles();
   const paneNumber = useStore(group.store, () => group.getPaneNumber(pane.id));
   const isWaiting = useStore(pane.shell.store, ({ status }) => status === 'waiting');
-  const { device, appLock } = useRuntime();
-  const isForeground = useStore(device, (state) => state.isForeground);
-  const isLocked = useStore(appLock.store, (state) => state.isLocked);
+  const isForeground = useDeviceStore((state) => state.isForeground);
+  const isLocked = useAppLockStore((state) => state.isLocked);
   const isShown = isScreenVisible && !isCovered && isForeground && !isLocked;
   const hasKeys = acceptsKeys && isShown;
   const isExternal = useHasExternalTerminal() && isFocused;

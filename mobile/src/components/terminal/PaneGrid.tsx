@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { usePromptStore } from '../../hooks/useStores';
 import { useIsActiveWindow, useWindowState } from '../../hooks/useWindowState';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import { computeFrames } from '../../services/terminal/paneLayout';
@@ -12,7 +12,7 @@ import { PaneFrame } from './PaneFrame';
 /** Positions the panes as siblings, so that a change of layout never remounts a page. */
 export function PaneGrid({ group, isVisible }: { group: PaneGroup; isVisible: boolean }) {
   const { panes, layout, focusedPaneId, isMaximized, accessory, sheet } = useStore(group.store);
-  const hasPrompt = useStore(useRuntime().prompts.store, ({ prompts }) => prompts.length > 0);
+  const hasPrompt = usePromptStore(({ prompts }) => prompts.length > 0);
   const hasWindowSheet = useWindowState((state) => state.sheet !== null);
   const isActiveWindow = useIsActiveWindow();
   const [size, setSize] = useState({ width: 0, height: 0 });

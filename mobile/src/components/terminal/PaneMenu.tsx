@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
+import { useKeyboardStore } from '../../hooks/useStores';
 import { MAX_PANE_COUNT, type PaneGroup } from '../../services/terminal/PaneGroup';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import { MenuSheet } from '../ui/MenuSheet';
@@ -16,7 +17,7 @@ export function PaneMenu({ group, pane, onDismiss }: PaneMenuProps) {
   const { panes, isMaximized } = useStore(group.store);
   const title = usePaneTitle(pane);
   const { keyboard } = useRuntime();
-  const isKeyBarHidden = useStore(keyboard.store, (state) => state.isKeyBarHidden);
+  const isKeyBarHidden = useKeyboardStore((state) => state.isKeyBarHidden);
   const canSplit = panes.length < MAX_PANE_COUNT;
   return (
     <MenuSheet

@@ -4,13 +4,13 @@ import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useSetting } from '../../hooks/useRecord';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSetFontSize } from '../../hooks/useSetFontSize';
+import { useSetting } from '../../hooks/useStores';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../types/settings';
 
 /** Scales its content during a pinch and sets the font size at the end, so the pty resizes once. */
 export function PinchZoom({ children }: { children: ReactNode }) {
-  const { setFontSize } = useRuntime().terminals;
+  const setFontSize = useSetFontSize();
   const fontSize = useSetting('fontSize');
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

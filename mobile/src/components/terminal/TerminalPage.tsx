@@ -2,8 +2,8 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { TERMINAL_PAGE_HTML } from '../../generated/terminalPage';
-import { useSetting } from '../../hooks/useRecord';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useStores';
 import { useWindowId } from '../../hooks/useWindowId';
 import { getTerminalColors } from '../../theme/terminalColors';
 import { useTheme } from '../../theme/useTheme';

@@ -10,7 +10,7 @@ import { useIsConnected } from '../../hooks/useSession';
 import { describeError } from '../../services/describeError';
 import { decideNavigation, parseWebLink } from '../../services/discovery/links';
 import { formatHostAndPort } from '../../services/profiles/formatAddress';
-import type { ServerWeb } from '../../store/webStores';
+import type { ServerWeb } from '../../store/session/createServerWeb';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { BrowserNavigation, BrowserViewHandle } from '../../types/forwardAdapters';
 import type { PageRequest } from '../../types/webBrowser';

@@ -21,7 +21,7 @@ interface PortListProps {
 }
 
 export function PortList({ profileId, scanErrorView }: PortListProps) {
-  const { web, prompts, notices } = useRuntime();
+  const { prompts, notices, profiles } = useRuntime();
   const { services, otherPorts } = useListedPorts(profileId);
   const openPage = useOpenPage();
 
@@ -62,7 +62,7 @@ export function PortList({ profileId, scanErrorView }: PortListProps) {
         isScanned={!scanErrorView}
         onOpen={() => void openEntry(entry)}
         onPinChange={(isPinned) =>
-          web.setPortPinned(profileId, entry.port, isPinned).catch(notices.showError)
+          profiles.setPortPinned(profileId, entry.port, isPinned).catch(notices.showError)
         }
       />
     ),

@@ -25,7 +25,7 @@ interface WorkspaceRailProps {
 export function WorkspaceRail({ profileId, tools, toolFrames, hasConnected }: WorkspaceRailProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { terminals, windows, adapters } = useRuntime();
+  const { windows, adapters } = useRuntime();
   const windowId = useWindowId();
   const { toggleTool, store } = useWorkspaceControls();
   const newPortCount = useNewPortCount(profileId);
@@ -61,9 +61,7 @@ export function WorkspaceRail({ profileId, tools, toolFrames, hasConnected }: Wo
         label="Run a snippet"
         tone="muted"
         isDisabled={!hasConnected}
-        onPress={() =>
-          terminals.openPaneGroup(profileId, windowId)?.showSheet({ kind: 'snippets' })
-        }
+        onPress={() => windows.openPaneGroup(profileId, windowId)?.showSheet({ kind: 'snippets' })}
       />
       <AlertBell profileId={profileId} />
       <View style={styles.spacer} />

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../types/subscription';
+import { DisposableStore, type Disposable } from '../DisposableStore';
 import { DISCOVERY_INTERVAL_MS, type ServerTelemetry } from '../telemetry/createServerTelemetry';
 import type { ServerPoller } from '../telemetry/engine/probeContext';
 import type { Gpu } from '../telemetry/gpu/gpu';
@@ -23,9 +23,10 @@ export function watchRule(
   telemetry: ServerTelemetry,
   rule: AlertRule,
   onTransition: (transition: AlertTransition) => void,
-): Unsubscribe {
+): Disposable {
   const evaluator = new RuleEvaluator(rule);
-  const cleanups = [telemetry.engine.store.subscribe(() => evaluator.restartDurations())];
+  const disposables = new DisposableStore();
+  disposables.addSubscription(telemetry.engine.store.subscribe(() => evaluator.restartDurations()));
 
   function watchPoller<Value>(
     poller: ServerPoller<Value>,
@@ -40,7 +41,8 @@ export function watchRule(
       const transition = evaluator.addSample(getObservations(value), updatedAt);
       if (transition) onTransition(transition);
     });
-    cleanups.push(unsubscribe, poller.retain(intervalMs));
+    disposables.addSubscription(unsubscribe);
+    disposables.addSubscription(poller.retain(intervalMs));
   }
 
   const watchGpus = (selectValue: (gpu: Gpu) => number | null) =>
@@ -64,7 +66,7 @@ export function watchRule(
       ]);
       break;
     case 'disk':
-      cleanups.push(telemetry.networkDisks.retain());
+      disposables.addSubscription(telemetry.networkDisks.retain());
       watchPoller(telemetry.disks, (localDisks) => {
         const { value: networkDisks, error } = telemetry.networkDisks.store.getState();
         return [
@@ -87,5 +89,5 @@ export function watchRule(
         DISCOVERY_INTERVAL_MS,
       );
   }
-  return () => cleanups.forEach((cleanup) => cleanup());
+  return disposables;
 }

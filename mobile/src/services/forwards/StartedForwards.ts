@@ -15,7 +15,7 @@ const REMOTE_RETRY_DELAY_MS = 15_000;
 export class StartedForwards {
   /** By forward id. A stopped forward has no entry. */
   readonly store = createStore<Partial<Record<string, Tunnel>>>(() => ({}));
-  private readonly cleanups = new Map<string, Unsubscribe>();
+  private readonly startedForwards = new Map<string, { forward: PortForward; stop: Unsubscribe }>();
 
   constructor(
     private readonly session: ServerSession,
@@ -25,22 +25,29 @@ export class StartedForwards {
   /** Restarts a forward that is already started, with its new settings. */
   startForward(forward: PortForward): void {
     const tunnel = this.store.getState()[forward.id] ?? new Tunnel();
-    this.cleanups.get(forward.id)?.();
-    this.cleanups.set(
-      forward.id,
-      this.session.onConnected((connection) => this.attachTunnel(tunnel, forward, connection)),
+    this.startedForwards.get(forward.id)?.stop();
+    const stop = this.session.onConnected((connection) =>
+      this.attachTunnel(tunnel, forward, connection),
     );
+    this.startedForwards.set(forward.id, { forward, stop });
     this.store.setState({ [forward.id]: tunnel });
   }
 
   stopForward(forwardId: string): void {
-    this.cleanups.get(forwardId)?.();
-    this.cleanups.delete(forwardId);
+    this.startedForwards.get(forwardId)?.stop();
+    this.startedForwards.delete(forwardId);
     this.store.setState({ [forwardId]: undefined });
   }
 
+  /** True for a port that the app itself has opened on the server. */
+  hasRemotePort(port: number): boolean {
+    return [...this.startedForwards.values()].some(
+      ({ forward }) => forward.kind === 'remote' && forward.bindPort === port,
+    );
+  }
+
   dispose(): void {
-    for (const forwardId of this.cleanups.keys()) this.stopForward(forwardId);
+    for (const forwardId of this.startedForwards.keys()) this.stopForward(forwardId);
   }
 
   private attachTunnel(

@@ -9,7 +9,7 @@ import { FakeProbeServer, formatGpuRow } from '../../../../test/fakes/FakeProbeS
 let runtime, server, profileId;
 
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
-const getChanges = () => runtime.jobTrackers.getState()[profileId].store.getState().changes;
+const getChanges = () => runtime.sessions.getServices(profileId).jobs.store.getState().changes;
 
 function endJob() {
   server.replies.nvidiaSmi = [formatGpuRow(), ''];
@@ -107,9 +107,7 @@ test('reports a job that runs out of memory during the visit', async () => {
 test('stores no command arguments', async () => {
   closeSessions(runtime);
   await advanceSeconds(1);
-  expect(await runtime.adapters.storage.getItem('lastVisits')).toMatch(
-    /"title":"python train.py",/,
-  );
+  expect([...runtime.adapters.storage.items.values()].join()).toMatch(/"title":"python train.py",/);
 });
 
 test('runs no job probe in a steady sample', async () => {

@@ -1,17 +1,14 @@
 import type { ServerProfile } from '../../types/profile';
-import { upsertById } from '../storage/records';
-import { findDependants, findJumpChain } from './findJumpChain';
-import { getDestinationKey } from './PasswordStore';
+import { getRouteKeys } from './getRouteKey';
 
-/** The profiles that get another host, port, username or jump chain once `editedProfile` is saved. */
+/** The profiles of both lists whose route key differs between them. */
 export function findReroutedProfiles(
-  editedProfile: ServerProfile,
-  profiles: ServerProfile[],
+  previousProfiles: ServerProfile[],
+  nextProfiles: ServerProfile[],
 ): ServerProfile[] {
-  const getDestination = (candidates: ServerProfile[]) => {
-    const profile = candidates.find(({ id }) => id === editedProfile.id);
-    return getDestinationKey((profile && findJumpChain(profile, candidates)) ?? []);
-  };
-  if (getDestination(profiles) === getDestination(upsertById(profiles, editedProfile))) return [];
-  return [editedProfile, ...findDependants(editedProfile.id, profiles)];
+  const previousKeys = getRouteKeys(previousProfiles);
+  const nextKeys = getRouteKeys(nextProfiles);
+  return nextProfiles.filter(
+    ({ id }) => previousKeys.has(id) && previousKeys.get(id) !== nextKeys.get(id),
+  );
 }

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { DEFAULT_PROFILE_FIELDS, type ServerProfile } from '../../types/profile';
 import type { SshKey } from '../../types/sshKey';
-import { findJumpChain } from '../profiles/findJumpChain';
+import { getRouteKey, getRouteKeys } from '../profiles/getRouteKey';
 import type { ConfigHost } from './HostResolver';
 
 export interface ImportOptions {
@@ -11,8 +11,6 @@ export interface ImportOptions {
   /** The key that stands for each IdentityFile path, where there is one. */
   findKey(identityFile: string): SshKey | undefined;
 }
-
-type Login = Pick<ServerProfile, 'host' | 'port' | 'username'>;
 
 /** `host` and its jump hosts, nearest to the device first. */
 export function getHops(host: ConfigHost): ConfigHost[] {
@@ -23,19 +21,14 @@ export function getFileName(filePath: string): string {
   return filePath.split(/[/\\]/).at(-1) ?? filePath;
 }
 
-/** Two entries are the same server when every hop has the same login, whatever their names. */
-export function getRouteKey(hops: Login[], defaultUsername = ''): string {
-  return hops
-    .map(
-      ({ host, port, username }) => `${username || defaultUsername}@${host.toLowerCase()}:${port}`,
-    )
-    .join('\n');
+export function getHostRouteKey(host: ConfigHost, defaultUsername: string): string {
+  return getRouteKey(
+    getHops(host).map((hop) => ({ ...hop, username: hop.username || defaultUsername })),
+  );
 }
 
 export function getProfileIdsByRoute(profiles: ServerProfile[]): Map<string, string> {
-  return new Map(
-    profiles.map((profile) => [getRouteKey(findJumpChain(profile, profiles) ?? []), profile.id]),
-  );
+  return new Map([...getRouteKeys(profiles)].map(([id, routeKey]) => [routeKey, id]));
 }
 
 /** The profiles that `hosts` and their jump hosts need, except those that `profiles` already has. */
@@ -49,7 +42,7 @@ export function planImport(
   const now = Date.now();
 
   function addProfile(hop: ConfigHost): string {
-    const routeKey = getRouteKey(getHops(hop), defaultUsername);
+    const routeKey = getHostRouteKey(hop, defaultUsername);
     const existingId = profileIdsByRoute.get(routeKey);
     if (existingId) return existingId;
     const profile: ServerProfile = {

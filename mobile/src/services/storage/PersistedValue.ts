@@ -1,95 +1,93 @@
 import PQueue from 'p-queue';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '../../types/adapters';
 import { CodedError } from '../../types/errors';
+import type { RowStorage } from './RowStorage';
+import {
+  createUnreadableError,
+  decodeValue,
+  encodeValue,
+  getLatestVersion,
+  parseEnvelope,
+  type StoredFormat,
+} from './storedFormat';
 
-export interface RecordDefinition<Value> {
+export interface RecordDefinition<Value> extends StoredFormat<Value> {
   key: string;
   /** Names the data to the user when it cannot be read, such as "servers". */
   label: string;
-  version: number;
-  schema: z.ZodType<Value>;
   defaultValue: Value;
-  /** Awaited on load, before `schema` runs. A large record validates its parts here in batches. */
-  prevalidateValue?(storedValue: unknown): Promise<void>;
+  /** Replaces an unreadable value, where `defaultValue` would weaken security. */
+  recoveryValue?: Value;
+  /** Set when a migration reads the profiles, so that they load first. */
+  isProfileDependent?: boolean;
 }
 
-export interface PersistedState<Value> {
-  status: 'loading' | 'ready' | 'unreadable';
-  value: Value;
-}
-
-/** One versioned record in key-value storage. An unreadable record is never overwritten. */
+/** One versioned row of user data. An unreadable row is not overwritten until it is reset. */
 export class PersistedValue<Value> {
-  readonly store: StoreApi<PersistedState<Value>>;
+  readonly store: StoreApi<Value>;
+  isLoaded = false;
   private readonly queue = new PQueue({ concurrency: 1 });
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly rows: RowStorage,
     readonly definition: RecordDefinition<Value>,
   ) {
-    this.store = createStore<PersistedState<Value>>(() => ({
-      status: 'loading',
-      value: definition.defaultValue,
-    }));
+    this.store = createStore<Value>(() => definition.defaultValue);
   }
 
   getValue(): Value {
-    return this.store.getState().value;
+    return this.store.getState();
   }
 
+  /** Never rejects: the result is in `isLoaded`. */
   loadValue(): Promise<void> {
     return this.queue.add(async () => {
       try {
-        const text = await this.storage.getItem(this.definition.key);
-        const value = text === null ? this.definition.defaultValue : await this.parseRecord(text);
-        this.store.setState({ status: 'ready', value });
-      } catch {
-        this.store.setState({ status: 'unreadable' });
+        const value = await this.readValue();
+        this.isLoaded = true;
+        this.store.setState(value, true);
+      } catch (error) {
+        this.rows.logError(createUnreadableError(this.definition.key, error));
       }
     });
   }
 
   /** Updates run in order. The store changes only after the write has succeeded. */
-  updateValue(getNextValue: (value: Value) => Value): Promise<void> {
-    const { key, version, schema } = this.definition;
+  readonly updateValue = (getNextValue: (value: Value) => Value): Promise<void> =>
+    this.queue.add(async () => {
+      if (!this.isLoaded)
+        throw new CodedError('storageFailed', `Record is not loaded: key=${this.definition.key}`);
+      const nextValue = getNextValue(this.getValue());
+      if (nextValue === this.getValue()) return;
+      await this.writeValue(nextValue);
+      this.store.setState(nextValue, true);
+    });
+
+  /** Discards the stored row, after copying it to a backup key if that is possible. */
+  resetValue(): Promise<void> {
+    const { key, defaultValue, recoveryValue } = this.definition;
     return this.queue.add(async () => {
-      const { status, value } = this.store.getState();
-      if (status !== 'ready') {
-        throw new CodedError(
-          'storageFailed',
-          `Record is not writable: key=${key} status=${status}`,
-        );
-      }
-      const nextValue = getNextValue(value);
-      if (nextValue === value) return;
-      // An invalid value would make the record unreadable at the next launch.
-      schema.parse(nextValue);
-      try {
-        await this.storage.setItem(key, JSON.stringify({ version, value: nextValue }));
-      } catch (error) {
-        throw new CodedError('storageFailed', `Write failed: key=${key} cause=${error}`);
-      }
-      this.store.setState({ value: nextValue });
+      await this.rows.backUpRow(key);
+      // Without a row, the next launch would use `defaultValue`. An unreadable row is safer.
+      if (recoveryValue) await this.writeValue(recoveryValue).catch(this.rows.logError);
+      else await this.rows.removeRow(key);
+      this.isLoaded = true;
+      this.store.setState(recoveryValue ?? defaultValue, true);
     });
   }
 
-  /** Moves the stored text to a backup key and restarts from the default value. */
-  async resetValue(): Promise<void> {
-    const { key } = this.definition;
-    const text = await this.storage.getItem(key);
-    if (text !== null) await this.storage.setItem(`${key}.unreadable.${Date.now()}`, text);
-    await this.storage.removeItem(key);
-    await this.loadValue();
+  private async readValue(): Promise<Value> {
+    const text = await this.rows.readRow(this.definition.key);
+    if (text === null) return this.definition.defaultValue;
+    const envelope = parseEnvelope(text);
+    const value = decodeValue(this.definition, envelope);
+    if (envelope.version < getLatestVersion(this.definition))
+      await this.writeValue(value).catch(this.rows.logError);
+    return value;
   }
 
-  private async parseRecord(text: string): Promise<Value> {
-    const { version, schema, prevalidateValue } = this.definition;
-    const envelope = z.object({ version: z.literal(version), value: z.unknown() });
-    const { value } = envelope.parse(JSON.parse(text));
-    await prevalidateValue?.(value);
-    return schema.parse(value);
+  private writeValue(value: Value): Promise<void> {
+    return this.rows.writeRow(this.definition.key, encodeValue(this.definition, value));
   }
 }

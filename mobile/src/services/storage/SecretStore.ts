@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Keychain, KeyValueStorage } from '../../types/adapters';
 import { CodedError } from '../../types/errors';
+import { decodeValue, encodeValue, envelopeSchema, type StoredFormat } from './storedFormat';
 
 const INDEX_KEY = 'index';
 const INSTALLATION_KEY = 'installed';
@@ -26,6 +27,38 @@ export class SecretStore {
       if (!names.includes(name)) await this.writeIndex([...names, name]);
       await this.keychain.setItem(name, value);
     });
+  }
+
+  /** For a secret with a structure. Version 1 stored the bare value, without an envelope. */
+  async readValue<Value>(name: string, format: StoredFormat<Value>): Promise<Value | null> {
+    const text = await this.readSecret(name);
+    if (text === null) return null;
+    try {
+      const value: unknown = JSON.parse(text);
+      return decodeValue(format, envelopeSchema.safeParse(value).data ?? { version: 1, value });
+    } catch {
+      // The cause is omitted because its message can quote the secret.
+      throw new CodedError('keychainFailed', `Secret is unreadable: name=${name}`);
+    }
+  }
+
+  /** Null deletes the secret. If `saveRecord` then rejects, the previous secret is restored. */
+  async writeValue<Value>(
+    name: string,
+    format: StoredFormat<Value>,
+    value: Value | null,
+    saveRecord?: () => Promise<void>,
+  ): Promise<void> {
+    const writeText = (text: string | null) =>
+      text === null ? this.deleteSecret(name) : this.writeSecret(name, text);
+    const previousText = await this.readSecret(name);
+    await writeText(value === null ? null : encodeValue(format, value));
+    try {
+      await saveRecord?.();
+    } catch (error) {
+      await writeText(previousText);
+      throw error;
+    }
   }
 
   deleteSecret(name: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { SyncKind } from '@tensorside/shared';
+import type { StoreApi } from 'zustand/vanilla';
 
-import type { PersistedValue } from '../storage/PersistedValue';
 import { getNextUpdatedAt } from '../storage/records';
 import {
   selectLatest,
@@ -22,7 +22,8 @@ export interface SyncedCollection {
 }
 
 export function createSyncedCollection<Item extends SyncedItem>(
-  record: PersistedValue<Item[]>,
+  store: StoreApi<Item[]>,
+  updateItems: (getNextItems: (items: Item[]) => Item[]) => Promise<void>,
   policy: SyncPolicy<Item>,
 ): SyncedCollection {
   const {
@@ -50,18 +51,18 @@ export function createSyncedCollection<Item extends SyncedItem>(
 
   return {
     kind,
-    getItems: () => record.getValue().map(exportItem),
+    getItems: () => store.getState().map(exportItem),
     parseItem: (content) => exportItem(policy.schema.parse(content)),
     // The merge runs inside the update, so it sees an edit that was made during the sync.
     applyChanges: (changes, getState) =>
-      record.updateValue((items) => {
+      updateItems((items) => {
         const merged = mergeChanges(items, changes as RemoteChange<Item>[], getState());
         return JSON.stringify(merged) === JSON.stringify(items) ? items : merged;
       }),
     onChange(listener) {
-      record.store.subscribe(({ value }, previous) => {
-        const remainingIds = new Set(value.map(({ id }) => id));
-        listener(previous.value.filter(({ id }) => !remainingIds.has(id)));
+      store.subscribe((items, previousItems) => {
+        const remainingIds = new Set(items.map(({ id }) => id));
+        listener(previousItems.filter(({ id }) => !remainingIds.has(id)));
       });
     },
   };

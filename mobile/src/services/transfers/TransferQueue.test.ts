@@ -16,7 +16,7 @@ beforeEach(async () => {
   localFiles = runtime.adapters.localFiles;
   remoteFiles = runtime.adapters.sshTransport.sftpClient = new MemoryFileSystem();
   const { profileId } = await connectProfile(runtime, (await addProfile(runtime)).id);
-  workspace = runtime.files.workspaces.getState()[profileId];
+  workspace = runtime.sessions.getServices(profileId).files;
 });
 afterEach(() => closeSessions(runtime));
 
@@ -33,7 +33,7 @@ function readLocalFiles() {
 }
 
 function waitForConflict() {
-  return waitUntil(() => runtime.files.conflicts.store.getState().prompts[0]);
+  return waitUntil(() => runtime.fileConflicts.store.getState().prompts[0]);
 }
 
 /** Calls `onRead` before each read of a remote file. */

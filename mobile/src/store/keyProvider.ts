@@ -1,18 +1,21 @@
 import { isConnectionProtected } from '../services/keys/keyUsage';
 import type { KeyProvider } from '../services/sessions/connectionTypes';
 import { CodedError } from '../types/errors';
-import { createAppLock } from './appLockStore';
-import type { CoreStores } from './coreStores';
-import { createKeyStore } from './keyStore';
+import type { AppLockStore } from './appLockStore';
+import type { KeyStore } from './keyStore';
+import type { ProfileStore } from './profileStore';
 
-export function createSecurityStores(core: CoreStores) {
-  const appLock = createAppLock(core);
-  const keys = createKeyStore(core);
+interface Dependencies {
+  profiles: ProfileStore;
+  keys: KeyStore;
+  appLock: AppLockStore;
+}
 
-  const keyProvider: KeyProvider = {
+export function createKeyProvider({ profiles, keys, appLock }: Dependencies): KeyProvider {
+  return {
     async authorizeChain(chain, interaction) {
-      const profiles = core.profiles.record.getValue();
-      const protectedHops = chain.filter((hop) => isConnectionProtected(hop, profiles));
+      const allProfiles = profiles.store.getState();
+      const protectedHops = chain.filter((hop) => isConnectionProtected(hop, allProfiles));
       if (protectedHops.length === 0) return;
       interaction.requireUser();
       const names = protectedHops.map(({ name }) => name).join(' and ');
@@ -25,5 +28,4 @@ export function createSecurityStores(core: CoreStores) {
     },
     loadPrivateKey: ({ keyId }, interaction) => keys.loadPrivateKey(keyId, interaction),
   };
-  return { appLock, keys, keyProvider };
 }

@@ -1,0 +1,135 @@
+import { createBoundAddressProbe } from '../services/discovery/serverProbes';
+import { DisposableStore, type Disposable } from '../services/DisposableStore';
+import type { LocalPortRegistry } from '../services/forwards/LocalPortRegistry';
+import { StartedForwards } from '../services/forwards/StartedForwards';
+import { JobTracker } from '../services/jobs/JobTracker';
+import type { ServerSession } from '../services/sessions/ServerSession';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
+import {
+  createServerTelemetry,
+  type ServerTelemetry,
+} from '../services/telemetry/createServerTelemetry';
+import { getProfileLaunch } from '../services/terminal/paneLaunch';
+import { ServerTerminals } from '../services/terminal/ServerTerminals';
+import type { PlatformAdapters } from '../types/adapters';
+import type { AlertRuleStore } from './alertRuleStore';
+import type { AlertStore } from './alertStore';
+import type { AppLockStore } from './appLockStore';
+import type { BackgroundActivityReporter } from './backgroundActivity';
+import type { DeviceStore } from './deviceStore';
+import type { FileConflictStore } from './fileConflictStore';
+import type { FileSettingsStore } from './fileSettingsStore';
+import type { GpuSnapshotStore } from './gpuSnapshotStore';
+import type { JobSnapshotStore } from './jobSnapshotStore';
+import type { MonitorSettingsStore } from './monitorSettingsStore';
+import type { NoticeStore } from './noticeStore';
+import type { ProfileStore } from './profileStore';
+import type { PromptStore } from './promptStore';
+import type { RejectedLoginStore } from './rejectedLoginStore';
+import { createFileWorkspace, type FileWorkspace } from './session/createFileWorkspace';
+import { createServerWeb, type ServerWeb } from './session/createServerWeb';
+import { recordStatusReadings } from './session/recordStatusReadings';
+import { watchAlertRules } from './session/watchAlertRules';
+import type { StatusReadingStore } from './statusReadingStore';
+import type { TemporaryFileStore } from './temporaryFileStore';
+import type { TerminalSizeStore } from './terminalSizeStore';
+import type { WebStore } from './webStore';
+
+/** Everything that the app holds for one open session. */
+export interface SessionServices extends Disposable {
+  session: ServerSession;
+  terminals: ServerTerminals;
+  telemetry: ServerTelemetry;
+  jobs: JobTracker;
+  files: FileWorkspace;
+  forwards: StartedForwards;
+  web: ServerWeb;
+}
+
+interface Dependencies {
+  adapters: PlatformAdapters;
+  notices: NoticeStore;
+  prompts: PromptStore;
+  device: DeviceStore;
+  records: RecordRegistry;
+  profiles: ProfileStore;
+  appLock: AppLockStore;
+  monitorSettings: MonitorSettingsStore;
+  alertRules: AlertRuleStore;
+  alerts: AlertStore;
+  gpuSnapshots: GpuSnapshotStore;
+  jobSnapshots: JobSnapshotStore;
+  rejectedLogins: RejectedLoginStore;
+  statusReadings: StatusReadingStore;
+  terminalSize: TerminalSizeStore;
+  fileSettings: FileSettingsStore;
+  fileConflicts: FileConflictStore;
+  temporaryFiles: TemporaryFileStore;
+  web: WebStore;
+  localPorts: LocalPortRegistry;
+  backgroundActivity: BackgroundActivityReporter;
+}
+
+export function createSessionServices(
+  session: ServerSession,
+  dependencies: Dependencies,
+): SessionServices {
+  const { profileId } = session;
+  const { adapters, device, profiles, monitorSettings, jobSnapshots, terminalSize } = dependencies;
+  const disposables = new DisposableStore();
+  disposables.addSubscription(session.onConnected(() => dependencies.records.saveCaches));
+  disposables.add(dependencies.rejectedLogins.watchSession(session));
+
+  const terminals = disposables.add(
+    new ServerTerminals(session, {
+      prompter: dependencies.prompts,
+      getProfileLaunch: () => getProfileLaunch(profiles.findProfile(profileId)),
+      getInitialSize: terminalSize.store.getState,
+      onResize: terminalSize.setSize,
+    }),
+  );
+  disposables.addSubscription(
+    device.store.subscribe(({ isForeground }) => isForeground || terminals.tmux.flushRefresh()),
+  );
+
+  const telemetry = disposables.add(
+    createServerTelemetry(session, {
+      device: device.store,
+      getSettings: () => monitorSettings.getSettings(profileId),
+      readApiKey: (port) => monitorSettings.readApiKey(profileId, port),
+    }),
+  );
+  disposables.add(watchAlertRules(profileId, telemetry, dependencies));
+  disposables.add(recordStatusReadings(profileId, telemetry, dependencies));
+  disposables.add(dependencies.gpuSnapshots.watchGpus(profileId, telemetry.gpus));
+  const jobs = disposables.add(
+    new JobTracker(telemetry, {
+      getSnapshot: () => jobSnapshots.store.getState()[profileId],
+      saveSnapshot: (snapshot) => jobSnapshots.setSnapshot(profileId, snapshot),
+    }),
+  );
+
+  const files = disposables.add(createFileWorkspace(session, dependencies));
+  disposables.add(dependencies.backgroundActivity.watchSession(session, files.transferQueue));
+
+  const forwards = disposables.add(
+    new StartedForwards(session, {
+      tcpSockets: adapters.tcpSockets,
+      // An account that may only forward cannot run the probe.
+      readBoundAddresses: (port) =>
+        telemetry.engine.runProbe(createBoundAddressProbe(port)).catch(() => []),
+    }),
+  );
+  const web = disposables.add(createServerWeb({ session, telemetry, forwards }, dependencies));
+
+  return {
+    session,
+    terminals,
+    telemetry,
+    jobs,
+    files,
+    forwards,
+    web,
+    dispose: disposables.dispose,
+  };
+}

@@ -1,0 +1,40 @@
+import { findReroutedProfiles } from '../services/profiles/findReroutedProfiles';
+import type { RecordRegistry } from '../services/storage/RecordRegistry';
+import type { SecretStore } from '../services/storage/SecretStore';
+import type { NoticeStore } from './noticeStore';
+import type { ProfileStore } from './profileStore';
+import type { SessionStore } from './sessionStore';
+import type { SnippetStore } from './snippetStore';
+
+interface Dependencies {
+  records: RecordRegistry;
+  secrets: SecretStore;
+  profiles: ProfileStore;
+  sessions: SessionStore;
+  snippets: SnippetStore;
+  notices: NoticeStore;
+}
+
+/** Removes what belonged to a profile that was deleted or leads elsewhere, here or through sync. */
+export function startProfileCleanup(dependencies: Dependencies): void {
+  const { records, secrets, profiles, sessions, snippets, notices } = dependencies;
+
+  async function deleteProfileData(profileId: string): Promise<void> {
+    sessions.closeSession(profileId);
+    await Promise.all([
+      secrets.deleteSecrets((name) => name.includes(profileId)),
+      records.deleteProfileValues(profileId),
+      snippets.deleteSnippetsInScope(profileId),
+    ]);
+  }
+
+  profiles.store.subscribe((nextProfiles, previousProfiles) => {
+    const remainingIds = new Set(nextProfiles.map(({ id }) => id));
+    for (const { id } of previousProfiles) {
+      if (!remainingIds.has(id)) deleteProfileData(id).catch(notices.showError);
+    }
+    for (const { id } of findReroutedProfiles(previousProfiles, nextProfiles)) {
+      records.deleteRouteBoundValues(id);
+    }
+  });
+}
