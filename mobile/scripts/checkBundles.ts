@@ -31,7 +31,7 @@ function checkBundle(platform: string): void {
       .map((source) => `contains ${source}`),
   ];
   if (failures.length > 0)
-    throw new Error(`Invalid bundle: platform=${platform} problems=${failures}`);
+    throw new Error(`Invalid bundle: platform=${platform} failures=${failures}`);
   console.log(
     `${platform}: ${bytecode.length} bytes of Hermes bytecode from ${sources.length} modules`,
   );

@@ -54,7 +54,7 @@ test.describe('a job that ended while disconnected', () => {
   });
 
   test('can be dismissed', async ({ page }) => {
-    await pressButton(page, 'Dismiss news');
+    await pressButton(page, 'Dismiss job changes');
     await expect(page.getByText('Since you were last here')).toBeHidden();
   });
 });

@@ -13,7 +13,7 @@ const LOGIN = {
   password: 'not-synced',
 };
 
-async function turnOnSync(page: Page, url: string, code?: string): Promise<void> {
+async function enableSync(page: Page, url: string, code?: string): Promise<void> {
   await pressButton(page, 'Settings');
   await pressButton(page, 'Sync, Off');
   await page.getByLabel('Sync server').fill(url);
@@ -37,12 +37,12 @@ const test = previewTest.extend<SyncFixtures>({
     const secondPage = await browser.newPage();
     await provide(async () => {
       await page.reload();
-      await turnOnSync(page, url);
+      await enableSync(page, url);
       await pressButton(page, 'Show code');
       const code = await page.getByText(/^(\w{4}-){21}\w{4}$/).innerText();
 
       await openApp([], secondPage);
-      await turnOnSync(secondPage, url, code);
+      await enableSync(secondPage, url, code);
       await secondPage.reload();
       await expect(secondPage.getByRole('heading', { name: 'Sessions' })).toBeVisible();
       return secondPage;

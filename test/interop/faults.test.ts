@@ -68,7 +68,7 @@ async function openEveryChannelKind({ profileId }) {
   ]);
 }
 
-test('200 connect and disconnect cycles leave nothing behind', async () => {
+test('200 connect and disconnect cycles leak no resource', async () => {
   initialResources = listResources();
   const { profileId } = await connectLogin(runtime, login);
   for (let cycle = 0; cycle < 200; cycle += 1) {
@@ -95,7 +95,7 @@ test('a closed session leaves no subscriber on the device store', async () => {
 });
 
 test.each(['connecting', 'hostCheck', 'authenticating', 'connected'])(
-  'a link cut while %s leaves nothing behind',
+  'a connection reset while %s leaks no resource',
   async (status) => {
     initialResources = listResources();
     const session = runtime.sessions.openSession((await addProfile(runtime, login, '')).id);

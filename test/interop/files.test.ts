@@ -107,20 +107,20 @@ describe.each(DIRECTIONS)('%s', (direction) => {
     expect(hashTree(path.join(destination, 'tree'))).toEqual(hashTree(path.join(source, 'tree')));
   });
 
-  test('copies a tree intact when the link is cut at seeded random offsets', async () => {
+  test('copies a tree intact when the connection is reset at seeded random offsets', async () => {
     await connectWorkspace();
     const [source, destination] = getDirectories(direction);
     writeFiles(source, { 'tree/large': randomBytes(LARGE_SIZE) });
     for (let index = 0; index < 150; index += 1)
       writeFiles(source, { [`tree/${index % 7}/${index}`]: randomBytes(index * 300) });
-    const cutOffsets = fc.sample(fc.noBias(fc.integer({ min: 8000, max: 900_000 })), {
+    const disconnectOffsets = fc.sample(fc.noBias(fc.integer({ min: 8000, max: 900_000 })), {
       seed: 7,
       numRuns: 8,
     });
 
     await workspace.panels.remote.reloadEntries();
     const transfer = transferNames(workspace, direction, ['tree']);
-    for (const offset of cutOffsets) {
+    for (const offset of disconnectOffsets) {
       proxy.cutAfterBytes(offset);
       await waitForStatus('disconnected');
       await session.connect();

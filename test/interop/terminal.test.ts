@@ -120,7 +120,7 @@ test.each([
   expect(getShellState(pane).status).toBe('running');
 });
 
-test('reattaches each pane to its own session after a cut link', async () => {
+test('reattaches each pane to its own session after a connection reset', async () => {
   const { group, pane: firstPane } = await openTerminal({ startupMode: 'tmux' });
   await waitUntil(() => getShellState(firstPane).isFullScreen);
   group.splitPane('column');

@@ -3,7 +3,7 @@ import { PAGE_OPTIONS } from '../support/loadTerminalPage';
 import { readPageText } from '../support/terminalPage';
 import { expect, test } from '../support/terminalPageTest';
 
-// Longer than the page waits for its size to settle.
+// Longer than the page debounces a resize.
 const STABILIZE_TIMEOUT_MS = 300;
 
 test('forbids every load', () => {

@@ -115,7 +115,7 @@ test('holds Latin marked text until it is committed on iOS', async ({ page, host
   expect(await host.readInput()).toBe('你好');
 });
 
-test('gives up the focus when hidden', async ({ page, host }) => {
+test('releases the focus when hidden', async ({ page, host }) => {
   host.postMessage({ type: 'setVisible', isVisible: false });
   await host.writeOutput('');
   await page.keyboard.type('rm');

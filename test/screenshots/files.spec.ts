@@ -36,14 +36,14 @@ test('panels and transfers', async ({ page }) => {
 });
 
 test('previews', async ({ page }) => {
-  for (const [name, pictureName] of [
+  for (const [name, screenshotName] of [
     ['train.log', 'log'],
     ['sample.png', 'image'],
     ['adapter.safetensors', 'none'],
   ]) {
     await pressButton(page, name);
     await expect(page.getByLabel('Opening the file')).toBeHidden();
-    await captureScreen(page, `file-preview-${pictureName}`);
+    await captureScreen(page, `file-preview-${screenshotName}`);
     await pressButton(page, 'Back');
   }
   await pressButton(page, 'Go to llm');

@@ -58,7 +58,7 @@ test('free GPUs', async ({ page, startServer, openApp }) => {
   await captureWhenShown(page, /^(\d )?GPU 6, 7$/, 'gpus-terminal');
 });
 
-test('jobs and news', async ({ page, startServer, openApp }) => {
+test('jobs and job changes', async ({ page, startServer, openApp }) => {
   const { login, host } = await startServer();
   await openApp([login]);
   await openMonitor(page, 'GPU');
@@ -83,7 +83,7 @@ test('jobs and news', async ({ page, startServer, openApp }) => {
     `case $1 in --query-gpu*) printf '${formatGpuRow({ util: 0, memory: '4, 81559' })}';; esac`,
   );
   await page.evaluate('runtime.sessions.getSessions()[0].connect()');
-  await captureWhenShown(page, 'The server restarted', 'jobs-news');
+  await captureWhenShown(page, 'The server restarted', 'job-changes');
   await pressButton(page, 'Back');
   await pressButton(page, '1 of 1 GPU free');
   installTool(host, 'nvidia-smi', `case $1 in --query-gpu*) printf '${formatGpuRow()}';; esac`);

@@ -59,7 +59,7 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await captureWhenShown(page, '8 × H100', 'profile-card');
 });
 
-test('monitor problem states', async ({ page, startServer, openApp }) => {
+test('monitor error states', async ({ page, startServer, openApp }) => {
   const server = await startServer({ workloads: 'none' });
   const installFailingTool = (name: string, output: string) =>
     installTool(server.host, name, `echo "${output}"; exit 1`);

@@ -50,7 +50,7 @@ export function answerInputs({ prompts }: AppRuntime, answers: string[]): InputR
   return requests;
 }
 
-/** Trusts each host key that is seen for the first time. */
+/** Trusts each host key that is not yet known. */
 export function trustNewHosts({ prompts }: AppRuntime): void {
   prompts.store.subscribe(({ prompts: [prompt] }) => {
     if (prompt?.kind === 'hostKey') prompt.respond(prompt.request.trustedKey === null);

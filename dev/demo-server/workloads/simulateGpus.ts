@@ -23,14 +23,17 @@ const NVIDIA_SMI_SCRIPT = `case $* in
 esac`;
 
 /** Installs `nvidia-smi`. A GPU becomes free when its job's process is killed. */
-export async function simulateGpus(host: DemoHost, fleet: GpuConfiguration): Promise<Simulation> {
-  const { name, memoryMebibytes, powerLimitWatts } = fleet;
-  const jobs = await fleet.startJobs(host);
+export async function simulateGpus(
+  host: DemoHost,
+  configuration: GpuConfiguration,
+): Promise<Simulation> {
+  const { name, memoryMebibytes, powerLimitWatts } = configuration;
+  const jobs = await configuration.startJobs(host);
   installTool(host, 'nvidia-smi', NVIDIA_SMI_SCRIPT);
 
   function sampleGpu(index: number) {
     const [pid] = jobs.flatMap((candidate) => candidate.getPid(index) ?? []);
-    const job = pid === undefined ? null : fleet.loads[index];
+    const job = pid === undefined ? null : configuration.loads[index];
     const load = job ? getVaryingValue(job.utilisation, (104 - job.utilisation) / 2, index) : 0;
     const utilisation = Math.min(100, Math.round(load));
     const memoryUsed = job?.memoryMebibytes ?? 4;
@@ -54,7 +57,7 @@ export async function simulateGpus(host: DemoHost, fleet: GpuConfiguration): Pro
   return {
     update() {
       jobs.forEach((job) => job.update());
-      const gpus = fleet.loads.map((_load, index) => sampleGpu(index));
+      const gpus = configuration.loads.map((_load, index) => sampleGpu(index));
       writeStateFile(
         host,
         'gpus.csv',

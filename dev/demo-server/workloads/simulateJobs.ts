@@ -64,7 +64,7 @@ export function startIdleJob(
   };
 }
 
-/** Short runs that write to a log file, one after another, so that a job ends between two visits. */
+/** Short runs that write to a log file, one after another, so that a job ends between two connections. */
 export function startEvaluationJobs(host: DemoHost, gpuIndex: number): SimulatedJob {
   function startRun(runIndex: number) {
     const suite = EVALUATION_SUITES[runIndex % EVALUATION_SUITES.length] ?? '';

@@ -45,7 +45,7 @@ export function useConfigImport(hosts: ConfigHost[]) {
     if (!previousAlias && !host.failure) aliasesByRoute.set(routeKey, host.alias);
     const sameAsNote = previousAlias ? `Same server as ${previousAlias}` : null;
     const duplicateNote = profileIdsByRoute.has(routeKey) ? 'Already added' : sameAsNote;
-    const isSelected = !host.failure && !duplicateNote && (choices.get(host) ?? !host.caution);
+    const isSelected = !host.failure && !duplicateNote && (choices.get(host) ?? !host.warning);
     return { host, isSelected, duplicateNote, key: host.identityFiles.map(findKey).find(Boolean) };
   });
   const selectedHosts = entries.filter(({ isSelected }) => isSelected).map(({ host }) => host);
@@ -77,9 +77,9 @@ export function useConfigImport(hosts: ConfigHost[]) {
     isUsernameMissing: defaultUsername === '' && selectedHops.some(({ username }) => !username),
     setHostSelected: (host: ConfigHost, isSelected: boolean) =>
       setChoices(new Map(choices).set(host, isSelected)),
-    /** A host with a caution is selected only by its own checkbox. */
+    /** A host with a warning is selected only by its own checkbox. */
     setAllSelected: (isSelected: boolean) =>
-      setChoices(new Map(hosts.map((host) => [host, isSelected && !host.caution]))),
+      setChoices(new Map(hosts.map((host) => [host, isSelected && !host.warning]))),
     assignKey: (identityFiles: string[], key: SshKey) =>
       setAssignedKeys(
         new Map([...assignedKeys, ...identityFiles.map((file) => [file, key] as const)]),

@@ -3,10 +3,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { useServerWeb } from './useWebServices';
 
-const emptyStore = createStore(() => ({ unseenPorts: [] as number[] }));
+const emptyStore = createStore(() => ({ unacknowledgedPorts: [] as number[] }));
 
 /** The badge of the Web tab. */
 export function useNewPortCount(profileId: string): number {
   const store = useServerWeb(profileId)?.discovery.store ?? emptyStore;
-  return useStore(store, ({ unseenPorts }) => unseenPorts.length);
+  return useStore(store, ({ unacknowledgedPorts }) => unacknowledgedPorts.length);
 }

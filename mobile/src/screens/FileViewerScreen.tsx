@@ -36,7 +36,7 @@ function FileViewer({
   const staging = workspace.stagingAreas[side];
   const { preview, reloadPreview } = useFilePreview(staging.fileSystem, path);
   const [editedFile, setEditedFile] = useState<TextFile | null>(null);
-  const [isImageBroken, setIsImageBroken] = useState(false);
+  const [hasImageError, setHasImageError] = useState(false);
   const name = getEntryName(path);
   const entry = 'status' in preview ? { name, ...preview.status } : null;
 
@@ -110,16 +110,16 @@ function FileViewer({
       {connectionBanner}
       {preview.kind === 'loading' && <LoadingView label="Opening the file" />}
       {preview.kind === 'text' && <TextPreview file={preview.file} />}
-      {preview.kind === 'image' && !isImageBroken && (
+      {preview.kind === 'image' && !hasImageError && (
         <Image
           alt={name}
           source={{ uri: preview.uri }}
           resizeMode="contain"
-          onError={() => setIsImageBroken(true)}
+          onError={() => setHasImageError(true)}
           style={styles.image}
         />
       )}
-      {(preview.kind === 'none' || isImageBroken) && (
+      {(preview.kind === 'none' || hasImageError) && (
         <StateView
           icon="file"
           tone="muted"

@@ -29,7 +29,7 @@ export function WebServicesScreen({ profileId, isVisible }: ServerToolProps) {
     [discovery, isVisible],
   );
   useEffect(() => {
-    if (isVisible && newPortCount > 0) discovery?.markPortsSeen();
+    if (isVisible && newPortCount > 0) discovery?.acknowledgeNewPorts();
   }, [discovery, isVisible, newPortCount]);
 
   if (value !== null && updatedAt !== null) {

@@ -121,7 +121,7 @@ describe('Check all', () => {
     expect(getSnapshots()[profile.id].isOutdated).toBe(true);
   });
 
-  test('reports no problem for a server without GPUs', async () => {
+  test('reports no failure for a server without GPUs', async () => {
     delete server.replies.nvidiaSmi;
     await checkAllServers();
     expect(getFailure(profile)).toBeUndefined();
@@ -146,7 +146,7 @@ describe('snapshots', () => {
     expect(getSnapshots()[profile.id].gpus).toHaveLength(1);
   });
 
-  test('forgets the reading when the profile points to another host', async () => {
+  test('deletes the reading when the profile points to another host', async () => {
     await checkAllServers();
     await runtime.profiles.updateProfile(profile.id, { host: 'other.example' });
     expect(getSnapshots()).toEqual({});

@@ -80,11 +80,11 @@ describe('import', () => {
     ['a .pub file', keyPair.public, 'keyIsPublic'],
     ['a PuTTY key', 'PuTTY-User-Key-File-3: ssh-ed25519', 'keyIsPutty'],
     ['other text', 'Host a', 'keyNotFound'],
-    ['a key without its last line', keyPair.private.slice(0, -40), 'keyDamaged'],
+    ['a key without its last line', keyPair.private.slice(0, -40), 'keyCorrupt'],
     [
       'a key without a middle line',
       keyPair.private.replace(getBodyLine(keyPair.private), ''),
-      'keyDamaged',
+      'keyCorrupt',
     ],
     ['text over 64 KB', 'a'.repeat(64_001), 'keyFileTooLarge'],
     ['an Ed448 key', generateKeyPairSync('ed448').privateKey.export(pemEncoding), 'keyUnsupported'],
@@ -98,7 +98,7 @@ describe('import', () => {
     expect(runtime.keys.store.getState()).toMatchObject([{ name: 'first' }]);
   });
 
-  test('restores a key whose keychain entry is gone', async () => {
+  test('restores a key whose keychain entry is missing', async () => {
     const { key } = await runtime.keys.importKey('id', keyPair.private);
     runtime.adapters.keychain.items.clear();
     await runtime.keys.importKey('id', keyPair.private);

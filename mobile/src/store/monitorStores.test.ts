@@ -85,10 +85,10 @@ describe('polling', () => {
     ['nvidiaSmi', 'localDisks'],
   ])(
     'starts no second %s while the kernel holds one, and keeps %s live',
-    async (heldName, liveName) => {
-      server.replies[heldName] = 'hang';
+    async (blockedName, liveName) => {
+      server.replies[blockedName] = 'hang';
       await advanceSeconds(100);
-      expect(server.countStarts(heldName)).toBe(1);
+      expect(server.countStarts(blockedName)).toBe(1);
       expect(server.countStarts(liveName)).toBeGreaterThanOrEqual(49);
       expect(server.countStarts('system')).toBe(50);
     },

@@ -18,7 +18,7 @@ afterEach(() => {
 
 const isLocked = () => runtime.appLock.store.getState().isLocked;
 
-function leaveApp(durationMs: number) {
+function moveAppToBackground(durationMs: number) {
   jest.useFakeTimers();
   runtime.adapters.deviceEvents.setForeground(false);
   jest.setSystemTime(Date.now() + durationMs);
@@ -51,7 +51,7 @@ describe('app lock', () => {
 
   test('does not lock while it is turned off', async () => {
     await runtime.settings.updateSettings({ appLock: false });
-    leaveApp(3_600_000);
+    moveAppToBackground(3_600_000);
     expect(isLocked()).toBe(false);
   });
 
@@ -61,7 +61,7 @@ describe('app lock', () => {
     [-5000, true],
   ])('with a delay of 60 s, after %i ms has isLocked=%s', async (durationMs, expected) => {
     await runtime.settings.updateSettings({ appLockDelaySeconds: 60 });
-    leaveApp(durationMs);
+    moveAppToBackground(durationMs);
     expect(isLocked()).toBe(expected);
   });
 
@@ -69,14 +69,14 @@ describe('app lock', () => {
     [30_000, false],
     [600_000, true],
   ])('after %i ms in a system picker has isLocked=%s', async (durationMs, expected) => {
-    await runtime.appLock.runWithoutLocking(async () => leaveApp(durationMs));
+    await runtime.appLock.runWithoutLocking(async () => moveAppToBackground(durationMs));
     expect(isLocked()).toBe(expected);
   });
 
   test('stays locked without a new prompt after the passcode screen is cancelled', async () => {
-    leaveApp(0);
+    moveAppToBackground(0);
     jest.spyOn(runtime.adapters.biometrics, 'authenticate').mockImplementation(async () => {
-      leaveApp(1000);
+      moveAppToBackground(1000);
       return false;
     });
     await runtime.appLock.unlockApp();
@@ -84,14 +84,14 @@ describe('app lock', () => {
   });
 
   test('opens on a device whose screen lock was removed', async () => {
-    leaveApp(0);
+    moveAppToBackground(0);
     Object.assign(runtime.adapters.biometrics, { isScreenLockSet: false, isMatch: false });
     await runtime.appLock.unlockApp();
     expect(isLocked()).toBe(false);
   });
 
   test('holds other prompts until it is unlocked', async () => {
-    leaveApp(0);
+    moveAppToBackground(0);
     await Promise.all([runtime.appLock.verifyOwner('Connect'), runtime.appLock.unlockApp()]);
     expect(runtime.adapters.biometrics.reasons).toEqual(['Unlock Tensorside', 'Connect']);
   });
@@ -145,7 +145,7 @@ describe('per-server biometrics', () => {
 });
 
 describe('jump hosts', () => {
-  async function addServerBehind(jumpHostName: string) {
+  async function addProfileViaJumpHost(jumpHostName: string) {
     const bastion = await addProfile(runtime, {
       name: jumpHostName,
       host: `${jumpHostName}.example`,
@@ -154,12 +154,12 @@ describe('jump hosts', () => {
   }
 
   test('trusts the same private address separately behind each jump host', async () => {
-    await connectProfile(runtime, (await addServerBehind('east')).id);
+    await connectProfile(runtime, (await addProfileViaJumpHost('east')).id);
     runtime.adapters.sshTransport.hostKey = {
       keyType: 'ssh-ed25519',
       fingerprint: 'SHA256:second',
     };
-    await connectProfile(runtime, (await addServerBehind('west')).id);
+    await connectProfile(runtime, (await addProfileViaJumpHost('west')).id);
     expect(
       runtime.trustedHosts.store.getState().filter(({ host }) => host === '10.0.0.5'),
     ).toMatchObject([
@@ -181,7 +181,7 @@ describe('jump hosts', () => {
       },
     });
     const requests = answerInputs(runtime, ['111111', '222222']);
-    await connectProfile(runtime, (await addServerBehind('east')).id);
+    await connectProfile(runtime, (await addProfileViaJumpHost('east')).id);
     expect(requests.map(({ title }) => title)).toEqual(['Sign in to east', 'Sign in to train-01']);
   });
 
@@ -195,7 +195,7 @@ describe('jump hosts', () => {
   });
 
   test('does not connect directly after the jump host is deleted', async () => {
-    const { id, jumpHostId } = await addServerBehind('east');
+    const { id, jumpHostId } = await addProfileViaJumpHost('east');
     await runtime.profiles.deleteProfile(jumpHostId);
     await expect(connectProfile(runtime, id)).rejects.toMatchObject({ code: 'jumpHostMissing' });
   });

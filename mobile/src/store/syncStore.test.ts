@@ -259,7 +259,7 @@ test('three devices converge after random edits, deletions and outages', async (
     sync: (device) => device.sync.syncNow(),
     failPull: (device) => syncWithOutage(device, 'pull', false),
     failPush: (device) => syncWithOutage(device, 'push', false),
-    loseAcknowledgement: (device) => syncWithOutage(device, 'push', true),
+    dropAcknowledgement: (device) => syncWithOutage(device, 'push', true),
   };
   const stepArbitrary = fc.record({
     action: fc.constantFrom(...Object.keys(actions), 'sync', 'sync'),

@@ -44,7 +44,7 @@ export function createTemporaryFileStore({ adapters, records }: Dependencies) {
 
   const localStagingArea = new StagingArea(adapters.localFiles, createJournal(DEVICE_ID));
   records.onReady(() => {
-    void localStagingArea.removeAbandonedFiles();
+    void localStagingArea.removeOrphanedFiles();
     clearCache(adapters.cacheFiles).catch(() => {});
   });
 

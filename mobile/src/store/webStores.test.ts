@@ -74,8 +74,8 @@ describe('discovery', () => {
     await connectServer([]);
     host.setListeners([{ port: 41_000 }, { port: 41_001 }]);
     await runScan();
-    const { unseenPorts } = getDiscovery().store.getState();
-    expect([unseenPorts, noticeTexts]).toEqual([[41_000, 41_001], []]);
+    const { unacknowledgedPorts } = getDiscovery().store.getState();
+    expect([unacknowledgedPorts, noticeTexts]).toEqual([[41_000, 41_001], []]);
   });
 
   test.each([

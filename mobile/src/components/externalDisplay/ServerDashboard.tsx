@@ -44,7 +44,7 @@ function createGpuTile(gpu: Gpu): DashboardTileProps {
     label: `GPU ${gpu.index}`,
     percent: gpu.util,
     note: formatQuantity(gpu.tempC, ' °C'),
-    noteTone: gpu.throttleReasons.includes('heat') ? 'warning' : 'muted',
+    noteTone: gpu.throttleReasons.includes('thermal') ? 'warning' : 'muted',
     detail: formatMemoryUsage(gpu.memUsed, gpu.memTotal),
   };
   if (gpu.fault) return { ...tile, text: 'Fault', tone: 'error' };
@@ -77,7 +77,7 @@ function TileGrid({ system, gpus }: { system: SystemSample; gpus: Gpu[] }) {
   );
 }
 
-/** A server's load, in figures that read from across a room. */
+/** A server's load, in type large enough for a distant viewer. */
 export function ServerDashboard({ profileId, telemetry }: MonitorTabProps) {
   const { value: gpuReport, error: gpuError } = useReading(telemetry.gpus);
   const gpus = gpuError ? [] : (gpuReport?.gpus ?? []);

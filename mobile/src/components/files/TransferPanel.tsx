@@ -50,7 +50,7 @@ export function TransferPanel({ queue }: { queue: TransferQueue }) {
   }
 
   return (
-    <View style={styles.tray}>
+    <View style={styles.container}>
       <TransferCard
         progress={current}
         queue={queue}
@@ -93,5 +93,5 @@ export function TransferPanel({ queue }: { queue: TransferQueue }) {
 }
 
 const styles = StyleSheet.create({
-  tray: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  container: { paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

@@ -82,7 +82,13 @@ function JobChangesContent({ profileId, changes, onDismiss }: JobChangesContentP
             {formatAge(previousSnapshotAt, now)}
           </AppText>
         )}
-        <IconButton icon="x" size={18} tone="muted" label="Dismiss news" onPress={onDismiss} />
+        <IconButton
+          icon="x"
+          size={18}
+          tone="muted"
+          label="Dismiss job changes"
+          onPress={onDismiss}
+        />
       </Row>
       <ScrollView style={styles.list} contentContainerStyle={styles.listContent}>
         {hasRebooted && <RebootRow profileId={profileId} />}
@@ -107,7 +113,7 @@ function TrackerCard({ profileId, tracker }: { profileId: string; tracker: JobTr
   );
 }
 
-/** Renders nothing while there is no news. */
+/** Renders nothing while there are no job changes. */
 export function JobChangesCard({ profileId }: { profileId: string }) {
   const tracker = useSessionServices(profileId)?.jobs;
   return tracker ? <TrackerCard profileId={profileId} tracker={tracker} /> : null;

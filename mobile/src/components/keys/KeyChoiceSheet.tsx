@@ -32,11 +32,16 @@ export function KeyChoiceSheet({ selectedKeyId, onSelect, onDismiss }: KeyChoice
           isSelected: key.id === selectedKeyId,
           onPress: () => onSelect(key),
         })),
-        { label: 'Create a key', icon: 'plus', keepsOpen: true, onPress: () => setStep('create') },
+        {
+          label: 'Create a key',
+          icon: 'plus',
+          preventsDismiss: true,
+          onPress: () => setStep('create'),
+        },
         {
           label: 'Import a key',
           icon: 'download',
-          keepsOpen: true,
+          preventsDismiss: true,
           onPress: () => setStep('import'),
         },
       ]}

@@ -33,7 +33,7 @@ interface GpuWarning {
 }
 
 const THROTTLE_WARNINGS: Record<ThrottleReason, GpuWarning> = {
-  heat: { icon: 'thermometer', tone: 'warning', text: 'Slowed down by heat' },
+  thermal: { icon: 'thermometer', tone: 'warning', text: 'Slowed down by heat' },
   powerSupply: { icon: 'zap-off', tone: 'warning', text: 'Slowed down by the power supply' },
   hardware: {
     icon: 'alert-triangle',

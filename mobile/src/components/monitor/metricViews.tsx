@@ -111,7 +111,7 @@ export function UsageRow({ label, value, percent, tone }: UsageRowProps) {
   );
 }
 
-/** Figures under their labels. An undefined value is left out. */
+/** Values under their labels. An undefined value is left out. */
 export function MetricGrid({ metrics }: { metrics: Record<string, string | undefined> }) {
   return (
     <Row isWrapping gap="md">

@@ -11,7 +11,7 @@ import {
   profileFormSchema,
   type ProfileFormOutput,
 } from '../../services/profiles/profileForm';
-import { findProfilesLosingPassword } from '../../services/profiles/savedPasswords';
+import { findProfilesWithInvalidatedPassword } from '../../services/profiles/savedPasswords';
 import { upsertById } from '../../services/storage/records';
 import { DEFAULT_PROFILE_FIELDS, type ServerProfile } from '../../types/profile';
 import { ActionBar } from '../ui/ActionBar';
@@ -40,7 +40,7 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
 
   async function confirmPasswordLoss(editedProfile: ServerProfile, isOwnPasswordReplaced: boolean) {
     const names = (
-      await findProfilesLosingPassword(passwords, editedProfile, profiles.store.getState())
+      await findProfilesWithInvalidatedPassword(passwords, editedProfile, profiles.store.getState())
     )
       .filter(({ id }) => !(isOwnPasswordReplaced && id === editedProfile.id))
       .map(({ name }) => name);

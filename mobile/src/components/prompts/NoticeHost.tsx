@@ -30,10 +30,10 @@ export function NoticeHost() {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
     if (notice.tone === 'success') playHaptic('success');
-    const needsAttention = notice.tone === 'error' || notice.action !== undefined;
+    const hasLongDuration = notice.tone === 'error' || notice.action !== undefined;
     const timer = setTimeout(
       notices.dismissNotice,
-      needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+      hasLongDuration ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [notice, notices]);

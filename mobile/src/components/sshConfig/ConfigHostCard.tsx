@@ -16,7 +16,7 @@ export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onTogg
   const isSelectable = host.failure === null && duplicateNote === null;
   const jumpAliases = host.jumpHost ? getHops(host.jumpHost).map(({ alias }) => alias) : [];
   const [identityFile] = host.identityFiles;
-  const note = host.failure ?? duplicateNote ?? host.caution;
+  const note = host.failure ?? duplicateNote ?? host.warning;
   const checkIcon = isSelected ? 'check-square' : 'square';
   const statusIcon = host.failure ? 'slash' : 'check';
 

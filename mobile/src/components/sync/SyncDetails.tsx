@@ -24,7 +24,7 @@ export function SyncDetails() {
   const { phase, error, rejectedCount, oversizedCount, url, lastSyncedAt } = useSyncStore();
   const now = useNow(10_000);
   const [shownCode, setShownCode] = useState<string | null>(null);
-  const [isTurningOff, setIsTurningOff] = useState(false);
+  const [isDisabling, setIsDisabling] = useState(false);
   const reportError = (cause: unknown) =>
     notices.showNotice({ text: describeError(cause, { feature: 'sync' }).message, tone: 'error' });
   const lastSyncText =
@@ -100,11 +100,11 @@ export function SyncDetails() {
         />
       </ListSection>
       {shownCode !== null && <CodeBlock label="Sync code" text={shownCode} />}
-      <Button label="Turn off sync" variant="destructive" onPress={() => setIsTurningOff(true)} />
-      {isTurningOff && (
+      <Button label="Turn off sync" variant="destructive" onPress={() => setIsDisabling(true)} />
+      {isDisabling && (
         <MenuSheet
           title="Turn off sync"
-          onDismiss={() => setIsTurningOff(false)}
+          onDismiss={() => setIsDisabling(false)}
           items={[
             {
               label: 'Turn off',

@@ -12,7 +12,7 @@ interface ChipProps {
   tone?: Tone;
 }
 
-/** A static fact, such as "8 × H100". */
+/** A static label, such as "8 × H100". */
 export function Chip({ label, icon, tone = 'muted' }: ChipProps) {
   const styles = useStyles();
   return (

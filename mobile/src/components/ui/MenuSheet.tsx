@@ -15,7 +15,7 @@ export interface MenuItem {
   /** Shows a check mark, for a menu that picks one value. */
   isSelected?: boolean;
   /** True for an item that replaces the menu with a further step. */
-  keepsOpen?: boolean;
+  preventsDismiss?: boolean;
   onPress(): void;
 }
 
@@ -44,7 +44,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
                   tone={item.isDestructive ? 'error' : undefined}
                   accessory={item.isSelected ? <Icon name="check" tone="primary" /> : null}
                   onPress={() => {
-                    if (!item.keepsOpen) sheetProps.onDismiss();
+                    if (!item.preventsDismiss) sheetProps.onDismiss();
                     item.onPress();
                   }}
                 />

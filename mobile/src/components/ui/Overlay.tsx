@@ -11,7 +11,7 @@ import { space } from '../../theme/tokens';
 interface OverlayProps {
   placement: 'center' | 'flex-end';
   onDismiss(): void;
-  /** False where a stray tap on the scrim would lose typed text or cancel a sign-in. */
+  /** False where an accidental tap on the scrim would lose typed text or cancel a sign-in. */
   isScrimDismissible: boolean;
   children: ReactNode;
 }

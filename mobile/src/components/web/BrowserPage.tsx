@@ -8,7 +8,7 @@ import { usePageAddress } from '../../hooks/usePageAddress';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useIsConnected } from '../../hooks/useSession';
 import { describeError } from '../../services/describeError';
-import { decideNavigation, parseWebLink } from '../../services/discovery/links';
+import { getNavigationPolicy, parseWebLink } from '../../services/discovery/links';
 import { formatHostAndPort } from '../../services/profiles/formatAddress';
 import type { ServerWeb } from '../../store/session/createServerWeb';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -43,7 +43,7 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
   const [progress, setProgress] = useState(0);
   const [hasPainted, setHasPainted] = useState(false);
   const [loadError, setLoadError] = useState<string | null>(null);
-  const [offeredUrl, setOfferedUrl] = useState<string | null>(null);
+  const [externalUrl, setExternalUrl] = useState<string | null>(null);
 
   const errorText = error ? describeError(error, { feature: 'forwards' }).message : loadError;
   const isPageShown = address !== undefined && errorText === null;
@@ -51,9 +51,9 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
   useBackButton(useIsFocused() && Boolean(navigation?.canGoBack), () => viewRef.current?.goBack());
 
   function filterNavigation(url: string, isTopFrame: boolean): boolean {
-    const decision = decideNavigation(url, address?.origin ?? '', isTopFrame);
-    if (decision === 'ask') setOfferedUrl(url);
-    return decision === 'allow';
+    const policy = getNavigationPolicy(url, address?.origin ?? '', isTopFrame);
+    if (policy === 'ask') setExternalUrl(url);
+    return policy === 'allow';
   }
 
   function updateProgress(nextProgress: number) {
@@ -123,8 +123,8 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
         }
         onReload={() => (isPageShown ? viewRef.current?.reload() : onRestart())}
       />
-      {offeredUrl !== null && (
-        <LinkMenu profileId={profileId} url={offeredUrl} onDismiss={() => setOfferedUrl(null)} />
+      {externalUrl !== null && (
+        <LinkMenu profileId={profileId} url={externalUrl} onDismiss={() => setExternalUrl(null)} />
       )}
     </>
   );

@@ -94,8 +94,8 @@ function decodeOpenSshKey(pem: string, secret?: KeySecret): DecodeResult {
     return { status: 'encrypted', bcrypt: { ...parsed.kdf, salt: Array.from(parsed.kdf.salt) } };
   }
   if (parsed.message.startsWith('Unsupported')) return { status: 'unsupported' };
-  const isDamaged = !secret || parsed.message.startsWith('Malformed');
-  return isDamaged ? { status: 'damaged' } : decodeOpenSshKey(pem);
+  const isCorrupt = !secret || parsed.message.startsWith('Malformed');
+  return isCorrupt ? { status: 'damaged' } : decodeOpenSshKey(pem);
 }
 
 function decodePemKey(pem: string, secret?: KeySecret): DecodeResult {

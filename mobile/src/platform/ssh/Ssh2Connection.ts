@@ -195,7 +195,7 @@ export class Ssh2Connection {
       onLatency: (latencyMs) => {
         if (!this.isClosed) this.listener.onLatency(latencyMs);
       },
-      onSilence: () => this.close(createSshError('timeout', 'Keepalive timed out')),
+      onIdleTimeout: () => this.close(createSshError('timeout', 'Keepalive timed out')),
     });
     this.authentication.resolve();
   }

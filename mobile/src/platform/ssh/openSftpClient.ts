@@ -117,7 +117,7 @@ export async function openSftpClient(
   }
 
   /** Version 3 reports an existing `path` as a general failure, so `lstat` tells the cause. */
-  async function explainCreationFailure(path: string, error: Error): Promise<never> {
+  async function throwCreationError(path: string, error: Error): Promise<never> {
     if (getErrorCode(error) !== 'fileOperationFailed') throw error;
     await sender
       .sendRequest<Stats>('lstat', path, (callback) => sftp.lstat(path, callback))
@@ -163,7 +163,7 @@ export async function openSftpClient(
     createDirectory: (path) =>
       sender
         .sendRequest('mkdir', path, (callback) => sftp.mkdir(path, callback))
-        .catch((error) => explainCreationFailure(path, error)),
+        .catch((error) => throwCreationError(path, error)),
     removeFile: (path) =>
       sender.sendRequest('remove', path, (callback) => sftp.unlink(path, callback)),
     removeDirectory: (path) =>
@@ -173,7 +173,7 @@ export async function openSftpClient(
         .sendRequest('rename', sourcePath, (callback) =>
           sftp.rename(sourcePath, destinationPath, callback),
         )
-        .catch((error) => explainCreationFailure(destinationPath, error)),
+        .catch((error) => throwCreationError(destinationPath, error)),
     overwriteAtomically: (sourcePath, destinationPath) =>
       sender.sendRequest<boolean>('posix-rename', sourcePath, (callback) => {
         try {

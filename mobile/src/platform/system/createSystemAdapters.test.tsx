@@ -136,7 +136,7 @@ it('publishes to the other targets when the widget fails', async () => {
 });
 
 it.each(['systemSmall', 'systemMedium', 'accessoryCircular', 'accessoryRectangular'])(
-  'renders a %s widget with its figure, time and link',
+  'renders a %s widget with its metric, time and link',
   async (widgetFamily) => {
     await createSystemAdapters(null).publishStatus(SNAPSHOT);
     const [props] = mockWidget.updateSnapshot.mock.lastCall;

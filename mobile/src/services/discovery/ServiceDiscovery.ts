@@ -24,7 +24,7 @@ function isUnidentifiedEphemeral({ kind, port, container }: ServerPort): boolean
 export class ServiceDiscovery {
   readonly ports: ServerPoller<DiscoveredPort[]>;
   /** New unidentified ephemeral ports, which get a badge and no notice. */
-  readonly store = createStore(() => ({ unseenPorts: [] as number[] }));
+  readonly store = createStore(() => ({ unacknowledgedPorts: [] as number[] }));
   private readonly stopPolling: Unsubscribe;
   private probedKinds = new Map<string, ServiceKind | null>();
   private lastScan: { ports: DiscoveredPort[]; hasContainers: boolean } | null = null;
@@ -44,8 +44,8 @@ export class ServiceDiscovery {
     return this.ports.store.getState().value?.find((entry) => entry.port === port);
   }
 
-  markPortsSeen(): void {
-    this.store.setState({ unseenPorts: [] });
+  acknowledgeNewPorts(): void {
+    this.store.setState({ unacknowledgedPorts: [] });
   }
 
   dispose(): void {
@@ -93,11 +93,11 @@ export class ServiceDiscovery {
     }));
     this.lastScan = { ports, hasContainers };
 
-    const unseenPorts = new Set(this.store.getState().unseenPorts);
+    const unacknowledgedPorts = new Set(this.store.getState().unacknowledgedPorts);
     this.store.setState({
-      unseenPorts: ports
+      unacknowledgedPorts: ports
         .filter((entry) => isUnidentifiedEphemeral(entry))
-        .filter((entry) => isNew(entry) || unseenPorts.has(entry.port))
+        .filter((entry) => isNew(entry) || unacknowledgedPorts.has(entry.port))
         .map(({ port }) => port),
     });
     const openedPorts = ports.filter((entry) => isNew(entry) && !isUnidentifiedEphemeral(entry));

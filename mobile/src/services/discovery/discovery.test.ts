@@ -1,5 +1,5 @@
 import { identifyPorts } from './identifyPorts';
-import { decideNavigation, isServerHost, parseWebLink } from './links';
+import { getNavigationPolicy, isServerHost, parseWebLink } from './links';
 
 function createSocket(port, commandLine, fields = {}) {
   return { address: '0.0.0.0', port, uid: 1000, inode: port, pid: 7, commandLine, ...fields };
@@ -132,6 +132,6 @@ describe('links', () => {
     ['http://127.0.0.1:21001/', false, 'block'],
     ['https://example.com/embed', false, 'allow'],
   ])('decides %s with isTopFrame=%s as %s', (url, isTopFrame, expected) => {
-    expect(decideNavigation(url, 'http://127.0.0.1:2100', isTopFrame)).toBe(expected);
+    expect(getNavigationPolicy(url, 'http://127.0.0.1:2100', isTopFrame)).toBe(expected);
   });
 });

@@ -38,7 +38,7 @@ export function parseWebLink(text: string): (Required<PageRequest> & { host: str
  * What the browser does when a page at `origin` navigates. 'ask' offers the link's menu. Another
  * loopback port could be another server's forward, so it never loads with this page's cookies.
  */
-export function decideNavigation(
+export function getNavigationPolicy(
   url: string,
   origin: string,
   isTopFrame: boolean,

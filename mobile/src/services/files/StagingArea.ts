@@ -41,11 +41,11 @@ export class StagingArea {
 
   async releasePath(path: string): Promise<void> {
     this.activePaths.delete(path);
-    // A stale entry is harmless: `removeAbandonedFiles` finds no file for it.
+    // A stale entry is harmless: `removeOrphanedFiles` finds no file for it.
     await this.journal.removeFile(path).catch(() => {});
   }
 
-  /** Deletes the file now, or at the next `removeAbandonedFiles`. Never rejects. */
+  /** Deletes the file now, or at the next `removeOrphanedFiles`. Never rejects. */
   async discardFile(path: string): Promise<void> {
     try {
       await this.fileSystem.removeFile(path).catch(ignoreNotFound);
@@ -73,11 +73,11 @@ export class StagingArea {
   }
 
   /** Call when the file system becomes reachable. Never rejects. */
-  async removeAbandonedFiles(): Promise<void> {
-    const abandonedFiles = this.journal
+  async removeOrphanedFiles(): Promise<void> {
+    const orphanedFiles = this.journal
       .listFiles()
       .filter(({ path }) => !this.activePaths.has(path));
-    await Promise.all(abandonedFiles.map((file) => this.resolveTemporaryFile(file)));
+    await Promise.all(orphanedFiles.map((file) => this.resolveTemporaryFile(file)));
   }
 
   private async resolveTemporaryFile({ path, originalPath }: TemporaryFile): Promise<void> {

@@ -108,7 +108,7 @@ export class ServiceTunnels {
 
   private updateTunnel({ target, tunnel, retainCount }: Entry): Promise<void> {
     if (retainCount === 0 || !this.isConnected) return tunnel.close();
-    // A notebook's WebSocket survives a short visit to another app.
+    // A notebook's WebSocket survives a short time in the background.
     if (!this.dependencies.isAppActive()) return tunnel.closeListener();
     return tunnel.openListener({
       listen: (onConnection) => this.dependencies.listen(getTargetKey(target), onConnection),

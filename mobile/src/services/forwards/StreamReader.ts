@@ -46,12 +46,12 @@ export class StreamReader {
   async readBytes(byteCount: number): Promise<Uint8Array> {
     const bytes = new Uint8Array(byteCount);
     for (let offset = 0; offset < byteCount;) {
-      const [chunk, ...laterChunks] = await this.readChunks();
+      const [chunk, ...subsequentChunks] = await this.readChunks();
       if (!chunk) throw new CodedError('streamEnded', `Stream ended: byteCount=${byteCount}`);
       const part = chunk.subarray(0, byteCount - offset);
       bytes.set(part, offset);
       offset += part.length;
-      const unreadChunks = [chunk.subarray(part.length), ...laterChunks, ...this.chunks];
+      const unreadChunks = [chunk.subarray(part.length), ...subsequentChunks, ...this.chunks];
       this.chunks = [];
       this.queuedByteCount = 0;
       unreadChunks.forEach((unreadChunk) => this.queueChunk(unreadChunk));

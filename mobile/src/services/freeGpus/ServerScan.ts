@@ -61,17 +61,17 @@ export class ServerScan {
   }
 
   private runInLoginQueues(
-    [hop, ...laterHops]: ServerProfile[],
+    [hop, ...subsequentHops]: ServerProfile[],
     connect: () => Promise<SshConnection>,
   ): Promise<SshConnection> {
     if (!hop) return connect();
-    return this.getLoginQueue(hop).add(() => this.runInLoginQueues(laterHops, connect));
+    return this.getLoginQueue(hop).add(() => this.runInLoginQueues(subsequentHops, connect));
   }
 
   private async connectChain(profile: ServerProfile, chain: ServerProfile[], signal: AbortSignal) {
     for (const hop of chain) {
       if (this.rejectedLogins.isRejected(hop)) {
-        const cause = new CodedError('loginRejectedEarlier', `Login was rejected: id=${hop.id}`);
+        const cause = new CodedError('loginPreviouslyRejected', `Login was rejected: id=${hop.id}`);
         throw new ConnectionError(cause, hop);
       }
       const previousError = this.hopErrors.get(hop.id);

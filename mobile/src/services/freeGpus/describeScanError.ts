@@ -8,7 +8,7 @@ export interface ScanFailure {
   text: string;
 }
 
-const SKIP_CODES: ErrorCode[] = ['interactionRequired', 'loginRejectedEarlier'];
+const SKIP_CODES: ErrorCode[] = ['interactionRequired', 'loginPreviouslyRejected'];
 
 export function isWithoutGpus(error: unknown): boolean {
   return ['toolNotFound', 'noGpus', 'shellUnavailable'].includes(getErrorCode(error));

@@ -40,7 +40,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('has no news while the job still runs', async () => {
+test('reports no changes while the job still runs', async () => {
   await openNewSession();
   expect(getChanges()).toBeNull();
 });
@@ -84,20 +84,20 @@ test('reports a reboot when the GPU driver then fails', async () => {
   expect(getChanges()).toMatchObject({ hasRebooted: true, endedJobs: [{ pid: 42 }] });
 });
 
-test('has no news from another login node', async () => {
+test('reports no changes from another login node', async () => {
   server.replies.machineIdentity = ['login-02', 'second-boot'];
   endJob();
   await openNewSession();
   expect(getChanges()).toBeNull();
 });
 
-test('has no news when a job ends normally during the visit', async () => {
+test('reports no changes when a job ends normally while connected', async () => {
   endJob();
   await advanceSeconds(6);
   expect(getChanges()).toBeNull();
 });
 
-test('reports a job that runs out of memory during the visit', async () => {
+test('reports a job that runs out of memory while connected', async () => {
   server.replies.endedJobOutput = ['RuntimeError: CUDA out of memory.', ''];
   endJob();
   await advanceSeconds(6);

@@ -19,7 +19,7 @@ import {
 const EXIT_WAIT_MS = 30_000;
 
 export interface JobChanges {
-  /** When the previous visit ended. Null when a job ran out of memory during this one. */
+  /** The previous connection's last snapshot. Null when a job ran out of memory during this one. */
   previousSnapshotAt: number | null;
   hasRebooted: boolean;
   endedJobs: EndedJob[];

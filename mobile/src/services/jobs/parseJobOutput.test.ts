@@ -8,7 +8,11 @@ test.each([
   ['tqdm', TRAINING_BAR, { percent: 63, step: '12600/20000', remainingSeconds: 13_080 }],
   ['tqdm in ASCII', ' 30%|###       | 3/10 [00:03<00:07,  1.00it/s]', { percent: 30 }],
   ['tqdm before its first step', '  0%|    | 0/10 [00:00<?, ?it/s]', { remainingSeconds: null }],
-  ['tqdm cut by a narrow pane', ' 63%|▋| 12600/20000 [6:12:00<3:38', { remainingSeconds: null }],
+  [
+    'tqdm truncated by a narrow pane',
+    ' 63%|▋| 12600/20000 [6:12:00<3:38',
+    { remainingSeconds: null },
+  ],
   [
     'Lightning',
     'Epoch 3:  45%|████▌ | 450/1000 [01:10<01:25,  6.43it/s, v_num=0]',
@@ -78,7 +82,7 @@ test('clears an out-of-memory error once the job advances', () => {
   expect(parseLines(TRAINING_BAR, OUT_OF_MEMORY, nextBar).isOutOfMemory).toBe(false);
 });
 
-test('ignores the bar and error of an earlier run in an appended log', () => {
+test('ignores the bar and error of a previous run in an appended log', () => {
   expect(parseJobOutput(`${TRAINING_BAR}\n${OUT_OF_MEMORY}\nStarting`, 20)).toBeNull();
 });
 

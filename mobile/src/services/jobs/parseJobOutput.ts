@@ -38,7 +38,7 @@ export function selectCommandOutput(paneText: string, hasEnded: boolean): string
 }
 
 function parseLoss(line: string): string | undefined {
-  // A tqdm line without its closing bracket was cut, possibly inside the number.
+  // A tqdm line without its closing bracket was truncated, possibly inside the number.
   if (line.includes('%|') && !line.trimEnd().endsWith(']') && !line.includes('{')) return undefined;
   return [...line.replace(VALIDATION_LOSS_PATTERN, '').matchAll(LOSS_PATTERN)].at(-1)?.[1];
 }
@@ -54,7 +54,7 @@ function selectBar(bars: ProgressBar[]): ProgressBar | undefined {
 
 /**
  * Reads the end of a job's output. Null when nothing in it is recognised. A bar that has run for
- * longer than `runSeconds` is from an earlier run, and so is everything before it.
+ * longer than `runSeconds` is from a previous run, and so is everything before it.
  */
 export function parseJobOutput(output: string, runSeconds: number | null): JobProgress | null {
   const maxElapsedSeconds = (runSeconds ?? Infinity) + ELAPSED_TOLERANCE_SECONDS;

@@ -8,7 +8,7 @@ export interface ProgressBar {
   remainingSeconds: number | null;
 }
 
-// " 63%|██▌ | 126/200 [06:12<03:38, 1.2it/s]". A narrow pane cuts the line anywhere.
+// " 63%|██▌ | 126/200 [06:12<03:38, 1.2it/s]". A narrow pane truncates the line anywhere.
 const TQDM_PATTERN =
   /(\d{1,3})%\|[^|]{0,400}\| *([\d.]+[kMG]?\/[\d.]+[kMG]?) \[(?:([\d:]+)<(?:([\d:]+)[,\]])?)?/g;
 // Lightning with Rich: "Epoch 3/9 ━━━╺━━ 450/1000 0:01:10 • 0:01:25 6.4it/s".

@@ -26,7 +26,7 @@ export const tmuxPanesProbe: Probe<TmuxPane[]> = {
     }),
 };
 
-/** The terminal continues as a login shell after a detach, or when the pane has gone. */
+/** The terminal continues as a login shell after a detach, or when the pane no longer exists. */
 export function createAttachRequest({ id, label }: TmuxPane): TerminalRequest {
   const target = `-t ${quoteShellArgument(id)}`;
   return {

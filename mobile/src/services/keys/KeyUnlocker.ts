@@ -30,7 +30,7 @@ export class KeyUnlocker {
     }
     if (result.status === 'decoded') return { key: result.key, isEncrypted: attemptCount > 0 };
     throw new CodedError(
-      result.status === 'unsupported' ? 'keyUnsupported' : 'keyDamaged',
+      result.status === 'unsupported' ? 'keyUnsupported' : 'keyCorrupt',
       `Key cannot be decoded: status=${result.status}`,
     );
   }

@@ -22,7 +22,7 @@ export function extractPrivateKey(text: string): string {
   if (!begin) throw new CodedError(getErrorCodeForText(text), 'Text has no private key block');
   const endMarker = `-----END ${begin[1]}-----`;
   const endIndex = text.indexOf(endMarker, begin.index);
-  if (endIndex < 0) throw new CodedError('keyDamaged', `Key has no end marker: label=${begin[1]}`);
+  if (endIndex < 0) throw new CodedError('keyCorrupt', `Key has no end marker: label=${begin[1]}`);
 
   const content = text.slice(begin.index + begin[0].length, endIndex);
   const headers = [...content.matchAll(ENCRYPTION_HEADER)].map(
@@ -30,7 +30,7 @@ export function extractPrivateKey(text: string): string {
   );
   const base64 = content.replace(ENCRYPTION_HEADER, '').replace(/\s/g, '');
   if (!/^[A-Za-z\d+/]+={0,2}$/.test(base64)) {
-    throw new CodedError('keyDamaged', `Key body is not base64: label=${begin[1]}`);
+    throw new CodedError('keyCorrupt', `Key body is not base64: label=${begin[1]}`);
   }
   const headerLines = headers.length > 0 ? [...headers, ''] : [];
   return [begin[0], ...headerLines, ...(base64.match(/.{1,64}/g) ?? []), endMarker, ''].join('\n');

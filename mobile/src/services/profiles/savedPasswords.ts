@@ -13,7 +13,7 @@ export async function hasSavedPassword(
 }
 
 /** The profiles whose saved password would no longer be sent once `editedProfile` is saved. */
-export async function findProfilesLosingPassword(
+export async function findProfilesWithInvalidatedPassword(
   passwords: PasswordStore,
   editedProfile: ServerProfile,
   profiles: ServerProfile[],

@@ -106,7 +106,7 @@ export class HopAuthenticator {
 
   private requireUserAfterRejection(): void {
     try {
-      this.interaction.requireUser({ isNeededAgain: false });
+      this.interaction.requireUser({ isRequiredOnReconnect: false });
     } catch {
       throw new CodedError('authenticationFailed', 'Saved password was rejected');
     }
@@ -118,7 +118,7 @@ export class HopAuthenticator {
       const savedPassword = await this.dependencies.passwords.readPassword(this.chain);
       if (savedPassword !== null) return savedPassword;
     }
-    this.interaction.requireUser({ isNeededAgain: false });
+    this.interaction.requireUser({ isRequiredOnReconnect: false });
     const { values, isOptionChecked } = await this.requestInput({
       fields: [{ label: 'Password', isSecret: true }],
       optionLabel: 'Save in the keychain',

@@ -11,9 +11,9 @@ export interface Interaction {
   signal: AbortSignal;
   /**
    * Call before any prompt. Throws `interactionRequired` in an unattended attempt, and records
-   * that a reconnect cannot be unattended unless `isNeededAgain` is false.
+   * that a reconnect cannot be unattended unless `isRequiredOnReconnect` is false.
    */
-  requireUser(options?: { isNeededAgain: boolean }): void;
+  requireUser(options?: { isRequiredOnReconnect: boolean }): void;
 }
 
 export interface TrustedHostRepository {

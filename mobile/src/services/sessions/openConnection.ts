@@ -69,11 +69,11 @@ class ChainConnector implements Interaction {
     this.currentHop = profile;
   }
 
-  requireUser({ isNeededAgain } = { isNeededAgain: true }): void {
+  requireUser({ isRequiredOnReconnect } = { isRequiredOnReconnect: true }): void {
     if (!this.options.isInteractive) {
       throw new CodedError('interactionRequired', 'Connection needs a prompt: isInteractive=false');
     }
-    if (isNeededAgain) this.canReconnectUnattended = false;
+    if (isRequiredOnReconnect) this.canReconnectUnattended = false;
   }
 
   async connectChain(): Promise<EstablishedConnection> {

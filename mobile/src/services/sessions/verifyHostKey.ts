@@ -25,7 +25,7 @@ export async function verifyHostKey(
   const trustedKey = trustedHosts.findTrustedHost(address) ?? null;
   if (trustedKey?.fingerprint === presentedKey.fingerprint) return;
 
-  interaction.requireUser({ isNeededAgain: false });
+  interaction.requireUser({ isRequiredOnReconnect: false });
   const request = { serverName, address: formatHostAndPort(address), presentedKey, trustedKey };
   if (!(await prompter.requestHostKeyTrust(request, interaction.signal))) {
     throw new CodedError(

@@ -16,14 +16,14 @@ export interface ConfigHost {
   /** Why the host cannot be imported, in the user's words. */
   failure: string | null;
   /** Why the host's route may differ from the one that ssh takes, in the user's words. */
-  caution: string | null;
+  warning: string | null;
 }
 
 interface HostSettings {
   /** The first line of each setting. ProxyJump and ProxyCommand compete for `proxy`. */
   lines: Partial<Record<'hostname' | 'port' | 'user' | 'proxy', ConfigLine>>;
   identityFiles: string[];
-  caution: string | null;
+  warning: string | null;
 }
 
 /** No real route is this long, so reaching it means that the jump hosts form a loop. */
@@ -55,7 +55,7 @@ function applyLine(settings: HostSettings, line: ConfigLine, header: ConfigLine 
   } else if (keyword === 'include' && header && !['*', 'all'].includes(header.words.join())) {
     // An Include for every host is reported once, for the whole file.
     if (!settings.lines.proxy)
-      settings.caution ??= `The Include on line ${lineNumber} may give it a jump host.`;
+      settings.warning ??= `The Include on line ${lineNumber} may give it a jump host.`;
   }
 }
 
@@ -113,7 +113,7 @@ export class HostResolver {
       identityFiles: [...new Set(identityFiles)],
       jumpHost: null,
       failure: findValidationError(settings, host, port),
-      caution: route.length > 0 ? null : settings.caution,
+      warning: route.length > 0 ? null : settings.warning,
     };
     if (resolved.failure) return resolved;
     if (hopCount > MAX_HOP_COUNT) return { ...resolved, failure: 'Its jump hosts form a loop.' };
@@ -138,7 +138,7 @@ export class HostResolver {
       ...resolved,
       jumpHost,
       failure: jumpHost.failure,
-      caution: resolved.caution ?? jumpHost.caution,
+      warning: resolved.warning ?? jumpHost.warning,
     };
   }
 
@@ -150,7 +150,7 @@ export class HostResolver {
   }
 
   private collectSettings(alias: string, username: string | undefined): HostSettings {
-    const settings: HostSettings = { lines: {}, identityFiles: [], caution: null };
+    const settings: HostSettings = { lines: {}, identityFiles: [], warning: null };
     const blocks = [...this.patternBlocks, ...(this.blocksByAlias.get(alias) ?? [])].sort(
       (first, second) => (first.header?.lineNumber ?? 0) - (second.header?.lineNumber ?? 0),
     );
@@ -168,7 +168,7 @@ export class HostResolver {
       if (isMatch) {
         for (const line of lines) applyLine(settings, line, header);
       } else if (isMatch === undefined && !settings.lines.proxy && lines.some(isProxyLine)) {
-        settings.caution ??= `The Match on line ${header?.lineNumber} may give it a jump host.`;
+        settings.warning ??= `The Match on line ${header?.lineNumber} may give it a jump host.`;
       }
     }
     return settings;

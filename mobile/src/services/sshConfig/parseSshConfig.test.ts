@@ -93,12 +93,12 @@ test.each([
 ])('cautions that %s may route a host', (_name, text) => {
   expect(parseFirstHost(text)).toMatchObject({
     jumpHost: null,
-    caution: expect.stringContaining('line 2'),
+    warning: expect.stringContaining('line 2'),
   });
 });
 
-test('does not caution a host that a Match exec cannot apply to', () => {
-  expect(parseFirstHost('Host a\nMatch host b exec true\n ProxyJump c').caution).toBeNull();
+test('has no warning for a host that a Match exec cannot apply to', () => {
+  expect(parseFirstHost('Host a\nMatch host b exec true\n ProxyJump c').warning).toBeNull();
 });
 
 test('lists Include and Match exec as not imported', () => {

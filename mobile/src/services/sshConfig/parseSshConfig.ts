@@ -9,7 +9,7 @@ export const MAX_CONFIG_BYTES = 1_000_000;
 const MAX_QUOTED_LENGTH = 120;
 
 export interface SshConfig {
-  /** One entry for each alias, in the order of the file. Check `problem` before using one. */
+  /** One entry for each alias, in the order of the file. Check `failure` before using one. */
   hosts: ConfigHost[];
   /** Each line that was not imported, in the user's words. */
   warnings: string[];

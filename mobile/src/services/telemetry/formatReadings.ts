@@ -42,7 +42,7 @@ export function formatMemoryUsage(usedBytes: number | null, totalBytes: number |
   return `${formatInUnit(usedBytes, selectMemoryUnit(totalBytes)[1])} / ${formatMemory(totalBytes)}`;
 }
 
-/** Joins the facts that are present with " · ". */
+/** Joins the values that are present with " · ". */
 export function joinLabels(...labels: (string | false | null | undefined)[]): string {
   return labels.filter(Boolean).join(' · ');
 }

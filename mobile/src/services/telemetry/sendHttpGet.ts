@@ -50,7 +50,7 @@ function parseResponse(text: string): HttpResponse {
 
 /**
  * Sends an HTTP/1.0 GET over direct-tcpip and reads until the peer closes. Call it only for a
- * port whose service is identified: stray traffic has crashed NCCL and rendezvous listeners.
+ * port whose service is identified: unexpected traffic has crashed NCCL and rendezvous listeners.
  */
 export async function sendHttpGet(
   connection: SshConnection,

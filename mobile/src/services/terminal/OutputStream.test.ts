@@ -16,7 +16,7 @@ beforeEach(() => {
     onVersionQuery: () => {},
     onRedrawNeeded: () => (redrawCount += 1),
   });
-  stream.setWatched(true);
+  stream.setVisible(true);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -58,7 +58,7 @@ test('pauses until the page acknowledges its backlog', () => {
 
 test.each([
   ['detaches', () => stream.detachPage()],
-  ['is hidden', () => stream.setWatched(false)],
+  ['is hidden', () => stream.setVisible(false)],
 ])('resumes when a slow page %s', (_name, leavePage) => {
   attachPage({ acknowledges: false });
   appendText('x'.repeat(MAX_BACKLOG_LENGTH));

@@ -38,7 +38,7 @@ interface AttachedPage {
   postMessage(message: HostMessage): void;
   sent: StreamPosition;
   acknowledgedOffset: number;
-  /** Output up to here was given to an earlier page. */
+  /** Output up to here was sent to a previous page. */
   replayEndOffset: number;
   requestedSnapshot: StreamPosition | null;
 }
@@ -50,7 +50,7 @@ export class OutputStream {
   private page: AttachedPage | null = null;
   private deliveredOffset = 0;
   private recentPackets: { offset: number; time: number }[] = [];
-  private isWatched = false;
+  private isVisible = false;
   private isPaused = false;
   private isEchoExpected = false;
   private lastSnapshotTime = 0;
@@ -92,8 +92,8 @@ export class OutputStream {
   }
 
   /** Only a page that the user is watching may slow the remote program. */
-  setWatched(isWatched: boolean): void {
-    this.isWatched = isWatched;
+  setVisible(isVisible: boolean): void {
+    this.isVisible = isVisible;
     this.updateBackpressure();
   }
 
@@ -147,11 +147,11 @@ export class OutputStream {
     );
     const { binaryText, size, end } = slice;
     const liveLength = Math.min(binaryText.length, Math.max(0, end.offset - liveOffset));
-    const pastText = gapText + binaryText.slice(0, binaryText.length - liveLength);
-    if (pastText)
+    const replayText = gapText + binaryText.slice(0, binaryText.length - liveLength);
+    if (replayText)
       page.postMessage({
         type: 'output',
-        base64: btoa(pastText),
+        base64: btoa(replayText),
         endOffset: end.offset - liveLength,
         replaySize: size,
       });
@@ -199,7 +199,7 @@ export class OutputStream {
 
   private updateBackpressure(): void {
     const backlogLength =
-      this.page && this.isWatched ? this.journal.endOffset - this.page.acknowledgedOffset : 0;
+      this.page && this.isVisible ? this.journal.endOffset - this.page.acknowledgedOffset : 0;
     const isPaused = backlogLength >= MAX_BACKLOG_LENGTH;
     if (isPaused === this.isPaused) return;
     this.isPaused = isPaused;

@@ -78,7 +78,7 @@ export class TerminalPane {
   }
 
   setVisible(isVisible: boolean): void {
-    this.shell.output.setWatched(isVisible);
+    this.shell.output.setVisible(isVisible);
     this.view?.postMessage({ type: 'setVisible', isVisible });
   }
 

@@ -24,7 +24,7 @@ interface Target {
   replaced: FileStatus | null;
 }
 
-/** Copies one item of a transfer, and settles its name conflicts. */
+/** Copies one item of a transfer, and resolves its name conflicts. */
 export class ItemCopier {
   private readonly sourcePath: string;
 

@@ -57,7 +57,7 @@ export function createFileWorkspace(
     }),
   );
   disposables.addSubscription(
-    session.onConnected(() => void stagingAreas.remote.removeAbandonedFiles()),
+    session.onConnected(() => void stagingAreas.remote.removeOrphanedFiles()),
   );
   disposables.addSubscription(
     fileSettings.store.subscribe(({ sortOrder }, previous) => {

@@ -1,7 +1,7 @@
 import type { ErrorOverrides, ErrorTexts } from './errorText';
 
 export const FREE_GPU_ERROR_TEXTS = {
-  loginRejectedEarlier: {
+  loginPreviouslyRejected: {
     title: 'Sign-in was rejected earlier',
     message: 'Connect to the server to sign in again.',
   },

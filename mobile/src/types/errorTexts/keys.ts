@@ -6,7 +6,7 @@ export const KEY_ERROR_TEXTS = {
     message:
       'This is the public half of a key. Choose the private one: usually the file of the same name without “.pub”.',
   },
-  keyDamaged: {
+  keyCorrupt: {
     title: 'Key damaged',
     message: 'This key is damaged or incomplete. Copy it again from its source.',
   },

@@ -54,16 +54,16 @@ export function createContainerListProbe(engine: ContainerEngine): Probe<Contain
 export async function readContainers({ runner, host }: ProbeContext): Promise<ContainerListing> {
   const containersById = new Map<string, Container>();
   const failures: ContainerListing['failures'] = [];
-  let hasAnswer = false;
+  let hasListing = false;
   for (const engine of CONTAINER_ENGINES.filter((name) => host.tools.includes(name))) {
     try {
       const containers = await runner.runProbe(createContainerListProbe(engine));
       for (const container of containers) containersById.set(container.id, container);
-      hasAnswer = true;
+      hasListing = true;
     } catch (error) {
       if (getErrorCode(error) !== 'toolNotFound') failures.push({ engine, error });
     }
   }
-  if (!hasAnswer) throw failures[0]?.error ?? new ToolError('toolNotFound');
+  if (!hasListing) throw failures[0]?.error ?? new ToolError('toolNotFound');
   return { containers: [...containersById.values()], failures };
 }

@@ -63,13 +63,13 @@ export function createContainerStatsProbe(
         const entry = parseWithSchema(item, entrySchema);
         const id = getShortId(String(entry.ID ?? entry.id));
         const [used, limit] = String(entry.MemUsage ?? entry.mem_usage).split('/');
-        const earlier = previous?.get(id);
+        const previousStats = previous?.get(id);
         // Podman's own percentage is the average over the container's lifetime.
         const cpuSeconds = parseSeconds(entry.cpu_time);
-        const elapsedSeconds = (readAt - (earlier?.readAt ?? 0)) / 1000;
+        const elapsedSeconds = (readAt - (previousStats?.readAt ?? 0)) / 1000;
         const cpuPct =
           parseNumber(entry.CPUPerc) ??
-          scaleValue(getRate(cpuSeconds, earlier?.cpuSeconds, elapsedSeconds), 100);
+          scaleValue(getRate(cpuSeconds, previousStats?.cpuSeconds, elapsedSeconds), 100);
         const memLimit = parseSize(limit) || null;
         stats.set(id, {
           cpuPct,

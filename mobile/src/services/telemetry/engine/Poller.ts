@@ -58,7 +58,7 @@ export class Poller<Value, Context extends { runner: ProbeRunner }> {
     await this.startRead();
   }
 
-  /** Forgets the value and reads again, after a change to what `read` depends on. */
+  /** Clears the value and reads again, after a change to what `read` depends on. */
   async restart(): Promise<void> {
     await this.pendingRead;
     this.store.setState(EMPTY_READING);

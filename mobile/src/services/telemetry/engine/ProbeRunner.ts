@@ -28,7 +28,7 @@ export class ProbeRunner {
   private shells: ProbeShell[] = [];
   private queue: Job[] = [];
   private readonly runningJobs = new Map<ProbeShell, Job>();
-  private readonly overdueNames = new Set<string>();
+  private readonly timedOutNames = new Set<string>();
   private isOpening = false;
   private isDisposed = false;
   private dispatchTimer: ReturnType<typeof setTimeout> | undefined;
@@ -40,7 +40,7 @@ export class ProbeRunner {
 
   async runProbe<Value>(probe: Probe<Value>): Promise<Value> {
     if (this.isDisposed) throw createDisposedError();
-    if (this.overdueNames.has(probe.name)) throw createTimeoutError(probe);
+    if (this.timedOutNames.has(probe.name)) throw createTimeoutError(probe);
     const results = await new Promise<CommandResult[]>((resolve, reject) => {
       const timer = setTimeout(() => {
         this.queue = this.queue.filter((job) => job.timer !== timer);
@@ -118,17 +118,17 @@ export class ProbeRunner {
 
   private startJob(shell: ProbeShell, job: Job): void {
     const { name, timeoutMs = SSH_TIMEOUT_MS } = job.probe;
-    let isOverdue = false;
+    let isTimedOut = false;
     clearTimeout(job.timer);
     job.timer = setTimeout(() => {
-      isOverdue = true;
-      this.overdueNames.add(name);
+      isTimedOut = true;
+      this.timedOutNames.add(name);
       job.reject(createTimeoutError(job.probe));
     }, timeoutMs + TIMEOUT_GRACE_MS);
 
     const releaseShell = () => {
       clearTimeout(job.timer);
-      if (isOverdue) this.overdueNames.delete(name);
+      if (isTimedOut) this.timedOutNames.delete(name);
       this.runningJobs.delete(shell);
       shell.markIdle();
       this.dispatchJobs();

@@ -14,7 +14,7 @@ const KILLED_EXIT_CODE = 137;
 // run_probe MARKER SECONDS SCRIPT. With 0 seconds, SCRIPT runs in this shell. A SCRIPT that is one
 // `exec` command needs no shell of its own.
 // `timeout` kills its whole process group, itself included. A member that the kernel holds in
-// state D survives that, so the loop delays the end marker until it is gone. Its `echo` ends the
+// state D survives that, so the loop delays the end marker until it exits. Its `echo` ends the
 // shell with SIGPIPE once the channel has closed.
 const PRELUDE = `exec 2>&1
 export LC_ALL=C
@@ -43,7 +43,7 @@ interface PendingRequest {
 export class ProbeShell {
   isClosed = false;
   private request: PendingRequest | null = null;
-  private hasAnswered = false;
+  private hasResponded = false;
   /** The script that the shell holds in a variable, by probe name, so that it is sent once. */
   private readonly storedScripts = new Map<string, string>();
 
@@ -53,7 +53,7 @@ export class ProbeShell {
       onData: (data) =>
         this.request?.receiveText(decoder.decode(data, { stream: true }), data.length),
       onClose: (exitCode) => {
-        const code = exitCode === null || this.hasAnswered ? 'channelClosed' : 'shellUnavailable';
+        const code = exitCode === null || this.hasResponded ? 'channelClosed' : 'shellUnavailable';
         this.close(new CodedError(code, `Probe shell ended: exitCode=${exitCode}`));
       },
     });
@@ -85,7 +85,7 @@ export class ProbeShell {
           tail = tail.slice(-endLine.length) + text;
           if (!tail.includes(endLine)) return;
           this.request = null;
-          this.hasAnswered = true;
+          this.hasResponded = true;
           resolve(chunks.join(''));
         },
       };
@@ -118,7 +118,7 @@ export class ProbeShell {
     this.storedScripts.set(name, script);
     const timeoutSeconds = isInline ? 0 : Math.ceil(timeoutMs / 1000);
     // Only the first output follows startup text. Each write costs sshd a wakeup and a packet.
-    const beginCommand = this.hasAnswered ? '' : `printf '\\n%s begin\\n' ${marker}\n`;
+    const beginCommand = this.hasResponded ? '' : `printf '\\n%s begin\\n' ${marker}\n`;
     this.writeText(
       `${assignment}${beginCommand}run_probe ${marker} ${timeoutSeconds} "$script_${name}"\n`,
     );

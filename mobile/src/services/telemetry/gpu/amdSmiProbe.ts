@@ -79,12 +79,12 @@ export function createAmdSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
       const processDevices = parseOptionalDevices(processResult);
       const gpus = parseOptionalDevices(metricResult).map((metrics) => {
         const staticInfo = staticDevices.find(({ gpu }) => gpu === metrics.gpu);
-        const earlier = previous?.gpus.find(({ index }) => index === metrics.gpu);
+        const previousGpu = previous?.gpus.find(({ index }) => index === metrics.gpu);
         return createGpu(metrics.gpu, {
-          name: earlier?.name ?? getText(staticInfo, 'asic.market_name') ?? 'AMD GPU',
-          busId: earlier?.busId ?? getText(staticInfo, 'bus.bdf'),
+          name: previousGpu?.name ?? getText(staticInfo, 'asic.market_name') ?? 'AMD GPU',
+          busId: previousGpu?.busId ?? getText(staticInfo, 'bus.bdf'),
           powerLimitWatts:
-            earlier?.powerLimitWatts ??
+            previousGpu?.powerLimitWatts ??
             getNumber(staticInfo, 'limit.ppt0.socket_power_limit') ??
             getNumber(staticInfo, 'limit.socket_power') ??
             getNumber(staticInfo, 'limit.max_power'),

@@ -1,6 +1,6 @@
 export type GpuTool = 'nvidia-smi' | 'amd-smi' | 'rocm-smi' | 'xpu-smi';
 
-export type ThrottleReason = 'heat' | 'powerLimit' | 'powerSupply' | 'hardware' | 'clockSetting';
+export type ThrottleReason = 'thermal' | 'powerLimit' | 'powerSupply' | 'hardware' | 'clockSetting';
 
 export interface GpuProcess {
   /** In a container this can be a PID of the host. */

@@ -66,7 +66,7 @@ describe('nvidia-smi', () => {
 
   test.each([
     ['0x0000000000000001', []],
-    ['0x0000000000000048', ['heat']],
+    ['0x0000000000000048', ['thermal']],
     ['0x0000000000000008', ['hardware']],
     ['[N/A]', []],
   ])('reads throttle bits %s', async (throttleBits, expected) => {

@@ -27,7 +27,7 @@ export type NvidiaGpu = Gpu & { driverVersion: string | null };
 
 // Bits of NVML's clock event reasons. 0x1 (idle) is not a slowdown.
 const THROTTLE_MASKS: [ThrottleReason, number][] = [
-  ['heat', 0x20 | 0x40],
+  ['thermal', 0x20 | 0x40],
   ['powerSupply', 0x80],
   ['powerLimit', 0x4],
   ['clockSetting', 0x2],

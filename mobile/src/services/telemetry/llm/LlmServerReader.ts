@@ -30,7 +30,7 @@ const candidateProbe: Probe<number[]> = {
 
 /** Finds and reads the LLM servers of one session, and remembers those that have disappeared. */
 export class LlmServerReader {
-  private readonly seenEndpoints = new Map<number, LlmEndpoint>();
+  private readonly discoveredEndpoints = new Map<number, LlmEndpoint>();
   private processCache: { socketKey: string; processes: ProcessDetails[] } | null = null;
 
   constructor(private readonly sources: LlmSources) {}
@@ -43,13 +43,13 @@ export class LlmServerReader {
     );
     const processes = await this.readProcesses(context, sockets);
     const endpoints = findLlmEndpoints(processes, sockets, listing?.containers ?? []);
-    for (const endpoint of endpoints) this.seenEndpoints.set(endpoint.port, endpoint);
+    for (const endpoint of endpoints) this.discoveredEndpoints.set(endpoint.port, endpoint);
 
     const addedPorts = this.sources.getAddedPorts();
-    const ports = [...new Set([...this.seenEndpoints.keys(), ...addedPorts])];
+    const ports = [...new Set([...this.discoveredEndpoints.keys(), ...addedPorts])];
     const readServer = async (port: number) => {
       const foundEndpoint = endpoints.find((endpoint) => endpoint.port === port);
-      const knownEndpoint = this.seenEndpoints.get(port);
+      const knownEndpoint = this.discoveredEndpoints.get(port);
       const isAdded = addedPorts.includes(port);
       if (knownEndpoint && !foundEndpoint && !isAdded) {
         // Whatever listens there now is unidentified, so it is not contacted.
@@ -68,7 +68,7 @@ export class LlmServerReader {
   }
 
   clearServerState(port: number): void {
-    this.seenEndpoints.delete(port);
+    this.discoveredEndpoints.delete(port);
   }
 
   /** Command lines are searched again only when the set of listening sockets has changed. */

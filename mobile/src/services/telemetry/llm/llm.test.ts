@@ -130,7 +130,7 @@ describe('requests', () => {
     });
   });
 
-  test('cuts off a response at its limit', async () => {
+  test('truncates a response at its limit', async () => {
     const connection = createHttpConnection({ '/': [200, 'x'.repeat(200)] });
     await expect(
       sendHttpGet(connection, { host: '', port: 1, path: '/', maxResponseBytes: 100 }),

@@ -52,13 +52,17 @@ export function createActivityProbe(previous: SystemActivity | null): Probe<Syst
         const [name = '', ...counters] = line.trim().split(/[:\s]+/);
         const [receivedBytes, sentBytes] = [Number(counters[0]), Number(counters[8])];
         if (!(receivedBytes + sentBytes > 0)) return [];
-        const earlier = previous?.interfaces.find((candidate) => candidate.name === name);
+        const previousInterface = previous?.interfaces.find((candidate) => candidate.name === name);
         return {
           name,
           receivedBytes,
           sentBytes,
-          receivedPerSecond: getRate(receivedBytes, earlier?.receivedBytes, elapsedSeconds),
-          sentPerSecond: getRate(sentBytes, earlier?.sentBytes, elapsedSeconds),
+          receivedPerSecond: getRate(
+            receivedBytes,
+            previousInterface?.receivedBytes,
+            elapsedSeconds,
+          ),
+          sentPerSecond: getRate(sentBytes, previousInterface?.sentBytes, elapsedSeconds),
         };
       });
       return {

@@ -21,7 +21,7 @@ export interface CgroupLimits {
   coreCount: number | null;
 }
 
-/** Facts about a server that rarely change. */
+/** Properties of a server that rarely change. */
 export interface HostInfo {
   kernelName: string;
   kernelRelease: string;
