@@ -46,10 +46,18 @@ afterEach(() => {
 });
 
 describe('Check all', () => {
-  test('reads a server without a shell, and disconnects', async () => {
+  test('reads the GPUs of a server', async () => {
     await checkAllServers();
     expect(getSnapshots()[profile.id].gpus).toMatchObject([{ uuid: 'GPU-0', util: 97 }]);
+  });
+
+  test('opens no shell', async () => {
+    await checkAllServers();
     expect(transport.channels.map(({ kind }) => kind)).toEqual(['exec']);
+  });
+
+  test('disconnects after the read', async () => {
+    await checkAllServers();
     expect(transport.openConnectionCount).toBe(0);
   });
 

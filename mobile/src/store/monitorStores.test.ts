@@ -107,10 +107,15 @@ describe('polling', () => {
     expect(telemetry.gpus.store.getState().value.gpus).toHaveLength(1);
   });
 
-  test('reports sessionLimit when no channel opens, and recovers', async () => {
+  test('reports sessionLimit when no channel opens', async () => {
     server.maxSessionCount = 0;
     await advanceSeconds(7);
     expect(telemetry.engine.host.store.getState().error.code).toBe('sessionLimit');
+  });
+
+  test('recovers from sessionLimit when a channel opens', async () => {
+    server.maxSessionCount = 0;
+    await advanceSeconds(7);
     server.maxSessionCount = 1;
     await advanceSeconds(6);
     expect(telemetry.system.store.getState().value.uptimeSeconds).toBe(7200);
@@ -141,12 +146,21 @@ describe('alerts', () => {
     ]);
   });
 
-  test('clears the event and its banner when the value recovers', async () => {
-    reportGpus({ temperature: 88 });
-    await advanceSeconds(32);
-    reportGpus({});
-    await advanceSeconds(2);
-    expect([getEvents()[0].cleared, runtime.alerts.store.getState().banners]).toEqual([true, []]);
+  describe('when the value recovers', () => {
+    beforeEach(async () => {
+      reportGpus({ temperature: 88 });
+      await advanceSeconds(32);
+      reportGpus({});
+      await advanceSeconds(2);
+    });
+
+    test('clears the event', () => {
+      expect(getEvents()[0].cleared).toBe(true);
+    });
+
+    test('removes the banner', () => {
+      expect(runtime.alerts.store.getState().banners).toEqual([]);
+    });
   });
 
   test('stays active while the value is unknown', async () => {
@@ -211,12 +225,21 @@ describe('alerts', () => {
     expect(getEvents()).toHaveLength(MAX_EVENTS_PER_SERVER);
   });
 
-  test('deletes rules and history with the profile', async () => {
-    await runtime.alertRules.updateRule(profileId, 'gpuTemp', { threshold: 50, durationSec: 0 });
-    await advanceSeconds(2);
-    await runtime.profiles.deleteProfile(profileId);
-    await advanceSeconds(0);
-    expect([runtime.alertRules.store.getState(), getEvents()]).toEqual([{}, []]);
+  describe('when the profile is deleted', () => {
+    beforeEach(async () => {
+      await runtime.alertRules.updateRule(profileId, 'gpuTemp', { threshold: 50, durationSec: 0 });
+      await advanceSeconds(2);
+      await runtime.profiles.deleteProfile(profileId);
+      await advanceSeconds(0);
+    });
+
+    test('deletes its rules', () => {
+      expect(runtime.alertRules.store.getState()).toEqual({});
+    });
+
+    test('deletes its history', () => {
+      expect(getEvents()).toEqual([]);
+    });
   });
 });
 

@@ -208,23 +208,38 @@ test('accepts an edit from a device whose clock is a year behind', async () => {
   expect(first.profiles.findProfile(id).name).toBe('renamed');
 });
 
-test('restores profiles, and deletes none elsewhere, after unreadable data is reset', async () => {
-  const { first, second, id } = await createPairWithProfile();
-  const { storage, keychain } = first.adapters;
-  await storage.setItem('profiles', 'corrupt');
-  const relaunched = await createDevice({ storage, keychain });
-  await relaunched.records.resetUnreadableRecords();
-  await syncDevices(relaunched, second);
-  expect([relaunched, second].map(({ profiles }) => profiles.findProfile(id)?.name)).toEqual([
-    'train-01',
-    'train-01',
-  ]);
+describe('after unreadable profiles are reset', () => {
+  async function resetAndSync() {
+    const { first, second, id } = await createPairWithProfile();
+    const { storage, keychain } = first.adapters;
+    await storage.setItem('profiles', 'corrupt');
+    const relaunched = await createDevice({ storage, keychain });
+    await relaunched.records.resetUnreadableRecords();
+    await syncDevices(relaunched, second);
+    return { relaunched, second, id };
+  }
+
+  test('restores the profiles', async () => {
+    const { relaunched, id } = await resetAndSync();
+    expect(relaunched.profiles.findProfile(id)?.name).toBe('train-01');
+  });
+
+  test('deletes no profile on another device', async () => {
+    const { second, id } = await resetAndSync();
+    expect(second.profiles.findProfile(id)?.name).toBe('train-01');
+  });
 });
 
-test('keeps local data when sync is turned off and the server copy deleted', async () => {
+test('keeps local data when the server copy is deleted', async () => {
   const { first, id } = await createPairWithProfile();
   await first.sync.disableSync({ isServerCopyDeleted: true });
-  expect([first.profiles.findProfile(id).name, log.filter(Boolean)]).toEqual(['train-01', []]);
+  expect(first.profiles.findProfile(id).name).toBe('train-01');
+});
+
+test('deletes the server copy on request', async () => {
+  const { first } = await createPairWithProfile();
+  await first.sync.disableSync({ isServerCopyDeleted: true });
+  expect(log.filter(Boolean)).toEqual([]);
 });
 
 test('three devices converge after random edits, deletions and outages', async () => {

@@ -141,17 +141,29 @@ describe('status snapshot', () => {
     expect(await listNames()).toEqual(['Server 1']);
   });
 
-  it('omits a protected server and those behind it', async () => {
+  it('omits a protected server', async () => {
+    await addProfile(runtime, { name: 'protected', requireBiometric: true });
+    await addProfile(runtime, { name: 'open' });
+    expect(await listNames()).toEqual(['open']);
+  });
+
+  it('omits a server whose jump host is protected', async () => {
     const bastion = await addProfile(runtime, { name: 'bastion', requireBiometric: true });
     await addProfile(runtime, { name: 'inner', jumpHostId: bastion.id });
     await addProfile(runtime, { name: 'open' });
     expect(await listNames()).toEqual(['open']);
   });
 
-  it('drops a deleted profile and its stored reading', async () => {
+  it('drops a deleted profile', async () => {
     const id = await addReadServer();
     await runtime.profiles.deleteProfile(id);
     expect(await listNames()).toEqual([]);
+  });
+
+  it('deletes the stored reading of a deleted profile', async () => {
+    const id = await addReadServer();
+    await runtime.records.saveCaches();
+    await runtime.profiles.deleteProfile(id);
     await runtime.records.saveCaches();
     expect((await runtime.adapters.storage.getAllKeys()).join()).not.toContain(id);
   });
@@ -175,9 +187,14 @@ describe('background activity', () => {
     expect(system.backgroundActivity.text).toBe('1 transfer in progress');
   });
 
-  it('closes every session and stops when the notification asks', () => {
+  it('closes every session when the notification asks', () => {
     system.disconnectRequests.emit();
-    expect([runtime.sessions.getSessions(), system.backgroundActivity]).toEqual([[], null]);
+    expect(runtime.sessions.getSessions()).toEqual([]);
+  });
+
+  it('stops when the notification asks to disconnect', () => {
+    system.disconnectRequests.emit();
+    expect(system.backgroundActivity).toBeNull();
   });
 });
 

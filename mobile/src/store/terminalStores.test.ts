@@ -26,13 +26,19 @@ async function printPrompt() {
   await jest.advanceTimersByTimeAsync(STARTUP_COMMAND_DELAY_MS);
 }
 
-test('types the startup command once, and not after a reconnect', async () => {
+test('types the startup command once', async () => {
   fake = await openFakeTerminal({ startupMode: 'command', startupCommand: 'cd project' });
   await printPrompt();
   await printPrompt();
+  expect(fake.getShellChannels().map(({ input }) => input)).toEqual(['cd project\r']);
+});
+
+test('does not type the startup command after a reconnect', async () => {
+  fake = await openFakeTerminal({ startupMode: 'command', startupCommand: 'cd project' });
+  await printPrompt();
   await reconnectSession();
   await printPrompt();
-  expect(fake.getShellChannels().map(({ input }) => input)).toEqual(['cd project\r', '']);
+  expect(fake.getShellChannels()[1].input).toBe('');
 });
 
 test('reruns an interrupted script only on Restart', async () => {

@@ -93,12 +93,23 @@ describe('discovery', () => {
     expect(getDiscovery().findPort(port)?.kind).toBe(expectedKind);
   });
 
-  test('probes a default port once, also after a reconnect, and no other port', async () => {
-    await connectServer([{ port: 7860 }, { port: 29_500 }]);
+  test('probes a default port once', async () => {
+    await connectServer([{ port: 7860 }]);
     await runScan();
+    expect(host.connectedPorts).toEqual([7860]);
+  });
+
+  test('does not probe a default port again after a reconnect', async () => {
+    await connectServer([{ port: 7860 }]);
     runtime.adapters.sshTransport.dropConnections();
     await runScan();
     expect(host.connectedPorts).toEqual([7860]);
+  });
+
+  test('does not probe a port that is no default', async () => {
+    await connectServer([{ port: 29_500 }]);
+    await runScan();
+    expect(host.connectedPorts).toEqual([]);
   });
 
   test('lists sockets while the container engine hangs', async () => {
