@@ -20,6 +20,9 @@ test('connection states', async ({ page, openApp, startServer }) => {
   await pressButton(page, 'homelab, Offline');
   await expect(page.getByText('Connection refused')).toBeVisible();
   await captureScreen(page, 'connection-refused');
+  await pressButton(page, 'Details');
+  await captureScreen(page, 'connection-details');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'train-01, Offline');
@@ -35,9 +38,24 @@ test('connection states', async ({ page, openApp, startServer }) => {
   server.dropConnections();
   await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
   await captureScreen(page, 'disconnected');
+  await pressButton(page, /Details$/);
+  await captureScreen(page, 'connection-details-lost');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Reconnect');
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'host-key-changed');
+});
+
+test('the diagnostic log', async ({ page, openApp, startServer }) => {
+  const server = await startServer({ workloads: 'none' });
+  await openApp([server.login, { ...server.login, name: 'homelab', port: await findFreePort() }]);
+  await connectToServer(page);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'homelab, Offline');
+  await expect(page.getByText('Connection refused')).toBeVisible();
+  for (const name of ['Back', 'Settings', /^About/, 'Diagnostic log'])
+    await pressButton(page, name);
+  await captureScreen(page, 'diagnostic-log', [320, 390, 820]);
 });
 
 test('key recovery', async ({ page, openApp, startServer }) => {
@@ -80,4 +98,6 @@ test('unreadable storage', async ({ page, openApp }) => {
   await page.reload();
   await expect(page.getByText('Could not read your servers')).toBeVisible();
   await captureScreen(page, 'storage-error');
+  await pressButton(page, 'Diagnostic log');
+  await captureScreen(page, 'storage-error-log');
 });

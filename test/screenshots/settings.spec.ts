@@ -19,6 +19,9 @@ test('settings, sync and About', async ({ page, openApp }) => {
 
   await pressButton(page, /^About/);
   await captureScreen(page, 'about');
+  await pressButton(page, 'Diagnostic log');
+  await captureScreen(page, 'diagnostic-log-empty');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Open-source licences');
   await captureScreen(page, 'licences');
   await pressButton(page, 'Back');

@@ -27,7 +27,7 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
   const getDirectory = (side: FileSide) => panels[side].store.getState().path ?? '/';
 
   function reportError(error: unknown): void {
-    notices.showNotice({ text: describeError(error, { feature: 'files' }).message, tone: 'error' });
+    notices.showError(error, { feature: 'files' });
   }
 
   async function changeDirectory(side: FileSide, change: () => Promise<unknown>): Promise<void> {

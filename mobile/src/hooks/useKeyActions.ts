@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { describeError } from '../services/describeError';
 import { getKeyFileName } from '../services/keys/describeKey';
 import { findProfilesUsingKey } from '../services/keys/keyUsage';
 import { getErrorCode } from '../types/errors';
@@ -17,10 +16,7 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
     return () =>
       void action().catch((error: unknown) => {
         if (getErrorCode(error) === 'cancelled') return;
-        notices.showNotice({
-          text: describeError(error, { feature: 'keys' }).message,
-          tone: 'error',
-        });
+        notices.showError(error, { feature: 'keys' });
       });
   }
 

@@ -24,6 +24,7 @@ export const useAlertStore = createStoreHook(({ alerts }) => alerts);
 export const useAppLockStore = createStoreHook(({ appLock }) => appLock);
 export const useAppSettingsStore = createStoreHook(({ settings }) => settings);
 export const useDeviceStore = createStoreHook(({ device }) => device);
+export const useDiagnosticLogStore = createStoreHook(({ diagnosticLog }) => diagnosticLog);
 export const useFileConflictStore = createStoreHook(({ fileConflicts }) => fileConflicts);
 export const useFileSettingsStore = createStoreHook(({ fileSettings }) => fileSettings);
 export const useForwardStore = createStoreHook(({ forwards }) => forwards);

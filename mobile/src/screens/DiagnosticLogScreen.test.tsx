@@ -78,3 +78,12 @@ test('logs the component that failed to render', async () => {
     }),
   );
 });
+
+test('shows why a record is unreadable, from the storage error screen', async () => {
+  const { storage } = runtime.adapters;
+  await storage.setItem('snippets', '{');
+  runtime = await createFakeRuntime({ storage });
+  await renderApp(runtime);
+  await pressControl('Diagnostic log');
+  expect(await screen.findByText(/key=snippets cause=invalid JSON/)).toBeOnTheScreen();
+});

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
 
 import { LogEntryList } from '../components/diagnostics/LogEntryList';
 import { ActionBar } from '../components/ui/ActionBar';
@@ -9,13 +8,14 @@ import { IconButton } from '../components/ui/IconButton';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
 import { useRuntime } from '../hooks/useRuntime';
+import { useDiagnosticLogStore } from '../hooks/useStores';
 import { formatLogFile, LOG_FILE_NAME } from '../services/diagnostics/formatLogFile';
 import { formatCount } from '../services/formatValues';
 
 /** `onBack` is for use outside the navigator. */
 export function DiagnosticLogScreen({ onBack }: { onBack?(): void }) {
   const { adapters, appLock, diagnosticLog, notices, prompts } = useRuntime();
-  const entries = useStore(diagnosticLog.store);
+  const entries = useDiagnosticLogStore();
   const [isSharing, setIsSharing] = useState(false);
   const hasEntries = entries.length > 0;
 

@@ -1,12 +1,19 @@
+import { useState } from 'react';
+
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
+import { useBackButton } from '../hooks/useBackButton';
 import { useRuntime } from '../hooks/useRuntime';
 import { useRecordStore } from '../hooks/useStores';
+import { DiagnosticLogScreen } from './DiagnosticLogScreen';
 
 export function StorageErrorScreen() {
   const { records, prompts, notices } = useRuntime();
   const labels = useRecordStore((state) => state.unreadableLabels).join(', ');
+  const [isLogShown, setIsLogShown] = useState(false);
+  const hideLog = () => setIsLogShown(false);
+  useBackButton(isLogShown, hideLog);
 
   async function resetRecords() {
     const isConfirmed = await prompts.requestConfirmation({
@@ -19,6 +26,7 @@ export function StorageErrorScreen() {
     if (isConfirmed) await records.resetUnreadableRecords();
   }
 
+  if (isLogShown) return <DiagnosticLogScreen onBack={hideLog} />;
   return (
     <Screen>
       <StateView
@@ -32,6 +40,12 @@ export function StorageErrorScreen() {
           label="Start without them"
           variant="secondary"
           onPress={() => resetRecords().catch(notices.showError)}
+        />
+        <Button
+          label="Diagnostic log"
+          icon="file-text"
+          variant="plain"
+          onPress={() => setIsLogShown(true)}
         />
       </StateView>
     </Screen>

@@ -1,3 +1,4 @@
+import { subscribeToFailures } from '../services/diagnostics/subscribeToFailures';
 import { LocalPortRegistry } from '../services/forwards/LocalPortRegistry';
 import { createAssignmentsDefinition } from '../services/forwards/portAssignments';
 import { KeyDerivationQueue } from '../services/keys/KeyDerivationQueue';
@@ -48,7 +49,7 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
 function createAppRuntime(adapters: PlatformAdapters) {
   const diagnosticLog = createDiagnosticLogStore();
-  const notices = createNoticeStore();
+  const notices = createNoticeStore({ diagnosticLog });
   const prompts = createPromptStore();
   const device = createDeviceStore(adapters.deviceEvents);
 
@@ -141,6 +142,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   });
 
   persistDiagnosticLog({ records, diagnosticLog });
+  subscribeToFailures(sync.store, (error) => diagnosticLog.logError('sync', error));
   startProfileCleanup({ records, secrets, profiles, sessions, snippets, notices });
   startLinkHandler({
     adapters,

@@ -1,3 +1,7 @@
+import {
+  createSessionDiagnostics,
+  type SessionDiagnostics,
+} from '../services/diagnostics/createSessionDiagnostics';
 import { createBoundAddressProbe } from '../services/discovery/serverProbes';
 import { DisposableStore, type Disposable } from '../services/DisposableStore';
 import type { LocalPortRegistry } from '../services/forwards/LocalPortRegistry';
@@ -17,6 +21,7 @@ import type { AlertStore } from './alertStore';
 import type { AppLockStore } from './appLockStore';
 import type { BackgroundActivityReporter } from './backgroundActivity';
 import type { DeviceStore } from './deviceStore';
+import type { DiagnosticLogStore } from './diagnosticLogStore';
 import type { FileConflictStore } from './fileConflictStore';
 import type { FileSettingsStore } from './fileSettingsStore';
 import type { GpuSnapshotStore } from './gpuSnapshotStore';
@@ -44,10 +49,12 @@ export interface SessionServices extends Disposable {
   files: FileWorkspace;
   forwards: StartedForwards;
   web: ServerWeb;
+  diagnostics: SessionDiagnostics;
 }
 
 interface Dependencies {
   adapters: PlatformAdapters;
+  diagnosticLog: DiagnosticLogStore;
   notices: NoticeStore;
   prompts: PromptStore;
   device: DeviceStore;
@@ -121,6 +128,15 @@ export function createSessionServices(
     }),
   );
   const web = disposables.add(createServerWeb({ session, telemetry, forwards }, dependencies));
+  const diagnostics = disposables.add(
+    createSessionDiagnostics({
+      session,
+      telemetry,
+      transferQueue: files.transferQueue,
+      log: dependencies.diagnosticLog,
+      getServerName: () => profiles.findProfile(profileId)?.name,
+    }),
+  );
 
   return {
     session,
@@ -130,6 +146,7 @@ export function createSessionServices(
     files,
     forwards,
     web,
+    diagnostics,
     dispose: disposables.dispose,
   };
 }

@@ -10,8 +10,6 @@ import {
 import { summarizeError } from '../services/diagnostics/summarizeError';
 import { formatHostAndPort } from '../services/profiles/formatAddress';
 
-export { logEntrySchema } from '../services/diagnostics/logEntry';
-
 // With `MAX_ENTRY_COUNT`, these bound the size of the stored record.
 const MAX_MESSAGE_LENGTH = 300;
 const MAX_SERVER_NAME_LENGTH = 60;

@@ -1,6 +1,7 @@
 import { findLinkedProfile, parseServerLink } from '../services/links/serverLinks';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { PlatformAdapters } from '../types/adapters';
+import { CodedError } from '../types/errors';
 import type { AppLockStore } from './appLockStore';
 import type { DeviceStore } from './deviceStore';
 import type { NoticeStore } from './noticeStore';
@@ -39,12 +40,8 @@ export function startLinkHandler({
     const link = parseServerLink(url);
     if (!link) return;
     const profile = findLinkedProfile(link, profiles.store.getState());
-    if (!profile) {
-      return notices.showNotice({
-        text: 'That link does not match one of your saved servers.',
-        tone: 'error',
-      });
-    }
+    if (!profile)
+      throw new CodedError('linkNotMatched', `No profile matches the link: action=${link.action}`);
     // Any web page can guess a name, and connecting runs the profile's startup command.
     const needsConfirmation = link.server !== profile.id && !sessions.getServices(profile.id);
     const isConfirmed =

@@ -11,23 +11,16 @@ import {
   type KillSignal,
   type SignalOutcome,
 } from '../services/telemetry/processes/signalProbe';
-import type { Notice } from './noticeStore';
+import { CodedError, type ErrorCode } from '../types/errors';
 import type { NoticeStore } from './noticeStore';
 import type { PromptStore } from './promptStore';
 
 const MAX_DETAIL_LENGTH = 300;
 
-const OUTCOME_NOTICES: Record<SignalOutcome, Notice> = {
-  ended: { tone: 'success', text: 'The process has ended.' },
-  stillRunning: {
-    tone: 'error',
-    text: 'The process is still there after SIGKILL. It is probably stuck in a driver or on a disk.',
-  },
-  processChanged: {
-    tone: 'error',
-    text: 'Not killed: process changed. It has ended, or its PID now belongs to another process.',
-  },
-  notPermitted: { tone: 'error', text: 'Not killed: the process belongs to another user.' },
+const OUTCOME_ERROR_CODES: Record<Exclude<SignalOutcome, 'ended'>, ErrorCode> = {
+  stillRunning: 'processStillRunning',
+  processChanged: 'processChanged',
+  notPermitted: 'processNotOwned',
 };
 
 export const CONTAINER_ACTION_TEXT: Record<
@@ -69,7 +62,7 @@ interface Dependencies {
 export function createMonitorActions({ prompts, notices }: Dependencies) {
   function showFailure(error: unknown): void {
     const { title, message, detail } = describeError(error, { feature: 'telemetry' });
-    notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}` });
+    notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}`, cause: error });
   }
 
   async function signalProcess(telemetry: ServerTelemetry, target: ProcessRef, signal: KillSignal) {
@@ -89,8 +82,14 @@ export function createMonitorActions({ prompts, notices }: Dependencies) {
     if (!isConfirmed) return;
     notices.showNotice({ text: `Sending SIG${signal} to ${target.pid}…` });
     const outcome = await telemetry.engine.runProbe(createSignalProbe(target, signal));
-    if (outcome === 'stillRunning' && isFirstSignal) await signalProcess(telemetry, target, 'KILL');
-    else notices.showNotice(OUTCOME_NOTICES[outcome]);
+    if (outcome === 'ended') {
+      notices.showNotice({ tone: 'success', text: 'The process has ended.' });
+    } else if (outcome === 'stillRunning' && isFirstSignal) {
+      await signalProcess(telemetry, target, 'KILL');
+    } else {
+      const message = `Process did not end: pid=${target.pid} signal=${signal}`;
+      notices.showError(new CodedError(OUTCOME_ERROR_CODES[outcome], message));
+    }
   }
 
   async function changeContainer(

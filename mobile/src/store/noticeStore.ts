@@ -1,24 +1,33 @@
 import { createStore } from 'zustand/vanilla';
 
-import { describeError } from '../services/describeError';
+import { describeError, type ErrorContext } from '../services/describeError';
+import type { DiagnosticLog } from '../services/diagnostics/logEntry';
 
 export interface Notice {
   text: string;
   tone?: 'info' | 'success' | 'error';
+  /** The failure that the notice reports, which is logged. `text` never is. */
+  cause?: unknown;
   action?: { label: string; onPress(): void };
 }
 
 export type NoticeStore = ReturnType<typeof createNoticeStore>;
 
 /** The transient message on screen. A new notice replaces the previous one. */
-export function createNoticeStore() {
+export function createNoticeStore({ diagnosticLog }: { diagnosticLog: DiagnosticLog }) {
   const store = createStore<{ notice: Notice | null }>(() => ({ notice: null }));
+
+  function showNotice(notice: Notice): void {
+    if ('cause' in notice) diagnosticLog.logError('action', notice.cause);
+    store.setState({ notice });
+  }
+
   return {
     store,
-    showNotice: (notice: Notice) => store.setState({ notice }),
+    showNotice,
     /** For `promise.catch(notices.showError)`. */
-    showError: (error: unknown) =>
-      store.setState({ notice: { text: describeError(error).message, tone: 'error' } }),
+    showError: (error: unknown, context?: ErrorContext) =>
+      showNotice({ text: describeError(error, context).message, tone: 'error', cause: error }),
     dismissNotice: () => store.setState({ notice: null }),
   };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { logEntrySchema } from '../services/diagnostics/logEntry';
 import { DEVICE_ID } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
-import { logEntrySchema, type DiagnosticLogStore } from './diagnosticLogStore';
+import type { DiagnosticLogStore } from './diagnosticLogStore';
 
 interface Dependencies {
   records: RecordRegistry;

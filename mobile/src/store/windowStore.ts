@@ -7,6 +7,7 @@ import {
   type WorkspaceLayout,
 } from '../services/workspace/workspaceLayout';
 import type { PlatformAdapters } from '../types/adapters';
+import { CodedError } from '../types/errors';
 import type { ServerTool } from '../types/navigation';
 import type { AppSettingsStore } from './appSettingsStore';
 import type { NoticeStore } from './noticeStore';
@@ -108,9 +109,9 @@ export function createWindowStore({
   /** The window starts on the server of `profileId`, or else on Sessions. */
   function openWindow(profileId?: string): void {
     newWindowRequest = profileId === undefined ? null : { profileId };
-    windowManager.openWindow().catch(() => {
+    windowManager.openWindow().catch((error: unknown) => {
       newWindowRequest = null;
-      notices.showNotice({ text: 'This device could not open another window.', tone: 'error' });
+      notices.showError(new CodedError('windowNotOpened', `Window request failed: cause=${error}`));
     });
   }
 

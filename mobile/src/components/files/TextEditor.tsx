@@ -44,10 +44,7 @@ export function TextEditor({ staging, path, originalContent, banner, onSaved }: 
     } catch (error) {
       setIsSaving(false);
       if (getErrorCode(error) !== 'fileChanged')
-        return notices.showNotice({
-          text: describeError(error, { feature: 'files' }).message,
-          tone: 'error',
-        });
+        return notices.showError(error, { feature: 'files' });
       const isConfirmed = await prompts.requestConfirmation({
         title: `${name} has changed`,
         message: `${describeError(error, { feature: 'files' }).message} Saving now discards that change.`,

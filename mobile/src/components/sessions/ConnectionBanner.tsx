@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
+import { useConnectionDetails } from '../../hooks/useConnectionDetails';
 import { useSessionServices, useSessionState } from '../../hooks/useSession';
 import { describeError } from '../../services/describeError';
 import { isConnectionStep } from '../../services/sessions/ServerSession';
@@ -12,6 +13,8 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { LinkedText } from '../ui/LinkedText';
 import { Column } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { ConnectionDetailsSheet } from './ConnectionDetailsSheet';
 import { STATUS_APPEARANCE } from './StatusPill';
 
 const RECONNECTED_DURATION_MS = 2000;
@@ -25,6 +28,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
   const banner = useSessionState(profileId, (state) => state.banner);
   const isRetryScheduled = useSessionState(profileId, (state) => state.isRetryScheduled);
   const isConnected = status === 'connected';
+  const { shownAttempt, showDetails, hideDetails } = useConnectionDetails(profileId);
 
   const [isVisible, setIsVisible] = useState(false);
   if (!isConnected && !isVisible) setIsVisible(true);
@@ -34,7 +38,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
     return () => clearTimeout(timer);
   }, [isConnected]);
 
-  if (!isVisible || !session) return null;
+  if (!session || (!isVisible && !shownAttempt)) return null;
   const { tone, label } = STATUS_APPEARANCE[status];
   const isConnecting = isConnectionStep(status);
   const description = error && describeError(error, { profileId });
@@ -42,6 +46,12 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
   const detail = isRetryScheduled
     ? `${description?.title}. Retrying automatically.`
     : description?.message;
+  const title = isConnected ? 'Reconnected' : isConnecting ? `${label}…` : inactiveTitle;
+  const titleText = (
+    <AppText variant="caption" isBold>
+      {title}
+    </AppText>
+  );
 
   return (
     <Animated.View
@@ -54,19 +64,33 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
         size={18}
         tone={tone}
       />
-      <Column isFlexible style={styles.text}>
-        <AppText variant="caption" isBold>
-          {isConnected ? 'Reconnected' : isConnecting ? `${label}…` : inactiveTitle}
-        </AppText>
-        {detail !== undefined && <AppText variant="micro">{detail}</AppText>}
-        {isConnecting && banner !== '' && <LinkedText text={banner} />}
-      </Column>
+      {error ? (
+        <Touchable
+          label={`${title}. ${detail} Details`}
+          onPress={() => showDetails(error)}
+          style={styles.text}
+        >
+          {titleText}
+          <AppText variant="micro">
+            {detail}{' '}
+            <AppText variant="micro" tone="primary" isBold>
+              Details
+            </AppText>
+          </AppText>
+        </Touchable>
+      ) : (
+        <Column style={styles.text}>
+          {titleText}
+          {isConnecting && banner !== '' && <LinkedText text={banner} />}
+        </Column>
+      )}
       {isConnecting && (
         <Button variant="plain" label="Cancel" onPress={() => session.disconnect()} />
       )}
       {!isConnecting && !isConnected && (
         <Button variant="plain" label="Reconnect" onPress={() => session.connect()} />
       )}
+      {shownAttempt && <ConnectionDetailsSheet attempt={shownAttempt} onDismiss={hideDetails} />}
     </Animated.View>
   );
 }
@@ -81,5 +105,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     overflow: 'hidden',
   },
-  text: { paddingVertical: space.xs },
+  text: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: space.xs },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useConnectionDetails } from '../../hooks/useConnectionDetails';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionState } from '../../hooks/useSession';
 import { describeError } from '../../services/describeError';
@@ -17,6 +18,7 @@ import { LinkedText } from '../ui/LinkedText';
 import { Row } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { ConnectionActions } from './ConnectionActions';
+import { ConnectionDetailsSheet } from './ConnectionDetailsSheet';
 
 const STEPS: { step: ConnectionStep; label: string }[] = [
   { step: 'connecting', label: 'Reach the server' },
@@ -49,6 +51,7 @@ function StepList({ currentStep }: { currentStep: ConnectionStep }) {
 export function ConnectionProgress({ profile }: { profile: ServerProfile }) {
   const { sessions } = useRuntime();
   const { status, error, currentHop, banner } = useSessionState(profile.id, (state) => state);
+  const { shownAttempt, showDetails, hideDetails } = useConnectionDetails(profile.id);
   const bannerCard = banner !== '' && (
     <Card style={styles.card}>
       <LinkedText text={banner} />
@@ -87,6 +90,10 @@ export function ConnectionProgress({ profile }: { profile: ServerProfile }) {
     >
       {bannerCard}
       <ConnectionActions profile={profile} error={error} />
+      {error && (
+        <Button label="Details" icon="info" variant="plain" onPress={() => showDetails(error)} />
+      )}
+      {shownAttempt && <ConnectionDetailsSheet attempt={shownAttempt} onDismiss={hideDetails} />}
     </StateView>
   );
 }

@@ -25,8 +25,7 @@ export function SyncDetails() {
   const now = useNow(10_000);
   const [shownCode, setShownCode] = useState<string | null>(null);
   const [isDisabling, setIsDisabling] = useState(false);
-  const reportError = (cause: unknown) =>
-    notices.showNotice({ text: describeError(cause, { feature: 'sync' }).message, tone: 'error' });
+  const reportError = (cause: unknown) => notices.showError(cause, { feature: 'sync' });
   const lastSyncText =
     lastSyncedAt === null ? 'Not synced yet' : `Synced ${formatAge(lastSyncedAt, now)}`;
 

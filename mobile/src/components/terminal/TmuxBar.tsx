@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { describeError } from '../../services/describeError';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import type { TmuxController } from '../../services/terminal/TmuxController';
@@ -31,8 +30,7 @@ const ACTION_KEYS: (Omit<KeyDefinition, 'onPress'> & { action: TmuxAction })[] =
 
 export function useShowTmuxError(): (error: unknown) => void {
   const { notices } = useRuntime();
-  return (error) =>
-    notices.showNotice({ text: describeError(error, { feature: 'tmux' }).message, tone: 'error' });
+  return (error) => notices.showError(error, { feature: 'tmux' });
 }
 
 interface TmuxBarProps {

@@ -22,9 +22,7 @@ export const logEntrySchema = z.object({
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
 export type ConnectionEvent =
-  'connecting' | 'hostCheck' | 'authenticating' | 'connected' | 'disconnected';
-
-export type LoggedServer = Pick<ServerProfile, 'name' | 'host' | 'port'>;
+  'preparing' | 'connecting' | 'hostCheck' | 'authenticating' | 'connected' | 'disconnected';
 
 export interface LogContext {
   serverName?: string;
@@ -34,11 +32,12 @@ export interface LogContext {
 
 /** Neither method takes a message, so a caller has no way to log a command or its output. */
 export interface DiagnosticLog {
-  logStep(event: ConnectionEvent, hop: LoggedServer, context: LogContext): void;
+  logStep(event: ConnectionEvent, hop: ServerProfile, context: LogContext): void;
   logError(source: LogSource, error: unknown, context?: LogContext): void;
 }
 
 export const CONNECTION_EVENT_TITLES: Record<ConnectionEvent, string> = {
+  preparing: 'Preparing to connect',
   connecting: 'Reaching the server',
   hostCheck: 'Checking the host key',
   authenticating: 'Signing in',

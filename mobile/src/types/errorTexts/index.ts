@@ -5,9 +5,11 @@ import { FILE_ERROR_OVERRIDES, FILE_ERROR_TEXTS } from './files';
 import { FORWARD_ERROR_OVERRIDES, FORWARD_ERROR_TEXTS } from './forwards';
 import { FREE_GPU_ERROR_OVERRIDES, FREE_GPU_ERROR_TEXTS } from './freeGpus';
 import { KEY_ERROR_OVERRIDES, KEY_ERROR_TEXTS } from './keys';
+import { PROCESS_ERROR_TEXTS } from './processes';
 import { SSH_CONFIG_ERROR_TEXTS } from './sshConfig';
 import { STORAGE_ERROR_TEXTS } from './storage';
 import { SYNC_ERROR_OVERRIDES, SYNC_ERROR_TEXTS } from './sync';
+import { SYSTEM_ERROR_TEXTS } from './system';
 import { TELEMETRY_ERROR_OVERRIDES, TELEMETRY_ERROR_TEXTS } from './telemetry';
 import { TERMINAL_ERROR_OVERRIDES, TERMINAL_ERROR_TEXTS, TMUX_ERROR_OVERRIDES } from './terminal';
 
@@ -19,9 +21,11 @@ export const ERROR_TEXTS = {
   ...FORWARD_ERROR_TEXTS,
   ...FREE_GPU_ERROR_TEXTS,
   ...KEY_ERROR_TEXTS,
+  ...PROCESS_ERROR_TEXTS,
   ...SSH_CONFIG_ERROR_TEXTS,
   ...STORAGE_ERROR_TEXTS,
   ...SYNC_ERROR_TEXTS,
+  ...SYSTEM_ERROR_TEXTS,
   ...TELEMETRY_ERROR_TEXTS,
   ...TERMINAL_ERROR_TEXTS,
 };
