@@ -103,6 +103,7 @@ const config: ExpoConfig = {
     './plugins/withLoopbackCleartext',
     './plugins/withoutDeviceTransfer',
     './plugins/withStableActivity',
+    './plugins/withStorageSize',
     'expo-app-intents',
     [
       'expo-widgets',

@@ -114,6 +114,10 @@ describe('iOS project', () => {
 });
 
 describe('Android project', () => {
+  it('raises the size limit of AsyncStorage', () => {
+    expect(readProjectFile('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
+  });
+
   it('asks for no unused permission, counting those that libraries merge in', () => {
     const libraryDirectories = [
       ...runAutolinking('resolve').modules.flatMap(({ projects }) => projects),

@@ -20,6 +20,7 @@ export interface CacheRow {
 export class CacheStorage {
   private readonly rows = new Map<string, { row: CacheRow; byteCount?: number }>();
   private readonly unsavedKeys = new Set<string>();
+  private readonly sharedKeys = new Set<string>();
   private readonly queue = new PQueue({ concurrency: 1 });
   private savedAt = 0;
   private isFailing = false;
@@ -43,6 +44,11 @@ export class CacheStorage {
     this.unsavedKeys.add(key);
   }
 
+  /** Removes the row of version 1 that held all profiles, once its parts have their own rows. */
+  removeSharedRow(key: string): void {
+    this.sharedKeys.add(key);
+  }
+
   saveRowsIfStale(): void {
     if (Math.abs(Date.now() - this.savedAt) >= SAVE_INTERVAL_MS) void this.saveRows();
   }
@@ -51,17 +57,16 @@ export class CacheStorage {
   saveRows(): Promise<void> {
     this.savedAt = Date.now();
     return this.queue.add(async () => {
-      if (this.unsavedKeys.size === 0) return;
-      this.enforceBudget();
-      const errors: unknown[] = [];
-      for (const key of [...this.unsavedKeys]) {
-        await this.saveRow(key).catch((error: unknown) => errors.push(error));
-      }
-      // The log is a cache too, so logging each failure would cause the next one.
       const wasFailing = this.isFailing;
-      this.isFailing = errors.length > 0;
-      if (this.isFailing && !wasFailing)
-        this.logError(new CodedError('storageFailed', `Cache write failed: cause=${errors[0]}`));
+      try {
+        await this.writeChanges();
+        this.isFailing = false;
+      } catch (error) {
+        this.isFailing = true;
+        // The log is a cache too, so logging each failure would cause the next one.
+        if (!wasFailing)
+          this.logError(new CodedError('storageFailed', `Cache write failed: cause=${error}`));
+      }
     });
   }
 
@@ -78,6 +83,16 @@ export class CacheStorage {
         await this.storage.removeItem(row.key);
       }
     });
+  }
+
+  private async writeChanges(): Promise<void> {
+    if (this.unsavedKeys.size > 0) this.enforceBudget();
+    const keys = [...this.unsavedKeys];
+    // Removals come first, because they also succeed on a full disk.
+    for (const key of keys.filter((key) => !this.rows.has(key))) await this.saveRow(key);
+    for (const key of keys.filter((key) => this.rows.has(key))) await this.saveRow(key);
+    for (const key of this.sharedKeys) await this.storage.removeItem(key);
+    this.sharedKeys.clear();
   }
 
   private async saveRow(key: string): Promise<void> {

@@ -42,7 +42,7 @@ export class ProfileCache<Value> {
       if (text === null) caches.setRow(this.createRow(profileId, value));
       else caches.addLoadedRow(this.createRow(profileId, value), text);
     }
-    if (loaded.hasSharedRow) caches.removeRow(this.definition.key);
+    if (loaded.hasSharedRow) caches.removeSharedRow(this.definition.key);
     this.store.setState(values, true);
   }
 
