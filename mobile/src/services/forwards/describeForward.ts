@@ -7,10 +7,6 @@ export const FORWARD_KIND_LABELS: Record<ForwardKind, string> = {
   socks: 'SOCKS5',
 };
 
-export function formatEndpoint(host: string, port: number): string {
-  return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
-}
-
 /** Both ends of a forward, in the direction of its connections. */
 export function describeForwardEnds(forward: PortForward) {
   const [listenSide, targetSide] =
