@@ -6,6 +6,10 @@ import { getByteCount, MAX_ROW_BYTES } from './storageLimits';
 // A write also needs free pages for the database's journal and indexes.
 const WRITE_OVERHEAD_BYTES = 64 * 1024;
 
+function throwReadError(error: unknown): never {
+  throw new CodedError('recordUnreadable', `Read failed: ${error}`);
+}
+
 /** Key-value storage that refuses an unreadable row, and gives user data precedence over caches. */
 export class RowStorage {
   readonly caches: CacheStorage;
@@ -19,11 +23,11 @@ export class RowStorage {
   }
 
   listKeys(): Promise<readonly string[]> {
-    return this.storage.getAllKeys();
+    return this.storage.getAllKeys().catch(throwReadError);
   }
 
   async readRow(key: string): Promise<string | null> {
-    const text = await this.storage.getItem(key);
+    const text = await this.storage.getItem(key).catch(throwReadError);
     if (text !== null) this.byteCounts.set(key, getByteCount(text));
     return text;
   }

@@ -31,3 +31,9 @@ test('omits stored text from the cause of a JSON error', async () => {
     'Record is unreadable: key=snippets cause=invalid JSON',
   );
 });
+
+test("omits the message of a migration's error", () => {
+  expect(createUnreadableError('snippets', new TypeError('secret')).message).toBe(
+    'Record is unreadable: key=snippets cause=TypeError',
+  );
+});

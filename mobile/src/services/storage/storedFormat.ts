@@ -44,7 +44,7 @@ export function encodeValue<Value>(format: StoredFormat<Value>, value: Value): s
   return JSON.stringify({ version: getLatestVersion(format), value });
 }
 
-/** Names why a row is unreadable. The messages of JSON and zod errors can quote stored text. */
+/** Names why a row is unreadable. The message of any error but our own can quote stored text. */
 export function createUnreadableError(key: string, cause: unknown): CodedError {
   return new CodedError(
     'recordUnreadable',
@@ -58,5 +58,6 @@ function describeReadFailure(cause: unknown): string {
     const [issue] = cause.issues;
     return `${issue?.code} at /${issue?.path.join('/')}`;
   }
-  return cause instanceof Error ? cause.message : 'unknown';
+  if (cause instanceof CodedError) return cause.message;
+  return cause instanceof Error ? cause.name : 'unknown';
 }
