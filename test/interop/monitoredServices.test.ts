@@ -14,11 +14,9 @@ import {
 import os from 'node:os';
 import path from 'node:path';
 
+import { createServerLogReader } from '../../mobile/src/services/logs/createLogReader';
 import { findFreePort } from '../../dev/network';
-import {
-  createContainerActionProbe,
-  createContainerLogsProbe,
-} from '../../mobile/src/services/telemetry/containers/containerCommands';
+import { createContainerActionProbe } from '../../mobile/src/services/telemetry/containers/containerCommands';
 import { closeSessions } from '../fakes/createFakeRuntime';
 import { findProgram } from '../support/findProgram';
 import { startOpenSsh } from '../support/startSshDaemon';
@@ -144,6 +142,11 @@ describe('Podman', () => {
     ]);
   });
 
+  async function createLogReader(name) {
+    const { engine, id } = await readContainer(name);
+    return createServerLogReader({ kind: 'container', engine, id }, null, telemetry.engine);
+  }
+
   test('reads memory and current CPU use', async () => {
     const { id } = await readContainer('web');
     await readPoller(telemetry, telemetry.containerStats);
@@ -151,10 +154,14 @@ describe('Podman', () => {
     expect(usage).toMatchObject({ memUsed: expect.any(Number), cpuPct: expect.any(Number) });
   });
 
-  test('reads logs', async () => {
-    expect(
-      await telemetry.engine.runProbe(createContainerLogsProbe(await readContainer('web'))),
-    ).toBe('ready');
+  test("reads a container's recent output", async () => {
+    const { data } = await (await createLogReader('web')).readRecent();
+    expect(new TextDecoder().decode(data)).toBe('ready');
+  });
+
+  test("searches a container's log", async () => {
+    const query = { terms: ['EADY'], isCaseSensitive: false };
+    expect((await (await createLogReader('web')).findMatches(query)).offsets).toContain(1);
   });
 
   test('runs a database client in a container', async () => {

@@ -28,9 +28,9 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await captureWhenShown(page, /RAM 18.4/, 'containers');
   await pressButton(page, 'vllm, running');
   await captureWhenShown(page, 'Open a shell', 'container-menu');
-  await pressButton(page, 'Recent logs');
+  await pressButton(page, 'Open log');
   await captureWhenShown(page, /startup complete/, 'container-logs');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
   await pressButton(page, 'vllm, running');
   await pressButton(page, 'Open a shell');
   await captureWhenShown(page, /^\d vllm|^vllm$/, 'container-shell');

@@ -2,13 +2,18 @@ import { useEffect, useState } from 'react';
 
 import { cacheRemoteImage, MAX_IMAGE_BYTES } from '../services/files/cacheRemoteImage';
 import { getFileCategory } from '../services/files/getFileCategory';
-import { readTextFile, type TextFile } from '../services/files/textFiles';
+import { MAX_TEXT_BYTES, readTextFile, type TextFile } from '../services/files/textFiles';
+import { createFileLogReader } from '../services/logs/createLogReader';
+import { isTextLog } from '../services/logs/isTextLog';
 import { CodedError } from '../types/errors';
 import type { FileAdapters, FileStatus, FileSystem } from '../types/files';
 import { useRuntime } from './useRuntime';
 
 type LoadedPreview = { status: FileStatus } & (
-  { kind: 'text'; file: TextFile } | { kind: 'image'; uri: string } | { kind: 'none' }
+  | { kind: 'text'; file: TextFile }
+  | { kind: 'image'; uri: string }
+  | { kind: 'log' }
+  | { kind: 'none' }
 );
 export type FilePreview = LoadedPreview | { kind: 'loading' } | { kind: 'error'; error: unknown };
 
@@ -21,8 +26,11 @@ async function loadPreview(
   const status = await source.getStatus(path);
   if (!status) throw new CodedError('notFound', `File does not exist: path=${path}`);
   if (getFileCategory(path) !== 'image') {
-    const file = await readTextFile(source, path);
-    return file ? { kind: 'text', status, file } : { kind: 'none', status };
+    const file = status.size > MAX_TEXT_BYTES ? null : await readTextFile(source, path);
+    if (file) return { kind: 'text', status, file };
+    const isLog =
+      status.kind === 'file' && (await isTextLog(createFileLogReader(source, path), status.size));
+    return { kind: isLog ? 'log' : 'none', status };
   }
   if (status.kind !== 'file' || status.size > MAX_IMAGE_BYTES) return { kind: 'none', status };
   if (source === localFiles) return { kind: 'image', status, uri: localFiles.getUri(path) };

@@ -7,6 +7,7 @@ import { FileViewerScreen } from '../screens/FileViewerScreen';
 import { FreeGpusScreen } from '../screens/FreeGpusScreen';
 import { KeyDetailsScreen } from '../screens/KeyDetailsScreen';
 import { KeysScreen } from '../screens/KeysScreen';
+import { LogViewerScreen } from '../screens/LogViewerScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { SessionsScreen } from '../screens/SessionsScreen';
 import { SnippetsScreen } from '../screens/SnippetsScreen';
@@ -31,6 +32,7 @@ export function RootNavigator() {
       <Stack.Screen name="Server" component={ServerRoute} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+      <Stack.Screen name="LogViewer" component={LogViewerScreen} />
       <Stack.Screen name="FreeGpus" component={FreeGpusScreen} />
       <Stack.Screen name="Snippets" component={SnippetsScreen} />
       <Stack.Screen name="Keys" component={KeysScreen} />

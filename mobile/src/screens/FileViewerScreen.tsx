@@ -5,6 +5,7 @@ import { Image, StyleSheet } from 'react-native';
 import { ClosedSessionCallout } from '../components/files/ClosedSessionCallout';
 import { TextEditor } from '../components/files/TextEditor';
 import { TextPreview } from '../components/files/TextPreview';
+import { FileLogViewer } from '../components/logs/FileLogViewer';
 import { ChannelWaitBanner } from '../components/sessions/ChannelWaitBanner';
 import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
 import { SessionEndedView } from '../components/sessions/SessionEndedView';
@@ -91,6 +92,17 @@ function FileViewer({
     side === 'local'
       ? ({ label: 'Share', icon: 'share' } as const)
       : ({ label: 'Download', icon: 'download' } as const);
+
+  if (preview.kind === 'log') {
+    return (
+      <FileLogViewer
+        {...{ profileId, side, path }}
+        headerActions={<IconButton {...exportAction} onPress={exportFile} />}
+        banner={connectionBanner}
+      />
+    );
+  }
+
   return (
     <>
       <ScreenHeader
@@ -101,6 +113,15 @@ function FileViewer({
       >
         {preview.kind === 'text' && (
           <IconButton icon="refresh-cw" label="Reload" onPress={reloadPreview} />
+        )}
+        {preview.kind === 'text' && side === 'remote' && (
+          <IconButton
+            icon="search"
+            label="Search and follow"
+            onPress={() =>
+              navigation.navigate('LogViewer', { profileId, source: { kind: 'file', path } })
+            }
+          />
         )}
         {preview.kind === 'text' && preview.file.isEditable && (
           <IconButton icon="edit-2" label="Edit" onPress={() => setEditedFile(preview.file)} />

@@ -1,4 +1,5 @@
 import type { FileSide } from './files';
+import type { LogViewerParams } from './logSource';
 import type { WebBrowserParams } from './webBrowser';
 
 export type ServerTool = 'Terminal' | 'Monitor' | 'Files' | 'Web' | 'Ports';
@@ -9,6 +10,7 @@ export type RootStackParams = {
   Server: { profileId: string; screen?: ServerTool };
   Alerts: { profileId: string };
   FileViewer: { profileId: string; side: FileSide; path: string };
+  LogViewer: LogViewerParams;
   FreeGpus: undefined;
   Snippets: undefined;
   Keys: undefined;

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_TEXT_BYTES, splitDisplayLines, type TextFile } from '../../services/files/textFiles';
-import { formatBytes } from '../../services/formatValues';
+import type { TextFile } from '../../services/files/textFiles';
+import { splitPlainLines } from '../../services/logs/parseLogText';
 import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { StateView } from '../ui/StateView';
@@ -15,7 +14,7 @@ const LINES_PER_BLOCK = 40;
 export function TextPreview({ file }: { file: TextFile }) {
   const { bottom } = useSafeAreaInsets();
   const blocks = useMemo(() => {
-    const lines = splitDisplayLines(file.content);
+    const lines = splitPlainLines(file.content);
     return Array.from({ length: Math.ceil(lines.length / LINES_PER_BLOCK) }, (_, index) =>
       lines.slice(index * LINES_PER_BLOCK, (index + 1) * LINES_PER_BLOCK).join('\n'),
     );
@@ -25,17 +24,8 @@ export function TextPreview({ file }: { file: TextFile }) {
   return (
     <FlashList
       data={blocks}
-      maintainVisibleContentPosition={
-        file.isTruncated ? { startRenderingFromBottom: true } : { disabled: true }
-      }
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: space.lg, paddingBottom: bottom + space.lg }}
-      ListFooterComponent={
-        file.isTruncated ? (
-          <AppText variant="caption" tone="muted" style={styles.note}>
-            Showing the last {formatBytes(MAX_TEXT_BYTES)}
-          </AppText>
-        ) : null
-      }
       renderItem={({ item }) => (
         <AppText variant="caption" isMonospace selectable>
           {item}
@@ -44,7 +34,3 @@ export function TextPreview({ file }: { file: TextFile }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingTop: space.md, textAlign: 'center' },
-});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenTerminal } from '../../hooks/useOpenTerminal';
 import { useRuntime } from '../../hooks/useRuntime';
 import { usePolledReading } from '../../hooks/useTelemetry';
@@ -25,7 +26,6 @@ import { MenuSheet } from '../ui/MenuSheet';
 import { Column } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { Touchable } from '../ui/Touchable';
-import { ContainerLogsSheet } from './ContainerLogsSheet';
 import { StatusRow } from './metricViews';
 import type { MonitorTabProps } from './monitorTabProps';
 import { ReadingView } from './ReadingView';
@@ -130,7 +130,13 @@ export function ContainersTab({ profileId, telemetry }: MonitorTabProps) {
   const { monitorActions } = useRuntime();
   const openTerminal = useOpenTerminal();
   const [menuTarget, setMenuTarget] = useState<Container | null>(null);
-  const [logsTarget, setLogsTarget] = useState<Container | null>(null);
+  const navigation = useAppNavigation();
+  const openLog = ({ engine, id, name }: Container) =>
+    navigation.navigate('LogViewer', {
+      profileId,
+      title: name,
+      source: { kind: 'container', engine, id },
+    });
   return (
     <>
       <ReadingView
@@ -150,7 +156,7 @@ export function ContainersTab({ profileId, telemetry }: MonitorTabProps) {
           subtitle={menuTarget.image}
           onDismiss={() => setMenuTarget(null)}
           items={[
-            { label: 'Recent logs', icon: 'file-text', onPress: () => setLogsTarget(menuTarget) },
+            { label: 'Open log', icon: 'file-text', onPress: () => openLog(menuTarget) },
             menuTarget.state === 'running' && {
               label: 'Open a shell',
               icon: 'terminal',
@@ -167,13 +173,6 @@ export function ContainersTab({ profileId, telemetry }: MonitorTabProps) {
               onPress: () => void monitorActions.changeContainer(telemetry, menuTarget, action),
             })),
           ]}
-        />
-      )}
-      {logsTarget && (
-        <ContainerLogsSheet
-          telemetry={telemetry}
-          container={logsTarget}
-          onDismiss={() => setLogsTarget(null)}
         />
       )}
     </>

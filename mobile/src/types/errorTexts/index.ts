@@ -5,6 +5,7 @@ import { FILE_ERROR_OVERRIDES, FILE_ERROR_TEXTS } from './files';
 import { FORWARD_ERROR_OVERRIDES, FORWARD_ERROR_TEXTS } from './forwards';
 import { FREE_GPU_ERROR_OVERRIDES, FREE_GPU_ERROR_TEXTS } from './freeGpus';
 import { KEY_ERROR_OVERRIDES, KEY_ERROR_TEXTS } from './keys';
+import { LOG_ERROR_TEXTS } from './logs';
 import { PROCESS_ERROR_TEXTS } from './processes';
 import { SSH_CONFIG_ERROR_TEXTS } from './sshConfig';
 import { STORAGE_ERROR_TEXTS } from './storage';
@@ -21,6 +22,7 @@ export const ERROR_TEXTS = {
   ...FORWARD_ERROR_TEXTS,
   ...FREE_GPU_ERROR_TEXTS,
   ...KEY_ERROR_TEXTS,
+  ...LOG_ERROR_TEXTS,
   ...PROCESS_ERROR_TEXTS,
   ...SSH_CONFIG_ERROR_TEXTS,
   ...STORAGE_ERROR_TEXTS,

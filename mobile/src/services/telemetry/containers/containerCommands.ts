@@ -8,8 +8,6 @@ export type ContainerAction = 'start' | 'stop' | 'restart' | 'kill';
 
 // An engine waits 10 s after SIGTERM before it kills, and a restart then has to start again.
 const ACTION_TIMEOUT_MS = 30_000;
-const LOG_LINE_COUNT = 200;
-const MAX_LOG_BYTES = 32_768;
 
 export function getContainerActions({ state }: Container): ContainerAction[] {
   return ['running', 'paused', 'restarting', 'stopping'].includes(state)
@@ -26,23 +24,6 @@ export function createContainerActionProbe(
     timeoutMs: ACTION_TIMEOUT_MS,
     commands: [`exec ${engine} ${action} ${quoteShellArgument(id)}`],
     parse: (result) => void requireOutput(result, ENGINE_ERROR_PATTERNS),
-  };
-}
-
-export function createContainerLogsProbe({ engine, id }: Container): Probe<string> {
-  return {
-    name: 'containerLogs',
-    commands: [
-      `${engine} logs --tail ${LOG_LINE_COUNT} ${quoteShellArgument(id)} 2>&1 | tail -c ${MAX_LOG_BYTES}`,
-    ],
-    // Drops colour sequences, and keeps only the last state of a line that redraws itself.
-    parse: ({ output }) =>
-      output
-        .replace(/\x1b\[[0-9;?]*[A-Za-z]/g, '')
-        .split(/\r*\n/)
-        .map((line) => line.slice(line.lastIndexOf('\r') + 1))
-        .join('\n')
-        .trimEnd(),
   };
 }
 
