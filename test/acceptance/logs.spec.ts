@@ -8,7 +8,7 @@ let logPath;
 
 test.beforeEach(async ({ page, openApp, startServer }) => {
   const server = await startServer();
-  logPath = path.join(server.homeDirectory, 'llm/runs/train.log');
+  logPath = path.join(server.host.homeDirectory, 'llm/runs/train.log');
   await openApp([server.login]);
   await connectToServer(page);
   await openDemoRuns(page);

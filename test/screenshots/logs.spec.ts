@@ -13,7 +13,7 @@ const formatLine = (index) =>
 test('log viewer', async ({ page, openApp, startServer }) => {
   const server = await startServer();
   appendFileSync(
-    path.join(server.homeDirectory, 'llm/runs/train.log'),
+    path.join(server.host.homeDirectory, 'llm/runs/train.log'),
     `${Array.from({ length: 40 }, (_value, index) => formatLine(index)).join('')}\x1b[32msaved\x1b[0m ckpt/step-12400\nFileNotFoundError: [Errno 2] No such file or directory: 'data/mmlu/dev'\n`,
   );
   await openApp([server.login]);
