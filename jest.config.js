@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 /** Dependencies that ship only ES modules. */
-const ES_MODULE_PACKAGES = 'cookie|uuid|@noble|@scure|p-queue|p-timeout|react-error-boundary';
+const ES_MODULE_PACKAGES = 'cookie|pbf|uuid|@noble|@scure|p-queue|p-timeout|react-error-boundary';
 
 /** Large dependencies without Flow types. esbuild transforms them in a tenth of Babel's time. */
 const PLAIN_SOURCE_PACKAGES = 'react-native-(reanimated|paper|svg)|@react-navigation';
