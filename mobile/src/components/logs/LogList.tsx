@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -21,8 +21,17 @@ const CHARACTER_WIDTH = 0.61 * LOG_FONT_SIZE;
 // A wider text view exceeds the texture size of some GPUs. Longer rows wrap at this length.
 const MAX_COLUMN_COUNT = 400;
 const END_THRESHOLD = 40;
-const CONTEXT_ROW_COUNT = 8;
+const CONTEXT_ROW_COUNT = 6;
+// About a third of a small phone's screen, so that wrapped rows cannot push the target off it.
+const MAX_CONTEXT_BYTES = 300;
 const decoder = new TextDecoder();
+
+/** The first row to show, a little above the one at `offset`. */
+function findContextIndex(rows: LogRow[], offset: number): number {
+  const index = findRowIndex(rows, offset);
+  const contextRows = rows.slice(Math.max(0, index - CONTEXT_ROW_COUNT), index);
+  return index - contextRows.filter((row) => offset - row.offset <= MAX_CONTEXT_BYTES).length;
+}
 
 interface LogListProps extends LogViewerControls {
   rows: LogRow[];
@@ -33,8 +42,9 @@ interface LogListProps extends LogViewerControls {
 export function LogList({ logWindow, search, rows, isWrapped }: LogListProps) {
   const { jump, size, hasEarlier, hasLater, isFollowing, isLoading } = useStore(logWindow.store);
   const { query, match } = useStore(search.store);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const list = useRef<FlashListRef<LogRow>>(null);
+  const visibleOffset = useRef(jump.offset);
   const lastScrollY = useRef(0);
   const selectedRow = match && size !== null ? rows[findRowIndex(rows, match.offset)] : undefined;
   const isMatchLoaded = match !== null && match.offset >= (rows[0]?.offset ?? 0);
@@ -44,7 +54,18 @@ export function LogList({ logWindow, search, rows, isWrapped }: LogListProps) {
   const width =
     Math.min(columnCount, MAX_COLUMN_COUNT) * CHARACTER_WIDTH * fontScale + 2 * space.lg;
 
-  function updateFollowing({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+  // Rows change their height with the layout, so the list returns to the row that was being read.
+  const layoutKey = [windowWidth, fontScale, isWrapped].join();
+  const mountedLayoutKey = useRef(layoutKey);
+  useLayoutEffect(() => {
+    if (mountedLayoutKey.current === layoutKey) return;
+    mountedLayoutKey.current = layoutKey;
+    logWindow.restorePosition(visibleOffset.current);
+  }, [layoutKey, logWindow]);
+
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const index = (list.current?.getFirstVisibleIndex() ?? 0) + CONTEXT_ROW_COUNT;
+    visibleOffset.current = rows[index]?.offset ?? visibleOffset.current;
     const isAtBottom =
       contentSize.height - layoutMeasurement.height - contentOffset.y < END_THRESHOLD;
     const isMovingUp = contentOffset.y < lastScrollY.current;
@@ -70,15 +91,13 @@ export function LogList({ logWindow, search, rows, isWrapped }: LogListProps) {
           extraData={[query, selectedRow]}
           keyExtractor={({ offset }) => String(offset)}
           initialScrollIndex={
-            jump.offset === null
-              ? undefined
-              : Math.max(0, findRowIndex(rows, jump.offset) - CONTEXT_ROW_COUNT)
+            jump.offset === null ? undefined : findContextIndex(rows, jump.offset)
           }
           maintainVisibleContentPosition={{
             startRenderingFromBottom: jump.offset === null && loadsOnScroll,
           }}
           onContentSizeChange={() => isFollowing && list.current?.scrollToEnd({ animated: false })}
-          onScroll={({ nativeEvent }) => updateFollowing(nativeEvent)}
+          onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
           onStartReached={() => loadsOnScroll && !isFollowing && void logWindow.loadEarlier()}
           onEndReached={() => loadsOnScroll && void logWindow.loadLater()}
           keyboardDismissMode="on-drag"

@@ -115,5 +115,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   result: { paddingBottom: space.sm },
-  chip: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,7 @@ import { formatBytes } from '../../services/formatValues';
 import type { LogReader } from '../../services/logs/logTypes';
 import { joinLabels } from '../../services/telemetry/formatReadings';
 import { space } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
 import type { LogPosition } from '../../types/logSource';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -40,6 +41,7 @@ export function LogViewer({
   headerActions,
   banner,
 }: LogViewerProps) {
+  const styles = useStyles();
   const controls = useLogViewer(reader, startAt, isReachable);
   const { rows, size, jump, isFollowing, error } = useStore(controls.logWindow.store);
   const [isWrapped, setIsWrapped] = useState(true);
@@ -102,14 +104,17 @@ export function LogViewer({
           <Callout tone="error" title="Could not read more of the log" message={failureText} />
         </View>
       )}
-      <Column isFlexible>{renderContent()}</Column>
+      <Column isFlexible style={styles.content}>
+        {renderContent()}
+      </Column>
       {rows && <LogToolbar {...controls} isWrapped={isWrapped} onWrappedChange={setIsWrapped} />}
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  content: { borderTopWidth: 1, borderTopColor: colors.border },
   container: { flex: 1 },
   pill: { paddingRight: space.sm },
   callout: { padding: space.md },
-});
+}));

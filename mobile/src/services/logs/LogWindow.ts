@@ -93,6 +93,11 @@ export class LogWindow {
     );
   }
 
+  /** Jumps to an offset that is loaded, or to the end while following. */
+  restorePosition(offset: number | null): void {
+    this.setJump(this.store.getState().isFollowing ? null : offset);
+  }
+
   setFollowing(isFollowing: boolean): void {
     const state = this.store.getState();
     if (isFollowing !== state.isFollowing && !(isFollowing && state.hasLater))
