@@ -31,7 +31,7 @@ export class FakeChannel implements ShellChannel {
 
   /** `request` is the command, `host:port`, or undefined for a login shell. */
   constructor(
-    readonly kind: 'shell' | 'exec' | 'sftp' | 'tcp',
+    readonly kind: 'shell' | 'control' | 'exec' | 'sftp' | 'tcp',
     readonly request?: string,
     public size?: TerminalSize,
   ) {}
@@ -115,6 +115,12 @@ export class FakeSshTransport implements SshTransport {
   sftpClient: SftpClient | null = null;
   /** MaxSessions. */
   maxSessionCount = Infinity;
+  /** Without it, a pane's request for tmux is refused, and the pane opens an ordinary shell. */
+  hasTmux = false;
+  /** The interval of each `checkLink` call. */
+  readonly keepaliveIntervalsMs: number[] = [];
+  private silenceMs = 0;
+  private readonly listeners = new Set<SshConnectionListener>();
   readonly targets: SshTarget[] = [];
   readonly attempts: AuthenticationAttempt[] = [];
   readonly channels: FakeChannel[] = [];
@@ -130,6 +136,12 @@ export class FakeSshTransport implements SshTransport {
     this.scriptReplies.unshift({ pattern, stdout, exitCode });
   }
 
+  /** Reports a silent link, on which no ping is answered. 0 ends the silence. */
+  reportSilence(silenceMs: number): void {
+    this.silenceMs = silenceMs;
+    this.listeners.forEach((listener) => listener.onSilence(silenceMs));
+  }
+
   dropConnections(): void {
     this.closeFunctions.forEach((closeConnection) => closeConnection());
   }
@@ -142,6 +154,7 @@ export class FakeSshTransport implements SshTransport {
     const lostError = new CodedError('connectionLost', 'Fake connection closed');
     const closeConnection = () => {
       if (!this.closeFunctions.delete(closeConnection)) return;
+      this.listeners.delete(listener);
       listener.onClose(lostError);
       channels.forEach((channel) => channel.close());
     };
@@ -160,6 +173,8 @@ export class FakeSshTransport implements SshTransport {
       return convertToPlainObject(channel);
     };
     this.closeFunctions.add(closeConnection);
+    this.listeners.add(listener);
+    this.silenceMs = 0;
 
     return {
       id: String(this.targets.push(target)),
@@ -174,6 +189,12 @@ export class FakeSshTransport implements SshTransport {
       },
       openShell: (size, command) => openChannel(new FakeChannel('shell', command, size)),
       openExec: (command) => openChannel(new FakeChannel('exec', command)),
+      openTerminalExec: async (command) => {
+        if (!this.hasTmux) throw new CodedError('requestRefused', 'Fake server has no tmux');
+        return openChannel(new FakeChannel('control', command));
+      },
+      ping: () => new Promise((resolve) => this.silenceMs === 0 && resolve()),
+      checkLink: (intervalMs) => void this.keepaliveIntervalsMs.push(intervalMs),
       openTcp: (host, port) => openChannel(new FakeChannel('tcp', `${host}:${port}`)),
       listenRemote: async (port) => ({ port, close: () => {} }),
       openSftp: async () => {

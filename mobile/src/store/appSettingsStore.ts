@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import {
   appSettingsSchema,
@@ -14,6 +16,7 @@ export function createAppSettingsStore({ records }: { records: RecordRegistry })
     key: 'settings',
     label: 'settings',
     schema: appSettingsSchema,
+    migrations: [(value) => ({ ...z.looseObject({}).parse(value), predictiveEcho: true })],
     defaultValue: DEFAULT_APP_SETTINGS,
     // The unreadable settings may have had the lock on.
     recoveryValue: { ...DEFAULT_APP_SETTINGS, appLock: true },

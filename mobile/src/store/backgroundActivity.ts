@@ -1,6 +1,6 @@
 import { DisposableStore, type Disposable } from '../services/DisposableStore';
 import { formatCount } from '../services/formatValues';
-import type { ServerSession } from '../services/sessions/ServerSession';
+import { isConnectionStep, type ServerSession } from '../services/sessions/ServerSession';
 import type { TransferQueue } from '../services/transfers/TransferQueue';
 import { isTransferActive } from '../services/transfers/transferTypes';
 import type { PlatformAdapters } from '../types/adapters';
@@ -16,7 +16,7 @@ interface Dependencies {
 
 export type BackgroundActivityReporter = ReturnType<typeof createBackgroundActivity>;
 
-/** Runs the background service while a session is connected or may reconnect. */
+/** Runs the background service while a session is connected or is being retried. */
 export function createBackgroundActivity({
   adapters: { backgroundService },
   device,
@@ -29,8 +29,10 @@ export function createBackgroundActivity({
   /** It names no server, because a notification shows on the lock screen. */
   function describeActivity(): BackgroundActivity | null {
     const sessionCount = [...transferQueues.keys()].filter(({ store }) => {
-      const { hasConnected, status } = store.getState();
-      return hasConnected && status !== 'error';
+      const { hasConnected, status, isRetryScheduled } = store.getState();
+      return (
+        hasConnected && (status === 'connected' || isConnectionStep(status) || isRetryScheduled)
+      );
     }).length;
     if (sessionCount === 0) return null;
     const transferCount = [...transferQueues.values()]

@@ -15,6 +15,7 @@ import {
 } from '../services/telemetry/createServerTelemetry';
 import { getProfileLaunch } from '../services/terminal/paneLaunch';
 import { ServerTerminals } from '../services/terminal/ServerTerminals';
+import { isTransferActive } from '../services/transfers/transferTypes';
 import type { PlatformAdapters } from '../types/adapters';
 import type { AlertRuleStore } from './alertRuleStore';
 import type { AlertStore } from './alertStore';
@@ -99,6 +100,10 @@ export function createSessionServices(
     device.store.subscribe(({ isForeground }) => isForeground || terminals.tmux.flushRefresh()),
   );
 
+  disposables.addSubscription(
+    session.addWorkCheck(() => terminals.listConnectionBoundShells().length > 0),
+  );
+
   const telemetry = disposables.add(
     createServerTelemetry(session, {
       device: device.store,
@@ -117,6 +122,11 @@ export function createSessionServices(
   );
 
   const files = disposables.add(createFileWorkspace(session, dependencies));
+  disposables.addSubscription(
+    session.addWorkCheck(() =>
+      files.transferQueue.store.getState().transfers.some(isTransferActive),
+    ),
+  );
   disposables.add(dependencies.backgroundActivity.watchSession(session, files.transferQueue));
 
   const forwards = disposables.add(

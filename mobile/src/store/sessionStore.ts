@@ -49,7 +49,7 @@ export function createSessionStore({
   function openSession(profileId: string): ServerSession {
     const existingServices = getServices(profileId);
     if (existingServices) return existingServices.session;
-    const session = new ServerSession(profileId, connectionDependencies);
+    const session = new ServerSession(profileId, connectionDependencies, device.store.getState());
     // The subscription ends with the session, which is not used again once it is closed.
     session.onConnected(() => {
       setConnected(profileId, true);
@@ -73,12 +73,9 @@ export function createSessionStore({
     for (const { profileId } of getSessions()) closeSession(profileId);
   }
 
-  device.store.subscribe((state, previous) => {
-    for (const session of getSessions()) {
-      if (previous.isOnline && !state.isOnline) session.handleNetworkLoss();
-      else if (state.resumeCount !== previous.resumeCount) session.retryImmediately();
-    }
-  });
+  device.store.subscribe((state) =>
+    getSessions().forEach((session) => session.handleDeviceChange(state)),
+  );
 
   return {
     store,

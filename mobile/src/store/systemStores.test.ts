@@ -177,8 +177,13 @@ describe('background activity', () => {
   });
 
   it('continues while the session waits to reconnect', () => {
-    runtime.adapters.deviceEvents.setOnline(false);
+    runtime.adapters.sshTransport.dropConnections();
     expect(system.backgroundActivity).not.toBeNull();
+  });
+
+  it('stops when no retry is left', () => {
+    runtime.sessions.getSessions()[0].disconnect();
+    expect(system.backgroundActivity).toBeNull();
   });
 
   it('counts active transfers', () => {

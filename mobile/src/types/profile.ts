@@ -18,6 +18,8 @@ export const serverProfileSchema = z.object({
   /** What the first terminal pane runs. */
   startupMode: z.enum(['shell', 'tmux', 'command']),
   startupCommand: z.string(),
+  /** Absent until the user chooses, and in what version 1 wrote. Read it with `usesPersistentShells`. */
+  persistentShells: z.boolean().optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -38,3 +40,10 @@ export const DEFAULT_PROFILE_FIELDS: ProfileFields = {
   startupMode: 'shell',
   startupCommand: '',
 };
+
+/** Off by default for a protected server: a shell that stays is open to any login of the account. */
+export function usesPersistentShells(
+  profile: Pick<ProfileFields, 'persistentShells' | 'requireBiometric'>,
+): boolean {
+  return profile.persistentShells ?? !profile.requireBiometric;
+}

@@ -17,6 +17,7 @@ export const appSettingsSchema = z.object({
   desktopCardHiddenAt: timestampSchema.nullable(),
   externalDisplayMode: z.enum(['terminal', 'dashboard', 'monitor']),
   optionAsMeta: z.boolean(),
+  predictiveEcho: z.boolean(),
 });
 
 export type AppSettings = z.infer<typeof appSettingsSchema>;
@@ -34,4 +35,5 @@ export const DEFAULT_APP_SETTINGS: AppSettings = {
   desktopCardHiddenAt: null,
   externalDisplayMode: 'terminal',
   optionAsMeta: true,
+  predictiveEcho: true,
 };

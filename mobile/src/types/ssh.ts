@@ -4,6 +4,8 @@ import type { ByteStream } from './stream';
 /** Limit for each network step of a connection and for each later request. */
 export const SSH_TIMEOUT_MS = 10_000;
 
+export const KEEPALIVE_INTERVAL_MS = 2500;
+
 export type SshErrorCode =
   | 'dnsFailure'
   | 'connectionRefused'
@@ -64,6 +66,8 @@ export interface Authenticator {
 export interface SshConnectionListener {
   onBanner(text: string): void;
   onLatency(latencyMs: number): void;
+  /** Called at each keepalive interval while a ping is unanswered, and with 0 once data arrives. */
+  onSilence(silenceMs: number): void;
   /** Called once, for any cause including `close()`. */
   onClose(error: Error): void;
 }
@@ -102,11 +106,17 @@ export interface TransportConnection {
   openShell(size: TerminalSize, command?: string): Promise<ShellChannel>;
   /** Runs `command` through the login shell, without a pty. */
   openExec(command: string): Promise<ExecChannel>;
+  /** As `openExec`, with the small window of a pty, so that little output queues ahead of a key. */
+  openTerminalExec(command: string): Promise<ExecChannel>;
   /** Opens a direct-tcpip channel. The server resolves `host`. */
   openTcp(host: string, port: number): Promise<ByteStream>;
   /** Listens on the server's loopback interface. */
   listenRemote(port: number, onConnection: (stream: ByteStream) => void): Promise<RemoteListener>;
   openSftp(): Promise<SftpClient & SessionChannel>;
+  /** Resolves once the server has read all that was sent before. Stays pending if it never does. */
+  ping(): Promise<void>;
+  /** Pings now, and from then on every `intervalMs`. */
+  checkLink(intervalMs: number): void;
   close(): void;
 }
 
@@ -143,15 +153,22 @@ export type PooledChannel<Channel> = Channel & {
 };
 
 /** The connection that features get. Its `SessionChannelPool` grants every session channel. */
-export interface SshConnection extends Pick<TransportConnection, 'openTcp' | 'listenRemote'> {
+export interface SshConnection extends Pick<
+  TransportConnection,
+  'openTcp' | 'listenRemote' | 'ping'
+> {
   /** Has the priority `terminal`. */
   openShell(
     size: TerminalSize,
     command?: string,
     options?: Pick<ChannelOptions, 'signal'>,
   ): Promise<ShellChannel>;
+  /** Has the priority `terminal`. */
+  openTerminalExec(command: string, options?: Pick<ChannelOptions, 'signal'>): Promise<ExecChannel>;
   openExec(command: string, options?: ChannelOptions): Promise<PooledChannel<ExecChannel>>;
   openSftp(): Promise<PooledChannel<SftpClient & SessionChannel>>;
   /** False when the server is known to have no session slot left. */
   hasFreeChannel(): boolean;
+  /** True while a connection runs through a forwarded port. */
+  hasForwardedStreams(): boolean;
 }

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { useConnectionDetails } from '../../hooks/useConnectionDetails';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionServices, useSessionState } from '../../hooks/useSession';
+import { useDeviceStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
-import { isConnectionStep } from '../../services/sessions/ServerSession';
+import { isConnectionStep, type ServerSession } from '../../services/sessions/ServerSession';
 import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -19,6 +21,44 @@ import { STATUS_APPEARANCE } from './StatusPill';
 
 const RECONNECTED_DURATION_MS = 2000;
 
+/** The connection is still open, and may recover. */
+function SilenceBanner({ session }: { session: ServerSession }) {
+  const { colors } = useTheme();
+  const { prompts } = useRuntime();
+  const isOnline = useDeviceStore((state) => state.isOnline);
+
+  async function reconnectSession() {
+    const isConfirmed =
+      !session.hasWorkInProgress() ||
+      (await prompts.requestConfirmation({
+        title: 'Reconnect now?',
+        message:
+          'The old connection may still recover. Reconnecting interrupts transfers and forwarded connections, and ends programs in panes that end with the connection.',
+        confirmLabel: 'Reconnect',
+        cancelLabel: 'Keep waiting',
+        isDestructive: true,
+      }));
+    if (isConfirmed) await session.reconnect();
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(180)}
+      role="status"
+      style={[styles.banner, { backgroundColor: applyOpacity(colors.warning, 0.12) }]}
+    >
+      <Icon name={isOnline ? 'clock' : 'wifi-off'} size={18} tone="warning" />
+      <Column style={styles.text}>
+        <AppText variant="caption" isBold>
+          {isOnline ? 'The server is not answering' : 'This device is offline'}
+        </AppText>
+        <AppText variant="micro">Waiting for the connection to recover.</AppText>
+      </Column>
+      <Button variant="plain" label="Reconnect" onPress={reconnectSession} />
+    </Animated.View>
+  );
+}
+
 /** Reports the loss and return of a session that has been connected. */
 export function ConnectionBanner({ profileId }: { profileId: string }) {
   const { colors } = useTheme();
@@ -27,6 +67,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
   const error = useSessionState(profileId, (state) => state.error);
   const banner = useSessionState(profileId, (state) => state.banner);
   const isRetryScheduled = useSessionState(profileId, (state) => state.isRetryScheduled);
+  const isSilent = useSessionState(profileId, (state) => state.silentSince !== null);
   const isConnected = status === 'connected';
   const { shownAttempt, showDetails, hideDetails } = useConnectionDetails(profileId);
 
@@ -38,6 +79,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
     return () => clearTimeout(timer);
   }, [isConnected]);
 
+  if (session && isSilent) return <SilenceBanner session={session} />;
   if (!session || (!isVisible && !shownAttempt)) return null;
   const { tone, label } = STATUS_APPEARANCE[status];
   const isConnecting = isConnectionStep(status);

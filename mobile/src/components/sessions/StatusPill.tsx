@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useNow } from '../../hooks/useNow';
 import { useSessionState } from '../../hooks/useSession';
+import { formatDuration } from '../../services/formatValues';
 import type { SessionStatus } from '../../services/sessions/ServerSession';
 import type { Tone } from '../../theme/themes';
 import { applyOpacity, radius, space } from '../../theme/tokens';
@@ -25,16 +27,26 @@ function getLatencyTone(latencyMs: number): Tone {
 export function StatusPill({ profileId }: { profileId: string }) {
   const status = useSessionState(profileId, (state) => state.status);
   const latencyMs = useSessionState(profileId, (state) => state.latencyMs);
-  const { label, tone } =
+  const silentSince = useSessionState(profileId, (state) => state.silentSince);
+  if (silentSince !== null) return <SilencePill silentSince={silentSince} />;
+  const appearance =
     status === 'connected' && latencyMs !== null
       ? { label: `${latencyMs} ms`, tone: getLatencyTone(latencyMs) }
       : STATUS_APPEARANCE[status];
-  const color = useTheme().colors[tone];
+  return <Pill {...appearance} statusName={STATUS_APPEARANCE[status].label} />;
+}
 
+function SilencePill({ silentSince }: { silentSince: number }) {
+  const duration = formatDuration((useNow(1000) - silentSince) / 1000);
+  return <Pill label={`No reply ${duration}`} tone="warning" statusName="No reply" />;
+}
+
+function Pill({ label, tone, statusName }: { label: string; tone: Tone; statusName: string }) {
+  const color = useTheme().colors[tone];
   return (
     <View
       accessible
-      aria-label={`Status: ${STATUS_APPEARANCE[status].label}`}
+      aria-label={`Status: ${statusName}`}
       style={[styles.pill, { borderColor: applyOpacity(color, 0.4) }]}
     >
       <View style={[styles.dot, { backgroundColor: color }]} />

@@ -13,7 +13,7 @@ import { createDeferred } from './deferred';
 import { describePublicKey } from './describePublicKey';
 import { RequestTracker } from './RequestTracker';
 import { createSshError } from './sshErrors';
-import { startKeepalive } from './startKeepalive';
+import { startKeepalive, type Keepalive } from './startKeepalive';
 
 const WINDOW_SIZES = {
   // Small, so that little output is queued ahead of the reply to Ctrl-C.
@@ -40,7 +40,7 @@ export class Ssh2Connection {
   private acceptHostKey: VerifyCallback | null = null;
   private authenticator: Authenticator | null = null;
   private stepTimer: ReturnType<typeof setTimeout> | undefined;
-  private stopKeepalive: (() => void) | null = null;
+  private keepalive: Keepalive | null = null;
   private isClosed = false;
 
   constructor(
@@ -68,11 +68,22 @@ export class Ssh2Connection {
     return this.authentication.promise;
   }
 
+  ping(): Promise<void> {
+    return new Promise((resolve) => {
+      // ssh2 also runs the callback when the connection closes.
+      if (this.socket?.writable) this.client.ping(() => this.isClosed || resolve());
+    });
+  }
+
+  checkLink(intervalMs: number): void {
+    if (!this.isClosed) this.keepalive?.checkLink(intervalMs);
+  }
+
   close(error: Error): void {
     if (this.isClosed) return;
     this.isClosed = true;
     clearTimeout(this.stepTimer);
-    this.stopKeepalive?.();
+    this.keepalive?.stop();
     this.hostKey.reject(error);
     this.authentication.reject(error);
     this.requests.rejectAll(error);
@@ -180,7 +191,7 @@ export class Ssh2Connection {
 
   private handleBanner(text: string): void {
     // The server may hold its reply until the user has signed in at this URL.
-    if (/https?:\/\//.test(text) && !this.stopKeepalive) {
+    if (/https?:\/\//.test(text) && !this.keepalive) {
       this.timeoutMs = BROWSER_SIGN_IN_TIMEOUT_MS;
       this.startStepTimer('Authentication');
     }
@@ -189,19 +200,19 @@ export class Ssh2Connection {
 
   private handleReady(socket: Duplex): void {
     clearTimeout(this.stepTimer);
-    this.stopKeepalive = startKeepalive({
+    this.keepalive = startKeepalive({
       socket,
       sendPing: (onReply) => this.client.ping(onReply),
       onLatency: (latencyMs) => {
         if (!this.isClosed) this.listener.onLatency(latencyMs);
       },
-      onIdleTimeout: () => this.close(createSshError('timeout', 'Keepalive timed out')),
+      onSilence: (silenceMs) => this.listener.onSilence(silenceMs),
     });
     this.authentication.resolve();
   }
 
   private convertClientError(error: Error & { level?: string }): Error {
-    if (this.stopKeepalive || error.level === 'client-socket') {
+    if (this.keepalive || error.level === 'client-socket') {
       return createSshError('connectionLost', error.message);
     }
     const isRejection = /authentication failures/i.test(error.message);

@@ -1,4 +1,10 @@
-import type { Client, ClientCallback, ClientChannel, TcpConnectionDetails } from 'ssh2';
+import type {
+  Client,
+  ClientCallback,
+  ClientChannel,
+  ExecOptions,
+  TcpConnectionDetails,
+} from 'ssh2';
 
 import type { ExecChannel, RemoteListener, ShellChannel, TerminalSize } from '../../types/ssh';
 import type { ByteStream } from '../../types/stream';
@@ -49,11 +55,13 @@ export function openExecChannel(
   client: Client,
   requests: RequestTracker,
   command: string,
+  // From the ssh2 patch terminal-exec-window.
+  options: ExecOptions & { isTerminal?: boolean } = {},
 ): Promise<ExecChannel> {
   return requests.sendRequest<ExecChannel>({
     description: 'Exec request',
     send: (callback) =>
-      client.exec(command, (error, channel) =>
+      client.exec(command, options, (error, channel) =>
         callback(error, channel && wrapExecChannel(channel)),
       ),
     convertError: convertSessionError,

@@ -22,8 +22,11 @@ const hostKeys = [generateKeyPair().private];
 
 let runtime;
 let server;
+let serverConnection;
+let handleSession;
 
 beforeEach(async () => {
+  handleSession = () => {};
   runtime = await createSshRuntime({
     sshTransport: createSshTransport(openNodeSocket, TIMEOUT_MS),
   });
@@ -45,10 +48,10 @@ function connectToPort(port) {
 
 async function connectToServer(onAuthentication, banner?) {
   server = new SshServer({ hostKeys, banner }, (connection) =>
-    connection
+    (serverConnection = connection)
       .on('error', () => {})
       .on('authentication', onAuthentication)
-      .on('session', () => {})
+      .on('session', (accept) => handleSession(accept))
       .on('tcpip', () => {}),
   );
   return connectToPort(await listenOnLoopback(server));
@@ -117,7 +120,8 @@ test('schedules no retry for a login that needs a one-time code', async () => {
   const connecting = connectToServer(requirePasswordAndCode);
   (await waitForInputPrompt()).respond({ values: [ONE_TIME_CODE] });
   const session = await connecting;
-  runtime.adapters.deviceEvents.setOnline(false);
+  serverConnection.end();
+  await waitUntil(() => session.store.getState().error);
   expect(session.store.getState()).toMatchObject({
     status: 'disconnected',
     isRetryScheduled: false,
@@ -131,4 +135,26 @@ test('waits past the timeout after a banner with a sign-in URL', async () => {
     banner,
   );
   expect(session.store.getState()).toMatchObject({ status: 'connected', banner });
+});
+
+test.each([
+  ['exec', (connection) => connection.openExec('true')],
+  ['subsystem', (connection) => connection.openSftp()],
+  ['shell', (connection) => connection.openShell({ columns: 80, rows: 24 })],
+])('closes the channel of a refused %s request', async (_name, openChannel) => {
+  const serverSessions = [];
+  // A session without a listener for a request refuses it.
+  handleSession = (accept) => {
+    const serverSession = { isClosed: false };
+    serverSessions.push(serverSession);
+    accept()
+      .on('pty', (acceptPty) => acceptPty())
+      .on('close', () => (serverSession.isClosed = true));
+  };
+  const session = await connectToServer((context) => context.accept());
+  await expect(openChannel(session.getConnection())).rejects.toMatchObject({
+    code: 'requestRefused',
+  });
+  const refusedSessions = [...serverSessions];
+  await waitUntil(() => refusedSessions.every(({ isClosed }) => isClosed), 4000);
 });

@@ -48,10 +48,14 @@ export function createSshTransport(
         authenticate: (authenticator) => connection.authenticate(authenticator),
         openShell: (size, command) => openShellChannel(client, requests, size, command),
         openExec: (command) => openExecChannel(client, requests, command),
+        openTerminalExec: (command) =>
+          openExecChannel(client, requests, command, { isTerminal: true }),
         openTcp: async (host, port) =>
           wrapDuplex(await openTcpChannel(client, requests, host, port)),
         listenRemote: (port, onConnection) => listenOnServer(client, requests, port, onConnection),
         openSftp: () => openSftpClient(client, requests),
+        ping: () => connection.ping(),
+        checkLink: (intervalMs) => connection.checkLink(intervalMs),
         close: () => connection.close(createSshError('connectionLost', 'Closed by the client')),
       };
     },

@@ -1,26 +1,40 @@
 import type { Duplex } from 'stream';
 
-// A silent link is detected after 10 to 12.5 s. Intervals are counted instead of elapsed time,
-// so a suspended JavaScript thread does not drop a healthy connection when it resumes.
-export const KEEPALIVE_INTERVAL_MS = 2500;
-export const MAX_IDLE_INTERVALS = 4;
+import { KEEPALIVE_INTERVAL_MS } from '../../types/ssh';
 
 interface KeepaliveOptions {
   socket: Duplex;
   sendPing(onReply: () => void): void;
   onLatency(latencyMs: number): void;
-  onIdleTimeout(): void;
+  onSilence(silenceMs: number): void;
 }
 
-/** Any received byte counts as a reply: on a saturated link, a ping queues behind channel data. */
-export function startKeepalive({ socket, sendPing, onLatency, onIdleTimeout }: KeepaliveOptions) {
-  let idleIntervalCount = 0;
-  let isPingPending = false;
+export interface Keepalive {
+  checkLink(intervalMs: number): void;
+  stop(): void;
+}
 
-  const resetIdleCount = () => {
-    idleIntervalCount = 0;
-  };
-  const measureLatency = () => {
+/**
+ * Pings the server and reports silence. Any received byte ends a silence: on a saturated link, a
+ * ping queues behind channel data. Intervals are counted instead of elapsed time, so a suspended
+ * JavaScript thread does not take a healthy connection for a silent one.
+ */
+export function startKeepalive(options: KeepaliveOptions): Keepalive {
+  const { socket, sendPing, onLatency, onSilence } = options;
+  let timer: ReturnType<typeof setInterval> | undefined;
+  let idleMs = 0;
+  let isPingPending = false;
+  let isSilent = false;
+  let hasReceivedData = false;
+
+  function handleData(): void {
+    hasReceivedData = true;
+    idleMs = 0;
+    if (isSilent) onSilence(0);
+    isSilent = false;
+  }
+
+  function measureLatency(): void {
     if (isPingPending || !socket.writable) return;
     isPingPending = true;
     const startedAt = Date.now();
@@ -28,17 +42,31 @@ export function startKeepalive({ socket, sendPing, onLatency, onIdleTimeout }: K
       isPingPending = false;
       onLatency(Date.now() - startedAt);
     });
-  };
-  const timer = setInterval(() => {
-    idleIntervalCount += 1;
-    if (idleIntervalCount > MAX_IDLE_INTERVALS) onIdleTimeout();
-    else measureLatency();
-  }, KEEPALIVE_INTERVAL_MS);
+  }
 
-  socket.on('data', resetIdleCount);
-  measureLatency();
-  return function stopKeepalive(): void {
+  function handleInterval(intervalMs: number): void {
+    idleMs += intervalMs;
+    isSilent = isPingPending && !hasReceivedData;
+    hasReceivedData = false;
+    if (isSilent) onSilence(idleMs);
+    else measureLatency();
+  }
+
+  function checkLink(intervalMs: number): void {
     clearInterval(timer);
-    socket.off('data', resetIdleCount);
+    timer = setInterval(() => handleInterval(intervalMs), intervalMs);
+    if (!isSilent) idleMs = 0;
+    hasReceivedData = false;
+    measureLatency();
+  }
+
+  socket.on('data', handleData);
+  checkLink(KEEPALIVE_INTERVAL_MS);
+  return {
+    checkLink,
+    stop() {
+      clearInterval(timer);
+      socket.off('data', handleData);
+    },
   };
 }

@@ -5,6 +5,16 @@ import { CodedError } from '../../types/errors';
 import type { ServerProfile } from '../../types/profile';
 import type { SshConnection } from '../../types/ssh';
 import type { ConnectionDependencies, ConnectionStep } from './connectionTypes';
+import {
+  getKeepaliveIntervalMs,
+  getReplacementSilenceMs,
+  getRetryDelayMs,
+  MAX_BACKGROUND_RETRY_COUNT,
+  MAX_SILENCE_MS,
+  NO_REPLY_THRESHOLD_MS,
+  RETRYABLE_CODES,
+  type DeviceCondition,
+} from './linkPolicy';
 import { ConnectionError, openConnection } from './openConnection';
 
 export type SessionStatus = 'idle' | ConnectionStep | 'connected' | 'disconnected' | 'error';
@@ -18,9 +28,13 @@ export interface SessionState {
   /** Text that the server sent before authentication. */
   banner: string;
   latencyMs: number | null;
+  /** When a connection that is still open stopped answering. It may recover. */
+  silentSince: number | null;
   /** True once this session has been connected, so tools have content to keep on screen. */
   hasConnected: boolean;
   isRetryScheduled: boolean;
+  /** The connection ended without the user asking, and no retry is left. `error` says why. */
+  isLost: boolean;
   /** True while an action of the user waits for a session channel. */
   isWaitingForChannel: boolean;
 }
@@ -32,24 +46,12 @@ export const IDLE_SESSION_STATE: SessionState = {
   error: null,
   banner: '',
   latencyMs: null,
+  silentSince: null,
   hasConnected: false,
   isRetryScheduled: false,
+  isLost: false,
   isWaitingForChannel: false,
 };
-
-const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 15_000];
-const MAX_RETRY_DELAY_MS = 30_000;
-
-// Only failures of the network are retried. A rejected login could lock the account.
-const RETRYABLE_CODES = new Set([
-  'dnsFailure',
-  'connectionRefused',
-  'hostUnreachable',
-  'timeout',
-  'connectionLost',
-  'handshakeFailed',
-  'targetRefused',
-]);
 
 export function isConnectionStep(status: SessionStatus): status is ConnectionStep {
   return status === 'connecting' || status === 'hostCheck' || status === 'authenticating';
@@ -61,11 +63,16 @@ export class ServerSession {
   private abortController: AbortController | null = null;
   private canReconnectUnattended = false;
   private retryCount = 0;
+  private backgroundRetryCount = 0;
+  private isLinkUnverified = false;
+  private checkLink: ((intervalMs: number) => void) | null = null;
+  private readonly workChecks = new Set<() => boolean>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     readonly profileId: string,
     private readonly dependencies: ConnectionDependencies,
+    private device: DeviceCondition = { isOnline: true, isForeground: true },
   ) {}
 
   /** Does nothing while connecting or connected. Never rejects: the result is in `store`. */
@@ -106,17 +113,44 @@ export class ServerSession {
     };
   }
 
-  handleNetworkLoss(): void {
-    const { status, currentHop } = this.store.getState();
-    if (status !== 'connected' || !currentHop) return;
-    this.handleLoss(
-      new ConnectionError(new CodedError('offline', 'Device is offline'), currentHop),
+  /** Registers work that ends with the connection. While there is any, a silent link is kept. */
+  addWorkCheck(hasWork: () => boolean): Unsubscribe {
+    this.workChecks.add(hasWork);
+    return () => void this.workChecks.delete(hasWork);
+  }
+
+  /** True when replacing the connection would end a program, a transfer or a forwarded stream. */
+  hasWorkInProgress(): boolean {
+    return (
+      this.store.getState().connection?.hasForwardedStreams() ||
+      [...this.workChecks].some((hasWork) => hasWork())
     );
   }
 
-  /** Runs a scheduled retry now, and restarts the backoff. */
-  retryImmediately(): void {
-    if (!this.store.getState().isRetryScheduled) return;
+  /** Gives up a silent connection at the user's request, and opens another. */
+  async reconnect(): Promise<void> {
+    if (this.store.getState().silentSince !== null) this.endConnection({ status: 'disconnected' });
+    await this.connect();
+  }
+
+  /** Call when the device changes network, or enters or leaves the foreground. */
+  handleDeviceChange(device: DeviceCondition): void {
+    const isResumed = device.isOnline && (device.isForeground || !this.device.isForeground);
+    const isNetworkLost = this.device.isOnline && !device.isOnline;
+    this.device = device;
+    if (device.isForeground) this.backgroundRetryCount = 0;
+    const { connection, silentSince, isRetryScheduled, isLost } = this.store.getState();
+    if (connection) {
+      this.isLinkUnverified = isResumed;
+      if (isNetworkLost) this.store.setState({ silentSince: silentSince ?? Date.now() });
+      this.checkLink?.(getKeepaliveIntervalMs(device));
+    } else if (isResumed && (isRetryScheduled || (isLost && device.isForeground))) {
+      this.retryImmediately();
+    }
+  }
+
+  private retryImmediately(): void {
+    if (!this.canReconnectUnattended) return;
     this.retryCount = 0;
     void this.runAttempt(false);
   }
@@ -137,6 +171,7 @@ export class ServerSession {
       error: null,
       banner: '',
       isRetryScheduled: false,
+      isLost: false,
     });
     let established;
     try {
@@ -145,7 +180,8 @@ export class ServerSession {
         isInteractive,
         onStep: (status, currentHop) => updateState({ status, currentHop }),
         onBanner: (text) => updateState({ banner: this.store.getState().banner + text }),
-        onLatency: (latencyMs) => updateState({ latencyMs }),
+        onLatency: (latencyMs) => signal.aborted || this.handleReply({ latencyMs }),
+        onSilence: (silenceMs) => signal.aborted || this.handleSilence(silenceMs),
         onChannelWait: (isWaitingForChannel) => updateState({ isWaitingForChannel }),
         onLoss: (error) => this.handleLoss(error),
       });
@@ -156,6 +192,9 @@ export class ServerSession {
     if (signal.aborted) return;
     this.canReconnectUnattended = established.canReconnectUnattended;
     this.retryCount = 0;
+    this.backgroundRetryCount = 0;
+    this.checkLink = established.checkLink;
+    if (!this.device.isForeground) this.checkLink(getKeepaliveIntervalMs(this.device));
     updateState({ status: 'connected', connection: established.connection, hasConnected: true });
   }
 
@@ -168,19 +207,45 @@ export class ServerSession {
     } else {
       this.canReconnectUnattended = false;
       const status = error.code === 'interactionRequired' ? 'disconnected' : 'error';
-      this.endConnection({ status, error });
+      this.endConnection({ status, error, isLost: this.store.getState().hasConnected });
     }
   }
 
-  private handleLoss(error: ConnectionError): void {
+  private handleReply(state: Partial<SessionState> = {}): void {
+    this.isLinkUnverified = false;
+    this.store.setState({ ...state, silentSince: null });
+  }
+
+  private handleSilence(silenceMs: number): void {
+    const { connection, currentHop, silentSince } = this.store.getState();
+    if (!connection || !currentHop) return;
+    if (silenceMs === 0) return this.handleReply();
+    const isReplaceable =
+      silenceMs >= getReplacementSilenceMs(this.isLinkUnverified) &&
+      this.device.isOnline &&
+      this.canReconnectUnattended &&
+      !this.hasWorkInProgress();
+    if (isReplaceable || silenceMs >= MAX_SILENCE_MS) {
+      const code = this.device.isOnline ? 'timeout' : 'offline';
+      const cause = new CodedError(code, `Link is silent: silenceMs=${silenceMs}`);
+      this.handleLoss(new ConnectionError(cause, currentHop), 0);
+    } else if (silenceMs >= NO_REPLY_THRESHOLD_MS && silentSince === null) {
+      this.store.setState({ silentSince: Date.now() - silenceMs });
+    }
+  }
+
+  private handleLoss(error: ConnectionError, delayMs = getRetryDelayMs(this.retryCount)): void {
+    const isRetryScheduled =
+      this.canReconnectUnattended && this.backgroundRetryCount < MAX_BACKGROUND_RETRY_COUNT;
     this.endConnection({
       status: 'disconnected',
       error,
-      isRetryScheduled: this.canReconnectUnattended,
+      isRetryScheduled,
+      isLost: !isRetryScheduled,
     });
-    if (!this.canReconnectUnattended) return;
-    const delayMs = RETRY_DELAYS_MS[this.retryCount] ?? MAX_RETRY_DELAY_MS;
+    if (!isRetryScheduled) return;
     this.retryCount += 1;
+    if (!this.device.isForeground) this.backgroundRetryCount += 1;
     this.retryTimer = setTimeout(() => void this.runAttempt(false), delayMs);
   }
 
@@ -191,7 +256,9 @@ export class ServerSession {
     this.store.setState({
       connection: null,
       latencyMs: null,
+      silentSince: null,
       isRetryScheduled: false,
+      isLost: false,
       isWaitingForChannel: false,
       ...state,
     });

@@ -1,4 +1,5 @@
 import type { SshConnection, TransportConnection } from '../../types/ssh';
+import type { ByteStream } from '../../types/stream';
 import type { SessionChannelPool } from './SessionChannelPool';
 
 /** Exposes an authenticated connection to features, with every session channel behind `pool`. */
@@ -6,14 +7,41 @@ export function createPooledConnection(
   connection: TransportConnection,
   pool: SessionChannelPool,
 ): SshConnection {
+  const forwardedStreams = new Set<ByteStream>();
+
+  function trackStream(stream: ByteStream): ByteStream {
+    return {
+      ...stream,
+      listen(listener) {
+        forwardedStreams.add(stream);
+        stream.listen({
+          onData: (data) => listener.onData(data),
+          onEnd: () => listener.onEnd?.(),
+          onClose(exitCode) {
+            forwardedStreams.delete(stream);
+            listener.onClose(exitCode);
+          },
+        });
+      },
+    };
+  }
+
   return {
     openShell: (size, command, { signal } = {}) =>
       pool.openChannel(() => connection.openShell(size, command), { priority: 'terminal', signal }),
+    openTerminalExec: (command, { signal } = {}) =>
+      pool.openChannel(() => connection.openTerminalExec(command), {
+        priority: 'terminal',
+        signal,
+      }),
     openExec: (command, { priority = 'interactive', signal } = {}) =>
       pool.openChannel(() => connection.openExec(command), { priority, signal }),
     openSftp: () => pool.openChannel(() => connection.openSftp(), { priority: 'interactive' }),
     hasFreeChannel: () => pool.hasFreeSlot(),
-    openTcp: (host, port) => connection.openTcp(host, port),
-    listenRemote: (port, onConnection) => connection.listenRemote(port, onConnection),
+    hasForwardedStreams: () => forwardedStreams.size > 0,
+    openTcp: async (host, port) => trackStream(await connection.openTcp(host, port)),
+    listenRemote: (port, onConnection) =>
+      connection.listenRemote(port, (stream) => onConnection(trackStream(stream))),
+    ping: () => connection.ping(),
   };
 }

@@ -26,6 +26,8 @@ export interface ConnectionOptions {
   onStep?(step: ConnectionStep, hop: ServerProfile): void;
   onBanner?(text: string): void;
   onLatency?(latencyMs: number): void;
+  /** The link has been silent this long. 0 when data arrives again. */
+  onSilence?(silenceMs: number): void;
   /** An action of the user started or stopped waiting for a session channel. */
   onChannelWait?(isWaiting: boolean): void;
   /** The established connection closed, other than through `signal`. */
@@ -37,6 +39,8 @@ export interface EstablishedConnection {
   canReconnectUnattended: boolean;
   /** False when the last hop signed in without its key, as a server without key sign-in makes it. */
   isKeyAccepted: boolean;
+  /** Pings every hop now, and from then on every `intervalMs`. */
+  checkLink(intervalMs: number): void;
 }
 
 /** Connects to `profile` through its jump hosts. Rejects with a `ConnectionError`. */
@@ -96,6 +100,7 @@ class ChainConnector implements Interaction {
         connection: createPooledConnection(connection, this.channelPool),
         isKeyAccepted,
         canReconnectUnattended: this.canReconnectUnattended,
+        checkLink: (intervalMs) => this.connections.forEach((hop) => hop.checkLink(intervalMs)),
       };
     } catch (error) {
       throw this.closeChain(error, this.currentHop);
@@ -135,6 +140,9 @@ class ChainConnector implements Interaction {
         onBanner: (text) => options.onBanner?.(text),
         onLatency: (latencyMs) => {
           if (hop === this.profile) options.onLatency?.(latencyMs);
+        },
+        onSilence: (silenceMs) => {
+          if (hop === this.profile) options.onSilence?.(silenceMs);
         },
         onClose: (error) => void this.closeChain(error, hop),
       },

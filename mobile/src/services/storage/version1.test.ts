@@ -61,9 +61,15 @@ describe.each([
     expect(runtime.records.store.getState().status).toBe('ready');
   });
 
-  test.each(['profiles', 'snippets', 'trustedHosts', 'keys', 'settings', 'fileSettings'])(
-    'keeps %s',
-    (key) => expect(runtime[key].store.getState()).toMatchObject(getVersion1Value(key)),
+  test('keeps the settings, and turns predictive echo on', () => {
+    expect(runtime.settings.store.getState()).toEqual({
+      ...getVersion1Value('settings'),
+      predictiveEcho: true,
+    });
+  });
+
+  test.each(['profiles', 'snippets', 'trustedHosts', 'keys', 'fileSettings'])('keeps %s', (key) =>
+    expect(runtime[key].store.getState()).toMatchObject(getVersion1Value(key)),
   );
 
   test.each([

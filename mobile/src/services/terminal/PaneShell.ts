@@ -30,6 +30,7 @@ export class PaneShell {
     tmuxSessionName: null,
     isFullScreen: false,
   }));
+  hasReceivedInput = false;
   readonly output: OutputStream;
   /** The reply to XTVERSION. tmux lists it as `client_termtype`, which identifies this pane. */
   readonly terminalName = `Tensorside(${createUuid().slice(0, 8)})`;
@@ -79,6 +80,7 @@ export class PaneShell {
 
   /** Input without an open channel is dropped, so that it is never replayed into another shell. */
   writeInput(data: Uint8Array): void {
+    this.hasReceivedInput = true;
     this.output.expectEcho();
     void this.channel?.write(data);
   }

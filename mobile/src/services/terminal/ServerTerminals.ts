@@ -68,6 +68,10 @@ export class ServerTerminals {
     this.store.setState({ groups });
   }
 
+  listConnectionBoundShells(): PaneShell[] {
+    return this.store.getState().shells.filter((shell) => shell.hasReceivedInput);
+  }
+
   dispose(): void {
     this.store.getState().shells.forEach((shell) => this.closeShell(shell));
     this.unsubscribe();
