@@ -32,6 +32,17 @@ test.describe('acceptance check 5: a download', () => {
   });
 });
 
+test('a double tap on Replace answers only one conflict', async ({ page }) => {
+  await selectEntries(page, ['metrics.csv', 'train.log']);
+  await pressButton(page, 'Download');
+  await expect(page.getByText('Downloaded 2 files').first()).toBeVisible();
+  await selectEntries(page, ['metrics.csv', 'train.log']);
+  await pressButton(page, 'Download');
+  await page.getByRole('button', { name: 'Replace' }).dblclick({ delay: 40 });
+  await pressButton(page, 'Skip');
+  await expect(page.getByText('Downloaded 1 file, skipped 1').first()).toBeVisible();
+});
+
 test('dragging a file to the other panel downloads it', async ({ page }) => {
   await page.getByText('metrics.csv').hover();
   await page.mouse.down();

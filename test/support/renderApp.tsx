@@ -1,5 +1,5 @@
-import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { App } from '../../mobile/src/App';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
@@ -15,13 +15,28 @@ export async function renderApp(runtime: AppRuntime, size = PHONE_SIZE): Promise
   await render(<App adapters={runtime.adapters} />);
 }
 
+type Control = ReturnType<typeof screen.getByRole>;
+
+/** An overlay takes no touches just after another one has closed. */
+function isGuarded(control: Control | null): boolean {
+  if (!control) return false;
+  const style = StyleSheet.flatten(control.props.style);
+  return style?.pointerEvents === 'box-only' || isGuarded(control.parent);
+}
+
+function findLastControl(getControls: () => Control[]): Promise<Control> {
+  return waitFor(() => {
+    const control = getControls().at(-1)!;
+    if (isGuarded(control)) throw new Error('Control is inside a view with pointerEvents=box-only');
+    return control;
+  });
+}
+
 /** Presses the last match, so that a dialog's button wins over one on the screen behind it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const controls = await screen.findAllByRole(role, { name });
-  await userEvent.press(controls[controls.length - 1]!);
+  await userEvent.press(await findLastControl(() => screen.getAllByRole(role, { name })));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
-  const fields = await screen.findAllByLabelText(label);
-  await userEvent.paste(fields[fields.length - 1]!, text);
+  await userEvent.paste(await findLastControl(() => screen.getAllByLabelText(label)), text);
 }

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { SCRIM_COLOR } from '../../theme/themes';
 import { space } from '../../theme/tokens';
 
@@ -22,12 +23,17 @@ interface OverlayProps {
  */
 export function Overlay({ placement, onDismiss, isScrimDismissible, children }: OverlayProps) {
   const { top, left, right } = useSafeAreaInsets();
+  const isGuarded = useTapGuard();
   useBackButton(true, onDismiss);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      <View
+        aria-modal
+        onAccessibilityEscape={onDismiss}
+        style={[StyleSheet.absoluteFill, isGuarded && styles.guarded]}
+      >
         <Pressable
           aria-hidden
           focusable={false}
@@ -56,4 +62,5 @@ export function Overlay({ placement, onDismiss, isScrimDismissible, children }: 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: SCRIM_COLOR },
   content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  guarded: { pointerEvents: 'box-only' },
 });
