@@ -10,6 +10,11 @@ interface MemoryNode {
   modifiedAt: number;
 }
 
+/** Resolves `.` and `..` as a server does. The home directory is the root. */
+function normalizePath(path: string): string {
+  return path.replace(/^\.(\/|$)/, '/').replace(/\/[^/]+\/\.\.(?=\/|$)/g, '') || '/';
+}
+
 /** The device's files for the preview and for tests. Names are case-insensitive. */
 export class MemoryFileSystem implements LocalFileSystem {
   private readonly nodes = new Map<string, MemoryNode>();
@@ -43,7 +48,7 @@ export class MemoryFileSystem implements LocalFileSystem {
   }
 
   async getRealPath(path: string): Promise<string> {
-    return path === '.' ? '/' : path;
+    return normalizePath(path);
   }
 
   async getStatus(path: string): Promise<FileStatus | null> {
@@ -94,8 +99,8 @@ export class MemoryFileSystem implements LocalFileSystem {
     return this.removeFile(path);
   }
 
-  async renameEntry(sourcePath: string, destinationPath: string): Promise<void> {
-    this.getNode(sourcePath);
+  async renameEntry(oldPath: string, newPath: string): Promise<void> {
+    const [sourcePath, destinationPath] = [this.getNode(oldPath).path, normalizePath(newPath)];
     this.assertAbsent(destinationPath);
     for (const [key, node] of [...this.nodes]) {
       if (!isSameOrAncestor(sourcePath.toLowerCase(), key)) continue;
@@ -110,13 +115,19 @@ export class MemoryFileSystem implements LocalFileSystem {
   }
 
   private addNode(path: string, kind: MemoryNode['kind']): MemoryNode {
-    const node = { path, kind, data: new Uint8Array(), size: 0, modifiedAt: Date.now() };
-    this.nodes.set(path.toLowerCase(), node);
+    const node = {
+      path: normalizePath(path),
+      kind,
+      data: new Uint8Array(),
+      size: 0,
+      modifiedAt: Date.now(),
+    };
+    this.nodes.set(node.path.toLowerCase(), node);
     return node;
   }
 
   private findNode(path: string): MemoryNode | undefined {
-    return this.nodes.get(path.toLowerCase());
+    return this.nodes.get(normalizePath(path).toLowerCase());
   }
 
   private getNode(path: string): MemoryNode {

@@ -13,6 +13,7 @@ const ERROR_STATUS_CODES: Record<string, number> = {
 const STATUS_ONLY_REQUESTS = new Set([
   'WRITE',
   'FSETSTAT',
+  'SETSTAT',
   'CLOSE',
   'MKDIR',
   'RMDIR',
@@ -89,7 +90,15 @@ export function handleSftp(sftp: SFTPWrapper, homeDirectory: string): void {
     if (!listing?.names.length) return sftp.status(id, STATUS_CODE.EOF);
     const entries = listing.names.splice(0, ENTRIES_PER_REPLY).flatMap((filename) => {
       const stats = fs.lstatSync(path.join(listing.directory, filename), { throwIfNoEntry: false });
-      return stats ? [{ filename, longname: filename, attrs: convertStats(stats) }] : [];
+      return stats
+        ? [
+            {
+              filename,
+              longname: `---------- ${stats.nlink} ${filename}`,
+              attrs: convertStats(stats),
+            },
+          ]
+        : [];
     });
     return sftp.name(id, entries);
   });
@@ -105,9 +114,13 @@ export function handleSftp(sftp: SFTPWrapper, homeDirectory: string): void {
     (_id, handle: Buffer, offset: number, data: Buffer) =>
       void fs.writeSync(getDescriptor(handle), data, 0, data.length, offset),
   );
-  serveRequest('FSETSTAT', (_id, handle: Buffer, { mode }: Attributes) =>
-    fs.fchmodSync(getDescriptor(handle), mode),
+  serveRequest('FSETSTAT', (_id, handle: Buffer, { atime, mtime }: Attributes) =>
+    fs.futimesSync(getDescriptor(handle), atime, mtime),
   );
+  serveRequest('SETSTAT', (_id, entryPath: string, { uid, gid, mode }: Partial<Attributes>) => {
+    if (uid !== undefined && gid !== undefined) fs.chownSync(resolvePath(entryPath), uid, gid);
+    if (mode !== undefined) fs.chmodSync(resolvePath(entryPath), mode);
+  });
   serveRequest('CLOSE', (_id, handle: Buffer) => {
     fs.closeSync(getDescriptor(handle));
     openHandles.delete(Number(handle));

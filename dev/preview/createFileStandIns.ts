@@ -1,4 +1,5 @@
 import type { FileAdapters } from '../../mobile/src/types/files';
+import { createPortableSha256 } from '../createPortableSha256';
 import { MemoryFileSystem } from '../MemoryFileSystem';
 
 function chooseBrowserFiles(): Promise<File[]> {
@@ -14,6 +15,7 @@ export function createFileStandIns(): FileAdapters {
   return {
     localFiles,
     cacheFiles: new MemoryFileSystem(),
+    createSha256: createPortableSha256,
     pickFiles: async () =>
       (await chooseBrowserFiles()).map((file) => ({
         name: file.name,

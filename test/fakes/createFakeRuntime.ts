@@ -1,3 +1,4 @@
+import { createPortableSha256 } from '../../dev/createPortableSha256';
 import { MemoryFileSystem } from '../../dev/MemoryFileSystem';
 import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
 import { getAppRuntime, type AppRuntime } from '../../mobile/src/store/appRuntime';
@@ -46,6 +47,7 @@ function createFakeAdapters() {
     },
     getHourCycle: () => 24 as const,
     localFiles: new MemoryFileSystem(),
+    createSha256: createPortableSha256,
     cacheFiles: new MemoryFileSystem(),
     pickFiles: async () => [],
     shareFile: async () => {},

@@ -35,6 +35,24 @@ test('panels and transfers', async ({ page }) => {
   await captureScreen(page, 'files-side-by-side');
 });
 
+test('a failed transfer and a long delete', async ({ page }) => {
+  await page.evaluate(
+    'runtime.adapters.localFiles.createDirectory = () => Promise.reject(new Error("Read-only"))',
+  );
+  await selectEntries(page, ['eval-samples']);
+  await pressButton(page, 'Download');
+  await selectEntries(page, ['metrics.csv']);
+  await pressButton(page, 'Download');
+  await expect(page.getByText(/Another transfer failed/)).toBeVisible();
+  await pressButton(page, 'Dismiss notice');
+  await page.evaluate(
+    'runtime.sessions.getServices(runtime.sessions.getSessions()[0].profileId).files.panels.remote.store.setState({ deletedCount: 1284 })',
+  );
+  await captureScreen(page, 'files-failed');
+  await pressButton(page, 'Show transfers');
+  await captureScreen(page, 'files-queue-failed');
+});
+
 test('previews', async ({ page }) => {
   for (const [name, screenshotName] of [
     ['train.log', 'log'],

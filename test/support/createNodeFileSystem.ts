@@ -26,14 +26,20 @@ export function createNodeFileSystem(rootDirectory: string): LocalFileSystem {
       throw new CodedError('alreadyExists', `Entry exists: path=${entryPath}`);
     return resolvePath(entryPath);
   };
-  const wrapDescriptor = (descriptor: number): FileHandle => ({
-    async read(offset, length) {
-      const data = new Uint8Array(length);
-      return data.subarray(0, fs.readSync(descriptor, data, 0, length, offset));
-    },
-    write: async (offset, data) => void fs.writeSync(descriptor, data, 0, data.length, offset),
-    close: async () => fs.closeSync(descriptor),
-  });
+  const wrapDescriptor = (descriptor: number): FileHandle => {
+    let isClosed = false;
+    return {
+      async read(offset, length) {
+        const data = new Uint8Array(length);
+        return data.subarray(0, fs.readSync(descriptor, data, 0, length, offset));
+      },
+      write: async (offset, data) => void fs.writeSync(descriptor, data, 0, data.length, offset),
+      async close() {
+        if (!isClosed) fs.closeSync(descriptor);
+        isClosed = true;
+      },
+    };
+  };
 
   return {
     getUri: resolvePath,

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import net from 'node:net';
 
 import { listenOnLoopback, LOOPBACK_ADDRESS } from '../../dev/network';
@@ -18,7 +19,17 @@ export interface LinkProxy {
   cutAfterBytes(byteCount: number): void;
   /** While silent, the link drops all data and resets nothing. */
   setSilent(isSilent: boolean): void;
+  /** Holds all that the open connections send to the server from now on. */
+  holdRequests(): HeldRequests;
   stop(): void;
+}
+
+export interface HeldRequests {
+  getByteCount(): number;
+  /** Resets the client's side only, so that the server keeps the connection. */
+  abandonConnections(): void;
+  /** Sends the held bytes, as a kernel's retransmission does. Resolves once the server replies. */
+  deliverRequests(): Promise<void>;
 }
 
 /** A TCP proxy to a loopback port that adds latency and a bandwidth cap. */
@@ -28,6 +39,8 @@ export async function startLinkProxy(
 ): Promise<LinkProxy> {
   const sockets = new Set<net.Socket>();
   const byteCounts = { toServer: 0, toClient: 0 };
+  const clientsByTarget = new Map<net.Socket, net.Socket>();
+  const heldDataByTarget = new Map<net.Socket, Buffer[]>();
   let isSilent = false;
   let remainingByteCount = Infinity;
   const cutConnections = () => sockets.forEach((socket) => socket.destroy());
@@ -47,6 +60,11 @@ export async function startLinkProxy(
         const delayMs = entry.deliveryTime - performance.now();
         if (delayMs > 0) return void setTimeout(deliverDueData, delayMs);
         queue.shift();
+        const heldData = heldDataByTarget.get(destination);
+        if (heldData) {
+          if (entry.data) heldData.push(entry.data);
+          continue;
+        }
         if (entry.data === null) return void destination.end();
         destination.write(entry.data);
         byteCounts[direction] += entry.data.length;
@@ -71,13 +89,34 @@ export async function startLinkProxy(
         enqueueData(data.subarray(offset, offset + segmentSize));
     });
     source.on('end', () => enqueueData(null));
-    source.on('error', () => destination.destroy());
+    source.on('error', () => heldDataByTarget.has(destination) || destination.destroy());
     source.on('close', () => sockets.delete(source));
+  }
+
+  function holdRequests(): HeldRequests {
+    const connections = [...clientsByTarget].map(([target, client]) => {
+      const heldData: Buffer[] = [];
+      heldDataByTarget.set(target, heldData);
+      return { target, client, heldData };
+    });
+    clientsByTarget.clear();
+    return {
+      getByteCount: () => Buffer.concat(connections.flatMap(({ heldData }) => heldData)).length,
+      abandonConnections: () => connections.forEach(({ client }) => client.destroy()),
+      async deliverRequests() {
+        for (const { target, heldData } of connections) {
+          target.write(Buffer.concat(heldData));
+          await once(target, 'data');
+        }
+      },
+    };
   }
 
   const socketOptions = { noDelay: true, allowHalfOpen: true };
   const server = net.createServer(socketOptions, (client) => {
     const target = net.connect({ ...socketOptions, host: LOOPBACK_ADDRESS, port: targetPort });
+    clientsByTarget.set(target, client);
+    client.on('close', () => clientsByTarget.delete(target));
     forwardData(client, target, 'toServer');
     forwardData(target, client, 'toClient');
   });
@@ -86,6 +125,7 @@ export async function startLinkProxy(
     port: await listenOnLoopback(server),
     byteCounts,
     cutConnections,
+    holdRequests,
     cutAfterBytes: (byteCount) => void (remainingByteCount = byteCount),
     setSilent: (value) => void (isSilent = value),
     stop() {

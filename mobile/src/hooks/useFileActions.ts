@@ -1,8 +1,11 @@
 import { describeError } from '../services/describeError';
-import { deleteEntries, findUnusedName } from '../services/files/fileOperations';
+import { DirectoryCache } from '../services/files/DirectoryCache';
+import { deleteEntries } from '../services/files/fileOperations';
 import type { PanelEntry } from '../services/files/FilePanel';
+import { moveEntries } from '../services/files/moveEntries';
 import { getEntryName, joinPath } from '../services/files/paths';
 import { formatCount } from '../services/formatValues';
+import { ConflictResolver } from '../services/transfers/ConflictResolver';
 import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { FileSide } from '../types/files';
 import { useAppNavigation } from './useAppNavigation';
@@ -21,10 +24,13 @@ function describeEntries(entries: PanelEntry[]): string {
 }
 
 /** What the user can do in a panel. Each action reports its own failure. */
-export function useFileActions(profileId: string, { panels, transferQueue }: FileWorkspace) {
-  const { prompts, notices, adapters, appLock } = useRuntime();
+export function useFileActions(
+  profileId: string,
+  { panels, stagingAreas, transferQueue }: FileWorkspace,
+) {
+  const { prompts, notices, adapters, appLock, fileConflicts } = useRuntime();
   const navigation = useAppNavigation();
-  const getDirectory = (side: FileSide) => panels[side].store.getState().path ?? '/';
+  const getDirectory = (side: FileSide) => panels[side].getDirectory();
 
   function reportError(error: unknown): void {
     notices.showError(error, { feature: 'files' });
@@ -40,17 +46,15 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
     side: FileSide,
     title: string,
     initialValue: string,
-    applyName: (path: string) => Promise<void>,
+    applyName: (name: string) => Promise<void>,
     error?: string,
   ): Promise<void> {
-    const directory = getDirectory(side);
     const fields = [{ label: 'Name', isSecret: false, initialValue }];
-    const name = (
-      await prompts.requestInput({ title, error, fields, submitLabel: 'Save' })
-    )?.values[0]?.trim();
+    const name = (await prompts.requestInput({ title, error, fields, submitLabel: 'Save' }))
+      ?.values[0];
     if (name === undefined) return;
     try {
-      await applyName(joinPath(directory, name));
+      await applyName(name);
       await panels[side].reloadEntries();
     } catch (cause) {
       await requestName(
@@ -103,13 +107,24 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
         confirmLabel: 'Move',
       });
       if (!isConfirmed) return;
-      const { fileSystem } = panels[side];
+      const conflicts = new ConflictResolver(
+        fileConflicts.requestAnswer,
+        new AbortController().signal,
+      );
       await changeDirectory(side, async () => {
-        for (const { name } of entries)
-          await fileSystem.renameEntry(
-            joinPath(directory, name),
-            joinPath(destinationDirectory, name),
-          );
+        const { failures } = await moveEntries(stagingAreas[side], conflicts, {
+          sourceDirectory: directory,
+          names: new Set(entries.map(({ name }) => name)),
+          destinationDirectory,
+        });
+        const [failure, ...otherFailures] = failures;
+        if (!failure) return;
+        const othersText = otherFailures.length > 0 ? ` and ${otherFailures.length} more` : '';
+        notices.showNotice({
+          text: `Could not move ${failure.name}${othersText}. ${describeError(failure.error, { feature: 'files' }).message}`,
+          tone: 'error',
+          cause: failure.error,
+        });
       });
     },
 
@@ -127,21 +142,36 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      if (isConfirmed)
-        await changeDirectory(side, () =>
-          deleteEntries(panels[side].fileSystem, directory, new Set(names)),
-        );
+      if (!isConfirmed) return;
+      const panel = panels[side];
+      panel.setSelection([]);
+      await changeDirectory(side, () =>
+        panel.trackDeletion((onDeleted) =>
+          stagingAreas[side].runFenced(directory, (fencedDirectory) =>
+            deleteEntries(panel.fileSystem, fencedDirectory, new Set(names), onDeleted),
+          ),
+        ),
+      );
     },
 
     renameEntry(side: FileSide, { name }: PanelEntry): Promise<void> {
-      const oldPath = joinPath(getDirectory(side), name);
-      return requestName(side, `Rename ${name}`, name, async (path) => {
-        if (path !== oldPath) await panels[side].fileSystem.renameEntry(oldPath, path);
+      const directory = getDirectory(side);
+      return requestName(side, `Rename ${name}`, name, async (newName) => {
+        if (newName === name) return;
+        const newPath = joinPath(directory, newName);
+        await stagingAreas[side].runFenced(directory, (fencedDirectory) =>
+          panels[side].fileSystem.renameEntry(joinPath(fencedDirectory, name), newPath),
+        );
       });
     },
 
-    createDirectory: (side: FileSide) =>
-      requestName(side, 'New folder', '', (path) => panels[side].fileSystem.createDirectory(path)),
+    createDirectory(side: FileSide): Promise<void> {
+      const directory = getDirectory(side);
+      // A phone's keyboard adds a space after a suggested word.
+      return requestName(side, 'New folder', '', (name) =>
+        panels[side].fileSystem.createDirectory(joinPath(directory, name.trim())),
+      );
+    },
 
     async goToPath(side: FileSide): Promise<void> {
       const fields = [{ label: 'Path', isSecret: false, initialValue: getDirectory(side) }];
@@ -165,7 +195,9 @@ export function useFileActions(profileId: string, { panels, transferQueue }: Fil
           await moveTo(
             joinPath(
               directory,
-              isNameUsed ? await findUnusedName(localFiles, directory, name, false) : name,
+              isNameUsed
+                ? await new DirectoryCache(localFiles).reserveUnusedName(directory, name, false)
+                : name,
             ),
           );
         }

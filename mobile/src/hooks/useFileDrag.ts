@@ -69,8 +69,8 @@ export function useFileDrag(
   }
 
   function dropEntries({ side, entries, target }: FileDrag): void {
-    const panelPath = target && panels[target.side].store.getState().path;
-    if (!target || !panelPath) return;
+    if (!target) return;
+    const panelPath = panels[target.side].getDirectory();
     const destination =
       target.directoryName === null ? panelPath : joinPath(panelPath, target.directoryName);
     if (target.side === side) void actions.moveEntries(side, entries, destination);

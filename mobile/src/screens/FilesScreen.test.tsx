@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { MemoryFileSystem } from '../../../dev/MemoryFileSystem';
@@ -72,6 +72,76 @@ test('saves an edited text file', async () => {
   await pressControl('Save');
   await screen.findByText('Saved notes.txt');
   expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('new');
+});
+
+test('keeps a trailing space in a new name', async () => {
+  await openFiles();
+  await pressControl('Select notes.txt', 'checkbox');
+  await pressControl('Rename');
+  await fillField('Name', 'notes ');
+  await pressControl('Save');
+  await waitFor(() => expect(remoteFiles.listPaths()).toContain('/notes '));
+});
+
+test('creates a file again that was deleted during the edit', async () => {
+  await openFiles();
+  await pressControl('notes.txt');
+  await pressControl('Edit');
+  await fillField('File contents', 'new');
+  await remoteFiles.removeFile('/notes.txt');
+  await pressControl('Save');
+  await pressControl('Create again');
+  await screen.findByText('Saved notes.txt');
+  expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('new');
+});
+
+test('uploads to the home directory before the server panel has loaded', async () => {
+  remoteFiles.getRealPath = () => new Promise(() => {});
+  runtime.adapters.localFiles.writeBytes('/data.csv', new Uint8Array(1));
+  await openFiles();
+  await pressControl('Select data.csv', 'checkbox');
+  await pressControl('Upload');
+  expect(await screen.findByText('to ~')).toBeOnTheScreen();
+});
+
+test('keeps a failure in view after a later transfer succeeds', async () => {
+  await openFiles();
+  await pressControl('Select notes.txt', 'checkbox');
+  await remoteFiles.removeFile('/notes.txt');
+  await pressControl('Download');
+  await pressControl('Select runs', 'checkbox');
+  await pressControl('Download');
+  await screen.findByText('Downloaded 1 file. Another transfer failed.');
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('says that the device has only hidden files', async () => {
+  runtime.adapters.localFiles.writeBytes('/.env', new Uint8Array(1));
+  await openFiles();
+  expect(await screen.findByText('This folder has only hidden files.')).toBeOnTheScreen();
+});
+
+test('fills the device panel during a download', async () => {
+  const openFile = remoteFiles.openFile.bind(remoteFiles);
+  remoteFiles.openFile = (path) => (path === '/notes.txt' ? openFile(path) : new Promise(() => {}));
+  await openFiles();
+  await pressControl('Select notes.txt', 'checkbox');
+  await pressControl('Select runs', 'checkbox');
+  await pressControl('Download');
+  expect(await within(screen.getByTestId('local-panel')).findByText('notes.txt')).toBeOnTheScreen();
+});
+
+test('shows the progress of a long delete', async () => {
+  let finishDelete;
+  const removal = new Promise((resolve) => (finishDelete = resolve));
+  remoteFiles.removeDirectory = () => removal;
+  await openFiles();
+  await pressControl('Select runs', 'checkbox');
+  await pressControl('Delete');
+  await screen.findByText('Delete runs from the server?');
+  await pressControl('Delete');
+  expect(await screen.findByText('1 item deleted')).toBeOnTheScreen();
+  await act(() => finishDelete());
 });
 
 test('says so when the server has no SFTP', async () => {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { DeletionCard } from '../components/files/DeletionCard';
 import { FilePanels } from '../components/files/FilePanels';
 import { SelectionBar } from '../components/files/SelectionBar';
 import { TransferPanel } from '../components/files/TransferPanel';
@@ -28,6 +29,8 @@ function FileBrowser({
   return (
     <Column isFlexible>
       <FilePanels workspace={workspace} actions={actions} isConnected={isConnected} />
+      <DeletionCard panel={remote} />
+      <DeletionCard panel={local} />
       <TransferPanel queue={workspace.transferQueue} />
       <SelectionBar panel={remote} actions={actions} isVisible={isVisible} />
       <SelectionBar panel={local} actions={actions} isVisible={isVisible} />

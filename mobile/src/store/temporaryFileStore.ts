@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
 import { clearCache } from '../services/files/cacheRemoteImage';
-import {
-  StagingArea,
-  type TemporaryFile,
-  type TemporaryFileJournal,
-} from '../services/files/StagingArea';
+import { StagingArea } from '../services/files/StagingArea';
+import type { TemporaryFile, TemporaryFileJournal } from '../services/files/TemporaryFiles';
 import { DEVICE_ID, splitByField } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { PlatformAdapters } from '../types/adapters';
@@ -17,12 +14,28 @@ interface Dependencies {
 
 export type TemporaryFileStore = ReturnType<typeof createTemporaryFileStore>;
 
+/** Version 1 listed no directories. */
+function addFileKind(files: unknown): unknown {
+  return z
+    .array(z.looseObject({}))
+    .parse(files)
+    .map((file) => ({ ...file, kind: 'file' }));
+}
+
 /** The partial files on each server and on this device, which must not be left behind. */
 export function createTemporaryFileStore({ adapters, records }: Dependencies) {
   const record = records.defineProfileRecord<TemporaryFile[]>({
     key: 'temporaryFiles',
     label: 'list of partial files',
-    schema: z.array(z.object({ path: z.string(), originalPath: z.string().optional() })),
+    schema: z.array(
+      z.object({
+        path: z.string(),
+        kind: z.enum(['file', 'directory']),
+        originalPath: z.string().optional(),
+        abandonedAt: z.number().optional(),
+      }),
+    ),
+    migrations: [addFileKind],
     splitSharedRow: splitByField('owner'),
     defaultValue: [],
   });
@@ -31,9 +44,10 @@ export function createTemporaryFileStore({ adapters, records }: Dependencies) {
     return {
       listFiles: () => record.getValue(profileId),
       addFile: (file) =>
-        record.updateValue(profileId, (files) =>
-          files.some(({ path }) => path === file.path) ? files : [...files, file],
-        ),
+        record.updateValue(profileId, (files) => [
+          ...files.filter(({ path }) => path !== file.path),
+          file,
+        ]),
       removeFile: (path) =>
         record.updateValue(profileId, (files) => {
           const remainingFiles = files.filter((file) => file.path !== path);
@@ -44,7 +58,7 @@ export function createTemporaryFileStore({ adapters, records }: Dependencies) {
 
   const localStagingArea = new StagingArea(adapters.localFiles, createJournal(DEVICE_ID));
   records.onReady(() => {
-    void localStagingArea.removeOrphanedFiles();
+    void localStagingArea.temporaryFiles.removeOrphanedFiles();
     clearCache(adapters.cacheFiles).catch(() => {});
   });
 

@@ -1,7 +1,18 @@
 export type FileErrorCode =
-  'notFound' | 'permissionDenied' | 'alreadyExists' | 'diskFull' | 'fileOperationFailed';
+  | 'notFound'
+  | 'permissionDenied'
+  | 'alreadyExists'
+  | 'diskFull'
+  | 'writeFailed'
+  | 'nameNotUtf8'
+  | 'fileOperationFailed';
 
 export type FileSide = 'remote' | 'local';
+
+export interface FileOwner {
+  uid: number;
+  gid: number;
+}
 
 export interface FileStatus {
   kind: 'file' | 'directory' | 'symlink' | 'other';
@@ -9,16 +20,23 @@ export interface FileStatus {
   modifiedAt: number;
   /** Permission bits; null where the file system has none. */
   mode: number | null;
+  /** Absent where the file system has no owners. */
+  owner?: FileOwner;
 }
 
 export interface FileEntry extends FileStatus {
   name: string;
+  /** The number of hard links, where the listing gives it. */
+  linkCount?: number;
 }
 
 export interface FileHandle {
   /** May return fewer than `length` bytes. Returns none at the end of the file. */
   read(offset: number, length: number): Promise<Uint8Array>;
   write(offset: number, data: Uint8Array): Promise<void>;
+  /** Absent on the device, whose file API cannot set times. A refusal is ignored. */
+  setModifiedTime?(modifiedAt: number): Promise<void>;
+  /** May be called more than once. */
   close(): Promise<void>;
 }
 
@@ -32,7 +50,7 @@ export interface FileSystem {
   listDirectory(path: string): Promise<FileEntry[]>;
   /** Opens an existing file without truncating it. */
   openFile(path: string, access: 'read' | 'write'): Promise<FileHandle>;
-  /** Creates or truncates a file. A `mode` is applied exactly, whatever the umask. */
+  /** Creates a file that does not exist yet. The umask applies to `mode`. */
   createFile(path: string, mode: number | null): Promise<FileHandle>;
   createDirectory(path: string): Promise<void>;
   /** Removes a file or a symlink. */
@@ -45,7 +63,14 @@ export interface FileSystem {
   overwriteAtomically(sourcePath: string, destinationPath: string): Promise<boolean>;
 }
 
-export interface SftpClient extends FileSystem {
+export interface SftpFileSystem extends FileSystem {
+  /** Sets `mode` only if the owner could be set. */
+  setAttributes(path: string, owner: FileOwner, mode: number): Promise<void>;
+  /** Copies on the server into an existing file. Returns false if the server cannot. */
+  copyPrefix(sourcePath: string, destinationPath: string, byteCount: number): Promise<boolean>;
+}
+
+export interface SftpClient extends SftpFileSystem {
   close(): void;
 }
 
@@ -60,11 +85,17 @@ export interface PickedFile {
   moveTo(path: string): Promise<void>;
 }
 
+export interface IncrementalHash {
+  addBytes(data: Uint8Array): void;
+  getHexDigest(): string;
+}
+
 export interface FileAdapters {
   /** The user's files on the device. */
   localFiles: LocalFileSystem;
   /** Temporary files, which the OS may delete. */
   cacheFiles: LocalFileSystem;
+  createSha256(): IncrementalHash;
   pickFiles(): Promise<PickedFile[]>;
   shareFile(uri: string): Promise<void>;
 }

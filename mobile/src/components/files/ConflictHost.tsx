@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import { useHourCycle } from '../../hooks/useHourCycle';
 import { useFileConflictStore } from '../../hooks/useStores';
-import { formatDate } from '../../services/formatDates';
+import { REMOTE_HOME_PATH } from '../../services/files/paths';
+import { formatDate, formatTime } from '../../services/formatDates';
 import { formatBytes } from '../../services/formatValues';
 import { getConflictKind } from '../../services/transfers/ConflictResolver';
 import type {
@@ -10,6 +12,7 @@ import type {
   ConflictResolution,
 } from '../../services/transfers/transferTypes';
 import type { FileStatus } from '../../types/files';
+import type { HourCycle } from '../../types/hourCycle';
 import { AppDialog } from '../ui/AppDialog';
 import { AppText } from '../ui/AppText';
 import type { ButtonProps } from '../ui/Button';
@@ -18,14 +21,18 @@ import { CheckboxRow } from '../ui/ListRow';
 
 const CONFLICT_MESSAGES = {
   files: 'Replace keeps the old file until the new one is complete.',
+  readOnlyFile:
+    'The file that is already there is read-only. Replace overwrites it anyway, if your account may.',
   directories: 'Merge adds to the folder, and asks about files that are in both.',
-  mixed: 'One is a file and the other a folder, so neither can replace the other.',
+  mixed: 'They are not both files or both folders, so neither can replace the other.',
 };
 
-function describeStatus({ kind, size, modifiedAt }: FileStatus): string {
+function describeStatus({ kind, size, modifiedAt }: FileStatus, hourCycle: HourCycle): string {
   return [
     kind === 'directory' ? 'Folder' : formatBytes(size),
-    ...(modifiedAt > 0 ? [formatDate(modifiedAt)] : []),
+    ...(modifiedAt > 0
+      ? [`${formatDate(modifiedAt)}, ${formatTime(modifiedAt, hourCycle, 'second')}`]
+      : []),
   ].join(' · ');
 }
 
@@ -37,6 +44,7 @@ function ConflictDialog({
   respond(answer: ConflictAnswer): void;
 }) {
   const [isAppliedToAll, setIsAppliedToAll] = useState(false);
+  const hourCycle = useHourCycle();
   const kind = getConflictKind(conflict);
   const createAction = (
     label: string,
@@ -50,6 +58,7 @@ function ConflictDialog({
   const skipAction = createAction('Skip', 'skip', 'secondary');
   const replaceActions = {
     files: [createAction('Replace', 'replace', 'destructive')],
+    readOnlyFile: [createAction('Replace', 'replace', 'destructive')],
     directories: [createAction('Merge', 'replace', 'primary')],
     mixed: [],
   };
@@ -57,7 +66,11 @@ function ConflictDialog({
   return (
     <AppDialog
       title={`${conflict.name} already exists`}
-      subtitle={conflict.destinationDirectory === '/' ? undefined : conflict.destinationDirectory}
+      subtitle={
+        ['/', REMOTE_HOME_PATH].includes(conflict.destinationDirectory)
+          ? undefined
+          : conflict.destinationDirectory
+      }
       onDismiss={skipAction.onPress}
       actions={[
         skipAction,
@@ -65,9 +78,9 @@ function ConflictDialog({
         ...replaceActions[kind],
       ]}
     >
-      <CodeBlock label="Already there" text={describeStatus(conflict.existing)} />
-      <CodeBlock label="New" text={describeStatus(conflict.incoming)} />
-      <AppText variant="caption" tone="muted">
+      <CodeBlock label="Already there" text={describeStatus(conflict.existing, hourCycle)} />
+      <CodeBlock label="New" text={describeStatus(conflict.incoming, hourCycle)} />
+      <AppText variant="caption" tone={kind === 'readOnlyFile' ? 'warning' : 'muted'}>
         {CONFLICT_MESSAGES[kind]}
       </AppText>
       <CheckboxRow

@@ -8,6 +8,7 @@ import type { DropTarget, PanelHitTester } from '../../hooks/useFileDrag';
 import { useFileSettingsStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
 import { filterEntries, type FilePanel } from '../../services/files/FilePanel';
+import { isTemporaryName } from '../../services/files/TemporaryFiles';
 import { applyOpacity } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { LoadingView } from '../ui/StateView';
@@ -86,7 +87,9 @@ export function FilePanelView({
     }
     if (visibleEntries.length === 0) {
       if (filter) return <PanelMessage icon="search" message="No name matches the filter." />;
-      return panel.side === 'local' ? (
+      if (entries.length > 0 && entries.every(({ name }) => isTemporaryName(name)))
+        return <PanelMessage icon="clock" message="Files appear here once they are complete." />;
+      return panel.side === 'local' && entries.length === 0 ? (
         <PanelMessage
           icon="inbox"
           message="Nothing here yet. Download from the server, or add files to upload."

@@ -15,6 +15,19 @@ import { getErrorCode } from '../../types/errors';
 import { Button } from '../ui/Button';
 import { ScreenHeader } from '../ui/Screen';
 
+const SAVE_CONFLICT_TEXTS = {
+  fileChanged: {
+    state: 'has changed',
+    effect: 'Saving now discards that change.',
+    confirmLabel: 'Overwrite',
+  },
+  fileDeleted: {
+    state: 'was deleted',
+    effect: 'Saving now creates it again.',
+    confirmLabel: 'Create again',
+  },
+};
+
 interface TextEditorProps {
   staging: StagingArea;
   path: string;
@@ -43,14 +56,16 @@ export function TextEditor({ staging, path, originalContent, banner, onSaved }: 
       onSaved();
     } catch (error) {
       setIsSaving(false);
-      if (getErrorCode(error) !== 'fileChanged')
+      const code = getErrorCode(error);
+      if (code !== 'fileChanged' && code !== 'fileDeleted')
         return notices.showError(error, { feature: 'files' });
+      const { state, effect, confirmLabel } = SAVE_CONFLICT_TEXTS[code];
       const isConfirmed = await prompts.requestConfirmation({
-        title: `${name} has changed`,
-        message: `${describeError(error, { feature: 'files' }).message} Saving now discards that change.`,
-        confirmLabel: 'Overwrite',
+        title: `${name} ${state}`,
+        message: `${describeError(error, { feature: 'files' }).message} ${effect}`,
+        confirmLabel,
         cancelLabel: 'Keep editing',
-        isDestructive: true,
+        isDestructive: code === 'fileChanged',
       });
       if (isConfirmed) await saveText(true);
     }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatBytes } from '../../services/formatValues';
 import {
+  describeDestination,
   describeTransferSpeed,
   describeTransferStatus,
 } from '../../services/transfers/describeTransfer';
@@ -52,6 +53,9 @@ export function TransferCard({ progress, queue, accessory, children }: TransferC
           <AppText variant="micro" tone="muted" numberOfLines={1}>
             {title}
           </AppText>
+          <AppText variant="micro" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+            {describeDestination(progress)}
+          </AppText>
         </Column>
         {(status === 'running' || status === 'waiting') && (
           <Button label="Cancel" variant="plain" onPress={() => queue.cancelTransfer(id)} />
@@ -90,7 +94,7 @@ export function TransferCard({ progress, queue, accessory, children }: TransferC
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   header: { gap: 0, minHeight: 52, paddingLeft: space.md },
-  titles: { paddingLeft: space.sm + 2 },
+  titles: { paddingLeft: space.sm + 2, paddingVertical: space.sm },
   details: { paddingHorizontal: space.md, paddingBottom: space.md },
   metrics: { justifyContent: 'space-between' },
 });

@@ -41,12 +41,20 @@ export function TransferPanel({ queue }: { queue: TransferQueue }) {
   const transfers = useStore(queue.store, (state) => state.transfers);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeTransfers = transfers.filter(isTransferActive);
-  const current = activeTransfers[0] ?? transfers.at(-1);
+  const failedTransfers = transfers.filter(({ status }) => status === 'failed');
+  const openCount = activeTransfers.length + failedTransfers.length;
+  // A failure stays in view until it is retried or dismissed, whatever finishes after it.
+  const current = activeTransfers[0] ?? failedTransfers.at(-1) ?? transfers.at(-1);
   if (!current) return null;
 
   function clearFinishedTransfers() {
     setIsSheetOpen(false);
     queue.clearFinishedTransfers();
+  }
+
+  function dismissTransfer(transferId: number) {
+    if (transfers.length === 1) setIsSheetOpen(false);
+    queue.dismissTransfer(transferId);
   }
 
   return (
@@ -61,7 +69,7 @@ export function TransferPanel({ queue }: { queue: TransferQueue }) {
               label="Show transfers"
               size={18}
               tone="muted"
-              badgeCount={activeTransfers.length > 1 ? activeTransfers.length : 0}
+              badgeCount={openCount > 1 ? openCount : 0}
               onPress={() => setIsSheetOpen(true)}
             />
             {current.status === 'done' && (
@@ -80,10 +88,21 @@ export function TransferPanel({ queue }: { queue: TransferQueue }) {
         <BottomSheet title="Transfers" dismissLabel="Close" onDismiss={() => setIsSheetOpen(false)}>
           {[...transfers].reverse().map((progress) => (
             <TransferCard key={progress.id} progress={progress} queue={queue}>
-              {progress.failures.length > 0 && <FailureList failures={progress.failures} />}
+              {progress.failures.length > 0 && (
+                <>
+                  <FailureList failures={progress.failures} />
+                  {progress.status === 'failed' && (
+                    <Button
+                      label="Dismiss"
+                      variant="secondary"
+                      onPress={() => dismissTransfer(progress.id)}
+                    />
+                  )}
+                </>
+              )}
             </TransferCard>
           ))}
-          {activeTransfers.length < transfers.length && (
+          {openCount < transfers.length && (
             <Button label="Clear finished" variant="plain" onPress={clearFinishedTransfers} />
           )}
         </BottomSheet>

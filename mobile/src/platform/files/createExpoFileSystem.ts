@@ -26,6 +26,7 @@ async function runOperation<Result>(path: string, operation: () => Result): Prom
 /** Calls are synchronous so that each seek stays with its read or write; a chunk is 32 KiB. */
 function openHandle(path: string, file: File, mode: FileMode): FileHandle {
   const handle = file.open(mode);
+  let closePromise: Promise<void> | undefined;
   return {
     read: (offset, length) =>
       runOperation(path, () => {
@@ -38,7 +39,7 @@ function openHandle(path: string, file: File, mode: FileMode): FileHandle {
         // A copy, because native code accepts only a plain Uint8Array and `data` may be a Buffer.
         handle.writeBytesSync(new Uint8Array(data));
       }),
-    close: () => runOperation(path, () => handle.close()),
+    close: () => (closePromise ??= runOperation(path, () => handle.close())),
   };
 }
 
@@ -97,7 +98,7 @@ export function createExpoFileSystem(rootDirectory: Directory): LocalFileSystem 
     createFile: (path) =>
       runOperation(path, () => {
         const file = new File(getUri(path));
-        file.create({ overwrite: true });
+        file.create();
         return openHandle(path, file, FileMode.ReadWrite);
       }),
     createDirectory: (path) =>

@@ -1,3 +1,5 @@
+import { createHash } from 'crypto';
+
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -14,6 +16,10 @@ export function createFileAdapters(): FileAdapters {
   return {
     localFiles,
     cacheFiles: createExpoFileSystem(new Directory(Paths.cache, 'previews')),
+    createSha256() {
+      const hash = createHash('sha256');
+      return { addBytes: (data) => void hash.update(data), getHexDigest: () => hash.digest('hex') };
+    },
     async pickFiles() {
       const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
       return (assets ?? []).map(({ name, uri }) => ({

@@ -8,6 +8,16 @@ export type SftpCallback<Value> = (error: SftpError | null | undefined, value?: 
 // SSH_FX_NO_SUCH_FILE and SSH_FX_PERMISSION_DENIED. Version 3 reports the rest as SSH_FX_FAILURE.
 const ERROR_CODES: Record<number, FileErrorCode> = { 2: 'notFound', 3: 'permissionDenied' };
 
+// These report a missing path as a normal result, also for a name that is about to be created.
+const LOOKUP_OPERATIONS = new Set(['stat', 'lstat', 'realpath']);
+
+function getFileErrorCode(statusCode: number, operation: string, path: string): FileErrorCode {
+  const code = ERROR_CODES[statusCode] ?? 'fileOperationFailed';
+  // ssh2 decodes an invalid byte as U+FFFD, so the name that is sent back matches nothing.
+  const isUndecodable = /\uFFFD[^/]*$/.test(path) && !LOOKUP_OPERATIONS.has(operation);
+  return code === 'notFound' && isUndecodable ? 'nameNotUtf8' : code;
+}
+
 /**
  * Sends requests on one SFTP channel. The timeout is the time without any reply, because a
  * pipelined request waits behind all earlier ones.
@@ -42,8 +52,23 @@ export class SftpRequestSender {
         // Only a status reply from the server has a numeric code.
         if (typeof error.code !== 'number')
           return reject(createSshError('connectionLost', message));
-        reject(new CodedError(ERROR_CODES[error.code] ?? 'fileOperationFailed', message));
+        reject(new CodedError(getFileErrorCode(error.code, operation, path), message));
       });
+    });
+  }
+
+  /** Resolves with null when the server did not announce the extension, for which ssh2 throws. */
+  sendExtendedRequest<Value>(
+    operation: string,
+    path: string,
+    send: (callback: SftpCallback<Value | null>) => void,
+  ): Promise<Value | null> {
+    return this.sendRequest<Value | null>(operation, path, (callback) => {
+      try {
+        send(callback);
+      } catch {
+        callback(null, null);
+      }
     });
   }
 

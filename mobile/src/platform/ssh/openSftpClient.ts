@@ -1,18 +1,32 @@
 import type { Client, FileEntryWithStats, SFTPWrapper, Stats } from 'ssh2';
 
 import { CodedError, getErrorCode } from '../../types/errors';
-import type { FileEntry, FileHandle, FileStatus, SftpClient } from '../../types/files';
+import type { FileEntry, FileStatus, SftpClient } from '../../types/files';
 import type { SessionChannel } from '../../types/ssh';
 import type { RequestTracker } from './RequestTracker';
+import { SftpHandles } from './SftpHandles';
 import { SftpRequestSender, type SftpError } from './SftpRequestSender';
 import { convertSessionError, createSshError } from './sshErrors';
-import { convertToBuffer } from './wrapDuplex';
 
 const SSH_FX_EOF = 1;
 const PERMISSION_BITS = 0o7777;
 // OpenSSH returns 100 entries per READDIR, so a large directory needs several in flight.
 const MAX_READDIR_BATCH_SIZE = 32;
 const MAX_ENTRY_COUNT = 500_000;
+// One request must be answered within the timeout, also on a slow network mount.
+const COPY_STEP_SIZE = 32 * 1024 * 1024;
+
+// @types/ssh2 lacks this method.
+type ExtendedSftp = SFTPWrapper & {
+  ext_copy_data(
+    source: Buffer,
+    sourceOffset: number,
+    length: number,
+    destination: Buffer,
+    destinationOffset: number,
+    callback: (error?: Error) => void,
+  ): void;
+};
 
 function convertStatus(stats: Stats): FileStatus {
   let kind: FileStatus['kind'] = 'other';
@@ -24,7 +38,14 @@ function convertStatus(stats: Stats): FileStatus {
     size: stats.size ?? 0,
     modifiedAt: (stats.mtime ?? 0) * 1000,
     mode: stats.mode & PERMISSION_BITS,
+    owner: stats.uid === undefined ? undefined : { uid: stats.uid, gid: stats.gid },
   };
+}
+
+function convertEntry({ filename, longname, attrs }: FileEntryWithStats): FileEntry {
+  // Version 3 has the link count only in the `ls -l` line.
+  const linkCount = Number(/^\S{10,11} +(\d+) /.exec(longname)?.[1] ?? 1);
+  return { name: filename, linkCount, ...convertStatus(attrs) };
 }
 
 function convertOpenError(error: Error): Error {
@@ -49,49 +70,19 @@ export async function openSftpClient(
   sftp.on('error', closeClient).on('end', closeClient).on('close', closeClient);
   const closePromise = new Promise<void>((resolve) => sftp.once('close', () => resolve()));
 
-  function wrapHandle(path: string, handle: Buffer): FileHandle {
-    return {
-      async read(offset, length) {
-        const data = new Uint8Array(length);
-        const byteCount = await sender.sendRequest<number>('read', path, (callback) =>
-          sftp.read(handle, convertToBuffer(data), 0, length, offset, callback),
-        );
-        return data.subarray(0, byteCount);
-      },
-      write: (offset, data) =>
-        sender
-          .sendRequest('write', path, (callback) =>
-            sftp.write(handle, convertToBuffer(data), 0, data.length, offset, (error) =>
-              callback(error),
-            ),
-          )
-          .catch((error: Error) => {
-            // ENOSPC and EDQUOT have no status code of their own in SFTP version 3.
-            throw getErrorCode(error) === 'fileOperationFailed'
-              ? new CodedError('diskFull', error.message)
-              : error;
-          }),
-      close: () => sender.sendRequest('close', path, (callback) => sftp.close(handle, callback)),
-    };
-  }
+  const handles = new SftpHandles(sftp, sender);
 
   function readEntries(path: string, handle: Buffer): Promise<FileEntry[] | null> {
     return sender.sendRequest('readdir', path, (callback) =>
       sftp.readdir(handle, (error: SftpError | undefined, entries: FileEntryWithStats[]) => {
         if (error) callback(error.code === SSH_FX_EOF ? null : error, null);
-        else
-          callback(
-            null,
-            entries.map(({ filename, attrs }) => ({ name: filename, ...convertStatus(attrs) })),
-          );
+        else callback(null, entries.map(convertEntry));
       }),
     );
   }
 
   async function listDirectory(path: string): Promise<FileEntry[]> {
-    const handle = await sender.sendRequest<Buffer>('opendir', path, (callback) =>
-      sftp.opendir(path, callback),
-    );
+    const { id, close } = await handles.openDirectory(path);
     const entries: FileEntry[] = [];
     try {
       for (
@@ -100,7 +91,7 @@ export async function openSftpClient(
         batchSize = Math.min(batchSize * 4, MAX_READDIR_BATCH_SIZE)
       ) {
         const pages = await Promise.all(
-          Array.from({ length: batchSize }, () => readEntries(path, handle)),
+          Array.from({ length: batchSize }, () => readEntries(path, id)),
         );
         for (const page of pages) entries.push(...(page ?? []));
         if (pages.includes(null)) return entries;
@@ -110,9 +101,34 @@ export async function openSftpClient(
         `Too many entries: path=${path} maxEntryCount=${MAX_ENTRY_COUNT}`,
       );
     } finally {
-      wrapHandle(path, handle)
-        .close()
-        .catch(() => {});
+      close().catch(() => {});
+    }
+  }
+
+  async function copyPrefix(sourcePath: string, destinationPath: string, byteCount: number) {
+    const source = await handles.openFile(sourcePath, 'r');
+    const destination = await handles.openFile(destinationPath, 'r+').catch((error: Error) => {
+      source.close().catch(() => {});
+      throw error;
+    });
+    try {
+      for (let offset = 0; offset < byteCount; offset += COPY_STEP_SIZE) {
+        const length = Math.min(COPY_STEP_SIZE, byteCount - offset);
+        const isCopied = await sender.sendExtendedRequest('copy-data', sourcePath, (callback) =>
+          (sftp as ExtendedSftp).ext_copy_data(
+            source.id,
+            offset,
+            length,
+            destination.id,
+            offset,
+            (error) => callback(error, true),
+          ),
+        );
+        if (!isCopied) return false;
+      }
+      return true;
+    } finally {
+      await Promise.all([source.close(), destination.close()]);
     }
   }
 
@@ -138,27 +154,13 @@ export async function openSftpClient(
           if (getErrorCode(error) === 'notFound') return null;
           throw error;
         }),
-    async openFile(path, access) {
-      const flags = access === 'read' ? 'r' : 'r+';
-      return wrapHandle(
-        path,
-        await sender.sendRequest<Buffer>('open', path, (callback) =>
-          sftp.open(path, flags, callback),
-        ),
-      );
-    },
-    async createFile(path, mode) {
-      const attributes = mode === null ? {} : { mode };
-      const handle = await sender.sendRequest<Buffer>('open', path, (callback) =>
-        sftp.open(path, 'w', attributes, callback),
-      );
-      if (mode !== null) {
-        // Object stores and Windows mounts have no modes to keep, and refuse this request.
-        await sender
-          .sendRequest('fchmod', path, (callback) => sftp.fchmod(handle, mode, callback))
-          .catch(() => {});
-      }
-      return wrapHandle(path, handle);
+    copyPrefix,
+    openFile: (path, access) => handles.openFile(path, access === 'read' ? 'r' : 'r+'),
+    createFile: (path, mode) => handles.openFile(path, 'wx', mode === null ? {} : { mode }),
+    async setAttributes(path, owner, mode) {
+      // In this order, because a change of owner clears the setuid and setgid bits.
+      await sender.sendRequest('chown', path, (callback) => sftp.setstat(path, owner, callback));
+      await sender.sendRequest('chmod', path, (callback) => sftp.setstat(path, { mode }, callback));
     },
     createDirectory: (path) =>
       sender
@@ -174,15 +176,10 @@ export async function openSftpClient(
           sftp.rename(sourcePath, destinationPath, callback),
         )
         .catch((error) => throwCreationError(destinationPath, error)),
-    overwriteAtomically: (sourcePath, destinationPath) =>
-      sender.sendRequest<boolean>('posix-rename', sourcePath, (callback) => {
-        try {
-          sftp.ext_openssh_rename(sourcePath, destinationPath, (error) => callback(error, true));
-        } catch {
-          // ssh2 throws when the server did not announce the extension.
-          callback(null, false);
-        }
-      }),
+    overwriteAtomically: async (sourcePath, destinationPath) =>
+      (await sender.sendExtendedRequest<boolean>('posix-rename', sourcePath, (callback) =>
+        sftp.ext_openssh_rename(sourcePath, destinationPath, (error) => callback(error, true)),
+      )) ?? false,
     close: closeClient,
     waitForClose: () => closePromise,
   };

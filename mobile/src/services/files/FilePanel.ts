@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { FileEntry, FileSide, FileSystem } from '../../types/files';
-import { isValidEntryName, joinPath } from './paths';
+import { isValidEntryName, joinPath, REMOTE_HOME_PATH } from './paths';
 import { sortEntries, type SortOrder } from './sortEntries';
 
 /** For a symlink, the status is its target's. */
@@ -17,10 +17,13 @@ interface FilePanelState {
   selectedNames: ReadonlySet<string>;
   /** Null while the filter field is hidden. */
   filter: string | null;
+  /** The entries removed so far. Null unless a delete is taking a noticeable time. */
+  deletedCount: number | null;
 }
 
 // Each one costs a request. Further links are resolved when they are opened.
 const MAX_RESOLVED_LINK_COUNT = 500;
+const PROGRESS_INTERVAL_MS = 250;
 
 /** The directory, listing and selection of one panel. */
 export class FilePanel {
@@ -32,14 +35,42 @@ export class FilePanel {
     error: null,
     selectedNames: new Set(),
     filter: null,
+    deletedCount: null,
   }));
   private requestCount = 0;
+  private deletionCount = 0;
 
   constructor(
     readonly side: FileSide,
     readonly fileSystem: FileSystem,
     private readonly getSortOrder: () => SortOrder,
   ) {}
+
+  /** The home directory until the first listing has arrived. */
+  getDirectory(): string {
+    return this.store.getState().path ?? (this.side === 'remote' ? REMOTE_HOME_PATH : '/');
+  }
+
+  /** Shows the progress of `operation`, which calls `onDeleted` for each entry. */
+  async trackDeletion(operation: (onDeleted: () => void) => Promise<void>): Promise<void> {
+    const publishCount = (increment: number) =>
+      this.store.setState(({ deletedCount }) => ({
+        deletedCount: (deletedCount ?? 0) + increment,
+      }));
+    let unpublishedCount = 0;
+    const timer = setInterval(() => {
+      publishCount(unpublishedCount);
+      unpublishedCount = 0;
+    }, PROGRESS_INTERVAL_MS);
+    this.deletionCount += 1;
+    try {
+      await operation(() => (unpublishedCount += 1));
+    } finally {
+      clearInterval(timer);
+      this.deletionCount -= 1;
+      if (this.deletionCount === 0) this.store.setState({ deletedCount: null });
+    }
+  }
 
   openDirectory(path: string): Promise<void> {
     this.store.setState({

@@ -37,6 +37,7 @@ export class SftpChannel {
       return {
         read: (offset, length) => handle.read(offset, length),
         write: (offset, data) => handle.write(offset, data),
+        setModifiedTime: handle.setModifiedTime,
         close: () => (closePromise ??= handle.close().finally(() => this.endUse())),
       };
     });

@@ -1,96 +1,88 @@
-import { v4 as createUuid } from 'uuid';
+import PQueue from 'p-queue';
 
-import type { FileSystem } from '../../types/files';
+import type { FileHandle, FileSystem } from '../../types/files';
+import { isChannelFailure } from './createRemoteFileSystem';
+import type { DirectoryCache } from './DirectoryCache';
 import { ignoreNotFound } from './fileOperations';
-import { getParentPath, joinPath } from './paths';
+import { getEntryName, getParentPath, joinPath } from './paths';
+import { TemporaryFiles, type TemporaryFileJournal } from './TemporaryFiles';
 
-export interface TemporaryFile {
-  path: string;
-  /** Set for an old file that was moved aside: it returns there unless its replacement arrived. */
-  originalPath?: string;
+// iOS can allow a process as few as 256 descriptors, which sockets and the database share.
+const MAX_OPEN_FILE_COUNT = 96;
+
+export interface Replacement {
+  /** The new contents. The file is gone afterwards, unless the replacement fails. */
+  stagedPath: string;
+  /** A real path, so that a symlink to it keeps working. */
+  targetPath: string;
+  directories: DirectoryCache;
+  /** True when the target's directory refused the staged file. */
+  isStagedElsewhere?: boolean;
+  /** What the target held when it was last read. */
+  expectedContent?: string;
 }
 
-/** Remembers temporary files across launches, so that none is left behind. */
-export interface TemporaryFileJournal {
-  listFiles(): TemporaryFile[];
-  addFile(file: TemporaryFile): Promise<void>;
-  removeFile(path: string): Promise<void>;
-}
-
-/** Manages the temporary files through which every write to one file system goes. */
-export class StagingArea {
-  private readonly activePaths = new Set<string>();
+/** Stages every write to the device's files. `RemoteStagingArea` extends it for a server. */
+export class StagingArea<Files extends FileSystem = FileSystem> {
+  readonly temporaryFiles: TemporaryFiles;
+  /** Each task may hold one file of the device open. */
+  readonly openFileQueue = new PQueue({ concurrency: MAX_OPEN_FILE_COUNT });
 
   constructor(
-    readonly fileSystem: FileSystem,
-    private readonly journal: TemporaryFileJournal,
-  ) {}
-
-  /** A new path beside `destinationPath`. End its use with `releasePath` or `discardFile`. */
-  reservePath(destinationPath: string): string {
-    const path = joinPath(getParentPath(destinationPath), `.${createUuid().slice(0, 13)}.part`);
-    this.activePaths.add(path);
-    return path;
+    readonly fileSystem: Files,
+    journal: TemporaryFileJournal,
+  ) {
+    this.temporaryFiles = new TemporaryFiles(fileSystem, journal);
   }
 
-  /** Makes the file at `path` be deleted even if the app is killed. Costs one storage write. */
-  journalPath(path: string): Promise<void> {
-    // A full device must not block an upload.
-    return this.journal.addFile({ path }).catch(() => {});
+  /** Where a replacement is staged when its own directory is read-only. */
+  getFallbackDirectories(): string[] {
+    return [];
   }
 
-  async releasePath(path: string): Promise<void> {
-    this.activePaths.delete(path);
-    // A stale entry is harmless: `removeOrphanedFiles` finds no file for it.
-    await this.journal.removeFile(path).catch(() => {});
+  /** Reopens an interrupted file, possibly at a new path. Null when it has to start again. */
+  async continueFile(
+    path: string,
+    _byteCount: number,
+    _mode: number | null,
+  ): Promise<{ path: string; handle: FileHandle } | null> {
+    return { path, handle: await this.fileSystem.openFile(path, 'write') };
   }
 
-  /** Deletes the file now, or at the next `removeOrphanedFiles`. Never rejects. */
-  async discardFile(path: string): Promise<void> {
-    try {
-      await this.fileSystem.removeFile(path).catch(ignoreNotFound);
-      await this.releasePath(path);
-    } catch {
-      this.activePaths.delete(path);
-      await this.journalPath(path);
-    }
+  /** Runs `operation` on a path to `directory` that a request cannot use after it has settled. */
+  runFenced<Result>(
+    directory: string,
+    operation: (fencedDirectory: string) => Promise<Result>,
+  ): Promise<Result> {
+    return operation(directory);
+  }
+
+  /** Whether an interrupted rename or replacement took effect after all. */
+  async isCommitted(stagedPath: string, targetPath: string): Promise<boolean> {
+    const { fileSystem } = this;
+    return !(await fileSystem.getStatus(stagedPath)) && !!(await fileSystem.getStatus(targetPath));
   }
 
   /** The old file stays whole until the new one is in position. */
-  async replaceFile(temporaryPath: string, destinationPath: string): Promise<void> {
-    const { fileSystem } = this;
-    if (await fileSystem.overwriteAtomically(temporaryPath, destinationPath)) return;
+  async replaceFile({ stagedPath, targetPath }: Replacement): Promise<void> {
+    const { fileSystem, temporaryFiles } = this;
+    if (await fileSystem.overwriteAtomically(stagedPath, targetPath)) return;
 
-    const backup = { path: this.reservePath(destinationPath), originalPath: destinationPath };
-    await this.journal.addFile(backup);
+    const directory = getParentPath(targetPath);
+    const backup = await temporaryFiles.reserveBackup(targetPath);
     try {
-      await fileSystem.renameEntry(destinationPath, backup.path).catch(ignoreNotFound);
-      await fileSystem.renameEntry(temporaryPath, destinationPath);
-    } finally {
-      this.activePaths.delete(backup.path);
-      await this.resolveTemporaryFile(backup);
+      await this.runFenced(directory, (fencedDirectory) =>
+        fileSystem
+          .renameEntry(joinPath(fencedDirectory, getEntryName(targetPath)), backup.path)
+          .catch(ignoreNotFound),
+      );
+      await fileSystem.renameEntry(stagedPath, targetPath);
+    } catch (error) {
+      await (isChannelFailure(error)
+        ? temporaryFiles.abandonFile(backup)
+        : temporaryFiles.discardFile(backup));
+      throw error;
     }
-  }
-
-  /** Call when the file system becomes reachable. Never rejects. */
-  async removeOrphanedFiles(): Promise<void> {
-    const orphanedFiles = this.journal
-      .listFiles()
-      .filter(({ path }) => !this.activePaths.has(path));
-    await Promise.all(orphanedFiles.map((file) => this.resolveTemporaryFile(file)));
-  }
-
-  private async resolveTemporaryFile({ path, originalPath }: TemporaryFile): Promise<void> {
-    const { fileSystem } = this;
-    try {
-      const isRestored =
-        originalPath !== undefined && (await fileSystem.getStatus(originalPath)) === null;
-      await (
-        isRestored ? fileSystem.renameEntry(path, originalPath) : fileSystem.removeFile(path)
-      ).catch(ignoreNotFound);
-      await this.releasePath(path);
-    } catch {
-      // The entry stays in the journal for the next attempt.
-    }
+    await temporaryFiles.discardFile(backup);
   }
 }

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 
 import { getErrorCode } from '../../types/errors';
 import type { FileEntry, FileHandle, FileSystem } from '../../types/files';
-import { getNumberedName, joinPath } from './paths';
+import { joinPath } from './paths';
 
 // Enough requests in flight to hide the round trip.
 const DELETE_CONCURRENCY = 64;
@@ -44,20 +44,23 @@ export async function runWithHandle<Result>(
   return result;
 }
 
-/** The first numbered variant of `name` that does not exist in `directoryPath`. */
-export async function findUnusedName(
+/** Does not wait for the close, which cannot lose anything and would cost a round trip. */
+export async function runWithReadHandle<Result>(
   fileSystem: FileSystem,
-  directoryPath: string,
-  name: string,
-  isDirectory: boolean,
-): Promise<string> {
-  const usedNames = new Set(
-    (await fileSystem.listDirectory(directoryPath)).map((entry) => entry.name.toLowerCase()),
-  );
-  let copyNumber = 2;
-  while (usedNames.has(getNumberedName(name, copyNumber, isDirectory).toLowerCase()))
-    copyNumber += 1;
-  return getNumberedName(name, copyNumber, isDirectory);
+  path: string,
+  operation: (handle: FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const handle = await fileSystem.openFile(path, 'read');
+  try {
+    return await operation(handle);
+  } finally {
+    handle.close().catch(() => {});
+  }
+}
+
+/** Resolves symlinks. Returns `path` itself when nothing exists there. */
+export async function findRealPath(fileSystem: FileSystem, path: string): Promise<string> {
+  return (await fileSystem.getRealPath(path).catch(ignoreNotFound)) ?? path;
 }
 
 /** Deletes `names` and their contents. A symlink is removed and never followed. */
@@ -65,15 +68,19 @@ export async function deleteEntries(
   fileSystem: FileSystem,
   directoryPath: string,
   names: ReadonlySet<string>,
+  onDeleted: () => void = () => {},
 ): Promise<void> {
   const queue = new PQueue({ concurrency: DELETE_CONCURRENCY });
 
   async function deleteEntry(parentPath: string, { name, kind }: FileEntry): Promise<void> {
     const path = joinPath(parentPath, name);
-    if (kind !== 'directory')
-      return queue.add(() => fileSystem.removeFile(path)).catch(ignoreNotFound);
-    await deleteAll(path, await queue.add(() => fileSystem.listDirectory(path)));
-    await queue.add(() => fileSystem.removeDirectory(path));
+    if (kind === 'directory') {
+      await deleteAll(path, await queue.add(() => fileSystem.listDirectory(path)));
+      await queue.add(() => fileSystem.removeDirectory(path));
+    } else {
+      await queue.add(() => fileSystem.removeFile(path)).catch(ignoreNotFound);
+    }
+    onDeleted();
   }
 
   async function deleteAll(parentPath: string, entries: FileEntry[]): Promise<void> {

@@ -1,5 +1,11 @@
 import { CodedError } from '../../types/errors';
 
+/** SFTP resolves it to the home directory, so it can be used before that has been looked up. */
+export const REMOTE_HOME_PATH = '.';
+
+// NAME_MAX on Linux, Android and iOS.
+const MAX_NAME_BYTES = 255;
+
 /** False for a name that would address anything but one entry of its directory. */
 export function isValidEntryName(name: string): boolean {
   return (
@@ -31,10 +37,15 @@ export function getExtension(name: string): string {
   return /(?!^)(\.tar)?\.[^.]+$/.exec(name)?.[0] ?? '';
 }
 
-/** `model.pt` becomes `model 2.pt`. */
+/** `model.pt` becomes `model 2.pt`. A name at the length limit loses the end of its stem. */
 export function getNumberedName(name: string, copyNumber: number, isDirectory: boolean): string {
   const extension = isDirectory ? '' : getExtension(name);
-  return `${name.slice(0, name.length - extension.length)} ${copyNumber}${extension}`;
+  const stem = [...name.slice(0, name.length - extension.length)];
+  const suffix = [...` ${copyNumber}${extension}`];
+  const joinName = () => stem.join('') + suffix.join('');
+  while (new TextEncoder().encode(joinName()).length > MAX_NAME_BYTES)
+    (stem.length > 1 ? stem : suffix).pop();
+  return joinName();
 }
 
 export interface Breadcrumb {

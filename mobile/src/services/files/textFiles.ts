@@ -1,6 +1,8 @@
 import { CodedError } from '../../types/errors';
 import type { FileSystem } from '../../types/files';
-import { readRange, runWithHandle } from './fileOperations';
+import { DirectoryCache } from './DirectoryCache';
+import { findRealPath, readRange, runWithHandle } from './fileOperations';
+import { StagedFile } from './StagedFile';
 import type { StagingArea } from './StagingArea';
 
 /** A larger file shows only its end, and cannot be edited. */
@@ -57,33 +59,39 @@ export function splitDisplayLines(content: string): string[] {
     .map((line) => line.slice(line.lastIndexOf('\r') + 1));
 }
 
-/** Rejects with `fileChanged` when the file no longer holds `originalContent`, unless `isForced`. */
+/** Unless `isForced`, rejects with `fileChanged` or `fileDeleted` when `originalContent` is gone. */
 export async function saveTextFile(
   staging: StagingArea,
   path: string,
   { text, originalContent, isForced }: { text: string; originalContent: string; isForced: boolean },
 ): Promise<void> {
   const { fileSystem } = staging;
+  const content = convertFromEditor(text, originalContent);
   // The target of a symlink is replaced, so that the link keeps working.
-  const realPath = await fileSystem.getRealPath(path);
+  const targetPath = await findRealPath(fileSystem, path);
+  const status = await fileSystem.getStatus(targetPath);
+  if (!status && !isForced) throw new CodedError('fileDeleted', `File was deleted: path=${path}`);
   // A rename would succeed even for a read-only file.
-  await (await fileSystem.openFile(realPath, 'write')).close();
-  const mode = (await fileSystem.getStatus(realPath))?.mode ?? null;
+  if (status?.kind === 'file') await (await fileSystem.openFile(targetPath, 'write')).close();
 
-  const temporaryPath = staging.reservePath(realPath);
+  const stagedFile = new StagedFile(staging, targetPath, status !== null);
   try {
-    const data = new TextEncoder().encode(convertFromEditor(text, originalContent));
-    await runWithHandle(await fileSystem.createFile(temporaryPath, mode), (handle) =>
-      handle.write(0, data),
+    await runWithHandle(await stagedFile.createFile(true), (handle) =>
+      handle.write(0, new TextEncoder().encode(content)),
     );
+    if (!status) return await stagedFile.commitAsNew(targetPath);
+
+    // An earlier save that got no reply must have run, or never run, before the comparison.
+    await staging.temporaryFiles.fenceLateRequests();
     // Contents are compared because SFTP timestamps have a resolution of one second.
-    if (!isForced && (await readTextFile(fileSystem, realPath))?.content !== originalContent) {
+    const expectedContent = isForced
+      ? undefined
+      : (await readTextFile(fileSystem, targetPath))?.content;
+    if (!isForced && expectedContent !== originalContent && expectedContent !== content)
       throw new CodedError('fileChanged', `File changed after it was opened: path=${path}`);
-    }
-    await staging.replaceFile(temporaryPath, realPath);
-    await staging.releasePath(temporaryPath);
-  } catch (error) {
-    await staging.discardFile(temporaryPath);
-    throw error;
+    const directories = new DirectoryCache(fileSystem);
+    await stagedFile.commitOver({ targetPath, directories, expectedContent });
+  } finally {
+    await stagedFile.discardFile();
   }
 }

@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 
+import type { FileStatus } from '../../types/files';
 import { throwIfCancelled } from './copyChunks';
 import type { Conflict, ConflictAnswer, ConflictResolution } from './transferTypes';
 
@@ -9,13 +10,25 @@ export type ConflictPrompter = (
   signal: AbortSignal,
 ) => Promise<ConflictAnswer | null>;
 
-/** A file cannot replace a directory, nor a directory a file. */
+/** What a symlink without a target is shown as. */
+export const DANGLING_LINK_STATUS: FileStatus = {
+  kind: 'symlink',
+  size: 0,
+  modifiedAt: 0,
+  mode: null,
+};
+
+const OWNER_WRITE_BIT = 0o200;
+
+/** Only a file can replace a file, and only a directory can merge into a directory. */
 export function getConflictKind({
   incoming,
   existing,
-}: Conflict): 'files' | 'directories' | 'mixed' {
-  const directoryCount = [incoming, existing].filter(({ kind }) => kind === 'directory').length;
-  return (['files', 'mixed', 'directories'] as const)[directoryCount] ?? 'mixed';
+}: Conflict): 'files' | 'readOnlyFile' | 'directories' | 'mixed' {
+  if (incoming.kind === 'directory' && existing.kind === 'directory') return 'directories';
+  if (incoming.kind !== 'file' || existing.kind === 'directory' || existing.kind === 'other')
+    return 'mixed';
+  return existing.mode === null || existing.mode & OWNER_WRITE_BIT ? 'files' : 'readOnlyFile';
 }
 
 /** Asks about one conflict at a time. "Apply to all" covers later conflicts of the same kind. */

@@ -1,19 +1,19 @@
 import { CodedError, getErrorCode } from '../../types/errors';
 import type { FileEntry, FileStatus } from '../../types/files';
-import { findUnusedName } from '../files/fileOperations';
+import type { DirectoryCache } from '../files/DirectoryCache';
+import { findRealPath } from '../files/fileOperations';
 import { isSameOrAncestor, joinPath } from '../files/paths';
-import type { ConflictResolver } from './ConflictResolver';
+import { StagedFile } from '../files/StagedFile';
+import { DANGLING_LINK_STATUS, type ConflictResolver } from './ConflictResolver';
 import { throwIfCancelled } from './copyChunks';
 import { StagedCopy, type CopyContext } from './StagedCopy';
 import type { TransferItem } from './transferTypes';
 
 const MAX_DIRECTORY_DEPTH = 100;
 
-// What a dangling symlink at the destination is shown as.
-const LINK_STATUS: FileStatus = { kind: 'symlink', size: 0, modifiedAt: 0, mode: null };
-
 export interface ItemContext extends CopyContext {
   conflicts: ConflictResolver;
+  directories: DirectoryCache;
   /** Runs `step` again after each lost connection. `isRepeat` is true for those runs. */
   runStep<Result>(step: (isRepeat: boolean) => Promise<Result>): Promise<Result>;
 }
@@ -45,35 +45,33 @@ export class ItemCopier {
   }
 
   /** Resolves with false when the user skips the file. */
-  async copyFile(onProgress: (confirmedOffset: number, size: number) => void): Promise<boolean> {
-    const { staging, runStep } = this.context;
+  async copyFile(
+    entry: FileEntry,
+    onProgress: (confirmedOffset: number, size: number) => void,
+  ): Promise<boolean> {
+    const { staging, directories, runStep } = this.context;
     const target = await this.chooseTarget();
     if (!target) return false;
 
-    const copy = new StagedCopy(this.context, this.sourcePath, target.path, onProgress);
+    const isReplacement = target.replaced?.kind === 'file';
+    const stagedFile = new StagedFile(staging, target.path, isReplacement);
+    const copy = new StagedCopy(this.context, this.sourcePath, stagedFile, onProgress);
     try {
-      await runStep(() => copy.copyContents(target.replaced?.mode ?? null));
-      const finalTarget = await this.createTarget(target, async ({ path, replaced }, isRepeat) => {
-        // The rename may have succeeded just before the connection was lost.
-        if (isRepeat && (await staging.fileSystem.getStatus(copy.temporaryPath)) === null) {
-          if (await staging.fileSystem.getStatus(path)) return;
-        }
-        if (replaced) await staging.replaceFile(copy.temporaryPath, path);
-        else await staging.fileSystem.renameEntry(copy.temporaryPath, path);
-      });
-      await (finalTarget
-        ? staging.releasePath(copy.temporaryPath)
-        : staging.discardFile(copy.temporaryPath));
+      await runStep(() => copy.copyContents(entry));
+      const finalTarget = await this.createTarget(target, ({ path, replaced }) =>
+        replaced
+          ? stagedFile.commitOver({ targetPath: path, directories })
+          : stagedFile.commitAsNew(path),
+      );
       return finalTarget !== null;
-    } catch (error) {
-      await staging.discardFile(copy.temporaryPath);
-      throw error;
+    } finally {
+      await stagedFile.discardFile();
     }
   }
 
   /** Creates the directory and resolves with its items, or with null when the user skips it. */
   async copyDirectory(): Promise<TransferItem[] | null> {
-    const { source, staging, runStep } = this.context;
+    const { source, staging, directories, runStep } = this.context;
     const { ancestorRealPaths } = this.item;
     if (ancestorRealPaths.length > MAX_DIRECTORY_DEPTH) {
       throw new CodedError(
@@ -81,11 +79,12 @@ export class ItemCopier {
         `Directory is too deep: maxDepth=${MAX_DIRECTORY_DEPTH}`,
       );
     }
-    const realPath = await runStep(() => source.getRealPath(this.sourcePath));
+    const [realPath, entries] = await runStep(() =>
+      Promise.all([this.findSourceRealPath(), source.listDirectory(this.sourcePath)]),
+    );
     if (ancestorRealPaths.some((ancestorPath) => isSameOrAncestor(realPath, ancestorPath))) {
       throw new CodedError('symlinkLoop', `Symlink leads to an ancestor: path=${this.sourcePath}`);
     }
-    const entries = await runStep(() => source.listDirectory(this.sourcePath));
 
     const target = await this.createTarget(
       await this.chooseTarget(),
@@ -101,15 +100,24 @@ export class ItemCopier {
     if (!target) return null;
 
     const existingEntries = target.replaced
-      ? await runStep(() => staging.fileSystem.listDirectory(target.path))
-      : [];
+      ? await runStep(() => directories.getEntries(target.path))
+      : null;
     const sharedFields = {
       sourceDirectory: this.sourcePath,
       destinationDirectory: target.path,
       ancestorRealPaths: [...ancestorRealPaths, realPath],
-      existingNames: new Set(existingEntries.map(({ name }) => name)),
+      existingNames: new Set(existingEntries?.keys()),
     };
     return entries.map((entry) => ({ ...sharedFields, entry }));
+  }
+
+  /** Asks the source only where a symlink can be involved. */
+  private async findSourceRealPath(): Promise<string> {
+    const { entry, ancestorRealPaths } = this.item;
+    const parentRealPath = ancestorRealPaths.at(-1);
+    return parentRealPath === undefined || entry.kind === 'symlink'
+      ? this.context.source.getRealPath(this.sourcePath)
+      : joinPath(parentRealPath, entry.name);
   }
 
   private async chooseTarget(): Promise<Target | null> {
@@ -135,13 +143,13 @@ export class ItemCopier {
       return target;
     } catch (error) {
       if (getErrorCode(error) !== 'alreadyExists' || target.replaced) throw error;
-      const existing = (await this.readDestinationStatus(target.path)) ?? LINK_STATUS;
+      const existing = (await this.readDestinationStatus(target.path)) ?? DANGLING_LINK_STATUS;
       return this.createTarget(await this.resolveConflict(target.path, existing), createEntry);
     }
   }
 
   private async resolveConflict(path: string, existing: FileStatus): Promise<Target | null> {
-    const { conflicts, staging, runStep } = this.context;
+    const { conflicts, staging, directories, runStep } = this.context;
     const { destinationDirectory } = this.item;
     const incoming = await this.resolveEntry();
     const resolution = await conflicts.resolveConflict({
@@ -151,10 +159,13 @@ export class ItemCopier {
       existing,
     });
     if (resolution === 'skip') return null;
-    if (resolution === 'replace') return { path, replaced: existing };
+    if (resolution === 'replace') {
+      // The target of a symlink is replaced, so that the link keeps working.
+      const realPath = await runStep(() => findRealPath(staging.fileSystem, path));
+      return { path: realPath, replaced: existing };
+    }
     const name = await runStep(() =>
-      findUnusedName(
-        staging.fileSystem,
+      directories.reserveUnusedName(
         destinationDirectory,
         incoming.name,
         incoming.kind === 'directory',

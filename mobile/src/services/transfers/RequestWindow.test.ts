@@ -1,32 +1,45 @@
-import { CHUNK_SIZE, RequestWindow } from './RequestWindow';
+import { RequestWindow } from './RequestWindow';
 
-async function countAdmittedChunksAfter(latenciesMs) {
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Sends chunks through a simulated link for `durationMs`. */
+async function simulateLink({ bytesPerSecond, roundTripMs, durationMs }) {
   const requestWindow = new RequestWindow();
-  for (const latencyMs of latenciesMs) {
-    await requestWindow.reserveBytes(CHUNK_SIZE);
-    requestWindow.releaseBytes(CHUNK_SIZE, latencyMs);
+  const result = { requestWindow, byteCount: 0, maxLatencyMs: 0, lastLatencyMs: 0 };
+  let linkFreeTime = 0;
+  function sendChunk() {
+    const size = requestWindow.getChunkSize();
+    void requestWindow.runRequest(size, async () => {
+      sendChunk();
+      linkFreeTime = Math.max(linkFreeTime, performance.now()) + (size * 1000) / bytesPerSecond;
+      result.lastLatencyMs = linkFreeTime + roundTripMs - performance.now();
+      result.maxLatencyMs = Math.max(result.maxLatencyMs, result.lastLatencyMs);
+      await new Promise((resolve) => setTimeout(resolve, result.lastLatencyMs));
+      result.byteCount += size;
+    });
   }
-  let resumedCount = 0;
-  for (let index = 0; index < 300; index += 1)
-    void requestWindow.reserveBytes(CHUNK_SIZE).then(() => (resumedCount += 1));
-  await Promise.resolve();
-  return resumedCount;
+  sendChunk();
+  await jest.advanceTimersByTimeAsync(durationMs);
+  return result;
 }
 
-test('adds three chunks per reply on an idle link', async () => {
-  expect(await countAdmittedChunksAfter([60, 60, 60])).toBe(8 + 9);
+const SLOW_LINK = { bytesPerSecond: 32_000, roundTripMs: 600, durationMs: 60_000 };
+
+test('never delays a keystroke by 2 s at 256 kbit/s', async () => {
+  expect((await simulateLink(SLOW_LINK)).maxLatencyMs).toBeLessThan(2000);
 });
 
-test('holds its size at the target delay', async () => {
-  expect(await countAdmittedChunksAfter([60, 110, 110, 110])).toBe(8 + 3);
+test('uses most of a 256 kbit/s link', async () => {
+  expect((await simulateLink(SLOW_LINK)).byteCount).toBeGreaterThan(0.85 * 32_000 * 60);
 });
 
-test('removes half a chunk per delayed reply', async () => {
-  expect(await countAdmittedChunksAfter([60, 200, 200, 200, 200])).toBe(8 + 3 - 2);
+test('settles near the target delay at 20 Mbit/s', async () => {
+  const link = { bytesPerSecond: 2.5e6, roundTripMs: 60, durationMs: 5000 };
+  expect((await simulateLink(link)).lastLatencyMs).toBeLessThan(140);
 });
 
 test('stops growing at 8 MiB', async () => {
-  expect(await countAdmittedChunksAfter(Array(1000).fill(60))).toBe(
-    Math.floor(2 ** 23 / CHUNK_SIZE),
-  );
+  const link = { bytesPerSecond: 1e10, roundTripMs: 60, durationMs: 400 };
+  expect((await simulateLink(link)).requestWindow.size).toBe(2 ** 23);
 });

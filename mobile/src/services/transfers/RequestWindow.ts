@@ -1,54 +1,86 @@
 /** Every SFTP server accepts this size, and with its header it fits one 32 KiB SSH packet. */
 export const CHUNK_SIZE = 32 * 1024 - 512;
 
-const MIN_WINDOW_SIZE = 2 * CHUNK_SIZE;
-// 2.6 s of data on an 800 kbit/s link, well within the request timeout.
-const INITIAL_WINDOW_SIZE = 8 * CHUNK_SIZE;
+// Also the initial size: one second of data on a 256 kbit/s link.
+const MIN_WINDOW_SIZE = CHUNK_SIZE;
+// The replies to the initial window measure the link, and can raise the window to this at once.
+const MAX_PROBED_WINDOW_SIZE = 1024 * 1024;
 // The size of the SFTP channel's window.
 const MAX_WINDOW_SIZE = 8 * 1024 * 1024;
+// A small window is split, so that the link stays busy while one reply is on its way.
+const MIN_CHUNKS_PER_WINDOW = 4;
+// The headers of a request and its reply, which are all that an empty file costs.
+const REQUEST_OVERHEAD_SIZE = 128;
 // The queueing delay that transfers may add to every keystroke on the same link.
 const TARGET_DELAY_MS = 50;
 // Below the time that one chunk takes on a 50 Mbit/s link, so only a faster link stays under it.
 const IDLE_DELAY_MS = 5;
+// The window never grows beyond what the link has been seen to deliver in this time.
+const MAX_DRAIN_TIME_MS = 1400;
 
 /**
  * Limits the bytes in flight for all transfers on a connection. It grows while replies are
  * prompt and shrinks when they queue, so that it fills the link but not the link's buffer.
  */
 export class RequestWindow {
-  private windowSize = INITIAL_WINDOW_SIZE;
+  private windowSize = MIN_WINDOW_SIZE;
   private inFlightByteCount = 0;
+  private deliveredByteCount = 0;
   private minLatencyMs = Infinity;
   private isLinkIdle = true;
-  private readonly waiters: { byteCount: number; resolve(): void }[] = [];
+  private readonly waiters: { byteCount: number; resolve(inFlightByteCount: number): void }[] = [];
 
-  /** Resolves, in call order, when `byteCount` more bytes may be in flight. */
-  reserveBytes(byteCount: number): Promise<void> {
-    return new Promise((resolve) => {
+  get size(): number {
+    return this.windowSize;
+  }
+
+  getChunkSize(): number {
+    return Math.min(
+      CHUNK_SIZE,
+      Math.floor(this.windowSize / MIN_CHUNKS_PER_WINDOW) - REQUEST_OVERHEAD_SIZE,
+    );
+  }
+
+  /** Runs `request`, in call order, when `payloadSize` more bytes may be in flight. */
+  async runRequest<Result>(payloadSize: number, request: () => Promise<Result>): Promise<Result> {
+    const byteCount = payloadSize + REQUEST_OVERHEAD_SIZE;
+    const queuedByteCount = await new Promise<number>((resolve) => {
       this.waiters.push({ byteCount, resolve });
       this.resumeWaiters();
     });
-  }
-
-  /** `latencyMs` is null for a request that failed or was not sent. */
-  releaseBytes(byteCount: number, latencyMs: number | null): void {
-    this.inFlightByteCount -= byteCount;
-    if (latencyMs !== null) {
-      this.minLatencyMs = Math.min(this.minLatencyMs, latencyMs);
-      const change = this.getGain(latencyMs - this.minLatencyMs) * byteCount;
-      this.windowSize = Math.min(
-        MAX_WINDOW_SIZE,
-        Math.max(MIN_WINDOW_SIZE, this.windowSize + change),
-      );
+    const startTime = performance.now();
+    try {
+      const result = await request();
+      this.adjustSize(byteCount, queuedByteCount, performance.now() - startTime);
+      return result;
+    } finally {
+      this.inFlightByteCount -= byteCount;
+      this.resumeWaiters();
     }
-    this.resumeWaiters();
   }
 
   /** Call when the path to the server may have changed. */
   resetEstimate(): void {
-    this.windowSize = INITIAL_WINDOW_SIZE;
+    this.windowSize = MIN_WINDOW_SIZE;
+    this.deliveredByteCount = 0;
     this.minLatencyMs = Infinity;
     this.isLinkIdle = true;
+  }
+
+  /** `queuedByteCount` bytes, including the request's own, were delivered in `latencyMs`. */
+  private adjustSize(byteCount: number, queuedByteCount: number, latencyMs: number): void {
+    this.minLatencyMs = Math.min(this.minLatencyMs, latencyMs);
+    const drainTimeMs = Math.max(MAX_DRAIN_TIME_MS, 1.25 * this.minLatencyMs);
+    const safeSize = Math.max(
+      this.windowSize,
+      (queuedByteCount * drainTimeMs) / Math.max(latencyMs, 1),
+    );
+    const nextSize =
+      this.deliveredByteCount < MIN_WINDOW_SIZE
+        ? MAX_PROBED_WINDOW_SIZE
+        : this.windowSize + this.getGain(latencyMs - this.minLatencyMs) * byteCount;
+    this.deliveredByteCount += byteCount;
+    this.windowSize = Math.max(MIN_WINDOW_SIZE, Math.min(MAX_WINDOW_SIZE, safeSize, nextSize));
   }
 
   /** The change of the window per byte of a reply that was queued for `delayMs`. */
@@ -61,10 +93,12 @@ export class RequestWindow {
 
   private resumeWaiters(): void {
     for (let waiter = this.waiters[0]; waiter; waiter = this.waiters[0]) {
-      if (this.inFlightByteCount + waiter.byteCount > this.windowSize) return;
-      this.inFlightByteCount += waiter.byteCount;
+      const nextByteCount = this.inFlightByteCount + waiter.byteCount;
+      // A request that is larger than the window goes alone.
+      if (this.inFlightByteCount > 0 && nextByteCount > this.windowSize) return;
+      this.inFlightByteCount = nextByteCount;
       this.waiters.shift();
-      waiter.resolve();
+      waiter.resolve(nextByteCount);
     }
   }
 }

@@ -1,99 +1,178 @@
+import type PQueue from 'p-queue';
+
 import { CodedError } from '../../types/errors';
-import type { FileHandle, FileStatus, FileSystem } from '../../types/files';
-import { readRange, runWithHandle } from '../files/fileOperations';
+import type { FileAdapters, FileHandle, FileStatus, FileSystem } from '../../types/files';
+import { isRemoteFileSystem } from '../files/createRemoteFileSystem';
+import { runWithHandle, runWithReadHandle } from '../files/fileOperations';
+import type { StagedFile } from '../files/StagedFile';
 import type { StagingArea } from '../files/StagingArea';
-import { copyChunks } from './copyChunks';
+import { copyChunks, throwIfCancelled } from './copyChunks';
+import { hashPrefix } from './hashPrefix';
 import { CHUNK_SIZE, type RequestWindow } from './RequestWindow';
 
 /** From this size a file is journalled, and competes with few others for the link. */
 export const LARGE_FILE_SIZE = 1024 * 1024;
 
-export interface CopyContext {
+// SFTP times are whole seconds, so a write within the second of the last one leaves no trace.
+const TIMESTAMP_RESOLUTION_MS = 1000;
+
+export interface CopyContext extends Pick<FileAdapters, 'createSha256'> {
   source: FileSystem;
   staging: StagingArea;
+  /** Limits the open files of the device, which is one side of every copy. */
+  localFileQueue: PQueue;
   requestWindow: RequestWindow;
   signal: AbortSignal;
 }
 
-function isSameVersion(first: FileStatus | null, second: FileStatus | null): boolean {
-  return first !== null && first.size === second?.size && first.modifiedAt === second.modifiedAt;
-}
-
-/** Copies one file to a temporary path. After an interruption, `copyContents` continues. */
+/** Copies one file into a `StagedFile`. After an interruption, `copyContents` continues. */
 export class StagedCopy {
-  readonly temporaryPath: string;
-  private sourceStatus: FileStatus | null = null;
+  /** The source's status when the staged bytes were read. */
+  private version: (FileStatus & { isAmbiguous: boolean }) | null = null;
   private confirmedOffset = 0;
 
   constructor(
     private readonly context: CopyContext,
     private readonly sourcePath: string,
-    destinationPath: string,
+    private readonly stagedFile: StagedFile,
     private readonly onProgress: (confirmedOffset: number, size: number) => void,
-  ) {
-    this.temporaryPath = context.staging.reservePath(destinationPath);
+  ) {}
+
+  /** `listedStatus` may be out of date. */
+  async copyContents(listedStatus: FileStatus): Promise<void> {
+    const { source, localFileQueue } = this.context;
+    if (listedStatus.size < CHUNK_SIZE && this.version === null) {
+      const isCopied = await (isRemoteFileSystem(source)
+        ? this.downloadSmallFile(listedStatus.size)
+        : this.uploadSmallFile());
+      if (isCopied) return;
+    }
+    await localFileQueue.add(() => this.copyInChunks());
   }
 
-  /** `mode` is given to the new file. */
-  async copyContents(mode: number | null): Promise<void> {
-    const { source, staging, requestWindow, signal } = this.context;
-    const statusPromise = source.getStatus(this.sourcePath);
+  /** One read is atomic, so it needs no status. False when the file does not end at `size`. */
+  private async downloadSmallFile(size: number): Promise<boolean> {
+    const { source, localFileQueue, requestWindow } = this.context;
+    const data = await runWithReadHandle(source, this.sourcePath, (handle) =>
+      requestWindow.runRequest(size, () => this.readUnlessCancelled(handle, 0, size + 1)),
+    );
+    if (data.length !== size) return false;
+    await localFileQueue.add(async () =>
+      runWithHandle(await this.stagedFile.createFile(false), (handle) => handle.write(0, data)),
+    );
+    this.onProgress(size, size);
+    return true;
+  }
+
+  private async uploadSmallFile(): Promise<boolean> {
+    const { source, localFileQueue, requestWindow, signal } = this.context;
+    const { size, modifiedAt } = await this.readSourceStatus();
+    if (size >= CHUNK_SIZE) return false;
+    const data = await localFileQueue.add(() =>
+      runWithReadHandle(source, this.sourcePath, (handle) => handle.read(0, size + 1)),
+    );
+    if (data.length !== size) return false;
+    await runWithHandle(await this.stagedFile.createFile(false), (handle) =>
+      requestWindow.runRequest(size, async () => {
+        throwIfCancelled(signal);
+        // A server runs the requests for one handle in order, so they share a round trip.
+        await Promise.all([
+          handle.write(0, data),
+          handle.setModifiedTime?.(modifiedAt),
+          handle.close(),
+        ]);
+      }),
+    );
+    this.onProgress(size, size);
+    return true;
+  }
+
+  private async copyInChunks(): Promise<void> {
+    const { source, signal } = this.context;
+    throwIfCancelled(signal);
+    if (this.confirmedOffset > 0 && !(await this.isStagedPrefixCurrent())) this.confirmedOffset = 0;
+    const statusPromise = this.readSourceStatus();
     // Sent together with the open request, whose error is reported instead.
     statusPromise.catch(() => {});
 
-    await runWithHandle(await source.openFile(this.sourcePath, 'read'), async (sourceHandle) => {
+    await runWithReadHandle(source, this.sourcePath, async (sourceHandle) => {
       const status = await statusPromise;
-      if (!status)
-        throw new CodedError('notFound', `Source does not exist: path=${this.sourcePath}`);
-      if (!(await this.canResume(status))) this.confirmedOffset = 0;
-      this.sourceStatus = status;
+      const continuedHandle =
+        this.confirmedOffset > 0 ? await this.stagedFile.continueFile(this.confirmedOffset) : null;
+      if (!continuedHandle) this.confirmedOffset = 0;
+      const isRecent = Math.abs(Date.now() - status.modifiedAt) < TIMESTAMP_RESOLUTION_MS;
+      const isContinuedAfterChange = continuedHandle !== null && !this.isSameVersion(status);
+      this.version = {
+        ...status,
+        isAmbiguous: (isRecent && isRemoteFileSystem(source)) || isContinuedAfterChange,
+      };
       this.onProgress(this.confirmedOffset, status.size);
-      if (status.size >= LARGE_FILE_SIZE) await staging.journalPath(this.temporaryPath);
 
-      const destinationHandle = await (this.confirmedOffset > 0
-        ? staging.fileSystem.openFile(this.temporaryPath, 'write')
-        : staging.fileSystem.createFile(this.temporaryPath, mode));
-      await runWithHandle(destinationHandle, (destination) =>
-        copyChunks({
-          source: sourceHandle,
-          destination,
-          startOffset: this.confirmedOffset,
-          endOffset: status.size,
-          requestWindow,
-          signal,
-          onProgress: (confirmedOffset) => {
-            this.confirmedOffset = confirmedOffset;
-            this.onProgress(confirmedOffset, status.size);
-          },
-        }),
-      );
-      // One read is atomic, so only a longer file can hold a mix of two versions.
-      if (status.size > CHUNK_SIZE) await this.verifySource(sourceHandle, status);
+      const destination =
+        continuedHandle ?? (await this.stagedFile.createFile(status.size >= LARGE_FILE_SIZE));
+      await runWithHandle(destination, async () => {
+        if (status.size < CHUNK_SIZE) await this.copyToEnd(sourceHandle, destination);
+        else await this.copyRange(sourceHandle, destination, status.size);
+        await Promise.all([destination.setModifiedTime?.(status.modifiedAt), destination.close()]);
+      });
+    });
+    if (this.confirmedOffset >= CHUNK_SIZE && !(await this.isStagedPrefixCurrent()))
+      throw new CodedError('sourceChanged', `Source was rewritten: path=${this.sourcePath}`);
+  }
+
+  private copyRange(source: FileHandle, destination: FileHandle, endOffset: number): Promise<void> {
+    return copyChunks({
+      ...this.context,
+      source,
+      destination,
+      startOffset: this.confirmedOffset,
+      endOffset,
+      onProgress: (confirmedOffset) => {
+        this.confirmedOffset = confirmedOffset;
+        this.onProgress(confirmedOffset, endOffset);
+      },
     });
   }
 
-  private async canResume(status: FileStatus): Promise<boolean> {
-    if (this.confirmedOffset === 0 || !isSameVersion(this.sourceStatus, status)) return false;
-    const partialStatus = await this.context.staging.fileSystem.getStatus(this.temporaryPath);
-    return partialStatus !== null && partialStatus.size >= this.confirmedOffset;
+  /** For a file whose size says nothing about its contents, as in /proc and /sys. */
+  private async copyToEnd(source: FileHandle, destination: FileHandle): Promise<void> {
+    for (;;) {
+      const data = await this.readUnlessCancelled(source, this.confirmedOffset, CHUNK_SIZE);
+      if (data.length === 0) return;
+      await destination.write(this.confirmedOffset, data);
+      this.confirmedOffset += data.length;
+      this.onProgress(this.confirmedOffset, this.confirmedOffset);
+    }
   }
 
-  /** Accepts an unchanged source, or one that has only grown, as a log does. */
-  private async verifySource(sourceHandle: FileHandle, initialStatus: FileStatus): Promise<void> {
-    const { source, staging } = this.context;
-    const status = await source.getStatus(this.sourcePath);
-    if (isSameVersion(status, initialStatus)) return;
-    if (status && status.size > initialStatus.size) {
-      const copyHandle = await staging.fileSystem.openFile(this.temporaryPath, 'read');
-      const copiedStart = await runWithHandle(copyHandle, (handle) =>
-        readRange(handle, 0, CHUNK_SIZE),
-      );
-      const currentStart = await readRange(sourceHandle, 0, CHUNK_SIZE);
-      if (copiedStart.every((byte, index) => byte === currentStart[index])) return;
-    }
-    throw new CodedError(
-      'sourceChanged',
-      `Source changed during the transfer: path=${this.sourcePath}`,
-    );
+  /** True when the source is unchanged, or still starts with every byte that was copied. */
+  private async isStagedPrefixCurrent(): Promise<boolean> {
+    const { context, confirmedOffset } = this;
+    const status = await context.source.getStatus(this.sourcePath);
+    if (!status) return false;
+    if (this.isSameVersion(status) && (status.size === 0 || !this.version?.isAmbiguous))
+      return true;
+    if (status.size < confirmedOffset) return false;
+    if (!(await context.staging.fileSystem.getStatus(this.stagedFile.path))) return false;
+    const [sourceDigest, stagedDigest] = await Promise.all([
+      hashPrefix(context, context.source, this.sourcePath, confirmedOffset),
+      hashPrefix(context, context.staging.fileSystem, this.stagedFile.path, confirmedOffset),
+    ]);
+    return sourceDigest === stagedDigest;
+  }
+
+  private isSameVersion({ size, modifiedAt }: FileStatus): boolean {
+    return size === this.version?.size && modifiedAt === this.version.modifiedAt;
+  }
+
+  private async readSourceStatus(): Promise<FileStatus> {
+    const status = await this.context.source.getStatus(this.sourcePath);
+    if (!status) throw new CodedError('notFound', `Source does not exist: path=${this.sourcePath}`);
+    return status;
+  }
+
+  private async readUnlessCancelled(handle: FileHandle, offset: number, length: number) {
+    throwIfCancelled(this.context.signal);
+    return handle.read(offset, length);
   }
 }

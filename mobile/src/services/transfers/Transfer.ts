@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 
 import { CodedError, getErrorCode } from '../../types/errors';
 import type { FileEntry } from '../../types/files';
+import { DirectoryCache } from '../files/DirectoryCache';
 import { formatCount } from '../formatValues';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { throwIfCancelled } from './copyChunks';
@@ -9,9 +10,14 @@ import { ItemCopier, type ItemContext } from './ItemCopier';
 import { LARGE_FILE_SIZE } from './StagedCopy';
 import type { TransferItem, TransferProgress, TransferRequest } from './transferTypes';
 
-// A small file costs round trips, not bandwidth, so many are in flight. Large files go two at a
-// time, so that each is usable as early as possible.
-const CONCURRENCY = { directory: 16, smallFile: 64, largeFile: 2 };
+// A small file costs round trips, not bandwidth, so many are in flight: one for this many bytes of
+// the request window, which keeps their requests from flooding a slow link.
+const SCALED_QUEUES = [
+  { name: 'directory', windowBytesPerTask: 2048, maxConcurrency: 128 },
+  { name: 'smallFile', windowBytesPerTask: 512, maxConcurrency: 1000 },
+] as const;
+// Large files go two at a time, so that each is usable as early as possible.
+const LARGE_FILE_CONCURRENCY = 2;
 const ITEMS_PER_STEP = 1000;
 // Weight of the newest speed sample.
 const SPEED_SMOOTHING = 0.25;
@@ -19,9 +25,9 @@ const SPEED_SMOOTHING = 0.25;
 /** One download or upload of a selection. A failed item does not stop the others. */
 export class Transfer {
   private readonly queues = {
-    directory: new PQueue({ concurrency: CONCURRENCY.directory }),
-    smallFile: new PQueue({ concurrency: CONCURRENCY.smallFile }),
-    largeFile: new PQueue({ concurrency: CONCURRENCY.largeFile }),
+    directory: new PQueue(),
+    smallFile: new PQueue(),
+    largeFile: new PQueue({ concurrency: LARGE_FILE_CONCURRENCY }),
   };
   private readonly counts = {
     fileCount: 0,
@@ -31,6 +37,7 @@ export class Transfer {
     copiedByteCount: 0,
   };
   private readonly failures: { item: TransferItem; error: unknown }[] = [];
+  private directories: DirectoryCache;
   private isRunning = true;
   private unsampledByteCount = 0;
   private bytesPerSecond: number | null = null;
@@ -38,8 +45,11 @@ export class Transfer {
   constructor(
     readonly id: number,
     readonly request: TransferRequest,
-    private readonly context: ItemContext,
-  ) {}
+    private readonly context: Omit<ItemContext, 'directories'>,
+  ) {
+    this.directories = new DirectoryCache(context.staging.fileSystem);
+    this.scaleConcurrency();
+  }
 
   /** Never rejects. */
   copySelection(): Promise<void> {
@@ -50,6 +60,7 @@ export class Transfer {
   }
 
   retryFailures(): Promise<void> {
+    this.directories = new DirectoryCache(this.context.staging.fileSystem);
     return this.runItems(
       this.failures.splice(0).map(({ item }) => ({ ...item, existingNames: undefined })),
     );
@@ -64,11 +75,12 @@ export class Transfer {
   }
 
   getProgress(isConnected: boolean): TransferProgress {
-    const { direction, entries } = this.request;
+    const { direction, entries, destinationDirectory } = this.request;
     return {
       ...this.counts,
       id: this.id,
       direction,
+      destinationDirectory,
       title:
         entries.length === 1 && entries[0] ? entries[0].name : formatCount(entries.length, 'item'),
       status: this.getStatus(isConnected),
@@ -102,7 +114,7 @@ export class Transfer {
   }
 
   private async copyItem(item: TransferItem): Promise<void> {
-    const copier = new ItemCopier(this.context, item);
+    const copier = new ItemCopier({ ...this.context, directories: this.directories }, item);
     const entry = await copier.resolveEntry();
     if (entry.kind === 'file') return this.copyFile(copier, entry);
     if (entry.kind !== 'directory')
@@ -121,6 +133,7 @@ export class Transfer {
       counts.copiedByteCount += offset - counted.offset;
       this.unsampledByteCount += Math.max(0, offset - counted.offset);
       Object.assign(counted, { size, offset });
+      this.scaleConcurrency();
     };
     counts.fileCount += 1;
     updateCounts(0, entry.size);
@@ -128,7 +141,7 @@ export class Transfer {
     let isCopied = false;
     try {
       const queueName = entry.size >= LARGE_FILE_SIZE ? 'largeFile' : 'smallFile';
-      isCopied = await this.enqueueTask(queueName, () => copier.copyFile(updateCounts));
+      isCopied = await this.enqueueTask(queueName, () => copier.copyFile(entry, updateCounts));
       counts[isCopied ? 'copiedFileCount' : 'skippedCount'] += 1;
     } finally {
       if (!isCopied) {
@@ -138,8 +151,17 @@ export class Transfer {
     }
   }
 
+  private scaleConcurrency(): void {
+    for (const { name, windowBytesPerTask, maxConcurrency } of SCALED_QUEUES) {
+      const taskCount = Math.ceil(this.context.requestWindow.size / windowBytesPerTask);
+      const concurrency = Math.min(maxConcurrency, taskCount);
+      if (concurrency !== this.queues[name].concurrency)
+        this.queues[name].concurrency = concurrency;
+    }
+  }
+
   private enqueueTask<Result>(
-    queueName: keyof typeof CONCURRENCY,
+    queueName: keyof Transfer['queues'],
     task: () => Promise<Result>,
   ): Promise<Result> {
     return this.queues[queueName].add(async () => {

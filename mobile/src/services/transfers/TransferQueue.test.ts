@@ -70,6 +70,20 @@ test('applies one answer to all conflicts', async () => {
   expect(readLocalFiles()).toEqual({ '/a': 'new', '/b': 'new' });
 });
 
+test('lists the destination once to keep both of many files', async () => {
+  const names = Array.from({ length: 50 }, (_, index) => `file-${index}`);
+  const files = Object.fromEntries(names.map((name) => [`/${name}`, 'text']));
+  writeFiles(remoteFiles, files);
+  writeFiles(localFiles, files);
+  const transfer = transferNames(workspace, 'upload', names);
+  const conflict = await waitForConflict();
+  const listDirectory = jest.spyOn(workspace.stagingAreas.remote.fileSystem, 'listDirectory');
+  conflict.respond({ resolution: 'keepBoth', isAppliedToAll: true });
+  await transfer;
+  // The second listing reloads the panel.
+  expect([remoteFiles.listPaths().length, listDirectory.mock.calls.length]).toEqual([100, 2]);
+});
+
 test('asks when two names differ only in case', async () => {
   writeFiles(remoteFiles, { '/tree/a.txt': 'text' });
   const [entry] = await remoteFiles.listDirectory('/tree');
@@ -109,6 +123,11 @@ describe('when one file is denied', () => {
     expect(localFiles.listPaths()).toEqual(['/b']);
   });
 
+  test('keeps the transfer when finished ones are cleared', () => {
+    workspace.transferQueue.clearFinishedTransfers();
+    expect(workspace.transferQueue.store.getState().transfers).toHaveLength(1);
+  });
+
   test('copies that file on retry', async () => {
     isDenied = false;
     await workspace.transferQueue.retryTransfer(transfer.id);
@@ -135,6 +154,11 @@ test('completes a chunk after short reads', async () => {
 
 test.each([
   ['rejects a source that is rewritten', 'y'.repeat(200_001), 'failed'],
+  [
+    'rejects a longer rewrite with the same start',
+    'x'.repeat(40_000).padEnd(200_001, 'y'),
+    'failed',
+  ],
   ['accepts a source that only grows', 'x'.repeat(200_001), 'done'],
 ])('%s during the transfer', async (_title, laterText, expectedStatus) => {
   writeFiles(remoteFiles, { '/log': 'x'.repeat(200_000) });
@@ -143,6 +167,23 @@ test.each([
     ({ offset }) => void (offset > 100_000 && handle.write(0, Buffer.from(laterText))),
   );
   expect((await transferNames(workspace, 'download', ['log'])).status).toBe(expectedStatus);
+});
+
+test('holds fewer than 128 files of the device open', async () => {
+  for (let index = 0; index < 600; index += 1)
+    writeFiles(remoteFiles, { [`/tree/${index}`]: 'x'.repeat(40_000) });
+  const createFile = localFiles.createFile.bind(localFiles);
+  const counts = { open: 0, peak: 0 };
+  localFiles.createFile = async (path) => {
+    counts.peak = Math.max(counts.peak, (counts.open += 1));
+    let closePromise;
+    return {
+      ...(await createFile(path)),
+      close: () => (closePromise ??= Promise.resolve((counts.open -= 1))),
+    };
+  };
+  await transferNames(workspace, 'download', ['tree']);
+  expect(counts.peak).toBeLessThan(128);
 });
 
 test('restores the old file when its replacement cannot be renamed', async () => {
@@ -160,10 +201,10 @@ test('restores the old file when its replacement cannot be renamed', async () =>
 });
 
 test('deletes at launch the partial file of a killed app', async () => {
-  const { local } = workspace.stagingAreas;
-  const partialPath = local.reservePath('/large');
-  await local.journalPath(partialPath);
-  writeFiles(localFiles, { [partialPath]: 'partial' });
+  const { temporaryFiles } = workspace.stagingAreas.local;
+  const partialFile = temporaryFiles.reserveFile('/');
+  await temporaryFiles.journalFile(partialFile);
+  writeFiles(localFiles, { [partialFile.path]: 'partial' });
   await createFakeRuntime({ storage: runtime.adapters.storage, localFiles });
   await waitUntil(() => localFiles.listPaths().length === 0);
   expect(readLocalFiles()).toEqual({});

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { FileSide } from '../../types/files';
+import type { FileAdapters, FileSide } from '../../types/files';
 import type { StagingArea } from '../files/StagingArea';
 import type { ServerSession } from '../sessions/ServerSession';
 import { ConflictResolver, type ConflictPrompter } from './ConflictResolver';
@@ -12,7 +12,7 @@ import { isTransferActive, type TransferProgress, type TransferRequest } from '.
 // Progress reaches React at this rate, whatever the number of chunks.
 const PROGRESS_INTERVAL_MS = 250;
 
-interface TransferQueueOptions {
+interface TransferQueueOptions extends Pick<FileAdapters, 'createSha256'> {
   session: ServerSession;
   stagingAreas: Record<FileSide, StagingArea>;
   requestConflictAnswer: ConflictPrompter;
@@ -37,7 +37,7 @@ export class TransferQueue {
 
   /** Resolves when the transfer has finished, failed or been cancelled. */
   startTransfer(request: TransferRequest): Promise<TransferProgress> {
-    const { session, stagingAreas, requestConflictAnswer } = this.options;
+    const { session, stagingAreas, requestConflictAnswer, createSha256 } = this.options;
     const { remote, local } = stagingAreas;
     const [source, staging] = request.direction === 'download' ? [remote, local] : [local, remote];
     const abortController = new AbortController();
@@ -48,6 +48,8 @@ export class TransferQueue {
     const transfer = new Transfer(this.transferCount, request, {
       source: source.fileSystem,
       staging,
+      localFileQueue: local.openFileQueue,
+      createSha256,
       signal,
       requestWindow: this.requestWindow,
       conflicts: new ConflictResolver(requestConflictAnswer, signal),
@@ -79,10 +81,18 @@ export class TransferQueue {
     }
   }
 
+  /** A failed transfer stays, with its Retry, until `dismissTransfer`. */
   clearFinishedTransfers(): void {
-    for (const progress of this.store.getState().transfers) {
-      if (!isTransferActive(progress)) this.entries.delete(progress.id);
+    for (const { id, status } of this.store.getState().transfers) {
+      if (status === 'done' || status === 'cancelled') this.entries.delete(id);
     }
+    this.publishProgress();
+  }
+
+  dismissTransfer(transferId: number): void {
+    const entry = this.entries.get(transferId);
+    if (entry && !isTransferActive(this.getProgress(entry.transfer)))
+      this.entries.delete(transferId);
     this.publishProgress();
   }
 

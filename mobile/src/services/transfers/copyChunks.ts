@@ -1,7 +1,7 @@
 import { CodedError } from '../../types/errors';
 import type { FileHandle } from '../../types/files';
 import { readRange } from '../files/fileOperations';
-import { CHUNK_SIZE, type RequestWindow } from './RequestWindow';
+import type { RequestWindow } from './RequestWindow';
 
 export interface CopyOptions {
   source: FileHandle;
@@ -23,37 +23,39 @@ export async function copyChunks(options: CopyOptions): Promise<void> {
   const { source, destination, endOffset, requestWindow, signal } = options;
   const errors: unknown[] = [];
 
-  async function copyChunk(offset: number, length: number): Promise<boolean> {
-    const startTime = performance.now();
-    try {
-      const data = await readRange(source, offset, length);
-      if (data.length < length)
-        throw new CodedError('sourceChanged', `Source ended early: offset=${offset + data.length}`);
-      await destination.write(offset, data);
-      requestWindow.releaseBytes(length, performance.now() - startTime);
-      return true;
-    } catch (error) {
-      errors.push(error);
-      requestWindow.releaseBytes(length, null);
-      return false;
-    }
+  async function copyChunk(offset: number, length: number): Promise<void> {
+    throwIfCancelled(signal);
+    const data = await readRange(source, offset, length);
+    if (data.length < length)
+      throw new CodedError('sourceChanged', `Source ended early: offset=${offset + data.length}`);
+    await destination.write(offset, data);
   }
 
   // Replies can arrive out of order, so progress follows a chain in offset order.
   let isPrefixWritten = Promise.resolve(true);
-  for (
-    let offset = options.startOffset;
-    offset < endOffset && errors.length === 0 && !signal.aborted;
-    offset += CHUNK_SIZE
-  ) {
-    const length = Math.min(CHUNK_SIZE, endOffset - offset);
-    await requestWindow.reserveBytes(length);
-    isPrefixWritten = Promise.all([isPrefixWritten, copyChunk(offset, length)]).then(
-      ([isPreviousWritten, isWritten]) => {
-        if (isPreviousWritten && isWritten) options.onProgress(offset + length);
-        return isPreviousWritten && isWritten;
-      },
-    );
+  let nextOffset = options.startOffset;
+  while (nextOffset < endOffset && errors.length === 0 && !signal.aborted) {
+    const offset = nextOffset;
+    const length = Math.min(requestWindow.getChunkSize(), endOffset - offset);
+    nextOffset += length;
+    await new Promise<void>((onStart) => {
+      const request = requestWindow.runRequest(length, () => {
+        onStart();
+        return copyChunk(offset, length);
+      });
+      const isChunkWritten = request.then(
+        () => true,
+        (error: unknown) => {
+          errors.push(error);
+          return false;
+        },
+      );
+      isPrefixWritten = Promise.all([isPrefixWritten, isChunkWritten]).then((results) => {
+        if (results.includes(false)) return false;
+        options.onProgress(offset + length);
+        return true;
+      });
+    });
   }
   await isPrefixWritten;
   throwIfCancelled(signal);

@@ -1,3 +1,4 @@
+import { REMOTE_HOME_PATH } from '../files/paths';
 import { formatBytes, formatCount, formatDuration } from '../formatValues';
 import type { TransferProgress } from './transferTypes';
 
@@ -22,6 +23,13 @@ export function describeTransferStatus(progress: TransferProgress): string {
     case 'done':
       return `${verb}ed ${formatCount(copiedFileCount, 'file')}${skippedText}`;
   }
+}
+
+/** "to /data/runs", or "to runs on this device". */
+export function describeDestination({ direction, destinationDirectory }: TransferProgress): string {
+  if (direction === 'download')
+    return `to ${destinationDirectory === '/' ? 'this device' : `${destinationDirectory.slice(1)} on this device`}`;
+  return `to ${destinationDirectory === REMOTE_HOME_PATH ? '~' : destinationDirectory}`;
 }
 
 /** "11 MB/s · 5 s left"; empty while unknown. */

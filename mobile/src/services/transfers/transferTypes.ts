@@ -40,6 +40,7 @@ export interface TransferProgress {
   id: number;
   direction: TransferDirection;
   title: string;
+  destinationDirectory: string;
   status: 'running' | 'waiting' | 'cancelling' | 'cancelled' | 'done' | 'failed';
   fileCount: number;
   copiedFileCount: number;

@@ -14,6 +14,26 @@ export const FILE_ERROR_TEXTS = {
     title: 'Disk full',
     message: 'The disk is full, or your quota is used up. Free some space and retry.',
   },
+  writeFailed: {
+    title: 'Could not write',
+    message:
+      'The server could not write the file and did not say why. A quota or a limit on file size can cause this.',
+  },
+  restoreFailed: {
+    title: 'File is incomplete',
+    message:
+      'The server failed partway through writing the file. The old contents are in a file whose name starts with “recovered”, in the same folder, your home folder or /tmp.',
+  },
+  commandsUnavailable: {
+    title: 'Cannot be saved',
+    message:
+      'Keeping this file’s owner and links, or writing in its read-only folder, takes a command, and this server allows only SFTP. The file is unchanged.',
+  },
+  nameNotUtf8: {
+    title: 'Name is not UTF-8',
+    message: 'A name is not UTF-8, so Files cannot reach it. Rename or delete it in the terminal.',
+  },
+  fileDeleted: { title: 'File deleted', message: 'The file was deleted after you opened it.' },
   fileOperationFailed: {
     title: 'Operation refused',
     message: 'The file system refused the operation.',

@@ -1,0 +1,142 @@
+import fs from 'node:fs';
+import os from 'node:os';
+
+import { moveEntries } from '../../mobile/src/services/files/moveEntries';
+import {
+  ConflictResolver,
+  getConflictKind,
+} from '../../mobile/src/services/transfers/ConflictResolver';
+import { startFileFixture } from '../support/startFileFixture';
+import { transferNames } from '../support/transfers';
+
+const IS_ROOT = os.userInfo().uid === 0;
+// Only root can give a file away.
+const OWNER = IS_ROOT
+  ? { uid: 1234, gid: 2345 }
+  : { uid: os.userInfo().uid, gid: process.getgroups().at(-1) };
+// Without its capabilities, root obeys permission bits too.
+const UNPRIVILEGED_SFTP_SERVER = `${IS_ROOT ? 'setpriv --inh-caps=-all --bounding-set=-all ' : ''}/usr/lib/openssh/sftp-server`;
+
+let fixture;
+
+afterEach(() => fixture.stop());
+
+async function startWithConfig(daemonOptions) {
+  fixture = await startFileFixture(daemonOptions);
+  fs.writeFileSync(fixture.getRemotePath('config'), 'old', { mode: 0o640 });
+  return fixture.getRemotePath('config');
+}
+
+describe.each([
+  ['Save', (name) => fixture.saveText(name, 'old', 'new')],
+  ['Replace', (name) => fixture.replaceFile(name, 'new')],
+])('%s', (_action, writeNewContent) => {
+  test('keeps the owner, group and mode', async () => {
+    const configPath = await startWithConfig();
+    fs.chownSync(configPath, OWNER.uid, OWNER.gid);
+    await writeNewContent('config');
+    expect(fs.statSync(configPath)).toMatchObject({ ...OWNER, mode: 0o100640 });
+    expect(fixture.readRemoteText('config')).toBe('new');
+  });
+
+  test('keeps a hard link', async () => {
+    fs.linkSync(await startWithConfig(), fixture.getRemotePath('link'));
+    await writeNewContent('config');
+    expect([fixture.readRemoteText('link'), fixture.listPartialFiles()]).toEqual(['new', []]);
+  });
+
+  test('writes through a symlink', async () => {
+    fs.symlinkSync(await startWithConfig(), fixture.getRemotePath('link'));
+    await writeNewContent('link');
+    expect(fixture.readRemoteText('config')).toBe('new');
+    expect(fs.lstatSync(fixture.getRemotePath('link')).isSymbolicLink()).toBe(true);
+  });
+
+  test('writes a file in a read-only directory', async () => {
+    fixture = await startFileFixture({ sftpServer: UNPRIVILEGED_SFTP_SERVER });
+    const directory = fixture.getRemotePath('etc');
+    fs.mkdirSync(directory);
+    fs.writeFileSync(`${directory}/config`, 'old');
+    fs.symlinkSync('etc/config', fixture.getRemotePath('link'));
+    fs.chmodSync(directory, 0o555);
+    await writeNewContent('link').finally(() => fs.chmodSync(directory, 0o755));
+    expect([fixture.readRemoteText('etc/config'), fixture.listPartialFiles()]).toEqual(['new', []]);
+  });
+});
+
+test('says why a hard-linked file cannot be saved without exec', async () => {
+  const configPath = await startWithConfig({ configLines: ['ForceCommand internal-sftp'] });
+  fs.linkSync(configPath, fixture.getRemotePath('link'));
+  await expect(fixture.saveText('config', 'old', 'new')).rejects.toMatchObject({
+    code: 'commandsUnavailable',
+  });
+  expect([fixture.readRemoteText('config'), fixture.listPartialFiles()]).toEqual(['old', []]);
+});
+
+test('saves an ordinary file without exec', async () => {
+  await startWithConfig({ configLines: ['ForceCommand internal-sftp'] });
+  await fixture.saveText('config', 'old', 'new');
+  expect(fixture.readRemoteText('config')).toBe('new');
+});
+
+test('rechecks the target in the command that copies over it', async () => {
+  const configPath = await startWithConfig();
+  fs.linkSync(configPath, fixture.getRemotePath('link'));
+  const { fileSystem } = fixture.staging;
+  const { runScript } = fileSystem;
+  fileSystem.runScript = (...parameters) => {
+    fs.writeFileSync(configPath, 'odd');
+    return runScript(...parameters);
+  };
+  await expect(fixture.saveText('config', 'old', 'new')).rejects.toMatchObject({
+    code: 'fileChanged',
+  });
+  expect(fixture.readRemoteText('config')).toBe('odd');
+});
+
+test('asks about a read-only file even after Replace was applied to all', async () => {
+  fs.chmodSync(await startWithConfig(), 0o444);
+  fs.writeFileSync(fixture.getRemotePath('a'), 'old');
+  for (const name of ['a', 'config']) fs.writeFileSync(fixture.getLocalPath(name), 'new');
+  const transfer = transferNames(fixture.workspace, 'upload', ['a', 'config']);
+  await fixture.answerConflict('replace', true);
+  expect(getConflictKind(await fixture.answerConflict('skip'))).toBe('readOnlyFile');
+  await transfer;
+});
+
+test('keeps both files of a 255-byte name', async () => {
+  fixture = await startFileFixture();
+  const name = `${'é'.repeat(126)}.pt`;
+  fs.writeFileSync(fixture.getRemotePath(name), 'old');
+  fs.writeFileSync(fixture.getLocalPath(name), 'new');
+  await Promise.all([
+    transferNames(fixture.workspace, 'upload', [name]),
+    fixture.answerConflict('keepBoth'),
+  ]);
+  expect(fixture.readRemoteText(`${'é'.repeat(125)} 2.pt`)).toBe('new');
+});
+
+test.each([
+  ['skip', { a: 'old', b: 'new' }],
+  ['replace', { a: 'new', b: 'new' }],
+  ['keepBoth', { a: 'old', 'a 2': 'new', b: 'new' }],
+])('moves past a name clash with %s', async (resolution, expectedFiles) => {
+  fixture = await startFileFixture();
+  const { getRemotePath, readRemoteText } = fixture;
+  fs.mkdirSync(getRemotePath('runs'));
+  for (const [name, text] of Object.entries({ a: 'new', b: 'new', 'runs/a': 'old' }))
+    fs.writeFileSync(getRemotePath(name), text);
+  const conflicts = new ConflictResolver(
+    async () => ({ resolution }),
+    new AbortController().signal,
+  );
+  await moveEntries(fixture.staging, conflicts, {
+    sourceDirectory: getRemotePath(''),
+    names: new Set(['a', 'b']),
+    destinationDirectory: getRemotePath('runs'),
+  });
+  const names = fs.readdirSync(getRemotePath('runs'));
+  expect(Object.fromEntries(names.map((name) => [name, readRemoteText(`runs/${name}`)]))).toEqual(
+    expectedFiles,
+  );
+});
