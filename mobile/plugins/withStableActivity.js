@@ -1,7 +1,15 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 // Attaching a keyboard changes `navigation`. Unfolding or docking can change `density`.
-const HANDLED_CHANGES = ['navigation', 'density'];
+// A change of language is reported as both `locale` and `layoutDirection`.
+const HANDLED_CHANGES = [
+  'navigation',
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+  'locale',
+  'layoutDirection',
+];
 
 /**
  * Keeps Android from recreating the activity, which would discard its screens and typed text.

@@ -210,6 +210,9 @@ describe('Android project', () => {
       expect.arrayContaining([
         'smallestScreenSize',
         'density',
+        'fontScale',
+        'locale',
+        'layoutDirection',
         'orientation',
         'keyboard',
         'navigation',

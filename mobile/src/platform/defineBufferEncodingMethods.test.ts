@@ -27,3 +27,10 @@ describe.each(Object.entries(TEXT_BY_ENCODING))('%s', (encoding, text) => {
     ]);
   });
 });
+
+test.each([
+  ['a byte order mark', [0xef, 0xbb, 0xbf, 0x61]],
+  ['invalid bytes', [0x61, 0xff, 0xe2, 0x82]],
+])('decodes UTF-8 with %s as Node does', (_description, bytes) => {
+  expect(PolyfillBuffer.from(bytes).utf8Slice()).toBe(Buffer.from(bytes).utf8Slice());
+});

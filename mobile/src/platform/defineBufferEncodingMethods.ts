@@ -1,5 +1,8 @@
 const ENCODINGS = ['utf8', 'latin1', 'hex', 'base64'] as const;
 
+// Node keeps a byte order mark, and a file's name can start with one.
+const utf8Decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+
 /** ssh2 calls Node's `<encoding>Slice` and `<encoding>Write`, which the Buffer polyfill lacks. */
 export function defineBufferEncodingMethods(bufferPrototype: object): void {
   for (const encoding of ENCODINGS) {
@@ -12,4 +15,12 @@ export function defineBufferEncodingMethods(bufferPrototype: object): void {
       },
     });
   }
+  Object.assign(bufferPrototype, {
+    // Hermes decodes natively, where the polyfill loops over the bytes in JavaScript.
+    utf8Slice(this: Buffer, start = 0, end = this.length): string {
+      return utf8Decoder.decode(
+        new Uint8Array(this.buffer, this.byteOffset, this.length).subarray(start, end),
+      );
+    },
+  });
 }

@@ -89,6 +89,13 @@ describe('browser', () => {
     expect(screen.getByText('localhost:8888/')).toBeOnTheScreen();
   });
 
+  test('closes a foreign page that loaded without passing the filter', async () => {
+    const { onNavigationChange } = await openJupyter();
+    const url = 'https://example.com/login';
+    await act(() => onNavigationChange({ url, canGoBack: true, canGoForward: false }));
+    expect(screen.queryByTestId('browser', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('covers the blank view until the first paint', async () => {
     const { onProgress } = await openJupyter();
     expect(screen.getByText('Waiting for the page')).toBeOnTheScreen();

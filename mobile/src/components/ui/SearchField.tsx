@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, radius, space, textVariants } from '../../theme/tokens'
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { LITERAL_INPUT_PROPS } from './literalInput';
 import { Row } from './Stack';
 import { useTypedText } from './useTypedText';
 
@@ -30,8 +31,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...LITERAL_INPUT_PROPS}
         returnKeyType="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}

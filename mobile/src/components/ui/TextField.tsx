@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE, MONOSPACE_FONT, radius, space, textVariants } from '../
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LITERAL_INPUT_PROPS } from './literalInput';
 import { Column } from './Stack';
 import { useTypedText } from './useTypedText';
 
@@ -44,10 +45,9 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-          smartInsertDelete={false}
+          {...LITERAL_INPUT_PROPS}
+          // A name or a title can be in any language.
+          {...(!isMonospace && !isSecret && { keyboardType: 'default' })}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}

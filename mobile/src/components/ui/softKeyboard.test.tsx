@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 
 import { BottomSheet } from './BottomSheet';
+import { SearchField } from './SearchField';
 import { TextField } from './TextField';
 
 test('a field keeps typed text before its value prop follows', async () => {
@@ -17,6 +18,16 @@ test('a field shows a value prop that replaces typed text', async () => {
   await userEvent.paste(screen.getByLabelText('Name'), 'typed');
   await screen.rerender(<TextField label="Name" value="replaced" />);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('replaced');
+});
+
+test.each([
+  ['code', 'ascii-capable', <TextField key="code" label="Field" isMonospace />],
+  ['a secret', 'ascii-capable', <TextField key="secret" label="Field" isSecret />],
+  ['a search', 'ascii-capable', <SearchField key="search" label="Field" value="" />],
+  ['a name', 'default', <TextField key="name" label="Field" />],
+])('a field for %s has the %s keyboard', async (_description, keyboardType, field) => {
+  await render(field);
+  expect(screen.getByLabelText('Field')).toHaveProp('keyboardType', keyboardType);
 });
 
 test.each([

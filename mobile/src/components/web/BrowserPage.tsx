@@ -56,6 +56,15 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
     return policy === 'allow';
   }
 
+  /** Android loads a page unfiltered when `filterNavigation` takes over 250 ms, or for a form's POST. */
+  function checkNavigation(nextNavigation: BrowserNavigation) {
+    const isForeign =
+      getNavigationPolicy(nextNavigation.url, address?.origin ?? '', true) === 'ask';
+    if (!isForeign) return setLastNavigation(nextNavigation);
+    setExternalUrl(nextNavigation.url);
+    setLoadError('It led to another site, which the app does not show as part of this server.');
+  }
+
   function updateProgress(nextProgress: number) {
     setProgress(nextProgress);
     if (nextProgress >= FIRST_PAINT_PROGRESS) setHasPainted(true);
@@ -69,7 +78,7 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
           ref={viewRef}
           url={address.url}
           onNavigationRequest={filterNavigation}
-          onNavigationChange={setLastNavigation}
+          onNavigationChange={checkNavigation}
           onProgress={updateProgress}
           onError={setLoadError}
         />

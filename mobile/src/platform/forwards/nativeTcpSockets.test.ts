@@ -61,9 +61,31 @@ test.each([
   ['bind failed: EACCES (Permission denied)', 'localPortDenied'],
   ['Too many open files', 'listenFailed'],
 ])('converts "%s" to %s', async (error, expectedCode) => {
-  const listening = nativeTcpSockets.listen(8000, jest.fn());
+  const listening = nativeTcpSockets.listen(8001, jest.fn());
   nativeSockets.emitEvent('error', { error });
   await expect(listening).rejects.toMatchObject({ code: expectedCode });
+});
+
+describe('a port that the app has just closed', () => {
+  const failListen = (id) =>
+    queueMicrotask(() => nativeSockets.emitEvent('error', { id, error: 'Address already in use' }));
+  const acceptListen = (id) =>
+    queueMicrotask(() => nativeSockets.emitEvent('listening', { id, connection: {} }));
+
+  beforeEach(async () => (await startListener()).close());
+
+  test('is bound once the native close has run', async () => {
+    nativeServer.listen.mockImplementationOnce(failListen).mockImplementationOnce(acceptListen);
+    await expect(nativeTcpSockets.listen(8000, jest.fn())).resolves.toMatchObject({ port: 8000 });
+  });
+
+  test('is reported as in use when another app has taken it', async () => {
+    await nativeServer.listen.withImplementation(failListen, () =>
+      expect(nativeTcpSockets.listen(8000, jest.fn())).rejects.toMatchObject({
+        code: 'localPortInUse',
+      }),
+    );
+  });
 });
 
 test('delivers the data of an accepted connection', async () => {

@@ -116,11 +116,23 @@ describe('textFiles', () => {
     expect(await createKeyAdapters().textFiles.pickTextFile(100)).toBeNull();
   });
 
-  test('keeps a shared file only while the share sheet is open', async () => {
-    let sharedText;
-    shareAsync.mockImplementation(async (uri) => (sharedText = mockFiles.get(uri).toString()));
-    await createKeyAdapters().textFiles.shareTextFile('id', 'secret');
-    expect([sharedText, mockFiles.size]).toEqual(['secret', 0]);
+  describe('a shared file', () => {
+    beforeEach(async () => {
+      jest.useFakeTimers();
+      shareAsync.mockResolvedValue();
+      await createKeyAdapters().textFiles.shareTextFile('id', 'secret');
+    });
+    afterEach(() => jest.useRealTimers());
+
+    test('is still there a minute after the share sheet has closed', () => {
+      jest.advanceTimersByTime(60_000);
+      expect(String(mockFiles.get(shareAsync.mock.lastCall[0]))).toBe('secret');
+    });
+
+    test('is deleted after five minutes', () => {
+      jest.advanceTimersByTime(300_000);
+      expect(mockFiles.size).toBe(0);
+    });
   });
 
   test('deletes the shared file when sharing fails', async () => {

@@ -4,13 +4,17 @@ import { shareAsync } from 'expo-sharing';
 
 import type { TextFileExchange } from '../../types/keyAdapters';
 
+// On Android the share sheet closes before the receiving app reads the file.
+const SHARED_FILE_LIFETIME_MS = 5 * 60_000;
+
 export function createTextFileExchange(): TextFileExchange {
   const shareDirectory = new Directory(Paths.cache, 'key-export');
   const deleteSharedFiles = () => {
     if (shareDirectory.exists) shareDirectory.delete();
   };
-  // The process may have ended while a share sheet was open.
+  // The previous process may have ended before its timer.
   deleteSharedFiles();
+  let deleteTimer: ReturnType<typeof setTimeout> | undefined;
 
   return {
     async pickTextFile(maxBytes) {
@@ -27,14 +31,17 @@ export function createTextFileExchange(): TextFileExchange {
       }
     },
     async shareTextFile(name, text) {
+      clearTimeout(deleteTimer);
       try {
         const file = new File(shareDirectory, name);
         file.create({ intermediates: true, overwrite: true });
         await file.write(text);
         // With text/plain, Android's receivers append ".txt" to the name.
         await shareAsync(file.uri, { mimeType: 'application/octet-stream', dialogTitle: name });
-      } finally {
+        deleteTimer = setTimeout(deleteSharedFiles, SHARED_FILE_LIFETIME_MS);
+      } catch (error) {
         deleteSharedFiles();
+        throw error;
       }
     },
   };

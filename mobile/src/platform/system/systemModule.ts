@@ -21,6 +21,8 @@ export interface SystemModule extends Pick<
   openWindow(): Promise<void>;
   setWindowPrivacy(isEnabled: boolean): Promise<void>;
   takeLaunchLink(): Promise<string | null>;
+  /** iOS only. */
+  excludeFromBackup(directoryUri: string): Promise<void>;
   startBackgroundActivity(activity: BackgroundActivity): Promise<void>;
   stopBackgroundActivity(): Promise<void>;
 }
