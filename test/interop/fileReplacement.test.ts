@@ -116,6 +116,29 @@ test('keeps both files of a 255-byte name', async () => {
   expect(fixture.readRemoteText(`${'é'.repeat(125)} 2.pt`)).toBe('new');
 });
 
+function moveIntoRuns(names, resolution) {
+  const conflicts = new ConflictResolver(
+    async () => ({ resolution }),
+    new AbortController().signal,
+  );
+  return moveEntries(fixture.staging, conflicts, {
+    sourceDirectory: fixture.getRemotePath(''),
+    names: new Set(names),
+    destinationDirectory: fixture.getRemotePath('runs'),
+  });
+}
+
+test.each([
+  ['hard link', fs.linkSync],
+  ['symlink', fs.symlinkSync],
+])('keeps the contents of a file that is moved over its own %s', async (_kind, createLink) => {
+  const configPath = await startWithConfig();
+  fs.mkdirSync(fixture.getRemotePath('runs'));
+  createLink(configPath, fixture.getRemotePath('runs/config'));
+  await moveIntoRuns(['config'], 'replace');
+  expect(fixture.readRemoteText('runs/config')).toBe('old');
+});
+
 test.each([
   ['skip', { a: 'old', b: 'new' }],
   ['replace', { a: 'new', b: 'new' }],
@@ -126,15 +149,7 @@ test.each([
   fs.mkdirSync(getRemotePath('runs'));
   for (const [name, text] of Object.entries({ a: 'new', b: 'new', 'runs/a': 'old' }))
     fs.writeFileSync(getRemotePath(name), text);
-  const conflicts = new ConflictResolver(
-    async () => ({ resolution }),
-    new AbortController().signal,
-  );
-  await moveEntries(fixture.staging, conflicts, {
-    sourceDirectory: getRemotePath(''),
-    names: new Set(['a', 'b']),
-    destinationDirectory: getRemotePath('runs'),
-  });
+  await moveIntoRuns(['a', 'b'], resolution);
   const names = fs.readdirSync(getRemotePath('runs'));
   expect(Object.fromEntries(names.map((name) => [name, readRemoteText(`runs/${name}`)]))).toEqual(
     expectedFiles,

@@ -127,9 +127,9 @@ export class RemoteStagingArea extends StagingArea<RemoteFileSystem> {
 
   /** Gives the staged file the target's attributes. False when a rename would lose any. */
   private async prepareRename(replacement: Replacement, status: FileStatus): Promise<boolean> {
-    const { stagedPath, targetPath, directories, isStagedElsewhere } = replacement;
+    const { stagedPath, targetPath, directories, isCopyRequired } = replacement;
     const { owner, mode } = status;
-    if (isStagedElsewhere) return false;
+    if (isCopyRequired) return false;
     if (!owner || mode === null) return true;
 
     const directory = getParentPath(targetPath);

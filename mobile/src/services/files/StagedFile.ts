@@ -54,13 +54,13 @@ export class StagedFile {
     );
   }
 
-  commitOver(replacement: Omit<Replacement, 'stagedPath' | 'isStagedElsewhere'>): Promise<void> {
+  commitOver(replacement: Omit<Replacement, 'stagedPath' | 'isCopyRequired'>): Promise<void> {
     return this.commitFile(replacement.targetPath, async () => {
       await this.staging.temporaryFiles.journalFile({ path: this.path, kind: 'file' });
       await this.staging.replaceFile({
         ...replacement,
         stagedPath: this.path,
-        isStagedElsewhere: getParentPath(this.path) !== this.directory,
+        isCopyRequired: getParentPath(this.path) !== this.directory,
       });
     });
   }

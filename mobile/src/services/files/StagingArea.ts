@@ -16,8 +16,8 @@ export interface Replacement {
   /** A real path, so that a symlink to it keeps working. */
   targetPath: string;
   directories: DirectoryCache;
-  /** True when the target's directory refused the staged file. */
-  isStagedElsewhere?: boolean;
+  /** Rules out a rename: the staged file is outside a read-only directory, or has other links. */
+  isCopyRequired?: boolean;
   /** What the target held when it was last read. */
   expectedContent?: string;
 }

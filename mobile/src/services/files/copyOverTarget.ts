@@ -36,6 +36,7 @@ claimed=./${claimedName}
 backup=./.old${claimedName}
 cd -P ${quoteShellArgument(getParentPath(stagedPath))} && mv "$staged" "$claimed" || { echo missing; exit; }
 if ! { [ -f "$target" ] && ${createTargetCheck(request)}; }; then result=changed
+elif [ "$claimed" -ef "$target" ]; then result=copied
 elif ! [ -r "$target" ] || ! [ -w "$target" ]; then result=denied
 elif ! (umask 077; cat "$target" >"$backup"); then result=failed
 elif cat "$claimed" >"$target"; then result=copied

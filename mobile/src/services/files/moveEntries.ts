@@ -60,7 +60,13 @@ export async function moveEntries(
       // The target is a link to the entry itself, which replacing it would destroy.
       if (realTargetPath === (await fileSystem.getRealPath(path))) result.skippedCount += 1;
       else if (isDirectory) await mergeDirectory(path, targetPath);
-      else await staging.replaceFile({ stagedPath: path, targetPath: realTargetPath, directories });
+      else
+        await staging.replaceFile({
+          stagedPath: path,
+          targetPath: realTargetPath,
+          directories,
+          isCopyRequired: (entry.linkCount ?? 1) > 1,
+        });
     }
   }
 

@@ -1,6 +1,6 @@
 import { MemoryFileSystem } from '../../../../dev/MemoryFileSystem';
 import { StagingArea } from './StagingArea';
-import { MAX_TEXT_BYTES, readTextFile, saveTextFile, splitDisplayLines } from './textFiles';
+import { MAX_TEXT_BYTES, readTextFile, saveTextFile } from './textFiles';
 
 const journal = { listFiles: () => [], addFile: async () => {}, removeFile: async () => {} };
 
@@ -10,12 +10,8 @@ function createFileSystem(content) {
   return fileSystem;
 }
 
-test('reads only whole lines from the end of a large file', async () => {
-  const file = await readTextFile(
-    createFileSystem(`${'x'.repeat(MAX_TEXT_BYTES)}\nlast\n`),
-    '/file',
-  );
-  expect(file).toEqual({ content: 'last\n', isTruncated: true, isEditable: false });
+test('returns null for a file above the size limit', async () => {
+  expect(await readTextFile(createFileSystem('x'.repeat(MAX_TEXT_BYTES + 1)), '/file')).toBeNull();
 });
 
 test('returns null for a binary file', async () => {
@@ -48,8 +44,4 @@ test('refuses to save over a changed file', async () => {
     isForced: false,
   });
   await expect(saving).rejects.toMatchObject({ code: 'fileChanged' });
-});
-
-test('shows the last state of a coloured progress bar', () => {
-  expect(splitDisplayLines('start\r\n 10%\r\u001b[32m100%\u001b[0m\n')).toEqual(['start', '100%']);
 });

@@ -1,42 +1,37 @@
 import { CodedError } from '../../types/errors';
 import type { FileSystem } from '../../types/files';
 import { DirectoryCache } from './DirectoryCache';
-import { findRealPath, readRange, runWithHandle } from './fileOperations';
+import { findRealPath, readRange, runWithHandle, runWithReadHandle } from './fileOperations';
 import { StagedFile } from './StagedFile';
 import type { StagingArea } from './StagingArea';
 
-/** A larger file shows only its end, and cannot be edited. */
+/** A larger file opens in the log viewer, and cannot be edited. */
 export const MAX_TEXT_BYTES = 128_000;
 
 export interface TextFile {
-  /** Exactly as stored, or the end of the file when `isTruncated`. */
+  /** Exactly as stored. */
   content: string;
-  isTruncated: boolean;
   /** False when saving could not reproduce the bytes that were not edited. */
   isEditable: boolean;
 }
 
-/** Returns null for a binary file. */
+/** Returns null for a binary file, and for one above `MAX_TEXT_BYTES`. */
 export async function readTextFile(fileSystem: FileSystem, path: string): Promise<TextFile | null> {
   const status = await fileSystem.getStatus(path);
   if (!status) throw new CodedError('notFound', `File does not exist: path=${path}`);
   // Opening a FIFO would block the SFTP channel.
   if (status.kind !== 'file') return null;
 
-  const offset = Math.max(0, status.size - MAX_TEXT_BYTES);
-  const data = await runWithHandle(await fileSystem.openFile(path, 'read'), (handle) =>
-    readRange(handle, offset, MAX_TEXT_BYTES),
+  const data = await runWithReadHandle(fileSystem, path, (handle) =>
+    readRange(handle, 0, MAX_TEXT_BYTES + 1),
   );
-  if (data.includes(0)) return null;
-  const isTruncated = offset > 0;
-  const text = new TextDecoder('utf-8', { ignoreBOM: true }).decode(data);
+  if (data.length > MAX_TEXT_BYTES || data.includes(0)) return null;
+  const content = new TextDecoder('utf-8', { ignoreBOM: true }).decode(data);
   return {
-    content: isTruncated ? text.slice(text.indexOf('\n') + 1) : text,
-    isTruncated,
+    content,
     isEditable:
-      !isTruncated &&
-      !text.includes('\uFFFD') &&
-      convertFromEditor(convertToEditor(text), text) === text,
+      !content.includes('\uFFFD') &&
+      convertFromEditor(convertToEditor(content), content) === content,
   };
 }
 
@@ -48,15 +43,6 @@ export function convertToEditor(content: string): string {
 function convertFromEditor(text: string, originalContent: string): string {
   const byteOrderMark = originalContent.startsWith('\uFEFF') ? '\uFEFF' : '';
   return byteOrderMark + (originalContent.includes('\r\n') ? text.replace(/\r?\n/g, '\r\n') : text);
-}
-
-/** The lines as a terminal would leave them: no colour codes, and only the last state of a progress bar. */
-export function splitDisplayLines(content: string): string[] {
-  return content
-    .replace(/\u001b\[[\d;?]*[A-Za-z]/g, '')
-    .replace(/\r*\n?$/, '')
-    .split(/\r*\n/)
-    .map((line) => line.slice(line.lastIndexOf('\r') + 1));
 }
 
 /** Unless `isForced`, rejects with `fileChanged` or `fileDeleted` when `originalContent` is gone. */

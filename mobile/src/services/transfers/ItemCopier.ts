@@ -6,7 +6,8 @@ import { isSameOrAncestor, joinPath } from '../files/paths';
 import { StagedFile } from '../files/StagedFile';
 import { DANGLING_LINK_STATUS, type ConflictResolver } from './ConflictResolver';
 import { throwIfCancelled } from './copyChunks';
-import { StagedCopy, type CopyContext } from './StagedCopy';
+import type { CopyContext } from './copyContext';
+import { StagedCopy } from './StagedCopy';
 import type { TransferItem } from './transferTypes';
 
 const MAX_DIRECTORY_DEPTH = 100;
@@ -57,7 +58,7 @@ export class ItemCopier {
     const stagedFile = new StagedFile(staging, target.path, isReplacement);
     const copy = new StagedCopy(this.context, this.sourcePath, stagedFile, onProgress);
     try {
-      await runStep(() => copy.copyContents(entry));
+      await runStep(() => copy.copyContents(entry.size));
       const finalTarget = await this.createTarget(target, ({ path, replaced }) =>
         replaced
           ? stagedFile.commitOver({ targetPath: path, directories })

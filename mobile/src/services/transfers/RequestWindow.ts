@@ -17,6 +17,8 @@ const TARGET_DELAY_MS = 50;
 const IDLE_DELAY_MS = 5;
 // The window never grows beyond what the link has been seen to deliver in this time.
 const MAX_DRAIN_TIME_MS = 1400;
+// How long a measured rate is trusted, and so how late the window follows a link that slows down.
+const PEAK_RATE_LIFETIME_MS = 1000;
 
 /**
  * Limits the bytes in flight for all transfers on a connection. It grows while replies are
@@ -28,6 +30,7 @@ export class RequestWindow {
   private deliveredByteCount = 0;
   private minLatencyMs = Infinity;
   private isLinkIdle = true;
+  private peakRate = { bytesPerMs: 0, time: -Infinity };
   private readonly waiters: { byteCount: number; resolve(inFlightByteCount: number): void }[] = [];
 
   get size(): number {
@@ -65,22 +68,34 @@ export class RequestWindow {
     this.deliveredByteCount = 0;
     this.minLatencyMs = Infinity;
     this.isLinkIdle = true;
+    this.peakRate = { bytesPerMs: 0, time: -Infinity };
   }
 
   /** `queuedByteCount` bytes, including the request's own, were delivered in `latencyMs`. */
   private adjustSize(byteCount: number, queuedByteCount: number, latencyMs: number): void {
     this.minLatencyMs = Math.min(this.minLatencyMs, latencyMs);
     const drainTimeMs = Math.max(MAX_DRAIN_TIME_MS, 1.25 * this.minLatencyMs);
-    const safeSize = Math.max(
-      this.windowSize,
-      (queuedByteCount * drainTimeMs) / Math.max(latencyMs, 1),
-    );
+    const bytesPerMs = queuedByteCount / Math.max(latencyMs, 1);
+    const safeSize = Math.max(this.windowSize, bytesPerMs * drainTimeMs);
     const nextSize =
       this.deliveredByteCount < MIN_WINDOW_SIZE
         ? MAX_PROBED_WINDOW_SIZE
         : this.windowSize + this.getGain(latencyMs - this.minLatencyMs) * byteCount;
     this.deliveredByteCount += byteCount;
-    this.windowSize = Math.max(MIN_WINDOW_SIZE, Math.min(MAX_WINDOW_SIZE, safeSize, nextSize));
+    // A busy JavaScript thread delays replies too, which must not shrink the window below what
+    // the link has just carried.
+    const provenSize = this.updatePeakRate(bytesPerMs) * (this.minLatencyMs + TARGET_DELAY_MS);
+    this.windowSize = Math.min(
+      MAX_WINDOW_SIZE,
+      Math.max(MIN_WINDOW_SIZE, provenSize, Math.min(safeSize, nextSize)),
+    );
+  }
+
+  private updatePeakRate(bytesPerMs: number): number {
+    const time = performance.now();
+    if (bytesPerMs >= this.peakRate.bytesPerMs || time - this.peakRate.time > PEAK_RATE_LIFETIME_MS)
+      this.peakRate = { bytesPerMs, time };
+    return this.peakRate.bytesPerMs;
   }
 
   /** The change of the window per byte of a reply that was queued for `delayMs`. */

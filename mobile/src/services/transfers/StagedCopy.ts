@@ -1,28 +1,25 @@
-import type PQueue from 'p-queue';
-
 import { CodedError } from '../../types/errors';
-import type { FileAdapters, FileHandle, FileStatus, FileSystem } from '../../types/files';
+import type { FileHandle, FileStatus } from '../../types/files';
 import { isRemoteFileSystem } from '../files/createRemoteFileSystem';
-import { runWithHandle, runWithReadHandle } from '../files/fileOperations';
+import { readRange, runWithHandle, runWithReadHandle } from '../files/fileOperations';
 import type { StagedFile } from '../files/StagedFile';
-import type { StagingArea } from '../files/StagingArea';
 import { copyChunks, throwIfCancelled } from './copyChunks';
+import type { CopyContext } from './copyContext';
+import { copySmallFile } from './copySmallFile';
 import { hashPrefix } from './hashPrefix';
-import { CHUNK_SIZE, type RequestWindow } from './RequestWindow';
+import { CHUNK_SIZE } from './RequestWindow';
 
 /** From this size a file is journalled, and competes with few others for the link. */
 export const LARGE_FILE_SIZE = 1024 * 1024;
 
 // SFTP times are whole seconds, so a write within the second of the last one leaves no trace.
 const TIMESTAMP_RESOLUTION_MS = 1000;
+// Short enough to compare in JavaScript.
+const SAMPLE_SIZE = 4096;
 
-export interface CopyContext extends Pick<FileAdapters, 'createSha256'> {
-  source: FileSystem;
-  staging: StagingArea;
-  /** Limits the open files of the device, which is one side of every copy. */
-  localFileQueue: PQueue;
-  requestWindow: RequestWindow;
-  signal: AbortSignal;
+/** From the middle, because two versions of a checkpoint can share their header and index. */
+function readSample(handle: FileHandle, size: number): Promise<Uint8Array> {
+  return readRange(handle, Math.floor(size / 2), SAMPLE_SIZE);
 }
 
 /** Copies one file into a `StagedFile`. After an interruption, `copyContents` continues. */
@@ -38,53 +35,14 @@ export class StagedCopy {
     private readonly onProgress: (confirmedOffset: number, size: number) => void,
   ) {}
 
-  /** `listedStatus` may be out of date. */
-  async copyContents(listedStatus: FileStatus): Promise<void> {
-    const { source, localFileQueue } = this.context;
-    if (listedStatus.size < CHUNK_SIZE && this.version === null) {
-      const isCopied = await (isRemoteFileSystem(source)
-        ? this.downloadSmallFile(listedStatus.size)
-        : this.uploadSmallFile());
-      if (isCopied) return;
+  /** `size` is from a listing, and may be out of date. */
+  async copyContents(size: number): Promise<void> {
+    const { context, sourcePath, stagedFile } = this;
+    if (size < CHUNK_SIZE && this.version === null) {
+      const isCopied = await copySmallFile(context, sourcePath, stagedFile, size);
+      if (isCopied) return this.onProgress(size, size);
     }
-    await localFileQueue.add(() => this.copyInChunks());
-  }
-
-  /** One read is atomic, so it needs no status. False when the file does not end at `size`. */
-  private async downloadSmallFile(size: number): Promise<boolean> {
-    const { source, localFileQueue, requestWindow } = this.context;
-    const data = await runWithReadHandle(source, this.sourcePath, (handle) =>
-      requestWindow.runRequest(size, () => this.readUnlessCancelled(handle, 0, size + 1)),
-    );
-    if (data.length !== size) return false;
-    await localFileQueue.add(async () =>
-      runWithHandle(await this.stagedFile.createFile(false), (handle) => handle.write(0, data)),
-    );
-    this.onProgress(size, size);
-    return true;
-  }
-
-  private async uploadSmallFile(): Promise<boolean> {
-    const { source, localFileQueue, requestWindow, signal } = this.context;
-    const { size, modifiedAt } = await this.readSourceStatus();
-    if (size >= CHUNK_SIZE) return false;
-    const data = await localFileQueue.add(() =>
-      runWithReadHandle(source, this.sourcePath, (handle) => handle.read(0, size + 1)),
-    );
-    if (data.length !== size) return false;
-    await runWithHandle(await this.stagedFile.createFile(false), (handle) =>
-      requestWindow.runRequest(size, async () => {
-        throwIfCancelled(signal);
-        // A server runs the requests for one handle in order, so they share a round trip.
-        await Promise.all([
-          handle.write(0, data),
-          handle.setModifiedTime?.(modifiedAt),
-          handle.close(),
-        ]);
-      }),
-    );
-    this.onProgress(size, size);
-    return true;
+    await context.localFileQueue.add(() => this.copyInChunks());
   }
 
   private async copyInChunks(): Promise<void> {
@@ -95,7 +53,7 @@ export class StagedCopy {
     // Sent together with the open request, whose error is reported instead.
     statusPromise.catch(() => {});
 
-    await runWithReadHandle(source, this.sourcePath, async (sourceHandle) => {
+    const sample = await runWithReadHandle(source, this.sourcePath, async (sourceHandle) => {
       const status = await statusPromise;
       const continuedHandle =
         this.confirmedOffset > 0 ? await this.stagedFile.continueFile(this.confirmedOffset) : null;
@@ -108,6 +66,9 @@ export class StagedCopy {
       };
       this.onProgress(this.confirmedOffset, status.size);
 
+      const samplePromise = readSample(sourceHandle, status.size);
+      // A failure to read also fails the copy below.
+      samplePromise.catch(() => {});
       const destination =
         continuedHandle ?? (await this.stagedFile.createFile(status.size >= LARGE_FILE_SIZE));
       await runWithHandle(destination, async () => {
@@ -115,8 +76,9 @@ export class StagedCopy {
         else await this.copyRange(sourceHandle, destination, status.size);
         await Promise.all([destination.setModifiedTime?.(status.modifiedAt), destination.close()]);
       });
+      return samplePromise;
     });
-    if (this.confirmedOffset >= CHUNK_SIZE && !(await this.isStagedPrefixCurrent()))
+    if (this.confirmedOffset >= CHUNK_SIZE && !(await this.isStagedPrefixCurrent(sample)))
       throw new CodedError('sourceChanged', `Source was rewritten: path=${this.sourcePath}`);
   }
 
@@ -137,7 +99,8 @@ export class StagedCopy {
   /** For a file whose size says nothing about its contents, as in /proc and /sys. */
   private async copyToEnd(source: FileHandle, destination: FileHandle): Promise<void> {
     for (;;) {
-      const data = await this.readUnlessCancelled(source, this.confirmedOffset, CHUNK_SIZE);
+      throwIfCancelled(this.context.signal);
+      const data = await source.read(this.confirmedOffset, CHUNK_SIZE);
       if (data.length === 0) return;
       await destination.write(this.confirmedOffset, data);
       this.confirmedOffset += data.length;
@@ -145,14 +108,23 @@ export class StagedCopy {
     }
   }
 
-  /** True when the source is unchanged, or still starts with every byte that was copied. */
-  private async isStagedPrefixCurrent(): Promise<boolean> {
+  /**
+   * True when the source is unchanged, or still starts with every byte that was copied.
+   * `initialSample` exposes a rewrite so early that the copy is a truncated new version.
+   */
+  private async isStagedPrefixCurrent(initialSample?: Uint8Array): Promise<boolean> {
     const { context, confirmedOffset } = this;
     const status = await context.source.getStatus(this.sourcePath);
     if (!status) return false;
     if (this.isSameVersion(status) && (status.size === 0 || !this.version?.isAmbiguous))
       return true;
     if (status.size < confirmedOffset) return false;
+    if (initialSample) {
+      const sample = await runWithReadHandle(context.source, this.sourcePath, (handle) =>
+        readSample(handle, this.version?.size ?? 0),
+      );
+      if (initialSample.some((byte, index) => byte !== sample[index])) return false;
+    }
     if (!(await context.staging.fileSystem.getStatus(this.stagedFile.path))) return false;
     const [sourceDigest, stagedDigest] = await Promise.all([
       hashPrefix(context, context.source, this.sourcePath, confirmedOffset),
@@ -169,10 +141,5 @@ export class StagedCopy {
     const status = await this.context.source.getStatus(this.sourcePath);
     if (!status) throw new CodedError('notFound', `Source does not exist: path=${this.sourcePath}`);
     return status;
-  }
-
-  private async readUnlessCancelled(handle: FileHandle, offset: number, length: number) {
-    throwIfCancelled(this.context.signal);
-    return handle.read(offset, length);
   }
 }

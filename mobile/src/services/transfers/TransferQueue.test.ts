@@ -169,6 +169,32 @@ test.each([
   expect((await transferNames(workspace, 'download', ['log'])).status).toBe(expectedStatus);
 });
 
+test('rejects a source that is rewritten before its second chunk is read', async () => {
+  writeFiles(remoteFiles, { '/model': 'x'.repeat(200_000) });
+  const handle = await remoteFiles.openFile('/model');
+  const laterContent = Buffer.from('x'.repeat(40_000).padEnd(300_000, 'y'));
+  interceptReads(({ offset }) => void (offset === 0 && handle.write(0, laterContent)));
+  expect((await transferNames(workspace, 'download', ['model'])).status).toBe('failed');
+});
+
+test('waits while the link is silent, and continues when it returns', async () => {
+  writeFiles(remoteFiles, { '/a': 'text' });
+  const [{ store }] = runtime.sessions.getSessions();
+  let isSilent = true;
+  interceptReads(() => {
+    if (!isSilent) return;
+    store.setState({ silentSince: Date.now() });
+    throw new CodedError('timeout', 'No reply');
+  });
+  const transfer = transferNames(workspace, 'download', ['a']);
+  await waitUntil(
+    () => workspace.transferQueue.store.getState().transfers[0]?.status === 'waiting',
+  );
+  isSilent = false;
+  store.setState({ silentSince: null });
+  expect((await transfer).status).toBe('done');
+});
+
 test('holds fewer than 128 files of the device open', async () => {
   for (let index = 0; index < 600; index += 1)
     writeFiles(remoteFiles, { [`/tree/${index}`]: 'x'.repeat(40_000) });

@@ -4,7 +4,7 @@ import type { FileAdapters, FileSide } from '../../types/files';
 import type { StagingArea } from '../files/StagingArea';
 import type { ServerSession } from '../sessions/ServerSession';
 import { ConflictResolver, type ConflictPrompter } from './ConflictResolver';
-import { createStepRunner } from './createStepRunner';
+import { createStepRunner, isReachable } from './createStepRunner';
 import { RequestWindow } from './RequestWindow';
 import { Transfer } from './Transfer';
 import { isTransferActive, type TransferProgress, type TransferRequest } from './transferTypes';
@@ -124,7 +124,7 @@ export class TransferQueue {
   }
 
   private getProgress(transfer: Transfer): TransferProgress {
-    return transfer.getProgress(this.options.session.store.getState().connection !== null);
+    return transfer.getProgress(isReachable(this.options.session));
   }
 
   private publishProgress(): void {

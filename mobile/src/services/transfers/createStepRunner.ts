@@ -6,7 +6,13 @@ import type { ItemContext } from './ItemCopier';
 // The SFTP channel can fail while the connection lives, as on a hung network mount.
 const MAX_FAILURES_PER_CONNECTION = 3;
 
-/** Returns a `runStep` that repeats a step on the session's next connection. */
+/** False while the session is disconnected, or its link is silent. */
+export function isReachable(session: ServerSession): boolean {
+  const { connection, silentSince } = session.store.getState();
+  return connection !== null && silentSince === null;
+}
+
+/** Returns a `runStep` that repeats a step when the server is reachable again. */
 export function createStepRunner(
   session: ServerSession,
   signal: AbortSignal,
@@ -14,7 +20,7 @@ export function createStepRunner(
   let reconnection: Promise<void> | null = null;
 
   function waitForConnection(): Promise<void> {
-    if (session.store.getState().connection || signal.aborted) return Promise.resolve();
+    if (isReachable(session) || signal.aborted) return Promise.resolve();
     return (reconnection ??= new Promise((resolve) => {
       const stopWaiting = () => {
         reconnection = null;
@@ -22,7 +28,7 @@ export function createStepRunner(
         signal.removeEventListener('abort', stopWaiting);
         resolve();
       };
-      const unsubscribe = session.store.subscribe(({ connection }) => connection && stopWaiting());
+      const unsubscribe = session.store.subscribe(() => isReachable(session) && stopWaiting());
       signal.addEventListener('abort', stopWaiting);
     }));
   }
@@ -37,12 +43,9 @@ export function createStepRunner(
         return await step(isRepeat);
       } catch (error) {
         const isSameConnection = session.store.getState().connection === connection;
-        failureCount = isSameConnection ? failureCount + 1 : 0;
-        if (
-          isSameConnection &&
-          (!isChannelFailure(error) || failureCount >= MAX_FAILURES_PER_CONNECTION)
-        )
-          throw error;
+        if (isSameConnection && !isChannelFailure(error)) throw error;
+        failureCount = isSameConnection && isReachable(session) ? failureCount + 1 : 0;
+        if (failureCount >= MAX_FAILURES_PER_CONNECTION) throw error;
       }
     }
   };

@@ -4,8 +4,8 @@ import { readRange, runWithHandle } from '../files/fileOperations';
 import { quoteShellArgument } from '../shell/quoteShellArgument';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { throwIfCancelled } from './copyChunks';
+import type { CopyContext } from './copyContext';
 import { CHUNK_SIZE } from './RequestWindow';
-import type { CopyContext } from './StagedCopy';
 
 const CHUNKS_PER_STEP = 32;
 
