@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { rm } from 'node:fs/promises';
 import net from 'node:net';
 import path from 'node:path';
@@ -8,6 +7,7 @@ import SshServer from 'ssh2/lib/server.js';
 import { generateKeyPair, generatePassword } from '../credentials';
 import { listenOnLoopback, LOOPBACK_ADDRESS } from '../network';
 import type { DemoLogin } from '../previewParameters';
+import { stopTmuxServers } from '../stopTmuxServers';
 import { createDemoFiles } from './createDemoFiles';
 import { createDemoHost } from './createDemoHost';
 import type { DemoHost } from './demoHost';
@@ -74,8 +74,7 @@ export async function startDemoServer({
       tcpServer.close();
       dropConnections();
       await Promise.all([stopWorkloads(), stopWebServices?.()]);
-      // TMUX_TMPDIR in the environment limits this to the demo's own tmux server.
-      spawnSync('tmux', ['kill-server'], { env: host.environment });
+      stopTmuxServers(path.dirname(host.homeDirectory));
       await rm(path.dirname(host.homeDirectory), { recursive: true, force: true, maxRetries: 5 });
     },
   };

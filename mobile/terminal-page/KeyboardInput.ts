@@ -4,6 +4,7 @@ import { encodeSpecialKey } from '../src/services/terminal/encodeKeys';
 import type { KeyModifiers, SpecialKey } from '../src/types/terminalPage';
 import { postToHost } from './hostBridge';
 import type { OutputWriter } from './OutputWriter';
+import type { PredictionOverlay } from './PredictionOverlay';
 import { SoftKeyboardReader } from './SoftKeyboardReader';
 
 // An ESC in pasted text could end the bracketed paste early and run the remainder.
@@ -19,6 +20,7 @@ export class KeyboardInput {
     private readonly terminal: Terminal,
     container: HTMLElement,
     output: OutputWriter,
+    prediction: PredictionOverlay,
   ) {
     this.softKeyboard = new SoftKeyboardReader(terminal, container, (text) =>
       this.sendText(text, 'keystroke'),
@@ -27,8 +29,11 @@ export class KeyboardInput {
     terminal.onData((text) => {
       const source = this.dataSource;
       this.dataSource = 'terminal';
+      if (source !== 'terminal') prediction.addInput(text);
       if (source === 'keystroke') postToHost({ type: 'keystroke', text });
-      else if (source === 'command' || !output.isReplaying) postToHost({ type: 'input', text });
+      else if (source === 'command' || !text.startsWith('\x1b'))
+        postToHost({ type: 'input', text });
+      else if (!output.isReplaying) postToHost({ type: 'report', text });
     });
     terminal.onBinary((bytes) => postToHost({ type: 'binaryInput', bytes }));
     container.addEventListener(

@@ -2,9 +2,12 @@ import { SerializeAddon } from '@xterm/addon-serialize';
 import type { Terminal } from '@xterm/xterm';
 
 import type { TerminalSize } from '../src/types/ssh';
-import type { OutputMessage } from '../src/types/terminalPage';
+import type { HostMessage, OutputMessage } from '../src/types/terminalPage';
 import { decodeBase64, postToHost } from './hostBridge';
 import type { TerminalFitter } from './TerminalFitter';
+
+// CAN ends an unfinished sequence, and RIS resets. Three bytes need no padding, so more can follow.
+const RESET_BASE64 = btoa('\x18\x1bc');
 
 /** Feeds output to the terminal in order, and acknowledges what it has parsed. */
 export class OutputWriter {
@@ -20,8 +23,16 @@ export class OutputWriter {
     terminal.loadAddon(this.serializer);
   }
 
-  restoreSnapshot(snapshot: string, size: TerminalSize): void {
-    this.runTask(() => this.replayData(snapshot, size));
+  restoreSnapshot({
+    snapshot,
+    captureBase64,
+    size,
+  }: Extract<HostMessage, { type: 'restore' }>): void {
+    this.runTask(() => {
+      // One write with the reset, so that no frame shows an empty screen.
+      if (captureBase64) this.replayData(decodeBase64(RESET_BASE64 + captureBase64), size);
+      this.replayData(snapshot, size);
+    });
   }
 
   writeOutput({ base64, endOffset, replaySize }: OutputMessage): void {

@@ -8,6 +8,7 @@ import { KeyboardFocus } from './KeyboardFocus';
 import { KeyboardInput } from './KeyboardInput';
 import { installLinks } from './links';
 import { OutputWriter } from './OutputWriter';
+import { PredictionOverlay } from './PredictionOverlay';
 import { ScrollbackSearch } from './ScrollbackSearch';
 import { installServerClipboard } from './serverClipboard';
 import { TerminalFitter } from './TerminalFitter';
@@ -21,7 +22,8 @@ async function startPage(initialOptions: TerminalOptions): Promise<MessageHandle
   const terminal = await createTerminal(container, initialOptions);
   const fitter = new TerminalFitter(terminal, container);
   const output = new OutputWriter(terminal, fitter);
-  const input = new KeyboardInput(terminal, container, output);
+  const prediction = new PredictionOverlay(terminal);
+  const input = new KeyboardInput(terminal, container, output, prediction);
   const focus = new KeyboardFocus(terminal);
   const selection = new TouchSelection(terminal);
   const search = new ScrollbackSearch(terminal);
@@ -38,9 +40,11 @@ async function startPage(initialOptions: TerminalOptions): Promise<MessageHandle
       case 'configure':
         return applyOptions(terminal, message.options).then(() => fitter.scheduleFit());
       case 'restore':
-        return output.restoreSnapshot(message.snapshot, message.size);
+        return output.restoreSnapshot(message);
       case 'output':
         return output.writeOutput(message);
+      case 'setPrediction':
+        return prediction.setLatency(message.latencyMs);
       case 'requestSnapshot':
         return output.postSnapshot();
       case 'setVisible':

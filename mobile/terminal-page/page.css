@@ -98,6 +98,30 @@ main {
   border-top: 1px solid var(--accent);
 }
 
+.prediction {
+  position: absolute;
+  inset: 0;
+  z-index: 5;
+  overflow: hidden;
+  color: var(--foreground);
+  white-space: pre;
+  pointer-events: none;
+}
+
+.prediction > span {
+  position: absolute;
+  background: var(--background);
+}
+
+.prediction > .unconfirmed {
+  text-decoration: underline;
+}
+
+.prediction > .cursor {
+  background: var(--accent);
+  color: var(--background);
+}
+
 /* A 44-point target. The two targets extend away from each other, so both fit a short word. */
 .selection-handle {
   position: fixed;

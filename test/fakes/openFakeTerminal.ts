@@ -11,6 +11,12 @@ export async function openFakeTerminal(fields: Partial<ProfileFields> = {}) {
   const transport = runtime.adapters.sshTransport;
   const getShellChannels = () => transport.channels.filter(({ kind }) => kind === 'shell');
   const group = runtime.windows.openPaneGroup(profileId, 'main')!;
-  const [pane, channel] = [group.getFocusedPane()!, getShellChannels()[0]!];
+  const pane = group.getFocusedPane()!;
+  const isRunning = () => pane.shell.store.getState().status === 'running';
+  if (!isRunning())
+    await new Promise<void>((resolve) =>
+      pane.shell.store.subscribe(() => isRunning() && resolve()),
+    );
+  const channel = getShellChannels()[0]!;
   return { runtime, profileId, session, transport, getShellChannels, group, pane, channel };
 }

@@ -3,6 +3,7 @@ import type { ServerSession } from '../../mobile/src/services/sessions/ServerSes
 import { runScript } from '../../mobile/src/services/shell/runScript';
 import { PaneShell } from '../../mobile/src/services/terminal/PaneShell';
 import { SHELL_LAUNCH } from '../../mobile/src/services/terminal/paneLaunch';
+import { ShellOpener } from '../../mobile/src/services/terminal/ShellOpener';
 import { TmuxController } from '../../mobile/src/services/terminal/TmuxController';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
 import { closeSessions } from '../fakes/createFakeRuntime';
@@ -34,7 +35,12 @@ async function connectDaemon(maxSessionCount: number) {
 async function openPane() {
   const shell = new PaneShell(SHELL_LAUNCH, { columns: 80, rows: 24 }, () => {});
   extraShells.push(shell);
-  shell.setConnection(session.getConnection());
+  shell.setOpener(
+    new ShellOpener(session.getConnection(), {
+      isPersistenceEnabled: () => true,
+      getColors: () => ({ foreground: 'white', background: 'black' }),
+    }),
+  );
   await waitUntil(() => shell.store.getState().status !== 'opening');
   return shell;
 }

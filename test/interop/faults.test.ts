@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 
+import { disconnectSession } from '../../mobile/src/store/session/disconnectSession';
 import { addProfile, closeSessions } from '../fakes/createFakeRuntime';
 import { startLinkProxy } from '../support/startLinkProxy';
 import { startOpenSsh } from '../support/startSshDaemon';
@@ -53,7 +54,8 @@ function findLeaks() {
 }
 
 async function closeAndFindLeaks() {
-  closeSessions(runtime);
+  for (const profile of runtime.profiles.store.getState())
+    await disconnectSession(runtime, profile);
   // Sockets and remote processes end asynchronously. After the timeout, the leaks are reported.
   await waitUntil(() => Object.values(findLeaks()).flat().length === 0, 8000).catch(() => {});
   await new Promise(setImmediate);
@@ -78,6 +80,8 @@ test('200 connect and disconnect cycles leak no resource', async () => {
     if (cycle % 2 === 0) session.disconnect();
     else runtime.sessions.closeSession(profileId);
   }
+  // The persistent shell has outlived every cycle. Disconnect ends it.
+  await runtime.sessions.openSession(profileId).connect();
   expect(await closeAndFindLeaks()).toEqual(NO_LEAKS);
 }, 180_000);
 
@@ -98,7 +102,9 @@ test.each(['connecting', 'hostCheck', 'authenticating', 'connected'])(
   'a connection reset while %s leaks no resource',
   async (status) => {
     initialResources = listResources();
-    const session = runtime.sessions.openSession((await addProfile(runtime, login, '')).id);
+    const session = runtime.sessions.openSession(
+      (await addProfile(runtime, { ...login, persistentShells: false }, '')).id,
+    );
     const waitForPrompt = (kind) =>
       waitUntil(() =>
         runtime.prompts.store.getState().prompts.find((prompt) => prompt.kind === kind),

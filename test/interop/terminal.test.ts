@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -30,8 +30,6 @@ const getShellState = (pane: TerminalPane) => pane.shell.store.getState();
 afterEach(async () => {
   closeSessions(runtime);
   link.stop();
-  // TMUX_TMPDIR limits this to the test's own server.
-  spawnSync(findProgram('tmux'), ['kill-server'], getTmuxOptions());
   await daemon.stop();
 });
 
@@ -49,8 +47,13 @@ function recordOutput(pane: TerminalPane) {
 async function openTerminal({
   tmuxConfig = '',
   startupMode = 'shell',
+  persistentShells = true,
   ...options
-}: SshDaemonOptions & { tmuxConfig?: string; startupMode?: 'shell' | 'tmux' } = {}) {
+}: SshDaemonOptions & {
+  tmuxConfig?: string;
+  startupMode?: 'shell' | 'tmux';
+  persistentShells?: boolean;
+} = {}) {
   daemon = await startOpenSsh(options);
   writeFileSync(getHomePath('.tmux.conf'), tmuxConfig);
   link = await startLinkProxy(daemon.login.port);
@@ -58,7 +61,7 @@ async function openTerminal({
   const session = await connectLogin(
     runtime,
     { ...daemon.login, port: link.port },
-    { startupMode },
+    { startupMode, persistentShells },
   );
   const group = runtime.windows.openPaneGroup(session.profileId, 'main')!;
   const pane = await waitForRunningPane(group);
@@ -120,9 +123,12 @@ test.each([
   expect(getShellState(pane).status).toBe('running');
 });
 
-test('reattaches each pane to its own session after a connection reset', async () => {
-  const { group, pane: firstPane } = await openTerminal({ startupMode: 'tmux' });
-  await waitUntil(() => getShellState(firstPane).isFullScreen);
+test('reattaches each ordinary pane to its own session after a connection reset', async () => {
+  const { group, pane: firstPane } = await openTerminal({
+    startupMode: 'tmux',
+    persistentShells: false,
+  });
+  await waitUntil(() => getShellState(firstPane).tmuxSessionName);
   group.splitPane('column');
   const secondPane = await waitForRunningPane(group);
   secondPane.sendInput(`tmux -u new -s "größe's run"\r`);
@@ -137,8 +143,11 @@ test('reattaches each pane to its own session after a connection reset', async (
   link.cutConnections();
   await waitUntil(() => getShellState(firstPane).status === 'waiting');
   firstPane.sendInput('touch replayed\r');
-  await waitUntil(() => [firstPane, secondPane].every((pane) => getShellState(pane).isFullScreen));
+  await waitUntil(() =>
+    [firstPane, secondPane].every((pane) => getShellState(pane).status === 'running'),
+  );
   await waitUntil(() => listClients().join() === expectedClients.join());
+  firstPane.shell.input.discardHeldText();
   firstPane.sendInput('echo done > marker\r');
   await waitUntil(() => readHomeFile('marker'));
   expect(runTmux('list-panes', '-a', '-F', '#{pane_pid}')).toBe(paneIds);
@@ -148,7 +157,7 @@ test('reattaches each pane to its own session after a connection reset', async (
 test('switches a pane that is in tmux to a new session', async () => {
   const { group, pane, tmux } = await openTerminal({ startupMode: 'tmux' });
   await waitUntil(() => tmux.store.getState().status?.clients[0]?.terminalName);
-  await tmux.openSession(group, '-eval 2;', true);
+  await tmux.openSession(group, '-eval 2;');
   expect(getShellState(pane).tmuxSessionName).toBe('-eval 2;');
   expect(tmux.store.getState().status?.sessions.map(({ name }) => name)).toEqual([
     '-eval 2;',

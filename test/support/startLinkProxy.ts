@@ -21,6 +21,8 @@ export interface LinkProxy {
   setSilent(isSilent: boolean): void;
   /** Holds all that the open connections send to the server from now on. */
   holdRequests(): HeldRequests;
+  /** While stalled, the link delivers nothing and loses nothing, as TCP does in an outage. */
+  setStalled(isStalled: boolean): void;
   stop(): void;
 }
 
@@ -128,6 +130,8 @@ export async function startLinkProxy(
     holdRequests,
     cutAfterBytes: (byteCount) => void (remainingByteCount = byteCount),
     setSilent: (value) => void (isSilent = value),
+    setStalled: (isStalled) =>
+      sockets.forEach((socket) => (isStalled ? socket.pause() : socket.resume())),
     stop() {
       server.close();
       cutConnections();

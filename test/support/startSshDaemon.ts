@@ -7,6 +7,7 @@ import path from 'node:path';
 import { generatePassword } from '../../dev/credentials';
 import { findFreePort, LOOPBACK_ADDRESS } from '../../dev/network';
 import type { DemoLogin } from '../../dev/previewParameters';
+import { stopTmuxServers } from '../../dev/stopTmuxServers';
 import { findProgram } from './findProgram';
 import { waitUntil } from './waitUntil';
 
@@ -123,6 +124,7 @@ async function runDaemon(
       child.kill();
       child.stderr.destroy();
       await exited;
+      if (!isAccountKept) stopTmuxServers(directory);
       // A shell that is still exiting may write its history; only the asynchronous rm lists again.
       if (!isAccountKept) await rm(directory, { recursive: true, force: true, maxRetries: 5 });
     },
@@ -170,6 +172,11 @@ export async function startOpenSsh(options: SshDaemonOptions = {}): Promise<SshD
 export async function startDropbear(): Promise<SshDaemon> {
   const account = createAccount('bash');
   const port = await findFreePort();
+  // dropbear passes on no variable, and bash reads this file when an SSH server starts it.
+  writeFileSync(
+    path.join(account.homeDirectory, '.bashrc'),
+    `export TMUX_TMPDIR=${account.directory}\n`,
+  );
   const keyFile = path.join(account.directory, 'host_key');
   execFileSync(findProgram('dropbearkey'), ['-t', 'ed25519', '-f', keyFile], { stdio: 'ignore' });
   const daemonArguments = [

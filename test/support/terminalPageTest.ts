@@ -45,7 +45,9 @@ async function createPageHost(page: Page) {
     await writeOutput('');
     return messages
       .map((message) =>
-        message.type === 'input' || message.type === 'keystroke' ? message.text : '',
+        message.type === 'input' || message.type === 'keystroke' || message.type === 'report'
+          ? message.text
+          : '',
       )
       .join('');
   }

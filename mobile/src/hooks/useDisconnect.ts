@@ -1,23 +1,9 @@
-import { isTransferActive } from '../services/transfers/transferTypes';
+import { disconnectSession } from '../store/session/disconnectSession';
 import type { ServerProfile } from '../types/profile';
 import { useRuntime } from './useRuntime';
 
-/** Returns a function that closes a session, after confirmation if that cancels a transfer. */
-export function useDisconnect(): (profile: ServerProfile) => Promise<void> {
-  const { sessions, prompts } = useRuntime();
-  return async ({ id, name }) => {
-    const isTransferring = sessions
-      .getServices(id)
-      ?.files.transferQueue.store.getState()
-      .transfers.some(isTransferActive);
-    const isConfirmed =
-      !isTransferring ||
-      (await prompts.requestConfirmation({
-        title: `Disconnect from ${name}?`,
-        message: 'A transfer is still running. Disconnecting cancels it.',
-        confirmLabel: 'Disconnect',
-        isDestructive: true,
-      }));
-    if (isConfirmed) sessions.closeSession(id);
-  };
+/** Returns a function that closes a session. It resolves with false if the user cancels. */
+export function useDisconnect(): (profile: ServerProfile) => Promise<boolean> {
+  const runtime = useRuntime();
+  return (profile) => disconnectSession(runtime, profile);
 }

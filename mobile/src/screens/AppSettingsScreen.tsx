@@ -1,5 +1,9 @@
 import { AppearanceSettings } from '../components/settings/AppearanceSettings';
-import { GeneralSettings, KeepAwakeSettings } from '../components/settings/GeneralSettings';
+import {
+  GeneralSettings,
+  KeepAwakeSettings,
+  TypingSettings,
+} from '../components/settings/GeneralSettings';
 import { LargeScreenSettings } from '../components/settings/LargeScreenSettings';
 import { SecuritySettings } from '../components/settings/SecuritySettings';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
@@ -10,6 +14,7 @@ export function AppSettingsScreen() {
       <ScreenHeader title="Settings" />
       <ScreenScrollView>
         <AppearanceSettings />
+        <TypingSettings />
         <KeepAwakeSettings />
         <SecuritySettings />
         <LargeScreenSettings />

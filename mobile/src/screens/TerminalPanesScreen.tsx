@@ -24,21 +24,27 @@ function GroupPanes({
   group,
 }: ServerPanesProps & { group: PaneGroup }) {
   const pane = useStore(group.store, () => group.getFocusedPane());
-  if (!pane) {
-    return (
-      <StateView
-        icon="terminal"
-        title="No open terminals"
-        message="Open a shell to work on this server."
-      >
-        <Button label="New terminal" icon="plus" onPress={() => group.splitPane('column')} />
-      </StateView>
-    );
-  }
   return (
     <>
-      <PaneGrid group={group} isVisible={isVisible} />
-      <KeyBar group={group} pane={pane} tmux={server.tmux} />
+      {pane ? (
+        <>
+          <PaneGrid group={group} isVisible={isVisible} />
+          <KeyBar group={group} pane={pane} tmux={server.tmux} />
+        </>
+      ) : (
+        <StateView
+          icon="terminal"
+          title="No open terminals"
+          message="Open a shell to work on this server."
+        >
+          <Button label="New terminal" icon="plus" onPress={() => group.splitPane('column')} />
+          <Button
+            label="Shells on this server"
+            variant="secondary"
+            onPress={() => group.showSheet({ kind: 'persistentShells' })}
+          />
+        </StateView>
+      )}
       {isVisible && (
         <TerminalSheets profileId={profileId} group={group} pane={pane} tmux={server.tmux} />
       )}

@@ -34,6 +34,7 @@ import { startProfileCleanup } from './profileCleanup';
 import { createProfileStore, type ProfileStore } from './profileStore';
 import { createPromptStore } from './promptStore';
 import { createRejectedLoginStore } from './rejectedLoginStore';
+import { createSavedPaneStore } from './savedPaneStore';
 import { createSessionStore } from './sessionStore';
 import { createSnippetStore } from './snippetStore';
 import { createStatusReadingStore } from './statusReadingStore';
@@ -75,6 +76,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const rejectedLogins = createRejectedLoginStore({ records, profiles });
   const statusReadings = createStatusReadingStore({ adapters, records, profiles });
   const terminalSize = createTerminalSizeStore();
+  const savedPanes = createSavedPaneStore({ records });
   const fileSettings = createFileSettingsStore({ records });
   const fileConflicts = createFileConflictStore();
   const temporaryFiles = createTemporaryFileStore({ adapters, records });
@@ -111,6 +113,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     rejectedLogins,
     statusReadings,
     terminalSize,
+    savedPanes,
     fileSettings,
     fileConflicts,
     temporaryFiles,

@@ -13,8 +13,7 @@ import {
   createServerTelemetry,
   type ServerTelemetry,
 } from '../services/telemetry/createServerTelemetry';
-import { getProfileLaunch } from '../services/terminal/paneLaunch';
-import { ServerTerminals } from '../services/terminal/ServerTerminals';
+import type { ServerTerminals } from '../services/terminal/ServerTerminals';
 import { isTransferActive } from '../services/transfers/transferTypes';
 import type { PlatformAdapters } from '../types/adapters';
 import type { AlertRuleStore } from './alertRuleStore';
@@ -33,12 +32,15 @@ import type { ProfileStore } from './profileStore';
 import type { PromptStore } from './promptStore';
 import type { RejectedLoginStore } from './rejectedLoginStore';
 import { createFileWorkspace, type FileWorkspace } from './session/createFileWorkspace';
+import {
+  createServerTerminals,
+  type ServerTerminalsDependencies,
+} from './session/createServerTerminals';
 import { createServerWeb, type ServerWeb } from './session/createServerWeb';
 import { recordStatusReadings } from './session/recordStatusReadings';
 import { watchAlertRules } from './session/watchAlertRules';
 import type { StatusReadingStore } from './statusReadingStore';
 import type { TemporaryFileStore } from './temporaryFileStore';
-import type { TerminalSizeStore } from './terminalSizeStore';
 import type { WebStore } from './webStore';
 
 /** Everything that the app holds for one open session. */
@@ -53,7 +55,7 @@ export interface SessionServices extends Disposable {
   diagnostics: SessionDiagnostics;
 }
 
-interface Dependencies {
+interface Dependencies extends ServerTerminalsDependencies {
   adapters: PlatformAdapters;
   diagnosticLog: DiagnosticLogStore;
   notices: NoticeStore;
@@ -69,7 +71,6 @@ interface Dependencies {
   jobSnapshots: JobSnapshotStore;
   rejectedLogins: RejectedLoginStore;
   statusReadings: StatusReadingStore;
-  terminalSize: TerminalSizeStore;
   fileSettings: FileSettingsStore;
   fileConflicts: FileConflictStore;
   temporaryFiles: TemporaryFileStore;
@@ -83,26 +84,12 @@ export function createSessionServices(
   dependencies: Dependencies,
 ): SessionServices {
   const { profileId } = session;
-  const { adapters, device, profiles, monitorSettings, jobSnapshots, terminalSize } = dependencies;
+  const { adapters, device, profiles, monitorSettings, jobSnapshots } = dependencies;
   const disposables = new DisposableStore();
   disposables.addSubscription(session.onConnected(() => dependencies.records.saveCaches));
   disposables.add(dependencies.rejectedLogins.watchSession(session));
 
-  const terminals = disposables.add(
-    new ServerTerminals(session, {
-      prompter: dependencies.prompts,
-      getProfileLaunch: () => getProfileLaunch(profiles.findProfile(profileId)),
-      getInitialSize: terminalSize.store.getState,
-      onResize: terminalSize.setSize,
-    }),
-  );
-  disposables.addSubscription(
-    device.store.subscribe(({ isForeground }) => isForeground || terminals.tmux.flushRefresh()),
-  );
-
-  disposables.addSubscription(
-    session.addWorkCheck(() => terminals.listConnectionBoundShells().length > 0),
-  );
+  const terminals = createServerTerminals(session, dependencies, disposables);
 
   const telemetry = disposables.add(
     createServerTelemetry(session, {

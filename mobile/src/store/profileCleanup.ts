@@ -3,6 +3,7 @@ import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { SecretStore } from '../services/storage/SecretStore';
 import type { NoticeStore } from './noticeStore';
 import type { ProfileStore } from './profileStore';
+import { closeDeletedSession } from './session/disconnectSession';
 import type { SessionStore } from './sessionStore';
 import type { SnippetStore } from './snippetStore';
 
@@ -17,10 +18,9 @@ interface Dependencies {
 
 /** Removes what belonged to a profile that was deleted or leads elsewhere, here or through sync. */
 export function startProfileCleanup(dependencies: Dependencies): void {
-  const { records, secrets, profiles, sessions, snippets, notices } = dependencies;
+  const { records, secrets, profiles, snippets, notices } = dependencies;
 
   async function deleteProfileData(profileId: string): Promise<void> {
-    sessions.closeSession(profileId);
     await Promise.all([
       secrets.deleteSecrets((name) => name.includes(profileId)),
       records.deleteProfileValues(profileId),
@@ -30,8 +30,9 @@ export function startProfileCleanup(dependencies: Dependencies): void {
 
   profiles.store.subscribe((nextProfiles, previousProfiles) => {
     const remainingIds = new Set(nextProfiles.map(({ id }) => id));
-    for (const { id } of previousProfiles) {
-      if (!remainingIds.has(id)) deleteProfileData(id).catch(notices.showError);
+    for (const profile of previousProfiles.filter(({ id }) => !remainingIds.has(id))) {
+      closeDeletedSession(dependencies, profile);
+      deleteProfileData(profile.id).catch(notices.showError);
     }
     for (const { id } of findReroutedProfiles(previousProfiles, nextProfiles)) {
       records.deleteRouteBoundValues(id);

@@ -1,4 +1,5 @@
 import type {
+  ChoiceRequest,
   ConfirmationRequest,
   HostKeyRequest,
   InputRequest,
@@ -9,6 +10,7 @@ import { createPromptQueue } from './createPromptQueue';
 
 type PromptContent =
   | { kind: 'confirmation'; request: ConfirmationRequest; respond(isConfirmed: boolean): void }
+  | { kind: 'choice'; request: ChoiceRequest; respond(choiceId: string | null): void }
   | { kind: 'hostKey'; request: HostKeyRequest; respond(isTrusted: boolean): void }
   | { kind: 'input'; request: InputRequest; respond(response: InputResponse | null): void };
 
@@ -33,5 +35,8 @@ export function createPromptStore() {
         signal,
       ),
   };
-  return { store, ...prompter };
+  /** Resolves with the id of a choice, or null when the user cancels. */
+  const requestChoice = (request: ChoiceRequest, signal?: AbortSignal) =>
+    enqueuePrompt<string | null>((respond) => ({ kind: 'choice', request, respond }), null, signal);
+  return { store, ...prompter, requestChoice };
 }

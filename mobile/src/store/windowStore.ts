@@ -122,7 +122,7 @@ export function createWindowStore({
 
   windowManager.onWindowEvent(({ windowId, type }) => {
     if (type === 'focused') return activateWindow(windowId);
-    for (const { terminals } of sessions.listServices()) terminals.closeGroup(windowId);
+    for (const { terminals } of sessions.listServices()) void terminals.closeGroup(windowId);
     windowStores.delete(windowId);
   });
   settings.store.subscribe(({ appLock }, previous) => {

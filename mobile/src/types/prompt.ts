@@ -10,6 +10,11 @@ export interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
+export interface ChoiceRequest extends Pick<ConfirmationRequest, 'title' | 'message' | 'detail'> {
+  /** Shown after Cancel, with the main one last. */
+  choices: { id: string; label: string; isDestructive?: boolean }[];
+}
+
 export interface HostKeyRequest {
   serverName: string;
   address: string;

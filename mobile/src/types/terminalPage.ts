@@ -68,7 +68,10 @@ export interface OutputMessage {
 /** From the app to the page. The first one must be `configure`. */
 export type HostMessage =
   | { type: 'configure'; options: TerminalOptions }
-  | { type: 'restore'; snapshot: string; size: TerminalSize }
+  /** Replaces all content. `captureBase64` is a screen from the server, written before `snapshot`. */
+  | { type: 'restore'; snapshot: string; captureBase64?: string; size: TerminalSize }
+  /** Null turns predictive echo off. */
+  | { type: 'setPrediction'; latencyMs: number | null }
   | OutputMessage
   | { type: 'requestSnapshot' }
   | { type: 'setVisible'; isVisible: boolean }
@@ -90,8 +93,10 @@ export type PageMessage =
   | { type: 'resize'; size: TerminalSize }
   /** Typed text, to which the latched modifiers apply. */
   | { type: 'keystroke'; text: string }
-  /** A paste, an encoded key, a mouse report or the reply to a query. */
+  /** A paste or an encoded key. */
   | { type: 'input'; text: string }
+  /** From the terminal itself: a mouse or focus report, or the reply to a query. */
+  | { type: 'report'; text: string }
   /** One byte per character: a mouse report in the X10 encoding. */
   | { type: 'binaryInput'; bytes: string }
   | { type: 'confirmPaste'; text: string }

@@ -23,7 +23,7 @@ import { AddressFields, splitHostInput } from './AddressFields';
 import { JumpHostField } from './JumpHostField';
 import { PinnedServiceFields } from './PinnedServiceFields';
 import { SignInFields } from './SignInFields';
-import { StartupFields } from './StartupFields';
+import { PersistentShellField, StartupFields } from './StartupFields';
 
 /** Edits `profile`, or adds a server when it is undefined. */
 export function ProfileForm({ profile }: { profile: ServerProfile | undefined }) {
@@ -66,7 +66,7 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
     return prompts.requestConfirmation({
       title: `Disconnect from ${connectedProfiles.map(({ name }) => name).join(', ')}?`,
       message:
-        'The new address needs a new session. Open terminals and transfers end, and tmux sessions keep running.',
+        'The new address needs a new session. Transfers and ordinary shells end. Persistent shells and tmux sessions keep running.',
       confirmLabel: 'Save and disconnect',
       cancelLabel: 'Keep editing',
       isDestructive: true,
@@ -121,6 +121,7 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
           <SignInFields profile={profile} />
           <JumpHostField profileId={profile?.id} />
           <StartupFields />
+          <PersistentShellField />
           <PinnedServiceFields />
           <ListSection title="Monitoring">
             <ListRow

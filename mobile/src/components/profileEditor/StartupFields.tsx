@@ -1,9 +1,11 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import type { ProfileFormInput } from '../../services/profiles/profileForm';
+import { usesPersistentShells } from '../../types/profile';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
-import { Section } from '../ui/ListSection';
+import { SwitchRow } from '../ui/ListRow';
+import { ListSection, Section } from '../ui/ListSection';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 const STARTUP_OPTIONS = [
@@ -13,8 +15,8 @@ const STARTUP_OPTIONS = [
 ] as const;
 
 const STARTUP_HINTS = {
-  shell: 'Opens your login shell. What runs in it ends when the connection drops.',
-  tmux: 'Opens a tmux session, so your job keeps running while the phone sleeps.',
+  shell: 'Opens your login shell.',
+  tmux: 'Opens your tmux session “tensorside”, and creates it if needed.',
   command: 'Runs this in the first terminal pane when you connect.',
 };
 
@@ -39,5 +41,25 @@ export function StartupFields() {
         )}
       </Card>
     </Section>
+  );
+}
+
+export function PersistentShellField() {
+  const { field } = useController<ProfileFormInput, 'persistentShells'>({
+    name: 'persistentShells',
+  });
+  const requireBiometric = useWatch<ProfileFormInput, 'requireBiometric'>({
+    name: 'requireBiometric',
+  });
+  return (
+    <ListSection footer="Needs tmux 3.2 or newer on the server. Anyone who can sign in to this account can open these shells.">
+      <SwitchRow
+        icon="anchor"
+        title="Persistent shells"
+        subtitle="Shells and their programs keep running when the connection drops."
+        value={usesPersistentShells({ persistentShells: field.value, requireBiometric })}
+        onChange={field.onChange}
+      />
+    </ListSection>
   );
 }

@@ -1,4 +1,5 @@
 import { usePromptStore } from '../../hooks/useStores';
+import { ChoiceDialog } from './ChoiceDialog';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { HostKeyDialog } from './HostKeyDialog';
 import { InputDialog } from './InputDialog';
@@ -10,6 +11,8 @@ export function PromptHost() {
       return (
         <ConfirmationDialog key={prompt.id} request={prompt.request} respond={prompt.respond} />
       );
+    case 'choice':
+      return <ChoiceDialog key={prompt.id} request={prompt.request} respond={prompt.respond} />;
     case 'hostKey':
       return <HostKeyDialog key={prompt.id} request={prompt.request} respond={prompt.respond} />;
     case 'input':

@@ -38,13 +38,14 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
         : '';
     const isConfirmed = await prompts.requestConfirmation({
       title: `Delete ${profile.name}?`,
-      message: `Its saved password and settings are removed. Nothing changes on the server.${dependantWarning}`,
+      message: `Its saved password and settings are removed. Files on the server are not touched.${dependantWarning}`,
       detail: formatLogin(profile),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     // Deleting a protected profile would lift the protection of its key.
-    if (isConfirmed && (await authorizeProfile(profile))) await profiles.deleteProfile(profile.id);
+    if (!isConfirmed || !(await authorizeProfile(profile))) return;
+    if (await disconnect(profile)) await profiles.deleteProfile(profile.id);
   }
 
   return (

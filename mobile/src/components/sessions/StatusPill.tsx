@@ -1,13 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useNow } from '../../hooks/useNow';
 import { useSessionState } from '../../hooks/useSession';
 import { formatDuration } from '../../services/formatValues';
 import type { SessionStatus } from '../../services/sessions/ServerSession';
 import type { Tone } from '../../theme/themes';
-import { applyOpacity, radius, space } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
-import { AppText } from '../ui/AppText';
+import { Pill } from '../ui/Pill';
 
 export const STATUS_APPEARANCE: Record<SessionStatus, { label: string; tone: Tone }> = {
   idle: { label: 'Offline', tone: 'muted' },
@@ -33,39 +29,12 @@ export function StatusPill({ profileId }: { profileId: string }) {
     status === 'connected' && latencyMs !== null
       ? { label: `${latencyMs} ms`, tone: getLatencyTone(latencyMs) }
       : STATUS_APPEARANCE[status];
-  return <Pill {...appearance} statusName={STATUS_APPEARANCE[status].label} />;
+  return <Pill {...appearance} accessibilityLabel={`Status: ${STATUS_APPEARANCE[status].label}`} />;
 }
 
 function SilencePill({ silentSince }: { silentSince: number }) {
   const duration = formatDuration((useNow(1000) - silentSince) / 1000);
-  return <Pill label={`No reply ${duration}`} tone="warning" statusName="No reply" />;
-}
-
-function Pill({ label, tone, statusName }: { label: string; tone: Tone; statusName: string }) {
-  const color = useTheme().colors[tone];
   return (
-    <View
-      accessible
-      aria-label={`Status: ${statusName}`}
-      style={[styles.pill, { borderColor: applyOpacity(color, 0.4) }]}
-    >
-      <View style={[styles.dot, { backgroundColor: color }]} />
-      <AppText variant="micro" tone={tone} isMonospace isBold maxFontSizeMultiplier={1.3}>
-        {label}
-      </AppText>
-    </View>
+    <Pill label={`No reply ${duration}`} tone="warning" accessibilityLabel="Status: No reply" />
   );
 }
-
-const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: space.sm + 1,
-    paddingVertical: space.xs,
-    borderWidth: 1,
-    borderRadius: radius.pill,
-  },
-  dot: { width: 6, height: 6, borderRadius: radius.pill },
-});

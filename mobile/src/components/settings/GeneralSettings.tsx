@@ -2,7 +2,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting, useSyncStore } from '../../hooks/useStores';
 import { SYNC_PHASE_APPEARANCE } from '../sync/SyncDetails';
-import { ListRow } from '../ui/ListRow';
+import { ListRow, SwitchRow } from '../ui/ListRow';
 import { ListSection, Section } from '../ui/ListSection';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
@@ -26,6 +26,23 @@ export function KeepAwakeSettings() {
         onChange={(keepAwake) => settings.updateSettings({ keepAwake }).catch(notices.showError)}
       />
     </Section>
+  );
+}
+
+export function TypingSettings() {
+  const { settings, notices } = useRuntime();
+  return (
+    <ListSection title="Typing">
+      <SwitchRow
+        icon="zap"
+        title="Predictive echo"
+        subtitle="On a slow link, shows your keys at once, underlined until the server confirms them."
+        value={useSetting('predictiveEcho')}
+        onChange={(predictiveEcho) =>
+          settings.updateSettings({ predictiveEcho }).catch(notices.showError)
+        }
+      />
+    </ListSection>
   );
 }
 

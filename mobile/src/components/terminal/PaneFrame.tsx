@@ -36,7 +36,10 @@ export function PaneFrame({
 }: PaneFrameProps) {
   const styles = useStyles();
   const paneNumber = useStore(group.store, () => group.getPaneNumber(pane.id));
-  const isWaiting = useStore(pane.shell.store, ({ status }) => status === 'waiting');
+  const isStale = useStore(
+    pane.shell.store,
+    ({ status }) => status !== 'running' && status !== 'exited',
+  );
   const isForeground = useDeviceStore((state) => state.isForeground);
   const isLocked = useAppLockStore((state) => state.isLocked);
   const isShown = isScreenVisible && !isCovered && isForeground && !isLocked;
@@ -65,7 +68,7 @@ export function PaneFrame({
             hasKeys={hasKeys}
           />
         )}
-        {(!isFocused || isWaiting) && <View style={styles.dimmer} />}
+        {(!isFocused || isStale) && <View style={styles.dimmer} />}
         <SelectionMenu pane={pane} />
       </View>
       <PaneStatusBar shell={pane.shell} />

@@ -31,7 +31,7 @@ export function usePaneTitle({ shell, store }: TerminalPane): string {
   const remoteTitle = useStore(store, (state) => state.title);
   const tmuxSessionName = useStore(shell.store, (state) => state.tmuxSessionName);
   if (tmuxSessionName !== null) return `tmux · ${tmuxSessionName}`;
-  return shell.launch.kind === 'script' ? shell.launch.title : remoteTitle || 'shell';
+  return ('title' in shell.launch && shell.launch.title) || remoteTitle || 'shell';
 }
 
 export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHeaderProps) {
@@ -40,6 +40,10 @@ export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHe
   const paneCount = useStore(group.store, (state) => state.panes.length);
   const isMaximized = useStore(group.store, (state) => state.isMaximized);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isOrdinary = useStore(
+    pane.shell.store,
+    ({ status, shellId }) => status === 'running' && shellId === null,
+  );
   const tone = isFocused ? 'text' : 'muted';
 
   const allActions: (HeaderAction | false)[] = [
@@ -75,7 +79,7 @@ export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHe
     <View style={[styles.header, isFocused && styles.focused]}>
       <Touchable
         label={`Pane ${paneNumber}, ${title}`}
-        accessibilityHint="Opens the keyboard"
+        accessibilityHint={`${isOrdinary ? 'Ends with the connection. ' : ''}Opens the keyboard`}
         aria-selected={isFocused}
         onPress={() => {
           group.focusPane(pane.id);
@@ -93,6 +97,11 @@ export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHe
         >
           {isMaximized ? `${paneNumber}/${paneCount}` : paneNumber} {title}
         </AppText>
+        {isOrdinary && (
+          <AppText variant="micro" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1}>
+            Ends with the connection
+          </AppText>
+        )}
       </Touchable>
       {actions.map(({ icon, label, onPress }) => (
         <Touchable

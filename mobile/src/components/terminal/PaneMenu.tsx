@@ -42,6 +42,11 @@ export function PaneMenu({ group, pane, onDismiss }: PaneMenuProps) {
         },
         { label: 'Paste', icon: 'clipboard', onPress: () => pane.pasteClipboard() },
         { label: 'Select all', icon: 'align-left', onPress: () => pane.selectAll() },
+        {
+          label: 'Shells on this server',
+          icon: 'list',
+          onPress: () => group.showSheet({ kind: 'persistentShells' }),
+        },
         isKeyBarHidden && {
           label: 'Show key bar',
           icon: 'command',

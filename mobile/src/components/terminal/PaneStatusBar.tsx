@@ -1,46 +1,46 @@
 import { useStore } from 'zustand';
 
 import { describeError } from '../../services/describeError';
-import type { PaneShell, ShellState } from '../../services/terminal/PaneShell';
-import { space } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
-import { AppText } from '../ui/AppText';
+import type { PaneShell } from '../../services/terminal/PaneShell';
+import { isShellLive, type ShellState } from '../../services/terminal/shellState';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Stack';
+import { HeldInputBar } from './HeldInputBar';
+import { PaneBar } from './PaneBar';
 
-function describeEnd({ status, exitCode, error }: ShellState): string | undefined {
-  if (status === 'failed') return describeError(error, { feature: 'terminal' }).message;
-  if (status === 'interrupted') return 'The connection dropped. This command was not run again.';
-  if (status === 'exited') return exitCode ? `Exited with code ${exitCode}.` : 'The shell exited.';
-  return undefined;
+const RESTART_LABELS: Partial<Record<ShellState['status'], string>> = {
+  failed: 'Try again',
+  missing: 'New shell',
+  displaced: 'Open here',
+};
+
+function describeEnd({ status, exitCode, error, info, currentHostName }: ShellState): string {
+  switch (status) {
+    case 'failed':
+      return describeError(error, { feature: 'terminal' }).message;
+    case 'interrupted':
+      return 'The connection dropped. This command was not run again.';
+    case 'displaced':
+      return 'This shell was opened on another device or window.';
+    case 'missing':
+      return info?.hostName && info.hostName !== currentHostName
+        ? `This shell was on ${info.hostName}, but the connection reached ${currentHostName}. It may still be running there.`
+        : 'This shell is gone. The server restarted, or the shell was ended.';
+    default:
+      return exitCode ? `Exited with code ${exitCode}.` : 'The shell exited.';
+  }
 }
 
-/** Says why a pane has no running program, and offers to start it again. */
+/** Says why a pane takes no keys, and offers the next step. */
 export function PaneStatusBar({ shell }: { shell: PaneShell }) {
-  const styles = useStyles();
-  const message = useStore(shell.store, describeEnd);
-  const hasFailed = useStore(shell.store, ({ status }) => status === 'failed');
-  if (message === undefined) return null;
+  const state = useStore(shell.store);
+  if (isShellLive(state)) return <HeldInputBar input={shell.input} />;
   return (
-    <Row isWrapping role="status" style={styles.bar}>
-      <AppText variant="caption" tone={hasFailed ? 'error' : 'text'} style={styles.message}>
-        {message}
-      </AppText>
+    <PaneBar message={describeEnd(state)} tone={state.status === 'failed' ? 'error' : 'text'}>
       <Button
-        label={hasFailed ? 'Try again' : 'Restart'}
+        label={RESTART_LABELS[state.status] ?? 'Restart'}
         icon="rotate-cw"
         onPress={() => shell.restartShell()}
       />
-    </Row>
+    </PaneBar>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    padding: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingLeft: space.xs },
-}));

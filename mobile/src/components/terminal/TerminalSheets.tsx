@@ -6,12 +6,13 @@ import type { TmuxController } from '../../services/terminal/TmuxController';
 import { SnippetSheet } from '../snippets/SnippetSheet';
 import { LinkMenu } from './LinkMenu';
 import { PaneMenu } from './PaneMenu';
+import { PersistentShellsSheet } from './PersistentShellsSheet';
 import { TmuxSessionsSheet } from './TmuxSessionsSheet';
 
 interface TerminalSheetsProps {
   profileId: string;
   group: PaneGroup;
-  pane: TerminalPane;
+  pane: TerminalPane | undefined;
   tmux: TmuxController;
 }
 
@@ -19,6 +20,9 @@ interface TerminalSheetsProps {
 export function TerminalSheets({ profileId, group, pane, tmux }: TerminalSheetsProps) {
   const sheet = useStore(group.store, (state) => state.sheet);
   const dismissSheet = () => group.showSheet(null);
+  if (sheet?.kind === 'persistentShells')
+    return <PersistentShellsSheet profileId={profileId} group={group} onDismiss={dismissSheet} />;
+  if (!pane) return null;
   switch (sheet?.kind) {
     case 'paneMenu':
       return <PaneMenu group={group} pane={pane} onDismiss={dismissSheet} />;

@@ -31,14 +31,14 @@ export function TmuxSessionsSheet({ group, tmux, onDismiss }: TmuxSessionsSheetP
   const [nameError, setNameError] = useState<string>();
   useEffect(() => void tmux.refreshStatus(), [tmux]);
 
-  function openSession(name: string, createsSession: boolean) {
+  function openSession(target: TmuxSession | string) {
     onDismiss();
-    tmux.openSession(group, name, createsSession).catch(showTmuxError);
+    tmux.openSession(group, target).catch(showTmuxError);
   }
   function createSession() {
     const validationError = validateSessionName(newName.trim());
     if (validationError) setNameError(validationError);
-    else openSession(newName.trim(), true);
+    else openSession(newName.trim());
   }
 
   return (
@@ -61,11 +61,11 @@ export function TmuxSessionsSheet({ group, tmux, onDismiss }: TmuxSessionsSheetP
             <ListSection>
               {status.sessions.map((session) => (
                 <ListRow
-                  key={session.name}
+                  key={session.id}
                   icon="layers"
                   title={session.name}
                   subtitle={describeSession(session)}
-                  onPress={() => openSession(session.name, false)}
+                  onPress={() => openSession(session)}
                 />
               ))}
             </ListSection>

@@ -23,10 +23,8 @@ const hostKeys = [generateKeyPair().private];
 let runtime;
 let server;
 let serverConnection;
-let handleSession;
 
 beforeEach(async () => {
-  handleSession = () => {};
   runtime = await createSshRuntime({
     sshTransport: createSshTransport(openNodeSocket, TIMEOUT_MS),
   });
@@ -46,12 +44,12 @@ function connectToPort(port) {
   });
 }
 
-async function connectToServer(onAuthentication, banner?) {
+async function connectToServer(onAuthentication, banner?, onSession = (_accept) => {}) {
   server = new SshServer({ hostKeys, banner }, (connection) =>
     (serverConnection = connection)
       .on('error', () => {})
       .on('authentication', onAuthentication)
-      .on('session', (accept) => handleSession(accept))
+      .on('session', onSession)
       .on('tcpip', () => {}),
   );
   return connectToPort(await listenOnLoopback(server));
@@ -144,14 +142,14 @@ test.each([
 ])('closes the channel of a refused %s request', async (_name, openChannel) => {
   const serverSessions = [];
   // A session without a listener for a request refuses it.
-  handleSession = (accept) => {
+  const handleSession = (accept) => {
     const serverSession = { isClosed: false };
     serverSessions.push(serverSession);
     accept()
       .on('pty', (acceptPty) => acceptPty())
       .on('close', () => (serverSession.isClosed = true));
   };
-  const session = await connectToServer((context) => context.accept());
+  const session = await connectToServer((context) => context.accept(), undefined, handleSession);
   await expect(openChannel(session.getConnection())).rejects.toMatchObject({
     code: 'requestRefused',
   });

@@ -15,6 +15,8 @@ export interface StreamPosition {
 export interface Snapshot extends StreamPosition {
   /** Escape sequences that redraw the screen and the scrollback. */
   content: string;
+  /** A screen from the server, which comes before `content`. */
+  captureBase64?: string;
   size: TerminalSize;
 }
 

@@ -124,3 +124,8 @@ test('asks a full-screen program to redraw after a gap', () => {
   attachPage();
   expect(redrawCount).toBe(1);
 });
+
+test('tracks the arrival of a flood in a bounded list', () => {
+  for (let index = 0; index < 10_000; index += 1) appendText('y\n');
+  expect(stream.recentPackets).toHaveLength(1);
+});

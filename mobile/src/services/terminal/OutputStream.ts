@@ -2,6 +2,7 @@ import type { TerminalSize } from '../../types/ssh';
 import type { HostMessage } from '../../types/terminalPage';
 import { convertToBinaryText, encodeUtf8 } from './binaryText';
 import { OutputJournal, type StreamPosition } from './OutputJournal';
+import type { ScreenCapture } from './paneChannel';
 import {
   DEFAULT_MODES,
   formatModeChanges,
@@ -22,6 +23,7 @@ export const SNAPSHOT_INTERVAL_MS = 15_000;
 
 // CAN aborts an unfinished escape sequence.
 const CANCEL_SEQUENCE = '\x18';
+const RESET_SEQUENCE = '\x1bc';
 
 function formatNotice(text: string): string {
   return `\x1b[0m\r\n\x1b[2m[${text}]\x1b[0m\r\n`;
@@ -65,14 +67,26 @@ export class OutputStream {
   }
 
   appendOutput(data: Uint8Array): void {
-    const binaryText = convertToBinaryText(data);
+    this.appendBinaryText(convertToBinaryText(data));
+  }
+
+  appendBinaryText(binaryText: string): void {
     this.tracker.scanOutput(binaryText);
-    this.recentPackets.push({ offset: this.journal.endOffset, time: Date.now() });
-    this.discardOldPackets();
+    this.recordArrival();
     this.journal.appendOutput(binaryText, this.size, this.tracker.modes);
     if (this.frameTimer === undefined || this.isEchoExpected) this.flushOutput();
     this.isEchoExpected = false;
     this.updateBackpressure();
+  }
+
+  /** Replaces the scrollback and the screen, and drops output that the page has not shown yet. */
+  replaceScreen({ content, pendingOutput, size }: ScreenCapture): void {
+    this.tracker.scanOutput(RESET_SEQUENCE + content);
+    const { modes } = this.tracker;
+    const offset = this.journal.endOffset;
+    this.journal.saveSnapshot({ offset, modes, size, content: '', captureBase64: btoa(content) });
+    if (this.page) this.attachPage(this.page.postMessage);
+    if (pendingOutput) this.appendBinaryText(pendingOutput);
   }
 
   /** Undoes the modes that a finished program left, and prints a line of the app's own. */
@@ -98,7 +112,7 @@ export class OutputStream {
   }
 
   attachPage(postMessage: AttachedPage['postMessage']): void {
-    const { content, size, offset, modes } = this.journal.snapshot;
+    const { content, captureBase64, size, offset, modes } = this.journal.snapshot;
     this.page = {
       postMessage,
       sent: { offset, modes },
@@ -106,7 +120,12 @@ export class OutputStream {
       replayEndOffset: this.deliveredOffset,
       requestedSnapshot: null,
     };
-    postMessage({ type: 'restore', snapshot: content + formatSnapshotModes(modes), size });
+    postMessage({
+      type: 'restore',
+      snapshot: content + formatSnapshotModes(modes),
+      captureBase64,
+      size,
+    });
     this.flushOutput();
     this.updateBackpressure();
   }
@@ -120,7 +139,7 @@ export class OutputStream {
 
   acknowledgeOutput(endOffset: number): void {
     if (!this.page) return;
-    this.page.acknowledgedOffset = endOffset;
+    this.page.acknowledgedOffset = Math.max(this.page.acknowledgedOffset, endOffset);
     if (this.frameTimer === undefined) this.flushOutput();
     this.updateBackpressure();
   }
@@ -189,6 +208,14 @@ export class OutputStream {
     this.lastSnapshotTime = Date.now();
     page.requestedSnapshot = page.sent;
     page.postMessage({ type: 'requestSnapshot' });
+  }
+
+  /** One entry per frame at most: a flood brings thousands of packets, and Hermes shifts slowly. */
+  private recordArrival(): void {
+    const time = Date.now();
+    if (time - (this.recentPackets.at(-1)?.time ?? 0) < FRAME_INTERVAL_MS) return;
+    this.recentPackets.push({ offset: this.journal.endOffset, time });
+    this.discardOldPackets();
   }
 
   private discardOldPackets(): void {

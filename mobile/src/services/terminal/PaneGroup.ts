@@ -16,12 +16,14 @@ import {
   type SplitDirection,
 } from './paneLayout';
 import type { PaneShell } from './PaneShell';
+import type { SavedGroup } from './savedPanes';
 import { TerminalPane } from './TerminalPane';
 
 export const MAX_PANE_COUNT = 4;
 
 export type TerminalSheet =
-  { kind: 'snippets' | 'tmuxSessions' | 'paneMenu' } | { kind: 'link'; url: string };
+  | { kind: 'snippets' | 'tmuxSessions' | 'paneMenu' | 'persistentShells' }
+  | { kind: 'link'; url: string };
 
 /** The row above the keys. */
 export type TerminalAccessory = 'search' | 'tmux' | 'functionKeys';
@@ -78,12 +80,29 @@ export class PaneGroup {
     });
   }
 
+  /** Reopens the persistent shells of an earlier run of the app. */
+  restorePanes({ panes, ...state }: SavedGroup): void {
+    this.store.setState({
+      ...state,
+      panes: panes.map(({ id, shellId, title, ...saved }) =>
+        this.createPane({ kind: 'attach', shellId, title, saved }, id),
+      ),
+    });
+  }
+
   /** Shows `launch` in a pane of its own. It asks before it ends a program to make room. */
   async openLaunch(launch: PaneLaunch): Promise<void> {
     const { panes } = this.store.getState();
     const focusedPane = this.getFocusedPane();
+    const shownPane =
+      launch.kind === 'attach' &&
+      panes.find(({ shell }) => shell.store.getState().shellId === launch.shellId);
+    if (shownPane) {
+      shownPane.shell.restartShell();
+      return this.focusPane(shownPane.id);
+    }
     if (!focusedPane) return this.splitPane('column', launch);
-    if (panes.length === 1 && isUnusedShell(focusedPane))
+    if (panes.length === 1 && focusedPane.shell.isUnused())
       return this.replacePane(focusedPane, launch);
     if (panes.length < MAX_PANE_COUNT) {
       this.splitPane('column', launch);
@@ -94,7 +113,7 @@ export class PaneGroup {
     if (exitedPane) return this.replacePane(exitedPane, launch);
     const isConfirmed = await this.owner.prompter.requestConfirmation({
       title: `Replace pane ${this.getPaneNumber(focusedPane.id)}?`,
-      message: 'All four panes are open. Whatever runs in this one outside tmux will end.',
+      message: 'All four panes are open. Whatever runs in this one outside your own tmux will end.',
       confirmLabel: 'Replace',
       isDestructive: true,
     });
@@ -105,18 +124,39 @@ export class PaneGroup {
   async closePane(paneId = this.store.getState().focusedPaneId): Promise<void> {
     const pane = this.store.getState().panes.find(({ id }) => id === paneId);
     if (!pane) return;
-    const { status, tmuxSessionName } = pane.shell.store.getState();
+    const { status, shellId } = pane.shell.store.getState();
     const needsConfirmation =
-      status === 'running' && tmuxSessionName === null && !isUnusedShell(pane);
+      shellId === null
+        ? pane.shell.isConnectionBound()
+        : status !== 'displaced' && !pane.shell.isUnused();
     const isConfirmed =
       !needsConfirmation ||
       (await this.owner.prompter.requestConfirmation({
         title: `Close pane ${this.getPaneNumber(pane.id)}?`,
-        message: 'Its shell and whatever runs in it will end.',
+        message: pane.shell.store.getState().tmuxSession
+          ? 'Its shell will end. The tmux session keeps running.'
+          : 'Its shell and whatever runs in it will end.',
         confirmLabel: 'Close',
         isDestructive: true,
       }));
-    if (isConfirmed) this.removePane(pane);
+    if (!isConfirmed) return;
+    this.owner.closeShell(pane.shell);
+    this.removeShell(pane.shell);
+  }
+
+  /** Removes the pane of a shell that has been closed, if it is in this group. */
+  removeShell(shell: PaneShell): void {
+    const { panes, layout, focusedPaneId } = this.store.getState();
+    const pane = panes.find((candidate) => candidate.shell === shell);
+    if (!pane) return;
+    const remainingPanes = panes.filter((candidate) => candidate !== pane);
+    this.store.setState({
+      panes: remainingPanes,
+      layout: layout && removeFromLayout(layout, pane.id),
+      focusedPaneId:
+        focusedPaneId === pane.id ? (remainingPanes.at(-1)?.id ?? null) : focusedPaneId,
+      isMaximized: false,
+    });
   }
 
   /** From 1, in reading order. */
@@ -176,9 +216,8 @@ export class PaneGroup {
     return modifiers;
   }
 
-  private createPane(launch: PaneLaunch): TerminalPane {
+  private createPane(launch: PaneLaunch, id: string = createUuid()): TerminalPane {
     const { owner } = this;
-    const id = createUuid();
     const shell = owner.openShell(launch);
     return new TerminalPane(id, shell, {
       prompter: owner.prompter,
@@ -201,21 +240,4 @@ export class PaneGroup {
       focusedPaneId: pane.id,
     });
   }
-
-  private removePane(pane: TerminalPane): void {
-    const { panes, layout, focusedPaneId } = this.store.getState();
-    const remainingPanes = panes.filter((candidate) => candidate !== pane);
-    this.owner.closeShell(pane.shell);
-    this.store.setState({
-      panes: remainingPanes,
-      layout: layout && removeFromLayout(layout, pane.id),
-      focusedPaneId:
-        focusedPaneId === pane.id ? (remainingPanes.at(-1)?.id ?? null) : focusedPaneId,
-      isMaximized: false,
-    });
-  }
-}
-
-function isUnusedShell({ shell, hasReceivedInput }: TerminalPane): boolean {
-  return shell.launch === SHELL_LAUNCH && !hasReceivedInput;
 }

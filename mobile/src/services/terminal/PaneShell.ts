@@ -1,10 +1,14 @@
-import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
-import type { ShellChannel, SshConnection, TerminalSize } from '../../types/ssh';
+import { CodedError } from '../../types/errors';
+import type { TerminalSize } from '../../types/ssh';
 import { encodeUtf8 } from './binaryText';
 import { OutputStream } from './OutputStream';
-import { getLaunchCommand, SHELL_LAUNCH, type PaneLaunch } from './paneLaunch';
+import type { ChannelEnd, PaneChannel, PersistentShellInfo } from './paneChannel';
+import { PaneInput } from './PaneInput';
+import { getLaunchScript, SHELL_LAUNCH, type PaneLaunch } from './paneLaunch';
+import { createShellId, type OpenRequest, type ShellOpener } from './ShellOpener';
+import { INITIAL_SHELL_STATE, isShellLive, NO_TMUX_SESSION, type ShellState } from './shellState';
 import { isAlternateScreen } from './terminalModes';
 
 // A login shell that has been quiet this long has printed its prompt.
@@ -12,32 +16,24 @@ export const STARTUP_COMMAND_DELAY_MS = 250;
 // Two window changes closer than this reach the program as one signal with the old size.
 const REDRAW_DELAY_MS = 100;
 
-export interface ShellState {
-  /** `waiting` starts with the next connection. `exited`, `interrupted` and `failed` need Restart. */
-  status: 'waiting' | 'opening' | 'running' | 'exited' | 'interrupted' | 'failed';
-  exitCode: number | null;
-  error: unknown;
-  tmuxSessionName: string | null;
-  isFullScreen: boolean;
-}
-
 /** The remote program of one pane. It outlives connections and views. */
 export class PaneShell {
-  readonly store = createStore<ShellState>(() => ({
-    status: 'waiting',
-    exitCode: null,
-    error: null,
-    tmuxSessionName: null,
-    isFullScreen: false,
-  }));
-  hasReceivedInput = false;
+  readonly store = createStore<ShellState>(() => INITIAL_SHELL_STATE);
   readonly output: OutputStream;
-  /** The reply to XTVERSION. tmux lists it as `client_termtype`, which identifies this pane. */
-  readonly terminalName = `Tensorside(${createUuid().slice(0, 8)})`;
+  readonly input = new PaneInput();
+  /** Marks a persistent shell as this pane's. */
+  readonly ownerId: string;
+  /** An ordinary shell's reply to XTVERSION, which tmux lists as `client_termtype`. */
+  readonly terminalName: string;
+  hasReceivedInput = false;
   private readonly abortController = new AbortController();
-  private connection: SshConnection | null = null;
-  private channel: ShellChannel | null = null;
+  private opener: ShellOpener | null = null;
+  private channel: PaneChannel | null = null;
   private nextLaunch: PaneLaunch;
+  private attachMode: OpenRequest['mode'] = 'resume';
+  private startupCommand: string | undefined;
+  /** Printed above the next new shell. Until then the last screen stays as it was. */
+  private pendingNotice: string | null = null;
   private isPaused = false;
   private startupTimer: ReturnType<typeof setTimeout> | undefined;
   private redrawTimer: ReturnType<typeof setTimeout> | undefined;
@@ -45,9 +41,19 @@ export class PaneShell {
   constructor(
     readonly launch: PaneLaunch,
     private size: TerminalSize,
-    onVersionQuery: () => void,
+    private readonly onTmuxChange: () => void,
   ) {
+    const saved = launch.kind === 'attach' ? launch.saved : undefined;
     this.nextLaunch = launch;
+    this.ownerId = saved?.ownerId ?? createShellId();
+    this.terminalName = `Tensorside(${this.ownerId})`;
+    if (launch.kind === 'attach') {
+      this.attachMode = saved ? 'resume' : 'takeOver';
+      this.store.setState({
+        shellId: launch.shellId,
+        info: { hostName: saved?.hostName ?? '', tty: '' },
+      });
+    }
     this.output = new OutputStream(size, {
       onBackpressureChange: (isPaused) => {
         this.isPaused = isPaused;
@@ -55,34 +61,53 @@ export class PaneShell {
         else this.channel?.resume();
       },
       onVersionQuery: () => {
-        void this.channel?.write(encodeUtf8(`\x1bP>|${this.terminalName}\x1b\\`));
-        onVersionQuery();
+        this.writeReply(`\x1bP>|${this.terminalName}\x1b\\`);
+        onTmuxChange();
       },
       onRedrawNeeded: () => this.requestRedraw(),
     });
   }
 
+  /** True for a login shell that nobody has typed into. */
+  isUnused(): boolean {
+    return this.launch === SHELL_LAUNCH && !this.hasReceivedInput;
+  }
+
+  /** True when the end of the connection could end a program. */
+  isConnectionBound(): boolean {
+    const { status, shellId, tmuxSession } = this.store.getState();
+    return status === 'running' && shellId === null && tmuxSession === null && !this.isUnused();
+  }
+
   /** Pass null when the connection ends. */
-  setConnection(connection: SshConnection | null): void {
-    this.connection = connection;
+  setOpener(opener: ShellOpener | null): void {
+    this.opener = opener;
     const { status } = this.store.getState();
-    if (connection && status === 'waiting') void this.openChannel(connection);
-    else if (!connection && (status === 'opening' || status === 'running')) this.handleLoss();
+    if (opener && status === 'waiting') void this.openChannel(opener);
+    else if (!opener && (status === 'opening' || status === 'running')) this.handleLoss();
   }
 
-  /** Runs the pane's original launch again. */
+  /** Opens a persistent shell again if it may still exist, and otherwise the pane's launch. */
   restartShell(): void {
-    if (!['exited', 'interrupted', 'failed'].includes(this.store.getState().status)) return;
+    const state = this.store.getState();
+    if (isShellLive(state)) return;
     this.nextLaunch = this.launch;
+    this.attachMode = state.status === 'displaced' ? 'takeOver' : this.attachMode;
+    this.input.resetInput();
     this.store.setState({ status: 'waiting' });
-    this.setConnection(this.connection);
+    this.setOpener(this.opener);
   }
 
-  /** Input without an open channel is dropped, so that it is never replayed into another shell. */
-  writeInput(data: Uint8Array): void {
+  writeInput(text: string): void {
+    if (!isShellLive(this.store.getState())) return;
     this.hasReceivedInput = true;
     this.output.expectEcho();
-    void this.channel?.write(data);
+    this.input.writeText(text);
+  }
+
+  /** tmux answers the queries of a persistent shell itself. */
+  writeReply(text: string): void {
+    if (this.store.getState().shellId === null) this.input.writeReport(encodeUtf8(text));
   }
 
   resizePty(size: TerminalSize): void {
@@ -92,80 +117,147 @@ export class PaneShell {
     this.channel?.resize(size);
   }
 
+  /** Ends the shell and disposes of this object. Resolves with whether the server confirmed it. */
+  async terminate(): Promise<boolean> {
+    const channel = this.store.getState().status === 'running' ? this.channel : null;
+    if (channel) this.channel = null;
+    this.dispose();
+    return (await channel?.terminate()) ?? false;
+  }
+
+  /** Ends an ordinary shell, and leaves a persistent one running. */
   dispose(): void {
-    this.connection = null;
+    this.opener = null;
     this.abortController.abort();
     this.closeChannel();
     this.output.detachPage();
   }
 
-  private async openChannel(connection: SshConnection): Promise<void> {
-    const { nextLaunch: launch, size } = this;
-    this.store.setState({ status: 'opening' });
+  private async openChannel(opener: ShellOpener): Promise<void> {
+    const { size, ownerId, nextLaunch } = this;
+    const previousId = this.store.getState().shellId;
+    const shellId = previousId ?? (opener.canCreatePersistentShell() ? createShellId() : null);
+    const mode = previousId ? this.attachMode : 'create';
+    this.store.setState({ status: 'opening', shellId, ...(previousId ? {} : { info: null }) });
     try {
+      const script = getLaunchScript(nextLaunch);
       const { signal } = this.abortController;
-      const channel = await connection.openShell(size, getLaunchCommand(launch), { signal });
-      if (connection !== this.connection) return channel.close();
+      const channel = await opener.openChannel({ shellId, ownerId, mode, script, size, signal });
+      if (opener !== this.opener) return channel?.close();
+      if (!channel) return this.handleEnd({ reason: 'unsupported' }, opener);
       if (size !== this.size) channel.resize(this.size);
-      this.attachChannel(channel, launch);
+      this.attachChannel(channel, opener, mode === 'create');
     } catch (error) {
-      if (connection === this.connection) this.store.setState({ status: 'failed', error });
+      if (opener === this.opener) this.store.setState({ status: 'failed', error });
     }
   }
 
-  private attachChannel(channel: ShellChannel, launch: PaneLaunch): void {
-    let startupCommand = launch.kind === 'shell' ? launch.startupCommand : undefined;
-    const scheduleStartupCommand = () => {
-      clearTimeout(this.startupTimer);
-      this.startupTimer = setTimeout(() => {
-        this.writeInput(encodeUtf8(`${startupCommand}\r`));
-        startupCommand = undefined;
-      }, STARTUP_COMMAND_DELAY_MS);
-    };
-
+  private attachChannel(channel: PaneChannel, opener: ShellOpener, isNewShell: boolean): void {
+    const isCurrent = () => channel === this.channel;
     this.channel = channel;
-    this.store.setState({
-      status: 'running',
-      tmuxSessionName: launch.kind === 'tmux' ? launch.sessionName : null,
-    });
+    if (isNewShell && this.pendingNotice) this.printNotice(this.pendingNotice);
+    this.startupCommand =
+      isNewShell && this.nextLaunch.kind === 'shell' ? this.nextLaunch.startupCommand : undefined;
     channel.listen({
-      onData: (data) => {
-        if (channel !== this.channel) return;
-        this.output.appendOutput(data);
+      onReady: (info) => isCurrent() && this.handleReady(channel, info, isNewShell),
+      onOutput: (binaryText) => isCurrent() && this.handleOutput(binaryText),
+      onCapture: (capture) => {
+        if (!isCurrent()) return;
+        this.output.replaceScreen(capture);
         this.updateScreenState();
-        if (startupCommand) scheduleStartupCommand();
       },
-      onClose: (exitCode) => {
-        if (channel !== this.channel) return;
-        this.endProgram('Session ended', { status: 'exited', exitCode, tmuxSessionName: null });
-      },
+      onEnd: (end) => isCurrent() && this.handleEnd(end, opener),
     });
     if (this.isPaused) channel.pause();
+  }
+
+  private handleReady(
+    channel: PaneChannel,
+    info: PersistentShellInfo | null,
+    isNewShell: boolean,
+  ): void {
+    const { nextLaunch } = this;
+    this.attachMode = 'resume';
+    this.pendingNotice = null;
+    // The user's tmux session keeps its line, although the shell around it is new.
+    const isSameSession = nextLaunch.kind === 'tmuxSession';
+    this.input.attachChannel(channel, !isNewShell || isSameSession);
+    this.store.setState({ status: 'running', info });
+    if (!isNewShell && this.store.getState().isFullScreen) this.onTmuxChange();
+  }
+
+  private handleOutput(binaryText: string): void {
+    this.input.observeOutput(binaryText);
+    this.output.appendBinaryText(binaryText);
+    this.updateScreenState();
+    if (!this.startupCommand) return;
+    clearTimeout(this.startupTimer);
+    this.startupTimer = setTimeout(() => {
+      this.writeInput(`${this.startupCommand}\r`);
+      this.startupCommand = undefined;
+    }, STARTUP_COMMAND_DELAY_MS);
   }
 
   private updateScreenState(): void {
     const isFullScreen = isAlternateScreen(this.output.tracker.modes);
     if (isFullScreen === this.store.getState().isFullScreen) return;
     // A tmux client leaves the alternate screen only when it detaches or exits.
-    this.store.setState(isFullScreen ? { isFullScreen } : { isFullScreen, tmuxSessionName: null });
+    this.store.setState(isFullScreen ? { isFullScreen } : { isFullScreen, ...NO_TMUX_SESSION });
+    if (isFullScreen && this.nextLaunch.kind.startsWith('tmux')) this.onTmuxChange();
+  }
+
+  private handleEnd(end: ChannelEnd, opener: ShellOpener): void {
+    this.closeChannel();
+    const hasNeverRun = this.store.getState().info === null;
+    if (end.reason === 'unsupported') opener.isTmuxUnsupported ||= hasNeverRun;
+    // A script may have run and ended while its first reply was lost, so it is not repeated.
+    const canStartAgain =
+      end.reason === 'unsupported' ||
+      (end.reason === 'missing' && this.nextLaunch.kind !== 'script');
+    if (hasNeverRun && canStartAgain) {
+      this.store.setState({ shellId: null });
+      return void this.openChannel(opener);
+    }
+    this.input.resetInput();
+    switch (end.reason) {
+      case 'exited':
+        this.printNotice('Session ended');
+        return this.store.setState({ status: 'exited', exitCode: end.exitCode, shellId: null });
+      case 'missing':
+        this.pendingNotice = 'The shell was gone';
+        return this.store.setState({
+          status: 'missing',
+          currentHostName: end.hostName,
+          shellId: null,
+          ...NO_TMUX_SESSION,
+        });
+      case 'displaced':
+        return this.store.setState({ status: 'displaced' });
+      case 'unsupported':
+        return this.store.setState({
+          status: 'failed',
+          error: new CodedError('tmuxTooOld', 'tmux did not attach to the persistent shell'),
+        });
+    }
   }
 
   /** Decides what the next connection runs. A script or startup command is never repeated. */
   private handleLoss(): void {
-    const { status, tmuxSessionName: sessionName } = this.store.getState();
-    if (sessionName !== null)
-      this.nextLaunch = { kind: 'tmux', sessionName, createsSession: false };
-    else if (status === 'running' && this.nextLaunch.kind !== 'script')
+    const { status, shellId, tmuxSession, isFullScreen } = this.store.getState();
+    this.closeChannel();
+    if (shellId !== null) return this.store.setState({ status: 'waiting' });
+    const isTmuxStarting = isFullScreen && this.nextLaunch.kind.startsWith('tmux');
+    if (tmuxSession) this.nextLaunch = { kind: 'tmuxSession', session: tmuxSession };
+    else if (status === 'running' && this.nextLaunch.kind !== 'script' && !isTmuxStarting)
       this.nextLaunch = SHELL_LAUNCH;
-    this.endProgram('Connection lost', {
-      status: this.nextLaunch.kind === 'script' ? 'interrupted' : 'waiting',
-    });
+    if (status === 'running') this.pendingNotice = 'Connection lost';
+    this.store.setState({ status: this.nextLaunch.kind === 'script' ? 'interrupted' : 'waiting' });
   }
 
-  private endProgram(notice: string, state: Partial<ShellState>): void {
-    this.closeChannel();
-    this.output.appendNotice(notice);
-    this.store.setState({ ...state, isFullScreen: false });
+  private printNotice(text: string): void {
+    this.pendingNotice = null;
+    this.output.appendNotice(text);
+    this.store.setState({ isFullScreen: false, ...NO_TMUX_SESSION });
   }
 
   private closeChannel(): void {
@@ -173,6 +265,7 @@ export class PaneShell {
     clearTimeout(this.redrawTimer);
     this.channel?.close();
     this.channel = null;
+    this.input.detachChannel();
   }
 
   /** SIGWINCH makes a full-screen program draw everything again. */

@@ -1,111 +1,235 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../types/subscription';
 import type { Prompter } from '../../types/prompt';
 import type { SshConnection, TerminalSize } from '../../types/ssh';
+import { DisposableStore } from '../DisposableStore';
 import type { ServerSession } from '../sessions/ServerSession';
 import { PaneGroup } from './PaneGroup';
 import type { PaneLaunch } from './paneLaunch';
 import { PaneShell } from './PaneShell';
+import { listPersistentShells, terminatePersistentShells } from './persistent/shellDirectory';
+import { createSavedGroup, type SavedGroup, type SavedPanes } from './savedPanes';
+import { ShellOpener, type ShellSettings } from './ShellOpener';
 import { TmuxController } from './TmuxController';
 
-export interface TerminalDependencies {
+// Below this round trip, an echo is too quick for a prediction to help.
+const MIN_PREDICTION_LATENCY_MS = 80;
+
+export interface TerminalDependencies extends ShellSettings {
   prompter: Prompter;
   getProfileLaunch(profileId: string): PaneLaunch;
   /** The best guess for a pty whose page has not measured itself yet. */
   getInitialSize(): TerminalSize;
+  isPredictionEnabled(): boolean;
+  loadPanes(): SavedPanes | undefined;
+  savePanes(panes: Omit<SavedPanes, 'savedAt'>): void;
   onResize(size: TerminalSize): void;
+}
+
+export interface ShellActivity {
+  shell: PaneShell;
+  /** The names of the programs that run in it. Null when the server could not be asked. */
+  programs: string[] | null;
 }
 
 /** Every terminal pane of one session, grouped by window. */
 export class ServerTerminals {
   readonly store = createStore<{ shells: PaneShell[]; groups: Partial<Record<string, PaneGroup>> }>(
-    () => ({
-      shells: [],
-      groups: {},
-    }),
+    () => ({ shells: [], groups: {} }),
   );
   readonly tmux: TmuxController;
-  private connection: SshConnection | null = null;
+  private opener: ShellOpener | null = null;
   /** Exists before any view, so that its shell opens with the connection. The first window takes it. */
   private unassignedGroup: PaneGroup | null;
-  private readonly unsubscribe: Unsubscribe;
+  /** Saved for windows that have not opened yet. */
+  private unopenedGroups: SavedGroup[];
+  private closedShells: SavedPanes['closedShells'];
+  private hasConnected = false;
+  private isDisposed = false;
+  private readonly disposables = new DisposableStore();
 
   constructor(
-    session: ServerSession,
+    private readonly session: ServerSession,
     private readonly dependencies: TerminalDependencies,
   ) {
+    const saved = dependencies.loadPanes();
+    this.unopenedGroups = saved?.groups ?? [];
+    this.closedShells = saved?.closedShells ?? [];
     this.tmux = new TmuxController(session, () => this.store.getState().shells);
     const firstGroup = this.createGroup();
     this.unassignedGroup = firstGroup;
-    let isFirstConnection = true;
-    this.unsubscribe = session.onConnected((connection) => {
-      this.setConnection(connection);
-      // The profile is read now: the user may have edited it after a failed attempt.
-      if (isFirstConnection && !firstGroup.getFocusedPane())
-        firstGroup.splitPane('column', dependencies.getProfileLaunch(session.profileId));
-      isFirstConnection = false;
-      return () => this.setConnection(null);
-    });
+    this.disposables.addSubscription(session.store.subscribe(this.updateTyping));
+    this.disposables.addSubscription(
+      session.onConnected((connection) => {
+        this.setOpener(new ShellOpener(connection, dependencies));
+        // The profile is read now: the user may have edited it after a failed attempt.
+        if (!this.hasConnected && !firstGroup.getFocusedPane())
+          firstGroup.splitPane('column', dependencies.getProfileLaunch(session.profileId));
+        this.hasConnected = true;
+        void this.terminateClosedShells(connection);
+        return () => this.setOpener(null);
+      }),
+    );
   }
 
-  /** Returns the window's panes. A further window starts with one login shell. */
+  /** Returns the window's panes. A further window starts with saved panes, or one login shell. */
   openGroup(windowId: string): PaneGroup {
     const { groups } = this.store.getState();
     const existingGroup = groups[windowId];
     if (existingGroup) return existingGroup;
     const group = this.unassignedGroup ?? this.createGroup();
-    if (!this.unassignedGroup) group.splitPane('column');
+    if (!this.unassignedGroup && !group.getFocusedPane()) group.splitPane('column');
     this.unassignedGroup = null;
     this.store.setState({ groups: { ...groups, [windowId]: group } });
+    this.savePanes();
     return group;
   }
 
-  /** Ends the shells of a window that has closed. */
-  closeGroup(windowId: string): void {
+  /** For a window that has closed. A persistent shell that runs a program stays on the server. */
+  async closeGroup(windowId: string): Promise<void> {
     const { [windowId]: group, ...groups } = this.store.getState().groups;
-    group?.store.getState().panes.forEach(({ shell }) => this.closeShell(shell));
+    if (!group) return;
     this.store.setState({ groups });
+    const shells = group.store.getState().panes.map(({ shell }) => shell);
+    for (const { shell, programs } of await this.inspectShells(shells)) {
+      if (programs?.length === 0) void this.endShell(shell);
+      else this.removeShell(shell).dispose();
+    }
+    this.savePanes();
   }
 
   listConnectionBoundShells(): PaneShell[] {
-    return this.store.getState().shells.filter((shell) => shell.hasReceivedInput);
+    return this.store.getState().shells.filter((shell) => shell.isConnectionBound());
   }
 
+  /** Finds what would end with each shell. A tmux client does not count: its session continues. */
+  async inspectShells(shells = this.store.getState().shells): Promise<ShellActivity[]> {
+    const { connection, silentSince } = this.session.store.getState();
+    const canAsk =
+      connection && silentSince === null && shells.some(({ store }) => store.getState().shellId);
+    const listedShells = canAsk
+      ? await listPersistentShells(connection, { priority: 'background' }).catch(() => null)
+      : null;
+    return shells.map((shell) => {
+      const { shellId, status } = shell.store.getState();
+      if (shellId === null) return { shell, programs: shell.isConnectionBound() ? null : [] };
+      if (status === 'displaced') return { shell, programs: [] };
+      if (!listedShells) return { shell, programs: shell.isUnused() ? [] : null };
+      const programs = listedShells.find((listed) => listed.shellId === shellId)?.programs ?? [];
+      return { shell, programs: programs.filter((name) => !/^tmux(:|$)/.test(name)) };
+    });
+  }
+
+  /** Closes the panes of `shells` without asking, and waits briefly for the server to confirm. */
+  async endShells(shells: PaneShell[]): Promise<void> {
+    const endings = shells.map((shell) => this.endShell(shell));
+    for (const group of this.listGroups()) shells.forEach((shell) => group.removeShell(shell));
+    await Promise.all(endings);
+  }
+
+  /** Tells each pane whether keys can be sent, and whether to predict their echo. */
+  readonly updateTyping = (): void => {
+    const { latencyMs, silentSince } = this.session.store.getState();
+    const isPredicting =
+      this.dependencies.isPredictionEnabled() && (latencyMs ?? 0) > MIN_PREDICTION_LATENCY_MS;
+    for (const group of this.listGroups()) {
+      const { panes, modifiers } = group.store.getState();
+      for (const pane of panes) {
+        const { input } = pane.shell;
+        input.setLinkSilent(silentSince !== null);
+        const isLiteral = input.store.getState().isOpen && !modifiers.ctrl && !modifiers.alt;
+        pane.setPredictionLatency(isPredicting && isLiteral ? latencyMs : null);
+      }
+    }
+  };
+
+  /** Ends the ordinary shells. Persistent ones keep running, and the next session reopens them. */
   dispose(): void {
-    this.store.getState().shells.forEach((shell) => this.closeShell(shell));
-    this.unsubscribe();
+    this.isDisposed = true;
+    this.store.getState().shells.forEach((shell) => this.removeShell(shell).dispose());
+    this.disposables.dispose();
   }
 
-  private setConnection(connection: SshConnection | null): void {
-    this.connection = connection;
-    if (!connection) this.tmux.cancelRefresh();
-    this.store.getState().shells.forEach((shell) => shell.setConnection(connection));
+  private listGroups(): PaneGroup[] {
+    return [this.unassignedGroup, ...Object.values(this.store.getState().groups)].filter(
+      (group) => !!group,
+    );
+  }
+
+  private setOpener(opener: ShellOpener | null): void {
+    this.opener = opener;
+    if (!opener) this.tmux.cancelRefresh();
+    this.store.getState().shells.forEach((shell) => shell.setOpener(opener));
   }
 
   private createGroup(): PaneGroup {
-    return new PaneGroup({
+    const group = new PaneGroup({
       prompter: this.dependencies.prompter,
       openShell: (launch) => this.openShell(launch),
-      closeShell: (shell) => this.closeShell(shell),
+      closeShell: (shell) => void this.endShell(shell),
       onResize: this.dependencies.onResize,
       onInput: (shell) => this.tmux.handleInput(shell),
     });
+    const [savedGroup, ...otherGroups] = this.unopenedGroups;
+    if (savedGroup) group.restorePanes(savedGroup);
+    this.unopenedGroups = otherGroups;
+    this.disposables.addSubscription(group.store.subscribe(this.savePanes));
+    this.disposables.addSubscription(group.store.subscribe(this.updateTyping));
+    return group;
   }
 
   private openShell(launch: PaneLaunch): PaneShell {
     const shell = new PaneShell(launch, this.dependencies.getInitialSize(), () =>
-      this.tmux.handleVersionQuery(),
+      this.tmux.handleClientStart(),
     );
+    // Both subscriptions end with the shell.
+    shell.store.subscribe(this.savePanes);
+    shell.input.store.subscribe(this.updateTyping);
     this.store.setState(({ shells }) => ({ shells: [...shells, shell] }));
-    shell.setConnection(this.connection);
+    shell.setOpener(this.opener);
     return shell;
   }
 
-  private closeShell(shell: PaneShell): void {
-    shell.dispose();
-    this.store.setState(({ shells }) => ({
-      shells: shells.filter((candidate) => candidate !== shell),
-    }));
+  private removeShell(shell: PaneShell): PaneShell {
+    this.store.setState(({ shells }) => ({ shells: shells.filter((other) => other !== shell) }));
+    return shell;
   }
+
+  private async endShell(shell: PaneShell): Promise<void> {
+    const { shellId, status } = this.removeShell(shell).store.getState();
+    if (shellId === null || status === 'displaced') return shell.dispose();
+    const closedShell = { shellId, ownerId: shell.ownerId };
+    this.closedShells = [...this.closedShells, closedShell];
+    const isConfirmed = await shell.terminate();
+    const { connection, silentSince } = this.session.store.getState();
+    if (isConfirmed) this.forgetClosedShells([closedShell]);
+    // A shell that is still starting on the server would escape an earlier attempt.
+    else if (connection && silentSince === null) await this.terminateClosedShells(connection);
+  }
+
+  /** A failure leaves the shells to the next connection. */
+  private async terminateClosedShells(connection: SshConnection): Promise<void> {
+    const { closedShells } = this;
+    if (closedShells.length === 0) return;
+    await terminatePersistentShells(connection, closedShells, { priority: 'background' }).then(
+      () => this.forgetClosedShells(closedShells),
+      () => {},
+    );
+  }
+
+  private forgetClosedShells(endedShells: SavedPanes['closedShells']): void {
+    this.closedShells = this.closedShells.filter((shell) => !endedShells.includes(shell));
+    this.savePanes();
+  }
+
+  private readonly savePanes = (): void => {
+    if (this.isDisposed) return;
+    const groups = this.listGroups().flatMap(
+      ({ store }) => createSavedGroup(store.getState()) ?? [],
+    );
+    this.dependencies.savePanes({
+      groups: [...groups, ...this.unopenedGroups],
+      closedShells: this.closedShells,
+    });
+  };
 }

@@ -18,6 +18,8 @@ import type { PaneShell } from './PaneShell';
 const MAX_TITLE_LENGTH = 200;
 const PASTE_PREVIEW_LINE_COUNT = 6;
 const PASTE_PREVIEW_LENGTH = 400;
+// A mouse or focus report, or the arrow key for a wheel. Any other report answers a query.
+const USER_REPORT = /^\x1b(?:\[[<MIO]|[[O][AB]$)/;
 
 /** A mounted terminal page, with the device functions that go with it. */
 export interface PaneView {
@@ -54,7 +56,7 @@ export class TerminalPane {
     searchResult: null,
     selectionMenu: null,
   }));
-  hasReceivedInput = false;
+  private predictionLatencyMs: number | null = null;
   private view: PaneView | null = null;
   private inputPage: InputPage | null = null;
 
@@ -68,6 +70,7 @@ export class TerminalPane {
   attachView(view: PaneView): void {
     this.view = view;
     this.store.setState({ searchResult: null, selectionMenu: null });
+    view.postMessage({ type: 'setPrediction', latencyMs: this.predictionLatencyMs });
     this.shell.output.attachPage(view.postMessage);
   }
 
@@ -80,6 +83,13 @@ export class TerminalPane {
   setVisible(isVisible: boolean): void {
     this.shell.output.setVisible(isVisible);
     this.view?.postMessage({ type: 'setVisible', isVisible });
+  }
+
+  /** The round trip that predicted keys wait for. Null turns prediction off. */
+  setPredictionLatency(latencyMs: number | null): void {
+    if (latencyMs === this.predictionLatencyMs) return;
+    this.predictionLatencyMs = latencyMs;
+    this.view?.postMessage({ type: 'setPrediction', latencyMs });
   }
 
   /** Gives the keyboard focus to a page other than the view, which is on an external display. */
@@ -138,8 +148,7 @@ export class TerminalPane {
 
   /** Writes to the pty directly, without the page or the latched modifiers. */
   sendInput(text: string): void {
-    this.hasReceivedInput = true;
-    this.shell.writeInput(encodeUtf8(text));
+    this.shell.writeInput(text);
     this.owner.onInput();
   }
 
@@ -158,8 +167,12 @@ export class TerminalPane {
         return this.sendInput(applyModifiers(message.text, owner.consumeModifiers()));
       case 'input':
         return this.sendInput(message.text);
+      case 'report':
+        return this.sendReport(message.text);
       case 'binaryInput':
-        return shell.writeInput(Uint8Array.from(message.bytes, (byte) => byte.charCodeAt(0)));
+        return shell.input.writeReport(
+          Uint8Array.from(message.bytes, (byte) => byte.charCodeAt(0)),
+        );
       case 'confirmPaste':
         return void this.confirmPaste(message.text);
       case 'copy':
@@ -175,6 +188,13 @@ export class TerminalPane {
       case 'selectionMenu':
         return this.store.setState({ selectionMenu: message.menu });
     }
+  }
+
+  private sendReport(text: string): void {
+    if (!USER_REPORT.test(text)) return this.shell.writeReply(text);
+    this.shell.output.expectEcho();
+    this.shell.input.writeReport(encodeUtf8(text));
+    this.owner.onInput();
   }
 
   private async confirmPaste(text: string): Promise<void> {

@@ -12,9 +12,11 @@ import type { TerminalPane } from './TerminalPane';
 import {
   encodeTmuxAction,
   parseTmuxStatus,
+  TMUX_PREAMBLE,
   TMUX_STATUS_SCRIPT,
   type TmuxAction,
   type TmuxClient,
+  type TmuxSession,
   type TmuxStatus,
 } from './tmuxStatus';
 
@@ -65,13 +67,12 @@ export class TmuxController {
       return this.store.setState({ error });
     }
     for (const [shell, state] of previousStates) {
-      if (state.status === 'running' && state === shell.store.getState())
-        shell.store.setState({ tmuxSessionName: this.findClient(shell)?.sessionName ?? null });
+      if (state.status === 'running' && state === shell.store.getState()) this.updateShell(shell);
     }
   }
 
-  /** A tmux client asks for the terminal's version when it starts. */
-  handleVersionQuery(): void {
+  /** Call when a pane may have started a tmux client. */
+  handleClientStart(): void {
     this.cancelRefresh();
     this.scheduleRefresh(ATTACH_REFRESH_DELAY_MS);
   }
@@ -102,19 +103,29 @@ export class TmuxController {
     pane.sendInput(keystrokes);
   }
 
-  /** Switches the focused pane's tmux client to the session, or attaches in another pane. */
-  async openSession(group: PaneGroup, sessionName: string, createsSession: boolean): Promise<void> {
+  /**
+   * Switches the focused pane's tmux client to `target`, or attaches in another pane.
+   * A name opens the session of that name, which is created if needed.
+   */
+  async openSession(group: PaneGroup, target: TmuxSession | string): Promise<void> {
     const shell = group.getFocusedPane()?.shell;
-    const client = shell?.store.getState().tmuxSessionName ? this.findClient(shell) : undefined;
+    const client = shell?.store.getState().tmuxSession ? this.findClient(shell) : undefined;
+    const isName = typeof target === 'string';
     if (!client?.terminalName)
-      return group.openLaunch({ kind: 'tmux', sessionName, createsSession });
+      return group.openLaunch(
+        isName ? { kind: 'tmux', sessionName: target } : { kind: 'tmuxSession', session: target },
+      );
 
-    const target = quoteTmuxArgument(`=${sessionName}`);
-    const createCommand = `tmux has-session -t ${target} || tmux -u new-session -d -s ${quoteTmuxArgument(sessionName)}\n`;
-    const switchCommand = `tmux switch-client -c ${quoteShellArgument(client.tty)} -t ${target}`;
+    const targetArgument = `-t ${quoteTmuxArgument(isName ? `=${target}` : target.id)}`;
     const { exitCode, stderr } = await runScript(
       this.session.getConnection(),
-      (createsSession ? createCommand : '') + switchCommand,
+      [
+        TMUX_PREAMBLE,
+        isName
+          ? `tmux has-session ${targetArgument} || tmux -u new-session -d -s ${quoteTmuxArgument(target)}`
+          : '',
+        `tmux switch-client -c ${quoteShellArgument(client.tty)} ${targetArgument}`,
+      ].join('\n'),
     );
     await this.refreshStatus();
     if (exitCode !== 0)
@@ -125,14 +136,26 @@ export class TmuxController {
     this.refreshTimer ??= setTimeout(() => void this.refreshStatus('background'), delayMs);
   }
 
+  private updateShell(shell: PaneShell): void {
+    const sessionId = this.findClient(shell)?.sessionId;
+    const session = this.store.getState().status?.sessions.find(({ id }) => id === sessionId);
+    shell.store.setState({ tmuxSession: session ?? null, tmuxSessionName: session?.name ?? null });
+  }
+
   private findClient(shell: PaneShell): TmuxClient | undefined {
-    const clients = this.store.getState().status?.clients ?? [];
-    const { tmuxSessionName } = shell.store.getState();
-    return (
-      clients.find(({ terminalName }) => terminalName === shell.terminalName) ??
-      clients.find(
-        ({ terminalName, sessionName }) => terminalName === '' && sessionName === tmuxSessionName,
-      )
+    const { clients = [], sessions = [] } = this.store.getState().status ?? {};
+    const { info, isFullScreen } = shell.store.getState();
+    if (info) return clients.find(({ tty }) => tty === info.tty);
+    const namedClient = clients.find(({ terminalName }) => terminalName === shell.terminalName);
+    if (namedClient || !isFullScreen) return namedClient;
+    // Before 3.2 a client has no terminal name, so only the session that the app opened is known.
+    const { launch } = shell;
+    const launchedId =
+      launch.kind === 'tmuxSession'
+        ? launch.session.id
+        : sessions.find(({ name }) => launch.kind === 'tmux' && name === launch.sessionName)?.id;
+    return clients.find(
+      ({ terminalName, sessionId }) => terminalName === '' && sessionId === launchedId,
     );
   }
 }

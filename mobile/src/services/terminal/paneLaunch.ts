@@ -1,6 +1,8 @@
 import type { ServerProfile } from '../../types/profile';
 import { quoteShellArgument } from '../shell/quoteShellArgument';
 import { encodeUtf8 } from './binaryText';
+import { FIND_TMUX_FUNCTION } from './findTmux';
+import type { TmuxSessionKey } from './shellState';
 
 export interface TerminalRequest {
   title: string;
@@ -12,7 +14,16 @@ export interface TerminalRequest {
 export type PaneLaunch =
   /** `startupCommand` is typed into the login shell, so that `cd` and `export` last. */
   | { kind: 'shell'; startupCommand?: string }
-  | { kind: 'tmux'; sessionName: string; createsSession: boolean }
+  /** The user's own tmux session of that name, which is created if needed. */
+  | { kind: 'tmux'; sessionName: string }
+  | { kind: 'tmuxSession'; session: TmuxSessionKey }
+  /** An existing persistent shell. `saved` is set when this device showed it before a restart. */
+  | {
+      kind: 'attach';
+      shellId: string;
+      title?: string;
+      saved?: { ownerId: string; hostName: string };
+    }
   | ({ kind: 'script' } & TerminalRequest);
 
 export const SHELL_LAUNCH: PaneLaunch = { kind: 'shell' };
@@ -20,8 +31,7 @@ export const SHELL_LAUNCH: PaneLaunch = { kind: 'shell' };
 const PROFILE_TMUX_SESSION = 'tensorside';
 
 export function getProfileLaunch(profile: ServerProfile | undefined): PaneLaunch {
-  if (profile?.startupMode === 'tmux')
-    return { kind: 'tmux', sessionName: PROFILE_TMUX_SESSION, createsSession: true };
+  if (profile?.startupMode === 'tmux') return { kind: 'tmux', sessionName: PROFILE_TMUX_SESSION };
   if (profile?.startupMode === 'command')
     return { kind: 'shell', startupCommand: profile.startupCommand };
   return SHELL_LAUNCH;
@@ -43,25 +53,29 @@ export function quoteTmuxArgument(value: string): string {
   return quoteShellArgument(value.replace(/;$/, '\\;'));
 }
 
-/** The pane continues as a login shell after a detach, or when tmux fails. */
-function formatTmuxScript(sessionName: string, createsSession: boolean): string {
-  const tmuxArguments = createsSession
-    ? `new-session -A -s ${quoteTmuxArgument(sessionName)}`
-    : `attach-session -t ${quoteTmuxArgument(`=${sessionName}`)}`;
+/** The pane continues as a login shell after a detach, or when `command` fails. */
+function formatTmuxScript(command: string): string {
   return [
-    // -u: an SSH session often has no locale, and tmux would then replace non-ASCII text.
-    `if command -v tmux >/dev/null; then tmux -u ${tmuxArguments}`,
+    `${FIND_TMUX_FUNCTION}\nfind_tmux`,
+    `if [ -n "$tmux" ]; then ${command}`,
     `else echo 'tmux: tool not found on server'; fi`,
     'exec "${SHELL:-sh}" -l',
   ].join('\n');
 }
 
-/** Undefined requests the login shell. */
-export function getLaunchCommand(launch: PaneLaunch): string | undefined {
-  if (launch.kind === 'shell') return undefined;
-  return wrapPosixScript(
-    launch.kind === 'script'
-      ? launch.script
-      : formatTmuxScript(launch.sessionName, launch.createsSession),
-  );
+/** A POSIX script, or undefined for the login shell. */
+export function getLaunchScript(launch: PaneLaunch): string | undefined {
+  // -u: an SSH session often has no locale, and tmux would then replace non-ASCII text.
+  if (launch.kind === 'tmux')
+    return formatTmuxScript(
+      `"$tmux" -u new-session -A -s ${quoteTmuxArgument(launch.sessionName)}`,
+    );
+  if (launch.kind === 'tmuxSession') {
+    const target = `-t ${quoteShellArgument(launch.session.id)}`;
+    return formatTmuxScript(
+      `if [ "$("$tmux" display -p ${target} '#{session_created}' 2>/dev/null)" = ${launch.session.createdAt} ]
+then "$tmux" -u attach-session ${target}; else echo 'The tmux session has ended.'; fi`,
+    );
+  }
+  return launch.kind === 'script' ? launch.script : undefined;
 }

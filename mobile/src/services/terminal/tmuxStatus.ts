@@ -1,10 +1,12 @@
 import type { SpecialKey } from '../../types/terminalPage';
 import { applyModifiers, encodeSpecialKey } from './encodeKeys';
+import { FIND_TMUX_FUNCTION } from './findTmux';
+import type { TmuxSessionKey } from './shellState';
 
 export type TmuxAction =
   'newWindow' | 'nextWindow' | 'previousWindow' | 'splitRight' | 'splitDown' | 'detach';
 
-export interface TmuxSession {
+export interface TmuxSession extends TmuxSessionKey {
   name: string;
   windowCount: number;
   clientCount: number;
@@ -15,7 +17,7 @@ export interface TmuxClient {
   /** The terminal's reply to XTVERSION; empty before tmux 3.2. */
   terminalName: string;
   prefix: string;
-  sessionName: string;
+  sessionId: string;
 }
 
 export interface TmuxStatus {
@@ -26,10 +28,16 @@ export interface TmuxStatus {
   bindings: { key: string; command: string }[];
 }
 
-// A colon cannot occur in a session name. list-keys would start a server, so it runs only with one.
-export const TMUX_STATUS_SCRIPT = `command -v tmux >/dev/null || exit 127
-tmux -u list-sessions -F 'session:#{session_windows}:#{session_attached}:#{session_name}' 2>/dev/null || exit 0
-tmux -u list-clients -F 'client:#{client_tty}:#{session_name}:#{client_termtype}:#{prefix}'
+/** Makes `tmux` run the program that the user's login shell would. Exits with 127 without one. */
+export const TMUX_PREAMBLE = `${FIND_TMUX_FUNCTION}
+find_tmux
+[ -n "$tmux" ] || exit 127
+tmux() { "$tmux" "$@"; }`;
+
+// A name comes last, since it can hold a colon. list-keys would start a server, so it needs one.
+export const TMUX_STATUS_SCRIPT = `${TMUX_PREAMBLE}
+tmux -u list-sessions -F 'session:#{session_id}:#{session_created}:#{session_windows}:#{session_attached}:#{session_name}' 2>/dev/null || exit 0
+tmux -u list-clients -F 'client:#{client_tty}:#{session_id}:#{client_termtype}:#{prefix}'
 echo "prefix:$(tmux show-options -gv prefix)"
 tmux -u list-keys -T prefix`;
 
@@ -58,17 +66,19 @@ export function parseTmuxStatus(output: string): TmuxStatus {
   const findLines = (pattern: RegExp) =>
     Array.from(output.matchAll(pattern), (match) => match.slice(1));
   return {
-    sessions: findLines(/^session:(\d+):(\d+):(.+)$/gm).map(
-      ([windowCount, clientCount, name = '']) => ({
+    sessions: findLines(/^session:(\$\d+):(\d+):(\d+):(\d+):(.+)$/gm).map(
+      ([id = '', createdAt, windowCount, clientCount, name = '']) => ({
+        id,
+        createdAt: Number(createdAt),
         name,
         windowCount: Number(windowCount),
         clientCount: Number(clientCount),
       }),
     ),
     clients: findLines(/^client:([^:\n]*):([^:\n]*):([^:\n]*):(.*)$/gm).map(
-      ([tty = '', sessionName = '', terminalName = '', prefix = '']) => ({
+      ([tty = '', sessionId = '', terminalName = '', prefix = '']) => ({
         tty,
-        sessionName,
+        sessionId,
         terminalName,
         prefix,
       }),

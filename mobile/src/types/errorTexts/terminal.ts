@@ -5,6 +5,10 @@ export const TERMINAL_ERROR_TEXTS = {
     title: 'No tmux key',
     message: 'Your tmux configuration has no key for this action.',
   },
+  tmuxTooOld: {
+    title: 'No suitable tmux',
+    message: 'Persistent shells need a working tmux 3.2 or newer on the server.',
+  },
   tmuxCommandFailed: {
     title: 'Session not opened',
     message: 'tmux could not open that session. It may have just ended.',
