@@ -6,6 +6,7 @@ import {
   expectTerminalText,
   readTerminalText,
   runInTerminal,
+  turnOffPersistentShells,
   typeInTerminal,
   waitForPrompt,
 } from '../support/terminalPage';
@@ -89,10 +90,11 @@ test('Sessions counts the open panes', async ({ page, startServer, openApp }) =>
   await expect(page.getByText('2 open')).toBeVisible();
 });
 
-test.describe('after a reconnect', () => {
+test.describe('an ordinary shell after a reconnect', () => {
   test.beforeEach(async ({ page, startServer, openApp }) => {
     const server = await startServer();
     await openApp([server.login]);
+    await turnOffPersistentShells(page);
     await connectToServer(page);
     await runInTerminal(page, 'echo sum=$((1 + 1))');
     await expectTerminalText(page, 'sum=2');

@@ -133,6 +133,7 @@ test('terminal sheets and states', async ({ page, startServer, openApp }) => {
   );
   await captureScreen(page, 'terminal-disconnected');
   await pressButton(page, 'Close pane 1');
+  await pressButton(page, 'Close');
   await captureScreen(page, 'terminal-empty');
 });
 

@@ -59,3 +59,10 @@ export async function runInTerminal(page: Page, command: string, paneNumber = 1)
   await waitForPrompt(page, paneNumber);
   await typeInTerminal(page, `${command}\n`, paneNumber);
 }
+
+/** Makes the first server open ordinary shells, whether or not tmux is installed. */
+export async function turnOffPersistentShells(page: Page): Promise<void> {
+  await page.evaluate(
+    'runtime.profiles.updateProfile(runtime.profiles.store.getState()[0].id, { persistentShells: false })',
+  );
+}
