@@ -13,7 +13,7 @@ import type { TransferItem, TransferProgress, TransferRequest } from './transfer
 // A small file costs round trips, not bandwidth, so many are in flight: one for this many bytes of
 // the request window, which keeps their requests from flooding a slow link.
 const SCALED_QUEUES = [
-  { name: 'directory', windowBytesPerTask: 2048, maxConcurrency: 128 },
+  { name: 'directory', windowBytesPerTask: 1024, maxConcurrency: 128 },
   { name: 'smallFile', windowBytesPerTask: 512, maxConcurrency: 1000 },
 ] as const;
 // Large files go two at a time, so that each is usable as early as possible.
