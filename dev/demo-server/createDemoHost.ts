@@ -16,6 +16,8 @@ export async function createDemoHost(hostName: string, username: string): Promis
   const searchPath = `${binDirectory}:${process.env.PATH}`;
   const startupScript = `PS1='${prompt}'\nPATH='${searchPath}'\nalias ls='ls --color=auto'\n`;
   await writeFile(path.join(homeDirectory, '.bashrc'), startupScript);
+  // Hides the developer's own message of the day.
+  await writeFile(path.join(homeDirectory, '.hushlogin'), '');
   await writeFile(path.join(homeDirectory, '.bash_profile'), '. ~/.bashrc\n');
   await writeFile(path.join(homeDirectory, '.ssh/authorized_keys'), '', { mode: 0o600 });
 

@@ -6,6 +6,7 @@ import { stopTmuxServers } from '../../dev/stopTmuxServers';
 import { wrapPosixScript } from '../../mobile/src/services/terminal/paneLaunch';
 import { listPersistentShells } from '../../mobile/src/services/terminal/persistent/shellDirectory';
 import { formatCreateScript } from '../../mobile/src/services/terminal/persistent/shellScripts';
+import { disconnectSession } from '../../mobile/src/store/session/disconnectSession';
 import { closeSessions, connectProfile } from '../fakes/createFakeRuntime';
 import { findProgram } from '../support/findProgram';
 import { PaneScreen } from '../support/PaneScreen';
@@ -180,6 +181,24 @@ describe('with tmux', () => {
     ]);
   });
 
+  test('ends only the idle shell when Disconnect leaves programs running', async () => {
+    await runCommand('sleep 100 & true');
+    group.splitPane('row');
+    await showFirstPane();
+    const result = disconnectSession(runtime, { id: session.profileId, name: 'server' });
+    (await waitUntil(() => runtime.prompts.store.getState().prompts[0])).respond('leave');
+    await result;
+    session = await connectProfile(runtime, session.profileId);
+    expect(await listShells()).toMatchObject([{ programs: ['sleep'] }]);
+  });
+
+  test('ends no program when its server is deleted', async () => {
+    await runCommand('sleep 100 & true');
+    await runtime.profiles.deleteProfile(session.profileId);
+    await connectDevice({ persistentShells: false });
+    expect(await listShells()).toMatchObject([{ programs: ['sleep'] }]);
+  });
+
   test('does not take a shell back from another device by itself', async () => {
     const [firstPane, firstSession] = [pane, session];
     const { shellId } = getState();
@@ -295,6 +314,7 @@ describe('an ordinary shell', () => {
     await waitUntil(() => getState().tmuxSessionName);
     await cutLink(() => runTmux('kill-server'));
     await waitForText('The tmux session has ended.');
-    expect([getState().tmuxSessionName, pane.shell.isConnectionBound()]).toEqual([null, true]);
+    await waitForStatus('exited');
+    expect(getState().tmuxSessionName).toBeNull();
   });
 });

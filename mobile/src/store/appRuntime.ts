@@ -35,6 +35,7 @@ import { createProfileStore, type ProfileStore } from './profileStore';
 import { createPromptStore } from './promptStore';
 import { createRejectedLoginStore } from './rejectedLoginStore';
 import { createSavedPaneStore } from './savedPaneStore';
+import { disconnectSession } from './session/disconnectSession';
 import { createSessionStore } from './sessionStore';
 import { createSnippetStore } from './snippetStore';
 import { createStatusReadingStore } from './statusReadingStore';
@@ -158,7 +159,12 @@ function createAppRuntime(adapters: PlatformAdapters) {
     appLock,
     windows,
   });
-  adapters.backgroundService.onDisconnectRequest(sessions.closeAllSessions);
+  adapters.backgroundService.onDisconnectRequest(() => {
+    for (const { profileId: id } of sessions.getSessions()) {
+      const name = profiles.findProfile(id)?.name ?? 'the deleted server';
+      void disconnectSession({ sessions, prompts }, { id, name }, { isUnattended: true });
+    }
+  });
   device.store.subscribe(({ isForeground }) => isForeground || void records.saveCaches());
   secrets.deleteSecretsOfPreviousInstallation(adapters.storage).catch(notices.showError);
 

@@ -192,13 +192,15 @@ describe('background activity', () => {
     expect(system.backgroundActivity.text).toBe('1 transfer in progress');
   });
 
-  it('closes every session when the notification asks', () => {
+  it('closes every session when the notification asks', async () => {
     system.disconnectRequests.emit();
+    await new Promise(process.nextTick);
     expect(runtime.sessions.getSessions()).toEqual([]);
   });
 
-  it('stops when the notification asks to disconnect', () => {
+  it('stops when the notification asks to disconnect', async () => {
     system.disconnectRequests.emit();
+    await new Promise(process.nextTick);
     expect(system.backgroundActivity).toBeNull();
   });
 });

@@ -53,7 +53,7 @@ export class PaneInput {
       });
   }
 
-  /** For mouse reports and replies to queries, which mean nothing later and are never held. */
+  /** For mouse and focus reports, which mean nothing later and are never held. */
   writeReport(data: Uint8Array): void {
     if (this.store.getState().isOpen) this.channel?.write(data);
   }

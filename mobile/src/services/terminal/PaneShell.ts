@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { CodedError } from '../../types/errors';
+import { CodedError, getErrorCode } from '../../types/errors';
 import type { TerminalSize } from '../../types/ssh';
 import { encodeUtf8 } from './binaryText';
 import { OutputStream } from './OutputStream';
@@ -35,6 +35,7 @@ export class PaneShell {
   /** Printed above the next new shell. Until then the last screen stays as it was. */
   private pendingNotice: string | null = null;
   private isPaused = false;
+  private isTerminated = false;
   private startupTimer: ReturnType<typeof setTimeout> | undefined;
   private redrawTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -82,9 +83,12 @@ export class PaneShell {
   /** Pass null when the connection ends. */
   setOpener(opener: ShellOpener | null): void {
     this.opener = opener;
-    const { status } = this.store.getState();
+    const { status, shellId } = this.store.getState();
+    // A persistent shell that could not be reached is tried again with the next connection.
+    const isInterrupted =
+      status === 'opening' || status === 'running' || (status === 'failed' && shellId !== null);
     if (opener && status === 'waiting') void this.openChannel(opener);
-    else if (!opener && (status === 'opening' || status === 'running')) this.handleLoss();
+    else if (!opener && isInterrupted) this.handleLoss();
   }
 
   /** Opens a persistent shell again if it may still exist, and otherwise the pane's launch. */
@@ -93,7 +97,7 @@ export class PaneShell {
     if (isShellLive(state)) return;
     this.nextLaunch = this.launch;
     this.attachMode = state.status === 'displaced' ? 'takeOver' : this.attachMode;
-    this.input.resetInput();
+    if (state.shellId === null) this.input.resetInput();
     this.store.setState({ status: 'waiting' });
     this.setOpener(this.opener);
   }
@@ -107,7 +111,7 @@ export class PaneShell {
 
   /** tmux answers the queries of a persistent shell itself. */
   writeReply(text: string): void {
-    if (this.store.getState().shellId === null) this.input.writeReport(encodeUtf8(text));
+    if (this.store.getState().shellId === null) this.channel?.write(encodeUtf8(text));
   }
 
   resizePty(size: TerminalSize): void {
@@ -119,8 +123,9 @@ export class PaneShell {
 
   /** Ends the shell and disposes of this object. Resolves with whether the server confirmed it. */
   async terminate(): Promise<boolean> {
-    const channel = this.store.getState().status === 'running' ? this.channel : null;
-    if (channel) this.channel = null;
+    const { channel } = this;
+    this.channel = null;
+    this.isTerminated = true;
     this.dispose();
     return (await channel?.terminate()) ?? false;
   }
@@ -143,12 +148,16 @@ export class PaneShell {
       const script = getLaunchScript(nextLaunch);
       const { signal } = this.abortController;
       const channel = await opener.openChannel({ shellId, ownerId, mode, script, size, signal });
+      if (this.isTerminated) return void channel?.terminate();
       if (opener !== this.opener) return channel?.close();
       if (!channel) return this.handleEnd({ reason: 'unsupported' }, opener);
       if (size !== this.size) channel.resize(this.size);
       this.attachChannel(channel, opener, mode === 'create');
     } catch (error) {
-      if (opener === this.opener) this.store.setState({ status: 'failed', error });
+      if (opener !== this.opener) return;
+      // After any other failure, the server may have created the shell.
+      const isRefused = getErrorCode(error) === 'sessionLimit';
+      this.store.setState({ status: 'failed', error, shellId: isRefused ? previousId : shellId });
     }
   }
 
@@ -218,7 +227,7 @@ export class PaneShell {
       this.store.setState({ shellId: null });
       return void this.openChannel(opener);
     }
-    this.input.resetInput();
+    if (end.reason === 'exited' || end.reason === 'missing') this.input.resetInput();
     switch (end.reason) {
       case 'exited':
         this.printNotice('Session ended');

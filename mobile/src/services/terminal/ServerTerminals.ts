@@ -203,7 +203,6 @@ export class ServerTerminals {
     const isConfirmed = await shell.terminate();
     const { connection, silentSince } = this.session.store.getState();
     if (isConfirmed) this.forgetClosedShells([closedShell]);
-    // A shell that is still starting on the server would escape an earlier attempt.
     else if (connection && silentSince === null) await this.terminateClosedShells(connection);
   }
 

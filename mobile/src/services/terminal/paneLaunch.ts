@@ -71,10 +71,11 @@ export function getLaunchScript(launch: PaneLaunch): string | undefined {
       `"$tmux" -u new-session -A -s ${quoteTmuxArgument(launch.sessionName)}`,
     );
   if (launch.kind === 'tmuxSession') {
+    // No login shell stands in for a session that has ended: it would get the keys meant for that.
     const target = `-t ${quoteShellArgument(launch.session.id)}`;
     return formatTmuxScript(
       `if [ "$("$tmux" display -p ${target} '#{session_created}' 2>/dev/null)" = ${launch.session.createdAt} ]
-then "$tmux" -u attach-session ${target}; else echo 'The tmux session has ended.'; fi`,
+then "$tmux" -u attach-session ${target}; else echo 'The tmux session has ended.'; exit; fi`,
     );
   }
   return launch.kind === 'script' ? launch.script : undefined;

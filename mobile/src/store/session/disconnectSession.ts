@@ -37,11 +37,13 @@ function createRequest(
 
 /**
  * Ends a session and its idle shells. It asks first when a program or a transfer is running in any
- * window, and resolves with false if the user cancels.
+ * window, and resolves with false if the user cancels. With `isUnattended`, for a notification, it
+ * leaves persistent programs running, and asks only before it ends an ordinary shell.
  */
 export async function disconnectSession(
   { sessions, prompts }: { sessions: SessionStore; prompts: PromptStore },
   { id, name }: Pick<ServerProfile, 'id' | 'name'>,
+  { isUnattended = false } = {},
 ): Promise<boolean> {
   const services = sessions.getServices(id);
   if (!services) return true;
@@ -50,10 +52,12 @@ export async function disconnectSession(
   const isTransferring = services.files.transferQueue.store
     .getState()
     .transfers.some(isTransferActive);
-  const choiceId =
-    busyShells.length > 0 || isTransferring
-      ? await prompts.requestChoice(createRequest(name, busyShells, isTransferring))
-      : 'end';
+  const needsAnswer = isUnattended
+    ? !busyShells.every(isPersistent)
+    : busyShells.length > 0 || isTransferring;
+  const choiceId = needsAnswer
+    ? await prompts.requestChoice(createRequest(name, busyShells, isTransferring))
+    : 'leave';
   if (choiceId === null) return false;
   const endedShells = activities.filter(
     (activity) => choiceId === 'end' || !busyShells.includes(activity),
