@@ -1,7 +1,6 @@
-import fs from 'node:fs';
-
 import { disconnectSession } from '../../mobile/src/store/session/disconnectSession';
 import { addProfile, closeSessions } from '../fakes/createFakeRuntime';
+import { listAccountProcesses } from '../support/accountProcesses';
 import { startLinkProxy } from '../support/startLinkProxy';
 import { startOpenSsh } from '../support/startSshDaemon';
 import { connectLogin, createSshRuntime } from '../support/testRuntime';
@@ -30,25 +29,12 @@ function listResources() {
     .filter((name) => name === 'Timeout' || name.startsWith('TCP'));
 }
 
-function listRemoteProcesses() {
-  return fs.readdirSync('/proc').filter((name) => {
-    try {
-      return fs
-        .readFileSync(`/proc/${name}/environ`, 'latin1')
-        .split('\0')
-        .includes(`HOME=${daemon.homeDirectory}`);
-    } catch {
-      return false;
-    }
-  });
-}
-
 function findLeaks() {
   const resources = listResources();
   for (const name of initialResources) resources.splice(resources.indexOf(name) >>> 0, 1);
   return {
     resources,
-    remoteProcesses: listRemoteProcesses(),
+    remoteProcesses: listAccountProcesses(daemon.homeDirectory),
     prompts: runtime.prompts.store.getState().prompts,
   };
 }

@@ -149,6 +149,32 @@ describe('with tmux', () => {
     expect(await waitUntil(() => readHomeFile('marker'), 40_000)).toBe('done\n');
   });
 
+  test('catches up after tmux has paused a slow link', async () => {
+    pane.sendInput(
+      'echo > started; until [ -e go ]; do sleep 0.05; done; seq 1000000; sleep 2; seq 5; echo > marker\r',
+    );
+    await waitUntil(() => readHomeFile('started'));
+    link.setStalled(true);
+    writeFileSync(getHomePath('go'), '');
+    await waitUntil(() => readHomeFile('marker'), 40_000);
+    link.setStalled(false);
+    const expectedLines = Array.from({ length: 5000 }, (_, index) => 995_001 + index);
+    await waitForText([...expectedLines, 1, 2, 3, 4, 5].join('\n'));
+  });
+
+  test('leaves no client attached after a cut during a flood', async () => {
+    const { shellId } = getState();
+    pane.sendInput('yes\r');
+    await waitForText('y\ny\ny');
+    link.setStalled(true);
+    link.cutConnections();
+    closeSessions(runtime);
+    await connectDevice({ persistentShells: false });
+    await waitUntil(async () =>
+      (await listShells()).some((shell) => shell.shellId === shellId && !shell.isAttached),
+    );
+  });
+
   test('reports the exit status, and leaves no tmux server', async () => {
     pane.sendInput('exit 7\r');
     await waitForStatus('exited');

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { generatePassword } from '../../dev/credentials';
 import { findFreePort, LOOPBACK_ADDRESS } from '../../dev/network';
 import type { DemoLogin } from '../../dev/previewParameters';
-import { stopTmuxServers } from '../../dev/stopTmuxServers';
+import { stopAccountProcesses } from './accountProcesses';
 import { findProgram } from './findProgram';
 import { waitUntil } from './waitUntil';
 
@@ -124,7 +124,7 @@ async function runDaemon(
       child.kill();
       child.stderr.destroy();
       await exited;
-      if (!isAccountKept) stopTmuxServers(directory);
+      if (!isAccountKept) await stopAccountProcesses(account.homeDirectory);
       // A shell that is still exiting may write its history; only the asynchronous rm lists again.
       if (!isAccountKept) await rm(directory, { recursive: true, force: true, maxRetries: 5 });
     },

@@ -75,7 +75,8 @@ export async function terminatePersistentShells(
 ): Promise<void> {
   const commands = shells.map(({ shellId, ownerId }) => {
     const tmux = formatTmuxCommand(shellId);
-    return `${ownerId ? `[ "$(${tmux} show -gqv @owner)" = ${ownerId} ] && ` : ''}${tmux} kill-server`;
+    const ownerCheck = ownerId ? `[ "$(${tmux} show -gqv @owner)" = ${ownerId} ]` : 'true';
+    return `${ownerCheck} && ${tmux} kill-server`;
   });
   await runTmuxScript(connection, [PREAMBLE, ...commands, 'exit 0'].join('\n'), options);
 }

@@ -95,6 +95,17 @@ const PREAMBLE = `${FIND_TMUX_FUNCTION}
 find_tmux || exit ${EXIT_CODES.unsupported}
 printf '\\n${HOST_PREFIX}%s\\n' "$(uname -n)"`;
 
+// A client with unwritten output outlives its connection. It would count as attached for ever, and
+// keep its server from exiting. This loop ends it once the SSH server's process is gone.
+const CLIENT_WATCHER = `(
+  while sleep 5; do
+    parent=
+    while read -r key value; do [ "$key" = PPid: ] && parent=$value; done </proc/$$/status || [ -n "$parent" ] || parent=$(ps -o ppid= -p $$)
+    [ -n "$parent" ] || exit
+    [ $parent = $PPID ] || { kill -9 $$; exit; }
+  done
+) </dev/null >/dev/null 2>&1 &`;
+
 function formatControlClient({ shellId, ownerId }: ShellAddress, commands: string[]): string {
   const allCommands = [
     ...commands,
@@ -102,7 +113,7 @@ function formatControlClient({ shellId, ownerId }: ShellAddress, commands: strin
     `set -g @owner ${ownerId}`,
     `display -p ${PANE_TARGET} '${READY_PREFIX}#{pane_tty}'`,
   ];
-  return `exec ${formatTmuxCommand(shellId)} -C ${allCommands.join(' \\; ')}`;
+  return `${CLIENT_WATCHER}\nexec ${formatTmuxCommand(shellId)} -C ${allCommands.join(' \\; ')}`;
 }
 
 /** The scripts travel in the environment, because tmux limits a command line to 16 KiB. */
