@@ -13,6 +13,7 @@ import { MONOSPACE_FONT, space, textVariants } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { getErrorCode } from '../../types/errors';
 import { Button } from '../ui/Button';
+import { LITERAL_INPUT_PROPS } from '../ui/literalInput';
 import { ScreenHeader } from '../ui/Screen';
 
 const SAVE_CONFLICT_TEXTS = {
@@ -90,12 +91,7 @@ export function TextEditor({ staging, path, originalContent, banner, onSaved }: 
           defaultValue={initialText}
           onChangeText={setText}
           editable={!isSaving}
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-          smartInsertDelete={false}
-          // Turns off iOS smart punctuation, which would replace quotes in code.
-          keyboardType="ascii-capable"
+          {...LITERAL_INPUT_PROPS}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           style={[styles.input, { paddingBottom: bottom + space.lg }]}
         />
