@@ -79,7 +79,8 @@ export class TemporaryFiles {
 
   async releasePath(path: string): Promise<void> {
     // A stale entry is harmless: `removeOrphanedFiles` finds no file for it.
-    await this.journal.removeFile(path).catch(() => {});
+    if (this.journal.listFiles().some((file) => file.path === path))
+      await this.journal.removeFile(path).catch(() => {});
     this.activePaths.delete(path);
   }
 

@@ -19,6 +19,8 @@ const IDLE_DELAY_MS = 5;
 const MAX_DRAIN_TIME_MS = 1400;
 // How long a measured rate is trusted, and so how late the window follows a link that slows down.
 const PEAK_RATE_LIFETIME_MS = 1000;
+// As in BBR's startup: while the rate keeps rising by a quarter, the link is not full yet.
+const STARTUP = { growthFactor: 1.25, timeoutMs: 400, roundTripCount: 3 };
 
 /**
  * Limits the bytes in flight for all transfers on a connection. It grows while replies are
@@ -31,6 +33,7 @@ export class RequestWindow {
   private minLatencyMs = Infinity;
   private isLinkIdle = true;
   private peakRate = { bytesPerMs: 0, time: -Infinity };
+  private lastGrowth = { bytesPerMs: 0, time: -Infinity };
   private readonly waiters: { byteCount: number; resolve(inFlightByteCount: number): void }[] = [];
 
   get size(): number {
@@ -68,6 +71,7 @@ export class RequestWindow {
     this.deliveredByteCount = 0;
     this.minLatencyMs = Infinity;
     this.isLinkIdle = true;
+    this.lastGrowth = { bytesPerMs: 0, time: -Infinity };
     this.peakRate = { bytesPerMs: 0, time: -Infinity };
   }
 
@@ -84,7 +88,7 @@ export class RequestWindow {
     this.deliveredByteCount += byteCount;
     // A busy JavaScript thread delays replies too, which must not shrink the window below what
     // the link has just carried.
-    const provenSize = this.updatePeakRate(bytesPerMs) * (this.minLatencyMs + TARGET_DELAY_MS);
+    const provenSize = this.updatePeakRate(bytesPerMs) * this.getTargetLatencyMs();
     this.windowSize = Math.min(
       MAX_WINDOW_SIZE,
       Math.max(MIN_WINDOW_SIZE, provenSize, Math.min(safeSize, nextSize)),
@@ -95,7 +99,18 @@ export class RequestWindow {
     const time = performance.now();
     if (bytesPerMs >= this.peakRate.bytesPerMs || time - this.peakRate.time > PEAK_RATE_LIFETIME_MS)
       this.peakRate = { bytesPerMs, time };
+    if (bytesPerMs > STARTUP.growthFactor * this.lastGrowth.bytesPerMs)
+      this.lastGrowth = { bytesPerMs, time };
     return this.peakRate.bytesPerMs;
+  }
+
+  private getTargetLatencyMs(): number {
+    const isStarting = performance.now() - this.lastGrowth.time < STARTUP.timeoutMs;
+    const startupLatencyMs = Math.min(
+      STARTUP.roundTripCount * this.minLatencyMs,
+      MAX_DRAIN_TIME_MS,
+    );
+    return Math.max(this.minLatencyMs + TARGET_DELAY_MS, isStarting ? startupLatencyMs : 0);
   }
 
   /** The change of the window per byte of a reply that was queued for `delayMs`. */

@@ -71,10 +71,23 @@ export class StagedCopy {
       samplePromise.catch(() => {});
       const destination =
         continuedHandle ?? (await this.stagedFile.createFile(status.size >= LARGE_FILE_SIZE));
+      let finishPromise: Promise<unknown> | undefined;
+      const finishFile = () =>
+        (finishPromise ??= Promise.all([
+          destination.setModifiedTime?.(status.modifiedAt),
+          destination.close(),
+        ]));
       await runWithHandle(destination, async () => {
         if (status.size < CHUNK_SIZE) await this.copyToEnd(sourceHandle, destination);
-        else await this.copyRange(sourceHandle, destination, status.size);
-        await Promise.all([destination.setModifiedTime?.(status.modifiedAt), destination.close()]);
+        // Finishing behind the last write saves a round trip. Its failure is awaited below.
+        else
+          await this.copyRange(
+            sourceHandle,
+            destination,
+            status.size,
+            () => void finishFile().catch(() => {}),
+          );
+        await finishFile();
       });
       return samplePromise;
     });
@@ -82,13 +95,19 @@ export class StagedCopy {
       throw new CodedError('sourceChanged', `Source was rewritten: path=${this.sourcePath}`);
   }
 
-  private copyRange(source: FileHandle, destination: FileHandle, endOffset: number): Promise<void> {
+  private copyRange(
+    source: FileHandle,
+    destination: FileHandle,
+    endOffset: number,
+    onAllSent: () => void,
+  ): Promise<void> {
     return copyChunks({
       ...this.context,
       source,
       destination,
       startOffset: this.confirmedOffset,
       endOffset,
+      onAllSent,
       onProgress: (confirmedOffset) => {
         this.confirmedOffset = confirmedOffset;
         this.onProgress(confirmedOffset, endOffset);

@@ -12,6 +12,8 @@ export interface CopyOptions {
   signal: AbortSignal;
   /** Every byte before `confirmedOffset` has been written. */
   onProgress(confirmedOffset: number): void;
+  /** Every write has been sent, so a request on `destination` runs after them all. */
+  onAllSent?(): void;
 }
 
 export function throwIfCancelled(signal: AbortSignal): void {
@@ -22,13 +24,17 @@ export function throwIfCancelled(signal: AbortSignal): void {
 export async function copyChunks(options: CopyOptions): Promise<void> {
   const { source, destination, endOffset, requestWindow, signal } = options;
   const errors: unknown[] = [];
+  let unsentByteCount = endOffset - options.startOffset;
 
   async function copyChunk(offset: number, length: number): Promise<void> {
     throwIfCancelled(signal);
     const data = await readRange(source, offset, length);
     if (data.length < length)
       throw new CodedError('sourceChanged', `Source ended early: offset=${offset + data.length}`);
-    await destination.write(offset, data);
+    const write = destination.write(offset, data);
+    unsentByteCount -= length;
+    if (unsentByteCount === 0) options.onAllSent?.();
+    await write;
   }
 
   // Replies can arrive out of order, so progress follows a chain in offset order.
