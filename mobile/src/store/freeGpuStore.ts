@@ -7,9 +7,13 @@ import {
   type ScanFailure,
 } from '../services/freeGpus/describeScanError';
 import { ServerScan } from '../services/freeGpus/ServerScan';
+import { scanJobs } from '../services/jobs/scanJobs';
+import type { GpuReport } from '../services/telemetry/gpu/gpu';
+import { readGpus } from '../services/telemetry/gpu/readGpus';
 import type { ServerProfile } from '../types/profile';
 import type { DeviceStore } from './deviceStore';
 import type { GpuSnapshotStore } from './gpuSnapshotStore';
+import type { JobStore } from './jobStore';
 import type { ProfileStore } from './profileStore';
 import type { RejectedLoginStore } from './rejectedLoginStore';
 import type { SessionStore } from './sessionStore';
@@ -36,15 +40,17 @@ interface Dependencies {
   sessions: SessionStore;
   device: DeviceStore;
   gpuSnapshots: GpuSnapshotStore;
+  jobs: JobStore;
   rejectedLogins: RejectedLoginStore;
 }
 
-/** "Check all": one pass over the GPUs of every server. */
+/** "Check all": one pass over the GPUs, and optionally the jobs, of every server. */
 export function createFreeGpuStore({
   profiles,
   sessions,
   device,
   gpuSnapshots,
+  jobs,
   rejectedLogins,
 }: Dependencies) {
   const store = createStore<ScanState>(() => IDLE_SCAN_STATE);
@@ -56,18 +62,30 @@ export function createFreeGpuStore({
       store.setState({ failures: { ...failures, [profileId]: failure } });
   }
 
-  async function checkServer(serverScan: ServerScan, profile: ServerProfile): Promise<void> {
-    const poller = sessions.getServices(profile.id)?.telemetry.gpus;
-    if (!poller || !sessions.store.getState().connectedProfileIds.includes(profile.id)) {
-      return gpuSnapshots.recordReport(profile.id, await serverScan.readServer(profile));
+  async function checkServer(serverScan: ServerScan, profile: ServerProfile, includesJobs: boolean): Promise<void> {
+    const services = sessions.getServices(profile.id);
+    if (!services || !sessions.store.getState().connectedProfileIds.includes(profile.id)) {
+      return serverScan.readServer(profile, async (link) => {
+        let report: GpuReport | null = null;
+        try {
+          report = await readGpus(link.runner);
+          gpuSnapshots.recordReport(profile.id, report);
+        } finally {
+          // Jobs also end when the driver fails.
+          const repository = jobs.getRepository(profile.id);
+          if (includesJobs && (report || repository.listJobs().length > 0)) await scanJobs(link, report, repository);
+        }
+      });
     }
+    const poller = services.telemetry.gpus;
     await poller.refresh();
+    if (includesJobs) await services.jobs.refreshJobs();
     const { error } = poller.store.getState();
     if (error !== null) throw error;
   }
 
   /** Never rejects. Each result enters `gpuSnapshots` or `store` as it arrives. */
-  async function checkAllServers(): Promise<void> {
+  async function checkAllServers({ includesJobs = false } = {}): Promise<void> {
     if (store.getState().isRunning) return;
     controller = new AbortController();
     const { signal } = controller;
@@ -78,7 +96,7 @@ export function createFreeGpuStore({
       allProfiles.map((profile) => async () => {
         if (signal.aborted) return;
         try {
-          await checkServer(serverScan, profile);
+          await checkServer(serverScan, profile, includesJobs);
         } catch (error) {
           if (signal.aborted) return;
           const failure = describeScanError(error, profile.id);

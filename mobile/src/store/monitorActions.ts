@@ -65,7 +65,7 @@ export function createMonitorActions({ prompts, notices }: Dependencies) {
     notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}`, cause: error });
   }
 
-  async function signalProcess(telemetry: ServerTelemetry, target: ProcessRef, signal: KillSignal) {
+  async function signalProcess(telemetry: ServerTelemetry, target: ProcessRef, signal: KillSignal, onSignal?: () => void) {
     const isFirstSignal = signal === 'TERM';
     const isConfirmed = await prompts.requestConfirmation({
       title: isFirstSignal
@@ -82,6 +82,7 @@ export function createMonitorActions({ prompts, notices }: Dependencies) {
     if (!isConfirmed) return;
     notices.showNotice({ text: `Sending SIG${signal} to ${target.pid}…` });
     const outcome = await telemetry.engine.runProbe(createSignalProbe(target, signal));
+    if (outcome === 'ended' || outcome === 'stillRunning') onSignal?.();
     if (outcome === 'ended') {
       notices.showNotice({ tone: 'success', text: 'The process has ended.' });
     } else if (outcome === 'stillRunning' && isFirstSignal) {
@@ -119,8 +120,9 @@ export function createMonitorActions({ prompts, notices }: Dependencies) {
   }
 
   return {
-    killProcess: (telemetry: ServerTelemetry, target: ProcessRef) =>
-      signalProcess(telemetry, target, 'TERM').catch(showFailure),
+    /** `onSignal` is called once the process has received SIGTERM. */
+    killProcess: (telemetry: ServerTelemetry, target: ProcessRef, onSignal?: () => void) =>
+      signalProcess(telemetry, target, 'TERM', onSignal).catch(showFailure),
     changeContainer,
   };
 }

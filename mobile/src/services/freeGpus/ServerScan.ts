@@ -7,8 +7,6 @@ import { resolveJumpChain } from '../profiles/resolveJumpChain';
 import type { ConnectionDependencies } from '../sessions/connectionTypes';
 import { ConnectionError, openConnection } from '../sessions/openConnection';
 import { ProbeRunner } from '../telemetry/engine/ProbeRunner';
-import type { GpuReport } from '../telemetry/gpu/gpu';
-import { readGpus } from '../telemetry/gpu/readGpus';
 
 // sshd starts to drop connections at 10 unauthenticated ones (MaxStartups).
 const MAX_LOGINS_PER_JUMP_HOST = 8;
@@ -35,7 +33,8 @@ export class ServerScan {
     );
   }
 
-  async readServer(profile: ServerProfile): Promise<GpuReport> {
+  /** Connects, runs `read` and disconnects. */
+  async readServer(profile: ServerProfile, read: (link: { connection: SshConnection; runner: ProbeRunner }) => Promise<void>): Promise<void> {
     const chain = resolveJumpChain(profile, this.dependencies.getProfiles());
     const controller = new AbortController();
     this.controllers.add(controller);
@@ -45,7 +44,7 @@ export class ServerScan {
         this.connectChain(profile, chain, controller.signal),
       );
       runner = new ProbeRunner(connection, 1);
-      return await readGpus(runner);
+      await read({ connection, runner });
     } finally {
       this.controllers.delete(controller);
       runner?.dispose();

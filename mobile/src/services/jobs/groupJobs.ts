@@ -1,6 +1,7 @@
+import type { LogSource } from '../../types/logSource';
+import type { Container } from '../telemetry/containers/parseContainers';
 import type { GpuReport } from '../telemetry/gpu/gpu';
 import type { ProcessDetails, ProcessRef } from '../telemetry/processes/processDetailsProbe';
-import { TICKS_PER_SECOND } from '../telemetry/processes/processStat';
 import { findJobRoot, getAncestors } from './findJobRoot';
 import type { OutputTarget, ProcessContext } from './jobContextProbe';
 import type { TmuxPane } from './tmuxPanes';
@@ -13,7 +14,8 @@ export interface JobContext extends ProcessContext {
   /** The GPU processes and their ancestors. */
   processesByPid: Map<number, ProcessDetails>;
   panes: TmuxPane[];
-  containerNamesById: Map<string, string>;
+  /** The containers that the login's engines list. */
+  containersById: Map<string, Pick<Container, 'engine' | 'id' | 'name'>>;
 }
 
 /** The GPU processes that one command started. */
@@ -23,10 +25,14 @@ export interface GpuJob {
   command: string;
   /** The target of Kill. */
   launcher: ProcessDetails;
+  isOwn: boolean;
   pids: number[];
   gpuIndexes: number[];
   memUsed: number | null;
   container: string | null;
+  /** Set when the job's output is a container's log that the login can read. */
+  containerLog: LogSource | null;
+  directory: string | null;
   pane: TmuxPane | null;
   /** Empty for the job of another user. */
   logFiles: OutputTarget[];
@@ -38,10 +44,18 @@ export function getJobId({ pid, startTime }: Pick<ProcessRef, 'pid' | 'startTime
   return `${pid}:${startTime}`;
 }
 
-export function getRunSeconds(job: GpuJob, uptimeSeconds: number | undefined): number | null {
-  const seconds = (uptimeSeconds ?? NaN) - Number(job.launcher.startTime) / TICKS_PER_SECOND;
-  // The uptime can be one sample older than the process. LXC reports the container's own uptime.
-  return seconds > -5 ? Math.max(0, seconds) : null;
+/**
+ * Where the job's output can be read. A descriptor also reaches a log that was renamed or that is
+ * inside a container, but only while the job runs.
+ */
+export function listOutputSources(job: GpuJob, fileAccess: 'descriptor' | 'path'): LogSource[] {
+  const { logFiles, pane, containerLog } = job;
+  const usesPath = fileAccess === 'path' && job.container === null;
+  return [
+    ...logFiles.map(({ path, descriptorPath }): LogSource => ({ kind: 'file', path: usesPath ? path : descriptorPath })),
+    ...(pane && job.isPaneReadable ? [{ kind: 'tmux' as const, socketPath: pane.socketPath, paneId: pane.id }] : []),
+    ...(containerLog ? [containerLog] : []),
+  ];
 }
 
 /** The first rank writes the progress. The other ranks usually share its descriptors. */
@@ -50,24 +64,27 @@ function createJob(firstRank: ProcessDetails, context: JobContext): GpuJob {
   const ancestors = getAncestors(firstRank, context.processesByPid);
   const pane = context.panes.find(({ pid }) => ancestors.some((process) => process.pid === pid));
   const containerId = context.containerIdsByPid.get(firstRank.pid);
-  const targets = context.outputTargets.filter(
-    ({ pid }) => pid === firstRank.pid && firstRank.uid === context.loginUid,
-  );
+  const container = context.containersById.get(containerId ?? '');
+  // A container runs as root whoever started it, so the home directory that it mounts decides.
+  const isOwn = firstRank.uid === context.loginUid || (!!container && context.homeMountPids.includes(firstRank.pid));
+  const targets = context.outputTargets.filter(({ pid }) => pid === firstRank.pid && isOwn);
   const files = targets.filter(({ isRegularFile }) => isRegularFile);
   return {
     id: getJobId(launcher),
     command: main.command,
     launcher,
+    isOwn,
     pids: [],
     gpuIndexes: [],
     memUsed: 0,
     container: containerId
-      ? (context.containerNamesById.get(containerId) ??
-        containerId.slice(0, SHORT_CONTAINER_ID_LENGTH))
+      ? (container?.name ?? containerId.slice(0, SHORT_CONTAINER_ID_LENGTH))
       : null,
+    containerLog: container && isOwn && files.length === 0 ? { kind: 'container', engine: container.engine, id: container.id } : null,
+    directory: context.directoriesByPid.get(firstRank.pid) ?? null,
     pane: pane ?? null,
     logFiles: [...new Map(files.map((file) => [file.path, file])).values()],
-    isPaneReadable: !!pane && targets.some(({ path }) => /^(\/dev\/pts\/|pipe:)/.test(path)),
+    isPaneReadable: !!pane && targets.some(({ path }) => path.startsWith('/dev/pts/') || (path.startsWith('pipe:') && files.length === 0)),
   };
 }
 

@@ -1,10 +1,11 @@
 import type { Probe } from '../telemetry/engine/probe';
 import { parseNumber, splitLines } from '../telemetry/parseValues';
 
-/** Where the stdout or stderr of a process leads. */
+/** Where the stdout or stderr of a process leads, directly or through `tee` and other filters. */
 export interface OutputTarget {
   pid: number;
-  descriptor: number;
+  /** Such as "/proc/4211/fd/1". */
+  descriptorPath: string;
   isRegularFile: boolean;
   /** A path, or a name such as "pipe:[4211]". */
   path: string;
@@ -16,7 +17,27 @@ export interface ProcessContext {
   containerIdsByPid: Map<number, string>;
   /** Only for processes that the login may inspect. */
   outputTargets: OutputTarget[];
+  directoriesByPid: Map<number, string>;
+  /** Those whose mounts include a part of the login's home directory. */
+  homeMountPids: number[];
 }
+
+// print_target DESCRIPTOR DEPTH. A pipe is followed to the process that has it as stdin, such as
+// `tee`, whose first file is descriptor 3. Each pipe is followed once.
+const PRINT_TARGET_FUNCTION = String.raw`print_target() {
+  [ -e $1 ] || return
+  target=$(readlink $1); [ -f $1 ] && kind=file || kind=other
+  printf '%s %s %s %s\n' $pid $1 $kind "$target"
+  [ -p $1 ] && [ $2 -lt 4 ] || return
+  case $followed in *" $pid$target"*) return;; esac
+  followed="$followed $pid$target"
+  [ "$stdins" ] || stdins=$(ls -l [0-9]*/fd/0 | grep -F pipe:)
+  for reader in $(echo "$stdins" | grep -F "$target" | sed 's|/fd/0 .*||; s|.* ||'); do
+    read -r name <$reader/comm
+    [ "$name" = tee ] && [ -f $reader/fd/3 ] && fd=3 || fd=1
+    print_target $reader/fd/$fd $(($2 + 1))
+  done
+}`;
 
 function parseContainerIds(output: string): Map<number, string> {
   const entries = splitLines(output).map((line) => line.split('/cgroup:'));
@@ -29,11 +50,11 @@ function parseContainerIds(output: string): Map<number, string> {
 
 function parseOutputTargets(output: string): OutputTarget[] {
   return splitLines(output).flatMap((line) => {
-    const [, pid, descriptor, kind, path] = /^(\d+) ([12]) (file|other) (.+)$/.exec(line) ?? [];
+    const [, pid, descriptor, kind, path] = /^(\d+) (\d+\/fd\/\d+) (file|other) (.+)$/.exec(line) ?? [];
     if (!path) return [];
     return {
       pid: Number(pid),
-      descriptor: Number(descriptor),
+      descriptorPath: `/proc/${descriptor}`,
       isRegularFile: kind === 'file',
       path,
     };
@@ -43,6 +64,7 @@ function parseOutputTargets(output: string): OutputTarget[] {
 /** The ancestors, container and output of each of `pids`. */
 export function createJobContextProbe(pids: number[]): Probe<ProcessContext> {
   const pidList = pids.join(' ');
+  const listPaths = (fileName: string) => pids.map((pid) => `${pid}/${fileName}`).join(' ');
   return {
     name: 'jobContext',
     commands: [
@@ -52,18 +74,19 @@ export function createJobContextProbe(pids: number[]): Probe<ProcessContext> {
   while read -r key value; do [ "$key" = PPid: ] && { parent=$value; break; }; done <$pid/status
   pid=$parent; echo $pid
 done; done 2>/dev/null`,
-      `grep -sHoE '[0-9a-f]{64}' self/cgroup ${pids.map((pid) => `${pid}/cgroup`).join(' ')}`,
-      `for pid in ${pidList}; do for fd in 1 2; do
-  [ -e $pid/fd/$fd ] || continue
-  [ -f $pid/fd/$fd ] && kind=file || kind=other
-  printf '%s ' $pid $fd $kind; readlink $pid/fd/$fd || echo
-done; done`,
+      `grep -sHoE '[0-9a-f]{64}' self/cgroup ${listPaths('cgroup')}`,
+      `${PRINT_TARGET_FUNCTION}
+for pid in ${pidList}; do print_target $pid/fd/1 0; print_target $pid/fd/2 0; done 2>/dev/null`,
+      `for pid in ${pidList}; do printf '%s ' $pid; readlink $pid/cwd || echo; done 2>/dev/null`,
+      `grep -lsE "^([^ ]+ ){3}[^ ]*$HOME[ /]" ${listPaths('mountinfo')}`,
     ],
-    parse: (uid, ancestors, cgroups, targets) => ({
+    parse: (uid, ancestors, cgroups, targets, directories, homeMounts) => ({
       loginUid: parseNumber(uid.output),
       ancestorPids: [...new Set(splitLines(ancestors.output).map(Number))].filter((pid) => pid > 0),
       containerIdsByPid: parseContainerIds(cgroups.output),
       outputTargets: parseOutputTargets(targets.output),
+      directoriesByPid: new Map([...directories.output.matchAll(/^(\d+) (\/.*)$/gm)].map(([, pid, path = '']) => [Number(pid), path])),
+      homeMountPids: splitLines(homeMounts.output).map((line) => parseInt(line, 10)),
     }),
   };
 }

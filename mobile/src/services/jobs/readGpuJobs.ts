@@ -8,7 +8,7 @@ import {
 } from '../telemetry/processes/processDetailsProbe';
 import { groupJobs, type GpuJob, type JobContext } from './groupJobs';
 import { createJobContextProbe } from './jobContextProbe';
-import { tmuxPanesProbe } from './tmuxPanes';
+import { createTmuxPanesProbe } from './tmuxPanes';
 
 export interface GpuJobs {
   jobs: GpuJob[];
@@ -16,10 +16,12 @@ export interface GpuJobs {
   context: JobContext | null;
 }
 
+type ValueSource<Value> = Pick<ServerPoller<Value>, 'readRecentValue'>;
+
 interface JobSources {
-  gpus: ServerPoller<GpuReport>;
-  gpuProcesses: ServerPoller<GpuProcessDetails>;
-  containers: Pick<ServerPoller<{ containers: Container[] }>, 'readRecentValue'>;
+  gpus: ValueSource<GpuReport>;
+  gpuProcesses: ValueSource<GpuProcessDetails>;
+  containers: ValueSource<{ containers: Container[] }>;
 }
 
 async function readJobContext(
@@ -32,7 +34,7 @@ async function readJobContext(
   const ancestors =
     ancestorPids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(ancestorPids)) : [];
   // A job is still shown when tmux hangs or the container engine refuses the login.
-  const panes = await runner.runProbe(tmuxPanesProbe).catch(() => []);
+  const panes = await runner.runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()])).catch(() => []);
   const containerList =
     containerIdsByPid.size > 0
       ? await sources.containers.readRecentValue().catch(() => null)
@@ -45,7 +47,7 @@ async function readJobContext(
       ...gpuProcessesByPid,
     ]),
     panes,
-    containerNamesById: new Map(containerList?.containers.map(({ id, name }) => [id, name])),
+    containersById: new Map(containerList?.containers.map((container) => [container.id, container])),
   };
 }
 

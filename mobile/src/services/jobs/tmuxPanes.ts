@@ -5,6 +5,7 @@ import { EXTEND_PATH_COMMAND } from '../telemetry/engine/ProbeShell';
 import { splitLines } from '../telemetry/parseValues';
 
 export interface TmuxPane {
+  socketPath: string;
   /** Such as "%3". It stays the same when the pane is moved or its session is renamed. */
   id: string;
   pid: number;
@@ -12,28 +13,44 @@ export interface TmuxPane {
   label: string;
 }
 
-/** The panes of the login's default tmux server. Empty without tmux or without a server. */
-export const tmuxPanesProbe: Probe<TmuxPane[]> = {
-  name: 'tmuxPanes',
-  timeoutMs: 3000,
-  commands: [
-    `exec tmux -u list-panes -a -F '#{pane_id} #{pane_pid} #{session_name}:#{window_index}'`,
-  ],
-  parse: ({ output }) =>
-    splitLines(output).flatMap((line) => {
-      const [, id, pid, label = ''] = /^(%\d+) (\d+) (.*)$/.exec(line) ?? [];
-      return id ? { id, pid: Number(pid), label } : [];
-    }),
-};
+/** An empty `socketPath` selects the default server. */
+export function buildTmuxCommand(socketPath: string): string {
+  return socketPath === '' ? 'tmux -u' : `tmux -u -S ${quoteShellArgument(socketPath)}`;
+}
+
+/** The panes on every socket in the login's tmux directory, and on those that `pids` inherited. */
+export function createTmuxPanesProbe(pids: number[]): Probe<TmuxPane[]> {
+  const environmentPaths = pids.map((pid) => `/proc/${pid}/environ`).join(' ');
+  return {
+    name: 'tmuxPanes',
+    timeoutMs: 3000,
+    commands: [
+      `{ printf '%s\\n' "\${TMUX_TMPDIR:-/tmp}/tmux-$(id -u)"/*
+cat ${environmentPaths} | tr '\\0' '\\n' | sed -n 's/^TMUX=\\([^,]*\\).*/\\1/p'; } 2>/dev/null | sort -u |
+while read -r socket; do
+  [ -S "$socket" ] && [ -O "$socket" ] && echo "socket $socket" &&
+    tmux -u -S "$socket" list-panes -a -F '#{pane_id} #{pane_pid} #{session_name}:#{window_index}' </dev/null
+done`,
+    ],
+    parse({ output }) {
+      let socketPath = '';
+      return splitLines(output).flatMap((line) => {
+        socketPath = /^socket (.*)/.exec(line)?.[1] ?? socketPath;
+        const [, id, pid, label = ''] = /^(%\d+) (\d+) (.*)$/.exec(line) ?? [];
+        return id ? { socketPath, id, pid: Number(pid), label } : [];
+      });
+    },
+  };
+}
 
 /** The terminal continues as a login shell after a detach, or when the pane no longer exists. */
-export function createAttachRequest({ id, label }: TmuxPane): TerminalRequest {
+export function createAttachRequest({ socketPath, id, label }: TmuxPane): TerminalRequest {
   const target = `-t ${quoteShellArgument(id)}`;
   return {
     title: `tmux ${label}`,
     script: [
       `(${EXTEND_PATH_COMMAND}`,
-      `exec tmux -u select-window ${target} \\; select-pane ${target} \\; attach-session ${target})`,
+      `exec ${buildTmuxCommand(socketPath)} select-window ${target} \\; select-pane ${target} \\; attach-session ${target})`,
       'exec "${SHELL:-sh}" -l',
     ].join('\n'),
   };

@@ -14,7 +14,6 @@ import { readGpus } from './gpu/readGpus';
 import { MetricHistory } from './history/MetricHistory';
 import { recordHistory } from './history/recordHistory';
 import { readGpuJobs, type GpuJobs } from '../jobs/readGpuJobs';
-import { readJobProgress } from '../jobs/readJobProgress';
 import { readCluster } from './kubernetes/readCluster';
 import { LlmServerReader } from './llm/LlmServerReader';
 import type { LlmServer } from './llm/readLlmServer';
@@ -28,7 +27,6 @@ import { TelemetryEngine, type ForegroundSource } from './TelemetryEngine';
 
 export const DISCOVERY_INTERVAL_MS = 10_000;
 
-const PROGRESS_INTERVAL_MS = 10_000;
 const DATABASE_INTERVAL_MS = 5000;
 const NETWORK_DISK_INTERVAL_MS = 20_000;
 
@@ -112,13 +110,6 @@ export function createServerTelemetry(
     }),
     gpuProcesses,
     gpuJobs,
-    jobProgress: engine.createPoller({
-      intervalMs: PROGRESS_INTERVAL_MS,
-      read: async (context) => {
-        const { jobs } = await gpuJobs.readRecentValue();
-        return readJobProgress(context, jobs, system.store.getState().value?.uptimeSeconds);
-      },
-    }),
     processes: engine.createPoller({ intervalMs: SAMPLE_INTERVAL_MS, read: readProcessTable }),
     containerStats: engine.createPoller<ContainerStats>({
       intervalMs: SAMPLE_INTERVAL_MS,

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../../types/profile';
+import { EMPTY_PROGRESS, jobProgressSchema } from './jobProgress';
+
+const logSourceSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('file'), path: z.string() }),
+  z.object({ kind: z.literal('container'), engine: z.enum(['docker', 'podman', 'nerdctl']), id: z.string() }),
+  z.object({ kind: z.literal('tmux'), socketPath: z.string(), paneId: z.string() }),
+]);
+
+/** What identifies a job on its server. `JobTracker` updates the jobs of kind 'process'. */
+const originSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('process'),
+    hostName: z.string(),
+    bootId: z.string(),
+    pid: z.number().int(),
+    startTime: z.string(),
+  }),
+]);
+
+/** Arguments and output can hold tokens, so a record has neither. Times are the device's. */
+const jobRecordSchema = z.object({
+  id: z.string(),
+  origin: originSchema,
+  name: z.string(),
+  /** The program and its script, such as "python train.py". */
+  title: z.string(),
+  user: z.string(),
+  isOwn: z.boolean(),
+  state: z.enum(['running', 'finished', 'crashed', 'outOfMemory', 'stopped', 'ended']),
+  /** What the app knows of the end, apart from the job's output. */
+  endCause: z.enum(['reboot', 'killedInApp']).nullable(),
+  errorType: z.string().nullable(),
+  startedAt: timestampSchema.nullable(),
+  /** When it was last seen running. */
+  seenAt: timestampSchema,
+  endedAt: timestampSchema.nullable(),
+  gpuIndexes: z.array(z.number()),
+  /** Of every process that can name an event file. */
+  pids: z.array(z.number().int()),
+  peakMemUsed: z.number().nullable(),
+  directory: z.string().nullable(),
+  sources: z.array(logSourceSchema),
+  outputAt: timestampSchema.nullable(),
+  /** The usual time between two outputs. */
+  outputIntervalSeconds: z.number().nullable(),
+  progress: jobProgressSchema,
+  /** When `progress` reached its position. */
+  progressAt: timestampSchema.nullable(),
+  /** An earlier position, from which the speed is measured. */
+  speedOrigin: z.object({ time: timestampSchema, step: z.number().nullable(), fraction: z.number().nullable() }).nullable(),
+  /** The event files or the CSV file that hold its curves. */
+  metricPaths: z.array(z.string()),
+  /** A few training losses, evenly spread over the run. */
+  lossTrend: z.array(z.number()),
+});
+
+export const jobHistorySchema = z.object({
+  machine: z.object({ hostName: z.string(), bootId: z.string() }),
+  seenAt: timestampSchema,
+  /** Set when the boot id has changed between two readings. */
+  rebootedAt: timestampSchema.nullable(),
+  jobs: z.array(jobRecordSchema),
+});
+
+export type JobRecord = z.infer<typeof jobRecordSchema>;
+export type JobState = JobRecord['state'];
+export type JobHistory = z.infer<typeof jobHistorySchema>;
+
+export function isActive({ endedAt }: JobRecord): boolean {
+  return endedAt === null;
+}
+
+export function formatRecordId({ bootId, pid, startTime }: JobRecord['origin']): string {
+  return `${bootId.slice(0, 8)}:${pid}:${startTime}`;
+}
+
+export function createJobRecord(
+  fields: Pick<JobRecord, 'origin' | 'name' | 'title' | 'user' | 'isOwn' | 'seenAt'>,
+): JobRecord {
+  return {
+    id: formatRecordId(fields.origin),
+    state: 'running',
+    endCause: null,
+    errorType: null,
+    startedAt: null,
+    endedAt: null,
+    gpuIndexes: [],
+    pids: [fields.origin.pid],
+    peakMemUsed: null,
+    directory: null,
+    sources: [],
+    outputAt: null,
+    outputIntervalSeconds: null,
+    progress: EMPTY_PROGRESS,
+    progressAt: null,
+    speedOrigin: null,
+    metricPaths: [],
+    lossTrend: [],
+    ...fields,
+  };
+}

@@ -1,0 +1,27 @@
+import type { GpuJob } from './groupJobs';
+import type { JobRecord } from './jobRecord';
+import type { Machine } from './machineProbe';
+import type { JobError } from './output/ErrorReader';
+
+/** The parts of a job that can hold tokens. They are read from the server and never stored. */
+export interface JobDetails {
+  /** As last listed by the GPU tool. */
+  gpuJob?: GpuJob;
+  lastLines?: string[];
+  error?: JobError | null;
+}
+
+/** The jobs of one server. */
+export interface JobRepository {
+  listJobs(): JobRecord[];
+  /** Adds or replaces a record. Call `recordMachine` first. */
+  saveJob(job: JobRecord): void;
+  /** Does nothing for an unknown id. */
+  updateJob(id: string, update: (job: JobRecord) => JobRecord): void;
+  /** Saves the jobs that have just ended, and announces each once. */
+  recordEnds(jobs: JobRecord[]): void;
+  /** Announces a reboot. */
+  recordMachine(machine: Machine): void;
+  getDetails(id: string): JobDetails | undefined;
+  updateDetails(id: string, details: JobDetails): void;
+}

@@ -1,0 +1,43 @@
+import { isActive, type JobRecord, type JobState } from './jobRecord';
+
+// Evaluations and checkpoints pause the output of a healthy job for a minute or two.
+const MIN_STALL_SECONDS = 180;
+const STALL_INTERVAL_COUNT = 10;
+
+export const JOB_STATE_LABELS: Record<JobState, string> = {
+  running: 'Running',
+  finished: 'Finished',
+  crashed: 'Crashed',
+  outOfMemory: 'Out of memory',
+  stopped: 'Stopped',
+  ended: 'Ended',
+};
+
+/** How long a job had been silent when last seen, if that is far longer than its usual interval. */
+export function getStallSeconds(job: JobRecord): number | null {
+  const { outputAt, outputIntervalSeconds, seenAt } = job;
+  if (!isActive(job) || outputAt === null || outputIntervalSeconds === null) return null;
+  const seconds = (seenAt - outputAt) / 1000;
+  return seconds > Math.max(MIN_STALL_SECONDS, STALL_INTERVAL_COUNT * outputIntervalSeconds) ? seconds : null;
+}
+
+/** When the whole run is expected to finish. */
+export function getFinishTime(job: JobRecord): number | null {
+  const { progressAt, progress, errorType } = job;
+  if (progressAt === null || !progress.remainingSeconds || errorType !== null) return null;
+  return getStallSeconds(job) === null ? progressAt + 1000 * progress.remainingSeconds : null;
+}
+
+/** Running jobs first, then the most recent. */
+export function compareJobs(first: JobRecord, second: JobRecord): number {
+  const getTime = ({ endedAt, startedAt }: JobRecord) => endedAt ?? startedAt ?? 0;
+  if (isActive(first) !== isActive(second)) return isActive(first) ? -1 : 1;
+  const countFigures = ({ progress }: JobRecord) => Number(progress.loss !== null) + Number(progress.step !== null);
+  return (isActive(first) ? countFigures(second) - countFigures(first) : 0) || getTime(second) - getTime(first);
+}
+
+/** "sft-7b on train-01: Crashed (KeyError)". */
+export function describeJobEnd({ name, state, errorType }: JobRecord, serverName: string): string {
+  const cause = state === 'crashed' && errorType !== null ? ` (${errorType})` : '';
+  return `${name} on ${serverName}: ${JOB_STATE_LABELS[state]}${cause}`;
+}
