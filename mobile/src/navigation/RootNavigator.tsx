@@ -5,6 +5,8 @@ import { AppSettingsScreen } from '../screens/AppSettingsScreen';
 import { DiagnosticLogScreen } from '../screens/DiagnosticLogScreen';
 import { FileViewerScreen } from '../screens/FileViewerScreen';
 import { FreeGpusScreen } from '../screens/FreeGpusScreen';
+import { JobScreen } from '../screens/JobScreen';
+import { JobsScreen } from '../screens/JobsScreen';
 import { KeyDetailsScreen } from '../screens/KeyDetailsScreen';
 import { KeysScreen } from '../screens/KeysScreen';
 import { LogViewerScreen } from '../screens/LogViewerScreen';
@@ -34,6 +36,8 @@ export function RootNavigator() {
       <Stack.Screen name="FileViewer" component={FileViewerScreen} />
       <Stack.Screen name="LogViewer" component={LogViewerScreen} />
       <Stack.Screen name="FreeGpus" component={FreeGpusScreen} />
+      <Stack.Screen name="Jobs" component={JobsScreen} />
+      <Stack.Screen name="Job" component={JobScreen} />
       <Stack.Screen name="Snippets" component={SnippetsScreen} />
       <Stack.Screen name="Keys" component={KeysScreen} />
       <Stack.Screen name="KeyDetails" component={KeyDetailsScreen} />

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { ProfileList } from '../components/sessions/ProfileList';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
-import { FloatingButton } from '../components/ui/FloatingButton';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { Column, Row } from '../components/ui/Stack';
@@ -14,12 +13,15 @@ import { useProfileStore } from '../hooks/useStores';
 import { space } from '../theme/tokens';
 
 const MIN_GRID_COLUMN_WIDTH = 300;
+// The title shares its row with five buttons.
+const MIN_WIDTH_FOR_LARGE_TITLE = 370;
 
 function SessionsTitle() {
+  const isNarrow = useWindowWidth() < MIN_WIDTH_FOR_LARGE_TITLE;
   return (
     <AppText
       role="heading"
-      variant="display"
+      variant={isNarrow ? 'heading' : 'display'}
       numberOfLines={1}
       maxFontSizeMultiplier={1.2}
       style={styles.title}
@@ -35,6 +37,7 @@ function PhoneSessions({ onAddServer }: { onAddServer?(): void }) {
     <Column isFlexible>
       <Row style={styles.header}>
         <SessionsTitle />
+        {onAddServer && <IconButton icon="plus" tone="primary" label="Add server" onPress={onAddServer} />}
         <IconButton
           icon="download"
           label="Import ssh_config"
@@ -49,7 +52,6 @@ function PhoneSessions({ onAddServer }: { onAddServer?(): void }) {
         />
       </Row>
       <ProfileList />
-      {onAddServer && <FloatingButton icon="plus" label="Add server" onPress={onAddServer} />}
     </Column>
   );
 }
@@ -85,7 +87,7 @@ export function SessionsScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 0, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  header: { gap: 0, paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
   columns: { flex: 1, flexDirection: 'row' },
   tabletHeader: { minHeight: 74, paddingHorizontal: space.lg },
   title: { flex: 1 },

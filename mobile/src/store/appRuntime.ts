@@ -21,7 +21,7 @@ import { createFileSettingsStore } from './fileSettingsStore';
 import { createForwardStore } from './forwardStore';
 import { createFreeGpuStore } from './freeGpuStore';
 import { createGpuSnapshotStore } from './gpuSnapshotStore';
-import { createJobSnapshotStore } from './jobSnapshotStore';
+import { createJobStore } from './jobStore';
 import { createKeyboardStore } from './keyboardStore';
 import { createKeyProvider } from './keyProvider';
 import { createKeyStore } from './keyStore';
@@ -73,7 +73,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const alertRules = createAlertRuleStore({ records });
   const alerts = createAlertStore({ records, alertRules });
   const gpuSnapshots = createGpuSnapshotStore({ records });
-  const jobSnapshots = createJobSnapshotStore({ records });
+  const jobs = createJobStore({ records, profiles, notices });
   const rejectedLogins = createRejectedLoginStore({ records, profiles });
   const statusReadings = createStatusReadingStore({ adapters, records, profiles });
   const terminalSize = createTerminalSizeStore();
@@ -110,7 +110,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     alertRules,
     alerts,
     gpuSnapshots,
-    jobSnapshots,
+    jobs,
     rejectedLogins,
     statusReadings,
     terminalSize,
@@ -129,7 +129,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   });
 
   const forwards = createForwardStore({ records, sessions });
-  const freeGpus = createFreeGpuStore({ profiles, sessions, device, gpuSnapshots, rejectedLogins });
+  const freeGpus = createFreeGpuStore({ profiles, sessions, device, gpuSnapshots, jobs, rejectedLogins });
   const windows = createWindowStore({ adapters, records, settings, sessions, notices });
   const keyboard = createKeyboardStore({ adapters, prompts, appLock, windows });
   const monitorActions = createMonitorActions({ prompts, notices });

@@ -6,7 +6,7 @@ import { createBoundAddressProbe } from '../services/discovery/serverProbes';
 import { DisposableStore, type Disposable } from '../services/DisposableStore';
 import type { LocalPortRegistry } from '../services/forwards/LocalPortRegistry';
 import { StartedForwards } from '../services/forwards/StartedForwards';
-import { JobTracker } from '../services/jobs/JobTracker';
+import { ServerJobs } from '../services/jobs/ServerJobs';
 import type { ServerSession } from '../services/sessions/ServerSession';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import {
@@ -25,7 +25,7 @@ import type { DiagnosticLogStore } from './diagnosticLogStore';
 import type { FileConflictStore } from './fileConflictStore';
 import type { FileSettingsStore } from './fileSettingsStore';
 import type { GpuSnapshotStore } from './gpuSnapshotStore';
-import type { JobSnapshotStore } from './jobSnapshotStore';
+import type { JobStore } from './jobStore';
 import type { MonitorSettingsStore } from './monitorSettingsStore';
 import type { NoticeStore } from './noticeStore';
 import type { ProfileStore } from './profileStore';
@@ -48,7 +48,7 @@ export interface SessionServices extends Disposable {
   session: ServerSession;
   terminals: ServerTerminals;
   telemetry: ServerTelemetry;
-  jobs: JobTracker;
+  jobs: ServerJobs;
   files: FileWorkspace;
   forwards: StartedForwards;
   web: ServerWeb;
@@ -68,7 +68,7 @@ interface Dependencies extends ServerTerminalsDependencies {
   alertRules: AlertRuleStore;
   alerts: AlertStore;
   gpuSnapshots: GpuSnapshotStore;
-  jobSnapshots: JobSnapshotStore;
+  jobs: JobStore;
   rejectedLogins: RejectedLoginStore;
   statusReadings: StatusReadingStore;
   fileSettings: FileSettingsStore;
@@ -84,7 +84,7 @@ export function createSessionServices(
   dependencies: Dependencies,
 ): SessionServices {
   const { profileId } = session;
-  const { adapters, device, profiles, monitorSettings, jobSnapshots } = dependencies;
+  const { adapters, device, profiles, monitorSettings } = dependencies;
   const disposables = new DisposableStore();
   disposables.addSubscription(session.onConnected(() => dependencies.records.saveCaches));
   disposables.add(dependencies.rejectedLogins.watchSession(session));
@@ -102,10 +102,7 @@ export function createSessionServices(
   disposables.add(recordStatusReadings(profileId, telemetry, dependencies));
   disposables.add(dependencies.gpuSnapshots.watchGpus(profileId, telemetry.gpus));
   const jobs = disposables.add(
-    new JobTracker(telemetry, {
-      getSnapshot: () => jobSnapshots.store.getState()[profileId],
-      saveSnapshot: (snapshot) => jobSnapshots.setSnapshot(profileId, snapshot),
-    }),
+new ServerJobs(telemetry, dependencies.jobs.getRepository(profileId)),
   );
 
   const files = disposables.add(createFileWorkspace(session, dependencies));

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isActive, jobHistorySchema, type JobHistory, type JobRecord } from '../services/jobs/jobRecord';
+import { isActive, JOB_HISTORY_MS, jobHistorySchema, type JobHistory, type JobRecord } from '../services/jobs/jobRecord';
 import type { JobDetails, JobRepository } from '../services/jobs/jobRepository';
 import { compareJobs, describeJobEnd } from '../services/jobs/jobStatus';
 import type { Machine } from '../services/jobs/machineProbe';
@@ -9,8 +9,6 @@ import { splitByKey } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { NoticeStore } from './noticeStore';
 import type { ProfileStore } from './profileStore';
-
-export const JOB_HISTORY_MS = 30 * 24 * 3_600_000;
 
 // About 200 KB for a server.
 const MAX_JOB_COUNT = 200;
@@ -108,5 +106,14 @@ export function createJobStore({ records, profiles, notices }: Dependencies) {
     };
   }
 
-  return { store: cache.store, details, getRepository };
+  /** The job's end can be recorded before or after this. */
+  function recordKill(profileId: string, jobId: string): void {
+    getRepository(profileId).updateJob(jobId, (job) => ({
+      ...job,
+      endCause: 'killedInApp',
+      state: job.state === 'ended' ? 'stopped' : job.state,
+    }));
+  }
+
+  return { store: cache.store, details, getRepository, recordKill };
 }

@@ -12,6 +12,8 @@ export type RootStackParams = {
   FileViewer: { profileId: string; side: FileSide; path: string };
   LogViewer: LogViewerParams;
   FreeGpus: undefined;
+  Jobs: undefined;
+  Job: { profileId: string; jobId: string };
   Snippets: undefined;
   Keys: undefined;
   KeyDetails: { keyId: string };

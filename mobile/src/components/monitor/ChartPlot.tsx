@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
 import {
   buildSegments,
@@ -14,7 +14,8 @@ export const PLOT_HEIGHT = 104;
 
 const BUCKET_WIDTH = 3;
 // Keeps a line at 0 or 100 % from being clipped.
-const PLOT_INSET = 2;
+const PLOT_INSET = 3;
+const DOT_RADIUS = 3;
 
 /** A percentage over time. The first series of a chart is filled. */
 export interface ChartSeries {
@@ -66,6 +67,7 @@ export const ChartPlot = memo(function ChartPlot({
       ))}
       {series.map(({ label, tone, selectValue }, index) => {
         const segments = buildSegments(samples, selectValue, (durationMs * BUCKET_WIDTH) / width);
+        const latestPoint = segments.at(-1)?.at(-1);
         return (
           <G key={label}>
             {index === 0 && (
@@ -79,6 +81,7 @@ export const ChartPlot = memo(function ChartPlot({
               strokeLinejoin="round"
               strokeLinecap="round"
             />
+            {latestPoint && <Circle cx={Number(getX(latestPoint)) - DOT_RADIUS} cy={getY(latestPoint.value)} r={DOT_RADIUS} fill={colors[tone]} />}
           </G>
         );
       })}

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAlertRuleStore } from '../../hooks/useStores';
 import { findRule } from '../../services/alerts/alertRules';
 import {
   formatMemoryUsage,
   formatNumber,
-  formatPercent,
   formatQuantity,
 } from '../../services/telemetry/formatReadings';
 import {
@@ -16,14 +15,12 @@ import {
 } from '../../services/telemetry/gpu/gpu';
 import { getVramPercent } from '../../services/telemetry/history/chartSeries';
 import type { Tone } from '../../theme/themes';
-import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
 import { Gauge, TitleRow } from './metricViews';
 
 interface GpuWarning {
@@ -53,17 +50,7 @@ function getWarnings(gpu: Gpu): GpuWarning[] {
   return notes;
 }
 
-interface GpuCardProps {
-  profileId: string;
-  gpu: Gpu;
-  /** The chart shows this GPU alone. */
-  isSelected: boolean;
-  onPress(): void;
-  children: ReactNode;
-}
-
-export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCardProps) {
-  const styles = useStyles();
+export function GpuCard({ profileId, gpu }: { profileId: string; gpu: Gpu }) {
   const { threshold } = findRule(useAlertRuleStore()[profileId] ?? [], profileId, 'gpuTemp');
   const title = `GPU ${gpu.index}`;
   if (gpu.fault !== null) {
@@ -84,15 +71,8 @@ export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCa
     gpu.powerLimitWatts === null
       ? formatQuantity(gpu.powerWatts, ' W')
       : `${formatNumber(gpu.powerWatts)} / ${formatQuantity(gpu.powerLimitWatts, ' W')}`;
-  const utilisation = gpu.util === null ? 'unknown' : formatPercent(gpu.util);
   return (
-    <Card style={isSelected && styles.selected}>
-      <Touchable
-        label={`${title}, utilisation ${utilisation}, ${memory}, ${temperature}, ${power}`}
-        accessibilityHint="Shows this GPU alone in the chart"
-        aria-selected={isSelected}
-        onPress={onPress}
-      >
+<Card>
         <Row gap="md">
           <Gauge label={`${title} utilisation`} percent={gpu.util} />
           <Column isFlexible gap="xs">
@@ -119,7 +99,6 @@ export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCa
             </Row>
           </Column>
         </Row>
-      </Touchable>
       {getWarnings(gpu).map(({ icon, tone, text }) => (
         <Row key={text}>
           <Icon name={icon} size={15} tone={tone} />
@@ -128,13 +107,11 @@ export function GpuCard({ profileId, gpu, isSelected, onPress, children }: GpuCa
           </AppText>
         </Row>
       ))}
-      {children}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  selected: { borderColor: colors.primary },
+const styles = StyleSheet.create({
   metrics: { justifyContent: 'space-between', rowGap: 0 },
   noteText: { flex: 1 },
-}));
+});

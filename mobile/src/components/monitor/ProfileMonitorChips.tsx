@@ -1,18 +1,24 @@
-import { useGpuSnapshot } from '../../hooks/useGpuServers';
+import { useStore } from 'zustand';
+
+import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/useGpuServers';
+import { useNow } from '../../hooks/useNow';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useIsConnected } from '../../hooks/useSession';
+import { useFreeGpuStore } from '../../hooks/useStores';
 import { useActiveAlertCount, useReading, useTelemetry } from '../../hooks/useTelemetry';
-import { formatCount } from '../../services/formatValues';
+import { formatAge, formatCount } from '../../services/formatValues';
 import { formatNumber } from '../../services/telemetry/formatReadings';
-import { summarizeGpuModels } from '../../services/telemetry/gpu/gpu';
 import { Chip } from '../ui/Chip';
 import { getLlmServerName } from './LlmServerCard';
-import { SnapshotAge } from '../freeGpus/SnapshotAge';
+
+const REBOOT_CHIP_MS = 24 * 3_600_000;
 
 export function ProfileMonitorChips({ profileId }: { profileId: string }) {
   const telemetry = useTelemetry(profileId);
   const isConnected = useIsConnected(profileId);
-  const distribution = useReading(telemetry?.engine.host).value?.distribution;
-  const { snapshot, isLive } = useGpuSnapshot(profileId);
+  const now = useNow(AGE_REFRESH_INTERVAL_MS);
+  const rebootedAt = useStore(useRuntime().jobs.store, (histories) => histories[profileId]?.rebootedAt ?? null);
+  const failure = useFreeGpuStore(({ failures }) => (isConnected ? undefined : failures[profileId]));
   const llmServer = useReading(telemetry?.llmServers).value?.find(
     ({ metrics }) => metrics?.outputTokensPerSecond,
   );
@@ -20,9 +26,8 @@ export function ProfileMonitorChips({ profileId }: { profileId: string }) {
   const alertCount = useActiveAlertCount(profileId);
   return (
     <>
-      {snapshot && <Chip label={summarizeGpuModels(snapshot.gpus)} />}
-      {snapshot && !isLive && <SnapshotAge seenAt={snapshot.seenAt} />}
-      {distribution ? <Chip label={distribution} /> : null}
+      {rebootedAt !== null && now - rebootedAt < REBOOT_CHIP_MS && <Chip icon="power" tone="warning" label={`Restarted ${formatAge(rebootedAt, now)}`} />}
+      {failure && <Chip icon="alert-circle" label={failure.text} />}
       {isConnected && llmServer && (
         <Chip label={`${getLlmServerName(llmServer)} ${tokenRate} tok/s`} />
       )}

@@ -19,7 +19,7 @@ import { Touchable } from '../ui/Touchable';
 import { ChartPlot, PLOT_HEIGHT, type ChartSeries } from './ChartPlot';
 import { Dot } from './metricViews';
 
-const MIN_DURATION_MS = 60_000;
+const MIN_DURATION_MS = 4000;
 const RANGES = [
   { label: '15 min', durationMs: HISTORY_DURATION_MS / 4 },
   { label: '1 h', durationMs: HISTORY_DURATION_MS },
@@ -47,7 +47,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
     () => history.getSamplesSince(endTime - rangeMs),
     [history, endTime, rangeMs],
   );
-  // The axis grows to the range, so that the first minutes after connecting fill the plot.
+  // The axis grows to the range, so that the first samples after connecting fill the plot.
   const durationMs = Math.max(MIN_DURATION_MS, endTime - (samples[0]?.t ?? endTime));
   const startTime = endTime - durationMs;
   const touchTime =

@@ -16,6 +16,7 @@ import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+import { LastSeenLabel } from './LastSeenLabel';
 import { ProfileAvatar } from './ProfileAvatar';
 import { STATUS_APPEARANCE, StatusPill } from './StatusPill';
 
@@ -51,17 +52,18 @@ export const ProfileCard = memo(function ProfileCard({
         onLongPress={() => onShowMenu(profile.id)}
         style={styles.content}
       >
-        <Row gap="md">
+        <Row gap="md" style={styles.heading}>
           <ProfileAvatar name={profile.name} />
           <Column isFlexible>
-            <AppText variant="heading" numberOfLines={1}>
+            {/* The names of a cluster's nodes differ at their end. */}
+<AppText variant="heading" numberOfLines={3} ellipsizeMode="middle">
               {profile.name}
             </AppText>
             <AppText variant="caption" tone="muted" isMonospace numberOfLines={1}>
               {formatLogin(profile)}
             </AppText>
           </Column>
-          <StatusPill profileId={profile.id} />
+          {status === 'idle' ? <LastSeenLabel profileId={profile.id} /> : <StatusPill profileId={profile.id} />}
         </Row>
         <ProfileGpuCells profileId={profile.id} />
         <Row isWrapping style={styles.chips}>
@@ -73,7 +75,7 @@ export const ProfileCard = memo(function ProfileCard({
       </Touchable>
       <View style={styles.menuButton}>
         <IconButton
-          icon="more-horizontal"
+          icon="more-vertical"
           label={`Actions for ${profile.name}`}
           tone="muted"
           onPress={() => onShowMenu(profile.id)}
@@ -93,7 +95,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.primary },
   connected: { borderLeftColor: colors.success },
-  content: { gap: space.sm + 2, padding: space.md + 2 },
-  chips: { minHeight: 24, gap: 6, paddingRight: 32 },
-  menuButton: { position: 'absolute', right: space.xs, bottom: space.xs },
+  content: { gap: space.sm + 2, padding: space.md + 2, paddingBottom: space.xs },
+  heading: { paddingRight: space.xl },
+  chips: { gap: 6 },
+  menuButton: { position: 'absolute', right: 0, top: space.md },
 }));

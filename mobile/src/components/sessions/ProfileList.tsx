@@ -1,17 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useProfile, useProfileStore } from '../../hooks/useStores';
 import { filterProfiles } from '../../services/profiles/filterProfiles';
 import { space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { FreeGpuSummary } from '../freeGpus/FreeGpuSummary';
+import { YourJobs } from '../jobs/YourJobs';
 import { SyncPendingNotice } from '../sync/SyncPendingNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { SearchField } from '../ui/SearchField';
 import { Column } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
@@ -32,6 +34,9 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
   const { bottom } = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const { freeGpus } = useRuntime();
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const profiles = useProfileStore();
   const [query, setQuery] = useState('');
   const [menuProfileId, setMenuProfileId] = useState<string | null>(null);
@@ -42,6 +47,12 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
     () => filterProfiles(profiles, isSearchable ? query : ''),
     [profiles, query, isSearchable],
   );
+
+  async function refreshServers(): Promise<void> {
+    setIsRefreshing(true);
+    await freeGpus.checkAllServers({ includesJobs: true });
+    setIsRefreshing(false);
+  }
 
   if (profiles.length === 0) {
     return (
@@ -78,15 +89,15 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: space.lg - HALF_COLUMN_GAP,
-          paddingBottom: bottom + FLOATING_BUTTON_CLEARANCE,
+          paddingBottom: bottom + space.lg,
         }}
+        refreshControl={<RefreshControl refreshing={isRefreshing} tintColor={colors.muted} onRefresh={() => void refreshServers()} />}
         ListHeaderComponent={
-          <Column gap="md" style={styles.fullRow}>
-            {isSearchable && (
-              <SearchField label="Search servers" value={query} onChangeText={setQuery} />
-            )}
-            <FreeGpuSummary />
-          </Column>
+          <Column style={styles.fullRow}>
+<YourJobs />
+<FreeGpuSummary />
+{isSearchable && (<View style={styles.search}><SearchField label="Search servers" value={query} onChangeText={setQuery} /></View>)}
+</Column>
         }
         ListFooterComponent={
           <View style={styles.fullRow}>
@@ -116,7 +127,8 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
 }
 
 const styles = StyleSheet.create({
-  item: { paddingTop: space.md, paddingHorizontal: HALF_COLUMN_GAP },
+  search: { paddingBottom: space.md },
+  item: { paddingBottom: space.sm + 2, paddingHorizontal: HALF_COLUMN_GAP },
   fullRow: { paddingHorizontal: HALF_COLUMN_GAP },
   noMatch: { padding: space.xxl, textAlign: 'center' },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useSessionState } from '../../hooks/useSession';
 import type { ServerProfile } from '../../types/profile';
-import { JobChangesCard } from '../jobs/JobChangesCard';
 import { ChannelWaitBanner } from './ChannelWaitBanner';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConnectionProgress } from './ConnectionProgress';
@@ -21,7 +20,6 @@ export function ServerContent({
     <>
       <ConnectionBanner profileId={profile.id} />
       <ChannelWaitBanner profileId={profile.id} />
-      <JobChangesCard profileId={profile.id} />
       {children}
     </>
   );

@@ -10,6 +10,7 @@ import { ListRow } from '../ui/ListRow';
 export const SIDEBAR_WIDTH = 216;
 
 const DESTINATIONS = [
+  { route: 'Jobs', title: 'Jobs', icon: 'activity' },
   { route: 'FreeGpus', title: 'Free GPUs', icon: 'cpu' },
   { route: 'Keys', title: 'Keys', icon: 'key' },
   { route: 'Snippets', title: 'Snippets', icon: 'zap' },

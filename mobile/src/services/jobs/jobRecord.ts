@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { timestampSchema } from '../../types/profile';
 import { EMPTY_PROGRESS, jobProgressSchema } from './jobProgress';
 
+export const JOB_HISTORY_MS = 30 * 24 * 3_600_000;
+
 const logSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('file'), path: z.string() }),
   z.object({ kind: z.literal('container'), engine: z.enum(['docker', 'podman', 'nerdctl']), id: z.string() }),

@@ -3,6 +3,8 @@ import { isActive, type JobRecord, type JobState } from './jobRecord';
 // Evaluations and checkpoints pause the output of a healthy job for a minute or two.
 const MIN_STALL_SECONDS = 180;
 const STALL_INTERVAL_COUNT = 10;
+// Longer than two of the slowest readings.
+const MAX_CURRENT_AGE_MS = 75_000;
 
 export const JOB_STATE_LABELS: Record<JobState, string> = {
   running: 'Running',
@@ -19,6 +21,11 @@ export function getStallSeconds(job: JobRecord): number | null {
   if (!isActive(job) || outputAt === null || outputIntervalSeconds === null) return null;
   const seconds = (seenAt - outputAt) / 1000;
   return seconds > Math.max(MIN_STALL_SECONDS, STALL_INTERVAL_COUNT * outputIntervalSeconds) ? seconds : null;
+}
+
+/** True when the figures of a running job are not current, and must show their age. */
+export function isReadingStale(job: JobRecord, isConnected: boolean, now: number): boolean {
+  return isActive(job) && (!isConnected || now - job.seenAt > MAX_CURRENT_AGE_MS);
 }
 
 /** When the whole run is expected to finish. */

@@ -43,6 +43,15 @@ done`,
   };
 }
 
+/** Set when the pane is one of the app's persistent shells. */
+function getShellId({ socketPath }: TmuxPane): string | undefined {
+  return /\/tensorside-([^/]+)$/.exec(socketPath)?.[1];
+}
+
+export function describePane(pane: TmuxPane): string {
+  return getShellId(pane) === undefined ? `tmux ${pane.label}` : 'persistent shell';
+}
+
 /** The terminal continues as a login shell after a detach, or when the pane no longer exists. */
 export function createAttachRequest({ socketPath, id, label }: TmuxPane): TerminalRequest {
   const target = `-t ${quoteShellArgument(id)}`;

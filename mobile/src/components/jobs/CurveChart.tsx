@@ -1,0 +1,118 @@
+import { useMemo, useRef, useState } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+
+import type { Curve } from '../../services/jobs/curves/curvePoints';
+import { createCurveScale, findNearestPoint, smoothPoints } from '../../services/jobs/curves/curveScale';
+import { formatMetric } from '../../services/jobs/formatJob';
+import { createThemedStyles } from '../../theme/useTheme';
+import { Dot } from '../monitor/metricViews';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Stack';
+import { CURVE_HEIGHT, CurvePlot, GRID_LEVELS } from './CurvePlot';
+
+// The average spans about this fraction of the points, so a short curve stays as it is.
+const SMOOTHING_SPAN = 0.03;
+
+interface CurveChartProps {
+  curve: Curve;
+  /** The end of the x axis, when the run's total is known. */
+  total: number | null;
+  isSmoothed: boolean;
+  isLogarithmic: boolean;
+}
+
+/** While a finger rests on the plot, the legend shows the values under it. */
+export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveChartProps) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [touchX, setTouchX] = useState<number | null>(null);
+  const plotPageX = useRef(0);
+  const plot = useMemo(() => {
+    const [training = [], evaluation = []] = [curve.training, curve.evaluation].map((points) =>
+      isLogarithmic ? points.filter(({ value }) => value > 0) : points,
+    );
+    const points = [...training, ...evaluation];
+    const weight = 1 - 1 / Math.max(1, SMOOTHING_SPAN * training.length);
+    return {
+      training,
+      evaluation,
+      smoothed: isSmoothed ? smoothPoints(training, weight) : training,
+      scale: createCurveScale(points.length > 0 ? points.map(({ value }) => value) : [1], isLogarithmic),
+      maxX: Math.max(1, total ?? 0, ...points.map(({ x }) => x)),
+    };
+  }, [curve, total, isSmoothed, isLogarithmic]);
+
+  const touchedX = touchX === null ? plot.maxX : (plot.maxX * touchX) / Math.max(1, width);
+  const legend = [
+    { label: 'train', tone: 'primary' as const, point: findNearestPoint(curve.training, touchedX) },
+    { label: 'eval', tone: 'vram' as const, point: findNearestPoint(curve.evaluation, touchedX) },
+  ].flatMap(({ point, ...series }) => (point ? { ...series, ...point } : []));
+  const startTouch = ({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) => {
+    plotPageX.current = pageX - locationX;
+    setTouchX(locationX);
+  };
+  // During a move, Android's `locationX` is relative to whichever view is under the finger.
+  const trackTouch = ({ nativeEvent: { pageX } }: GestureResponderEvent) =>
+    setTouchX(Math.min(width, Math.max(0, pageX - plotPageX.current)));
+
+  return (
+    <Column gap="sm">
+      <Row isWrapping gap="md">
+        {legend.map(({ label, tone, value }) => (
+          <Row key={label} gap="xs">
+            <Dot tone={tone} />
+            <AppText variant="caption">
+              {label} <AppText variant="caption" isBold>{formatMetric(value)}</AppText>
+            </AppText>
+          </Row>
+        ))}
+        {touchX !== null && (
+          <AppText variant="caption" tone="muted">
+            {curve.axis} {formatMetric(legend[0]?.x ?? 0)}
+          </AppText>
+        )}
+      </Row>
+      <Row style={styles.body}>
+        <Column isFlexible gap="xs">
+          <View
+            accessible
+            role="img"
+            aria-label={`${curve.name} chart`}
+            style={styles.plot}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={startTouch}
+            onResponderMove={trackTouch}
+            onResponderRelease={() => setTouchX(null)}
+            onResponderTerminate={() => setTouchX(null)}
+          >
+            {width > 0 && <CurvePlot {...plot} width={width} />}
+            {touchX !== null && <View style={[styles.cursor, { left: touchX }]} />}
+          </View>
+          <Row style={styles.spread}>
+            {['0', `${formatMetric(plot.maxX)} ${curve.axis}s`].map((text) => (
+              <AppText key={text} variant="micro" tone="muted">
+                {text}
+              </AppText>
+            ))}
+          </Row>
+        </Column>
+        <View aria-hidden style={styles.axis}>
+          {GRID_LEVELS.map((level) => (
+            <AppText key={level} variant="micro" tone="muted" maxFontSizeMultiplier={1.3}>
+              {formatMetric(Number(plot.scale.getValue(level).toPrecision(3)))}
+            </AppText>
+          ))}
+        </View>
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { alignItems: 'flex-start' },
+  plot: { height: CURVE_HEIGHT },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.text, pointerEvents: 'none' },
+  spread: { justifyContent: 'space-between' },
+  axis: { height: CURVE_HEIGHT + 4, marginTop: -2, alignItems: 'flex-end', justifyContent: 'space-between' },
+}));

@@ -1,0 +1,36 @@
+import { formatDuration } from '../../services/formatValues';
+import { isActive, type JobRecord, type JobState } from '../../services/jobs/jobRecord';
+import { getStallSeconds, JOB_STATE_LABELS } from '../../services/jobs/jobStatus';
+import type { Tone } from '../../theme/themes';
+import type { IconName } from '../ui/Icon';
+
+interface JobAppearance {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  /** What is wrong with a running job. */
+  warning?: string;
+}
+
+const STATE_APPEARANCE: Record<JobState, Pick<JobAppearance, 'icon' | 'tone'>> = {
+  running: { icon: 'play-circle', tone: 'success' },
+  finished: { icon: 'check-circle', tone: 'primary' },
+  crashed: { icon: 'alert-octagon', tone: 'error' },
+  outOfMemory: { icon: 'alert-octagon', tone: 'error' },
+  stopped: { icon: 'stop-circle', tone: 'muted' },
+  ended: { icon: 'minus-circle', tone: 'muted' },
+};
+
+export function getJobAppearance(job: JobRecord): JobAppearance {
+  const appearance = { ...STATE_APPEARANCE[job.state], label: JOB_STATE_LABELS[job.state] };
+  if (!isActive(job)) return appearance;
+  const stallSeconds = getStallSeconds(job);
+  const failure = { ...appearance, icon: 'alert-triangle', tone: 'error' } as const;
+  if (job.errorType !== null) return { ...failure, warning: 'Out of memory' };
+  if (stallSeconds !== null) {
+    const warning = `No output for ${formatDuration(stallSeconds)}`;
+    return { icon: 'pause-circle', tone: 'warning', label: 'No output', warning };
+  }
+  if (job.progress.isLossNan) return { ...failure, warning: 'The loss is NaN' };
+  return job.isOwn ? appearance : { ...appearance, icon: 'box', tone: 'muted' };
+}

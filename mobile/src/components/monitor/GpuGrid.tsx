@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useAlertRuleStore } from '../../hooks/useStores';
+import { findRule } from '../../services/alerts/alertRules';
+import { formatMemoryUsage, formatNumber, formatPercent, formatQuantity } from '../../services/telemetry/formatReadings';
+import { isGpuFree, type Gpu } from '../../services/telemetry/gpu/gpu';
+import { getVramPercent } from '../../services/telemetry/history/chartSeries';
+import { radius, space } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+
+const GIBIBYTE = 1024 ** 3;
+const GAP = 6;
+const MIN_CELL_WIDTH = 66;
+// At this width or more, "GPU 7" and its temperature share a line.
+const MIN_WIDE_CELL_WIDTH = 80;
+
+interface GpuCellProps {
+  gpu: Gpu;
+  isHot: boolean;
+  isWide: boolean;
+  onPress(): void;
+}
+
+function GpuCell({ gpu, isHot, isWide, onPress }: GpuCellProps) {
+  const styles = useStyles();
+  const { index, util, memUsed, memTotal, fault } = gpu;
+  const isFree = isGpuFree(gpu);
+  const vramPercent = getVramPercent(gpu);
+  const formatGibibytes = (bytes: number | null) => formatNumber(bytes && bytes / GIBIBYTE);
+  const utilisation = util === null ? 'unknown' : formatPercent(util);
+  const state = fault === null ? `utilisation ${utilisation}, ${formatMemoryUsage(memUsed, memTotal)}, ${formatQuantity(gpu.tempC, ' °C')}` : 'not responding';
+  return (
+    <Touchable
+      label={`GPU ${index}, ${state}${isFree ? ', free' : ''}`}
+      accessibilityHint="Shows its details and chart"
+      onPress={onPress}
+      style={[styles.cell, isFree && styles.free, fault !== null && styles.faulty]}
+    >
+      <Row style={styles.heading}>
+        <AppText variant="micro" tone="muted" numberOfLines={1}>
+          {isWide ? `GPU ${index}` : `#${index}`}
+        </AppText>
+        <AppText variant="micro" tone={isHot ? 'warning' : 'muted'} isBold={isHot}>
+          {formatQuantity(gpu.tempC, '°')}
+        </AppText>
+      </Row>
+      <AppText variant="heading" isMonospace numberOfLines={1} tone={fault !== null ? 'error' : isFree ? 'success' : 'text'}>
+        {fault !== null ? 'fault' : isFree ? 'free' : formatPercent(util)}
+      </AppText>
+      <ProgressBar label={`GPU ${index} memory`} tone="vram" fraction={vramPercent && vramPercent / 100} />
+      <AppText variant="micro" tone="muted" numberOfLines={1}>
+        {formatGibibytes(memUsed)}/{formatGibibytes(memTotal)}
+        {isWide ? ' GiB' : ' G'}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface GpuGridProps {
+  profileId: string;
+  gpus: Gpu[];
+  onSelect(gpuIndex: number): void;
+}
+
+export function GpuGrid({ profileId, gpus, onSelect }: GpuGridProps) {
+  const { threshold } = findRule(useAlertRuleStore()[profileId] ?? [], profileId, 'gpuTemp');
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth - 2 * space.lg);
+  const fittingCount = (width + GAP) / (MIN_CELL_WIDTH * fontScale + GAP);
+  const columnCount = Math.min(gpus.length, [8, 4].find((count) => count <= fittingCount) ?? 2);
+  const cellWidth = Math.floor((width + GAP) / columnCount - GAP);
+  return (
+    <Row isWrapping style={{ gap: GAP }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {gpus.map((gpu) => (
+        <View key={gpu.index} style={{ width: cellWidth }}>
+          <GpuCell gpu={gpu} isHot={(gpu.tempC ?? 0) > threshold} isWide={cellWidth >= MIN_WIDE_CELL_WIDTH * fontScale} onPress={() => onSelect(gpu.index)} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { gap: 3, padding: space.sm - 1, borderWidth: 1, borderColor: colors.border, borderRadius: radius.input, backgroundColor: colors.card },
+  free: { borderStyle: 'dashed', borderColor: colors.success },
+  faulty: { borderColor: colors.error },
+  heading: { gap: 0, justifyContent: 'space-between' },
+}));

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { JobRow } from '../components/jobs/JobRow';
+import { GroupedList } from '../components/ui/GroupedList';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
+import { useJobs } from '../hooks/useJobs';
+import { isActive } from '../services/jobs/jobRecord';
+import type { ServerJob } from '../services/jobs/listVisibleJobs';
+
+const OWNER_OPTIONS = [
+  { value: 'own', label: 'Yours' },
+  { value: 'all', label: 'Everyone’s' },
+] as const;
+
+function createRows(jobs: ServerJob[]) {
+  return jobs.map((serverJob) => ({
+    key: `${serverJob.profile.id}:${serverJob.job.id}`,
+    render: () => <JobRow serverJob={serverJob} />,
+  }));
+}
+
+export function JobsScreen() {
+  const [owner, setOwner] = useState<'own' | 'all'>('own');
+  const jobs = useJobs().filter(({ job }) => job.isOwn || owner === 'all');
+  return (
+    <Screen>
+      <ScreenHeader title="Jobs" />
+      <GroupedList
+        header={<SegmentedControl label="Owner" options={OWNER_OPTIONS} value={owner} onChange={setOwner} />}
+        groups={[
+          { title: 'Running', rows: createRows(jobs.filter(({ job }) => isActive(job))), emptyText: 'A job appears here once it uses a GPU.' },
+          { title: 'Last 30 days', rows: createRows(jobs.filter(({ job }) => !isActive(job))), emptyText: 'No job has ended.' },
+        ]}
+      />
+    </Screen>
+  );
+}
