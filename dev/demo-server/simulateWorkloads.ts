@@ -6,12 +6,20 @@ import { simulateCluster } from './workloads/simulateCluster';
 import { simulateDatabases } from './workloads/simulateDatabases';
 import { simulateDocker, type SimulatedContainer } from './workloads/simulateDocker';
 import { simulateGpus, type GpuConfiguration } from './workloads/simulateGpus';
-import { startEvaluationJobs, startIdleJob, startTrainingJob } from './workloads/simulateJobs';
+import {
+  startEvaluationJob,
+  startIdleJob,
+  startStalledJob,
+  startTrainingJob,
+} from './workloads/simulateJobs';
 import { simulateLlmServers } from './workloads/simulateLlmServers';
 import { getStateDirectory, SIMULATION_TICK_MS } from './workloads/toolFiles';
 
-/** 'training' has eight GPUs, two of them free. 'inference' has two. 'none' has no tool at all. */
-export type WorkloadPreset = 'training' | 'inference' | 'none';
+/**
+ * 'training' has eight GPUs, two of them free, and in 'trainingWithCrash' one of its jobs fails.
+ * 'inference' has two GPUs. 'none' has no tool at all.
+ */
+export type WorkloadPreset = 'training' | 'trainingWithCrash' | 'inference' | 'none';
 
 const VLLM_COMMAND = 'VLLM::EngineCore';
 const TRAINING_GPU_INDEXES = [0, 1, 2, 3];
@@ -31,10 +39,11 @@ export const GPU_CONFIGURATIONS = {
       null,
       null,
     ],
-    startJobs: async (host) => [
+    startJobs: async (host, hasCrash = false) => [
       await startTrainingJob(host, TRAINING_GPU_INDEXES),
       startIdleJob(host, VLLM_COMMAND, 4),
-      startEvaluationJobs(host, 5),
+      startEvaluationJob(host, 5, hasCrash),
+      startStalledJob(host, 5),
     ],
   },
   inference: {
@@ -107,7 +116,11 @@ export async function simulateWorkloads(
   const llmServers = await simulateLlmServers();
   const simulations = [
     llmServers,
-    await simulateGpus(host, GPU_CONFIGURATIONS[preset]),
+    await simulateGpus(
+      host,
+      GPU_CONFIGURATIONS[preset === 'inference' ? preset : 'training'],
+      preset === 'trainingWithCrash',
+    ),
     simulateDocker(host, createContainers(llmServers.vllmPort, llmServers.ollamaPort)),
     simulateDatabases(host),
   ];

@@ -44,7 +44,9 @@ export async function startDemoServer({
   await createDemoFiles(host.homeDirectory);
   isolateListeners(host);
   const stopWorkloads = await simulateWorkloads(host, workloads);
-  const stopWebServices = workloads === 'training' ? await simulateWebServices(host) : undefined;
+  const stopWebServices = workloads.startsWith('training')
+    ? await simulateWebServices(host)
+    : undefined;
   const account = { username, password: generatePassword(), homeDirectory: host.homeDirectory };
   const sockets = new Set<net.Socket>();
   let hostKey = generateKeyPair();

@@ -2,9 +2,10 @@ import { openMonitor } from '../support/openMonitor';
 import { pressButton, test } from '../support/previewTest';
 import { expectTerminalText } from '../support/terminalPage';
 
-test('one tap attaches to the tmux pane of a job', async ({ page, startServer, openApp }) => {
+test('Attach opens the tmux pane of a job', async ({ page, startServer, openApp }) => {
   await openApp([(await startServer()).login]);
   await openMonitor(page, 'GPU');
-  await pressButton(page, 'Attach to tmux llm:0');
+  await pressButton(page, 'Job sft-7b, Running');
+  await pressButton(page, 'Attach');
   await expectTerminalText(page, /\/20000[^]*\[llm\]/);
 });

@@ -1,4 +1,4 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
@@ -39,9 +39,9 @@ test('free GPUs', async ({ page, startServer, openApp }) => {
   await connectToServer(page);
   await pressButton(page, 'Back');
   await openMonitor(page, 'GPU', 'inference');
-  await captureWhenShown(page, 'ollama runner', 'gpus-inference');
+  await captureWhenShown(page, 'ollama', 'gpus-inference');
   await page.evaluate(CLOSE_SESSION_SCRIPT);
-  await captureWhenShown(page, '2 of 10 GPUs free', 'gpus-summary');
+  await captureWhenShown(page, '2 GPUs free', 'gpus-summary');
 
   installTool(inference.host, 'nvidia-smi', 'sleep 4; echo "Driver Not Loaded"; exit 9');
   await pressButton(page, '2 of 10 GPUs free');
@@ -58,24 +58,33 @@ test('free GPUs', async ({ page, startServer, openApp }) => {
   await captureWhenShown(page, /^(\d )?GPU 6, 7$/, 'gpus-terminal');
 });
 
-test('jobs and job changes', async ({ page, startServer, openApp }) => {
-  const { login, host } = await startServer();
-  await openApp([login]);
+test('jobs', async ({ page, startServer, openApp }) => {
+  const { login, host } = await startServer({ workloads: 'trainingWithCrash' });
+  await openApp([
+    login,
+    ...['01', '02'].map((number) => ({ ...login, name: `research-cluster-a100-node-${number}` })),
+  ]);
   await openMonitor(page, 'GPU');
-  await captureWhenShown(page, /^63% · /, 'jobs-progress');
-  await pressButton(page, /^Job python train/);
-  await captureWhenShown(page, /^Launcher/, 'jobs-sheet');
+  await captureWhenShown(page, /min left$/, 'jobs-gpu-tab');
+  await pressButton(page, /^GPU 1,/);
+  await captureWhenShown(page, 'Held at its power limit', 'jobs-gpu-sheet');
   await pressButton(page, 'Close');
-  await pressButton(page, /^Attach/);
+  await pressButton(page, 'Job sft-7b, Running');
+  await captureWhenShown(page, /^From TensorBoard/, 'jobs-running');
+  await pressButton(page, 'Attach');
   await captureWhenShown(page, /tmux · llm/, 'jobs-attached');
-
-  await selectTab(page, 'Monitor');
-  // The simulation writes from the start of the file, so this stays at its end.
-  const failure = `${'\n'.repeat(7000)}{'loss': nan}\ntorch.OutOfMemoryError: CUDA out of memory.\n`;
-  writeFileSync(path.join(host.homeDirectory, 'logs/eval-mmlu.log'), failure, { flag: 'a' });
-  await captureWhenShown(page, 'Out of GPU memory', 'jobs-warnings');
+  await pressButton(page, 'Back');
+  await captureWhenShown(page, /^Crashed$/, 'jobs-sessions');
+  await pressButton(page, 'All jobs');
+  await captureWhenShown(page, 'Last 30 days', 'jobs-list');
+  await pressButton(page, /^Job eval.py/);
+  await captureWhenShown(page, 'Copy error', 'jobs-crashed');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Job prep.py/);
+  await captureWhenShown(page, /^No output for/, 'jobs-stalled');
 
   await page.evaluate('runtime.sessions.getSessions()[0].disconnect()');
+  await captureWhenShown(page, 'train-01 is not connected', 'jobs-disconnected');
   installTool(host, 'cat', 'case $1 in */boot_id) echo second-boot;; *) exec /bin/cat "$@";; esac');
   installTool(
     host,
@@ -83,7 +92,8 @@ test('jobs and job changes', async ({ page, startServer, openApp }) => {
     `case $1 in --query-gpu*) printf '${formatGpuRow({ util: 0, memory: '4, 81559' })}';; esac`,
   );
   await page.evaluate('runtime.sessions.getSessions()[0].connect()');
-  await captureWhenShown(page, 'The server restarted', 'job-changes');
+  await captureWhenShown(page, 'The server restarted.', 'jobs-restarted');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, '1 of 1 GPU free');
   installTool(host, 'nvidia-smi', `case $1 in --query-gpu*) printf '${formatGpuRow()}';; esac`);

@@ -1,4 +1,7 @@
-const BAR_WIDTH = 6;
+import { encodeEventRecord } from './encodeEvents';
+
+const BAR_WIDTH = 3;
+const SECONDS_PER_PROMPT = 2.4;
 const PROMPT_COUNT = 1400;
 const TOTAL_STEP_COUNT = 20_000;
 const RESUMED_STEP = 12_600;
@@ -11,34 +14,65 @@ function formatClock(seconds: number): string {
     .replace(/^00:|^0/, '');
 }
 
-/** Without the rate, so that the line fits a phone. */
 function formatTqdmBar(
   count: number,
   total: number,
   seconds: number,
-  remainingSeconds: number,
+  secondsPerItem: number,
 ): string {
   const bar = '█'.repeat(Math.round((BAR_WIDTH * count) / total)).padEnd(BAR_WIDTH);
   const percent = String(Math.round((100 * count) / total)).padStart(3);
-  return `${percent}%|${bar}| ${count}/${total} [${formatClock(seconds)}<${formatClock(remainingSeconds)}]`;
+  return `${percent}%|${bar}| ${count}/${total} [${formatClock(seconds)}<${formatClock((total - count) * secondsPerItem)}, ${secondsPerItem.toFixed(2)}s/it]`;
 }
 
-export function formatEvaluationOutput(
-  suite: string,
-  seconds: number,
-  totalSeconds: number,
-): string {
-  const count = Math.floor((PROMPT_COUNT * seconds) / totalSeconds);
-  return `\r${suite}: ${formatTqdmBar(count, PROMPT_COUNT, seconds, totalSeconds - seconds)}`;
+export const STALLED_OUTPUT = `Reading shards from /data/tokens\n\r${formatTqdmBar(30, 1000, 45, 1.5)}`;
+
+export const EVALUATION_TRACEBACK = `
+Traceback (most recent call last):
+  File "eval.py", line 88, in <module>
+    rows = load_split(args.suite)
+  File "data.py", line 31, in load_split
+    return open(path).readlines()
+FileNotFoundError: [Errno 2] No such file or directory: 'data/mmlu/dev'
+`;
+
+export function formatEvaluationOutput(seconds: number): string {
+  const count = Math.min(PROMPT_COUNT, 210 + Math.floor(seconds / SECONDS_PER_PROMPT));
+  return `\rmmlu: ${formatTqdmBar(count, PROMPT_COUNT, seconds, SECONDS_PER_PROMPT)}`;
+}
+
+export function getTrainingStep(seconds: number): number {
+  return Math.min(TOTAL_STEP_COUNT, RESUMED_STEP + Math.floor(seconds / SECONDS_PER_STEP));
+}
+
+function getMeanLoss(step: number): number {
+  return 1.76 + 2.2 * Math.exp(-step / 3000);
+}
+
+function getLoss(step: number): number {
+  return getMeanLoss(step) + 0.1 * Math.sin(step * step) * Math.sin(step);
+}
+
+/** The TensorBoard records of the steps after `previousStep`, up to `lastStep`. */
+export function encodeTrainingEvents(previousStep: number, lastStep: number): Buffer {
+  const records: Buffer[] = [];
+  for (let step = previousStep + 1; step <= lastStep; step += 1) {
+    if (step % 1500 === 0)
+      records.push(encodeEventRecord(step, 'eval/loss', getMeanLoss(step) + 0.13));
+    if (step % 20 !== 0) continue;
+    records.push(
+      encodeEventRecord(step, 'train/loss', getLoss(step)),
+      encodeEventRecord(step, 'train/learning_rate', 3e-4 * (1 - step / TOTAL_STEP_COUNT)),
+      encodeEventRecord(step, 'train/grad_norm', getLoss(step + 1) / 3),
+    );
+  }
+  return Buffer.concat(records);
 }
 
 /** A run that resumed from a checkpoint `seconds` ago, as the Transformers Trainer prints it. */
 export function formatTrainingOutput(seconds: number): string {
-  const step = Math.min(TOTAL_STEP_COUNT, RESUMED_STEP + Math.floor(seconds / SECONDS_PER_STEP));
-  const loss = (1.82 - seconds / 1e5 + 0.01 * Math.sin(step)).toFixed(3);
-  const remainingSeconds = (TOTAL_STEP_COUNT - step) * SECONDS_PER_STEP;
-  const bar = formatTqdmBar(step, TOTAL_STEP_COUNT, seconds, remainingSeconds);
-  const isLoggingDue = Math.floor(seconds) % 10 === 0;
-  const logLine = `\r\x1b[K{'loss': ${loss}, 'learning_rate': 0.00011}\n`;
-  return `${isLoggingDue ? logLine : ''}\r${bar}`;
+  const step = getTrainingStep(seconds);
+  const isLoggingDue = Math.floor(seconds) % 5 === 0;
+  const logLine = `\r\x1b[K{'loss': ${getLoss(step).toFixed(3)}, 'learning_rate': 0.00011}\n`;
+  return `${isLoggingDue ? logLine : ''}\r${formatTqdmBar(step, TOTAL_STEP_COUNT, seconds, SECONDS_PER_STEP)}`;
 }

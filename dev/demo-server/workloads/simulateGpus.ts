@@ -13,27 +13,33 @@ export interface GpuConfiguration {
   powerLimitWatts: number;
   /** By GPU index. Null leaves the GPU free. */
   loads: (GpuLoad | null)[];
-  startJobs(host: DemoHost): Promise<SimulatedJob[]>;
+  startJobs(host: DemoHost, hasCrash?: boolean): Promise<SimulatedJob[]>;
 }
 
 const NVIDIA_SMI_SCRIPT = `case $* in
 *--query-gpu*) exec cat "$state/gpus.csv";;
-*--query-compute-apps*) exec cat "$state/compute-apps.csv";;
+*--query-compute-apps*) : >"$state/listed"; exec cat "$state/compute-apps.csv";;
 *) exec cat "$state/gpus.txt";;
 esac`;
+
+// The app takes a job's age from the uptime. This makes the jobs as old as their progress.
+const HEAD_SCRIPT = `[ "$*" = '-n 1 /proc/uptime' ] && exec awk '{ printf "%.2f", $1 + 22300 }' /proc/uptime
+PATH=/usr/bin:/bin exec head "$@"`;
 
 /** Installs `nvidia-smi`. A GPU becomes free when its job's process is killed. */
 export async function simulateGpus(
   host: DemoHost,
   configuration: GpuConfiguration,
+  hasCrash = false,
 ): Promise<Simulation> {
   const { name, memoryMebibytes, powerLimitWatts } = configuration;
-  const jobs = await configuration.startJobs(host);
+  const jobs = await configuration.startJobs(host, hasCrash);
   installTool(host, 'nvidia-smi', NVIDIA_SMI_SCRIPT);
+  installTool(host, 'head', HEAD_SCRIPT);
 
   function sampleGpu(index: number) {
-    const [pid] = jobs.flatMap((candidate) => candidate.getPid(index) ?? []);
-    const job = pid === undefined ? null : configuration.loads[index];
+    const pids = jobs.flatMap((candidate) => candidate.getPid(index) ?? []);
+    const job = pids.length === 0 ? null : configuration.loads[index];
     const load = job ? getVaryingValue(job.utilisation, (104 - job.utilisation) / 2, index) : 0;
     const utilisation = Math.min(100, Math.round(load));
     const memoryUsed = job?.memoryMebibytes ?? 4;
@@ -49,7 +55,9 @@ export async function simulateGpus(
         ...[power.toFixed(2), powerLimitWatts.toFixed(2), '[N/A]', 'P0', 'Enabled', 'Disabled'],
         ...[throttleBits, '570.133.20', name],
       ].join(', '),
-      processRows: job ? [`${uuid}, ${pid}, ${memoryUsed - 12}, python`] : [],
+      processRows: pids.map(
+        (pid) => `${uuid}, ${pid}, ${Math.round((memoryUsed - 12) / pids.length)}, python`,
+      ),
       tableRow: `${index}  ${name}  ${temperature}C  ${`${memoryUsed}`.padStart(5)} / ${memoryMebibytes}MiB  ${`${utilisation}`.padStart(3)}%`,
     };
   }

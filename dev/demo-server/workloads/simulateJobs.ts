@@ -1,20 +1,29 @@
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import {
+  appendFileSync,
   closeSync,
   constants,
   existsSync,
   mkdirSync,
   openSync,
   readFileSync,
+  utimesSync,
   write,
   writeFileSync,
-  writeSync,
 } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { DemoHost } from '../demoHost';
-import { formatEvaluationOutput, formatTrainingOutput } from './formatJobOutput';
+import { formatEventFileName } from './encodeEvents';
+import {
+  encodeTrainingEvents,
+  EVALUATION_TRACEBACK,
+  formatEvaluationOutput,
+  formatTrainingOutput,
+  getTrainingStep,
+  STALLED_OUTPUT,
+} from './formatJobOutput';
 import { getStateDirectory, type Simulation } from './toolFiles';
 
 export interface SimulatedJob extends Simulation {
@@ -22,9 +31,9 @@ export interface SimulatedJob extends Simulation {
   getPid(gpuIndex: number): number | null;
 }
 
-const EVALUATION_SECONDS = 90;
-const EVALUATION_SUITES = ['mmlu', 'gsm8k', 'humaneval'];
-const TRAINING_ARGUMENTS = 'train.py --cfg 7b.yaml';
+const CRASH_DELAY_MS = 8000;
+const STALL_MS = 14 * 60_000;
+const TRAINING_ARGUMENTS = 'train.py --cfg 7b.yaml --output_dir runs/sft-7b';
 const START_TIMEOUT_MS = 10_000;
 
 /** A stand-in for the GPU's device node, which the app expects a GPU process to hold open. */
@@ -64,31 +73,49 @@ export function startIdleJob(
   };
 }
 
-/** Short runs that write to a log file, one after another, so that a job ends between two connections. */
-export function startEvaluationJobs(host: DemoHost, gpuIndex: number): SimulatedJob {
-  function startRun(runIndex: number) {
-    const suite = EVALUATION_SUITES[runIndex % EVALUATION_SUITES.length] ?? '';
-    const log = openSync(getLogPath(host, `eval-${suite}.log`), 'w');
-    const job = startIdleJob(host, `python eval.py --suite ${suite}`, gpuIndex, log);
-    return { runIndex, suite, log, job, startedAt: Date.now() };
-  }
-  function stopRun(): void {
-    run.job.stop();
-    closeSync(run.log);
-  }
-  let run = startRun(0);
+/** With `crashes`, it fails soon after an app has first listed it, so that the app sees it end. */
+export function startEvaluationJob(
+  host: DemoHost,
+  gpuIndex: number,
+  crashes: boolean,
+): SimulatedJob {
+  const logPath = getLogPath(host, 'eval.log');
+  const job = startLoggingJob(host, 'python eval.py --suite mmlu --bs 16', gpuIndex, logPath);
+  const startedAt = Date.now();
+  let crashAt = Infinity;
   return {
-    getPid: (index) => run.job.getPid(index),
+    ...job,
     update() {
-      if (run.job.getPid(gpuIndex) === null) return;
-      const seconds = Math.min(EVALUATION_SECONDS, (Date.now() - run.startedAt) / 1000);
-      writeSync(run.log, formatEvaluationOutput(run.suite, seconds, EVALUATION_SECONDS));
-      if (seconds < EVALUATION_SECONDS) return;
-      stopRun();
-      run = startRun(run.runIndex + 1);
+      if (job.getPid(gpuIndex) === null) return;
+      appendFileSync(logPath, formatEvaluationOutput((Date.now() - startedAt) / 1000));
+      if (crashes && existsSync(path.join(getStateDirectory(host), 'listed')))
+        crashAt = Math.min(crashAt, Date.now() + CRASH_DELAY_MS);
+      if (Date.now() < crashAt) return;
+      appendFileSync(logPath, EVALUATION_TRACEBACK);
+      job.stop();
     },
-    stop: stopRun,
   };
+}
+
+export function startStalledJob(host: DemoHost, gpuIndex: number): SimulatedJob {
+  const logPath = getLogPath(host, 'prep.log');
+  const job = startLoggingJob(host, 'python prep.py', gpuIndex, logPath);
+  const lastOutputTime = new Date(Date.now() - STALL_MS);
+  appendFileSync(logPath, STALLED_OUTPUT);
+  utimesSync(logPath, lastOutputTime, lastOutputTime);
+  return job;
+}
+
+function startLoggingJob(
+  host: DemoHost,
+  command: string,
+  gpuIndex: number,
+  logPath: string,
+): SimulatedJob {
+  const log = openSync(logPath, 'a');
+  const job = startIdleJob(host, command, gpuIndex, log);
+  closeSync(log);
+  return job;
 }
 
 /** Each rank runs the commands that arrive on the FIFO of its GPU, and ends when that closes. */
@@ -140,13 +167,19 @@ export async function startTrainingJob(
 
   let pids = readFileSync(pidsPath, 'utf8').trim().split(' ').map(Number);
   const startedAt = Date.now();
+  const eventPath = path.join(host.homeDirectory, 'runs/sft-7b', formatEventFileName(pids[0] ?? 0));
+  mkdirSync(path.dirname(eventPath), { recursive: true });
+  let loggedStep = 0;
   return {
     getPid: (gpuIndex) => pids[gpuIndexes.indexOf(gpuIndex)] ?? null,
     update() {
       if (!pids.every(isProcessRunning)) pids = [];
       const [firstRankInput] = rankInputs;
       if (pids.length === 0 || firstRankInput === undefined) return;
-      const output = formatTrainingOutput((Date.now() - startedAt) / 1000);
+      const seconds = (Date.now() - startedAt) / 1000;
+      const output = formatTrainingOutput(seconds);
+      appendFileSync(eventPath, encodeTrainingEvents(loggedStep, getTrainingStep(seconds)));
+      loggedStep = getTrainingStep(seconds);
       // The write fails once a suspended rank has let its FIFO fill up. That output is dropped.
       write(firstRankInput, `printf %s "${output}"\n`, () => {});
     },

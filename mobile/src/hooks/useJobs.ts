@@ -27,7 +27,10 @@ export function useJobs(): ServerJob[] {
   const histories = useFocusedStore(useRuntime().jobs.store);
   const profiles = useProfileStore();
   const connectedIds = useSessionStore(({ connectedProfileIds }) => connectedProfileIds);
-  return useMemo(() => listVisibleJobs(profiles, histories, connectedIds), [profiles, histories, connectedIds]);
+  return useMemo(
+    () => listVisibleJobs(profiles, histories, connectedIds),
+    [profiles, histories, connectedIds],
+  );
 }
 
 export function useJobDetails(profileId: string, jobId: string): JobDetails {
@@ -40,7 +43,10 @@ export function useFrequentJobReads(profileId: string, { id, isOwn, endedAt }: J
   const isNeeded = useIsFocused() && isOwn && endedAt === null;
   useEffect(() => {
     if (!jobs || !isNeeded) return;
-    const releases = [jobs.retainFrequentReads(), jobs.getCurvePoller(id).retain(TREND_INTERVAL_MS)];
+    const releases = [
+      jobs.retainFrequentReads(),
+      jobs.getCurvePoller(id).retain(TREND_INTERVAL_MS),
+    ];
     return () => releases.forEach((release) => release());
   }, [jobs, isNeeded, id]);
 }
@@ -50,6 +56,7 @@ export function useKillJob(profileId: string, jobId: string): (gpuJob: GpuJob) =
   const { jobs, monitorActions } = useRuntime();
   const telemetry = useSessionServices(profileId)?.telemetry;
   return ({ launcher }) => {
-    if (telemetry) void monitorActions.killProcess(telemetry, launcher, () => jobs.recordKill(profileId, jobId));
+    if (telemetry)
+      void monitorActions.killProcess(telemetry, launcher, () => jobs.recordKill(profileId, jobId));
   };
 }

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { TerminalRequest } from '../services/terminal/paneLaunch';
+import type { PaneLaunch, TerminalRequest } from '../services/terminal/paneLaunch';
 import { useOpenServer } from './useAppNavigation';
 import { useRuntime } from './useRuntime';
 import { useWindowId } from './useWindowId';
@@ -8,7 +8,10 @@ import { useWindowId } from './useWindowId';
 export type { TerminalRequest };
 
 /** Returns a function that shows the server's terminal with a new pane that runs the request. */
-export function useOpenTerminal(): (profileId: string, request: TerminalRequest) => void {
+export function useOpenTerminal(): (
+  profileId: string,
+  request: TerminalRequest | PaneLaunch,
+) => void {
   const openServer = useOpenServer();
   const { windows } = useRuntime();
   const windowId = useWindowId();

@@ -35,7 +35,13 @@ import type { RootStackParams } from '../types/navigation';
 
 const CLOCK_INTERVAL_MS = 5000;
 
-function ConnectCallout({ serverJob: { job, profile }, now }: { serverJob: ServerJob; now: number }) {
+function ConnectCallout({
+  serverJob: { job, profile },
+  now,
+}: {
+  serverJob: ServerJob;
+  now: number;
+}) {
   const { sessions } = useRuntime();
   const status = useSessionState(profile.id, (state) => state.status);
   const error = useSessionState(profile.id, (state) => state.error);
@@ -78,7 +84,8 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
     // Errors go to stderr, which is the last source.
     const source = startAt === 'lastError' ? job.sources.at(-1) : job.sources[0];
     if (!source || !isConnected) return undefined;
-    return () => navigation.navigate('LogViewer', { profileId: profile.id, source, title: job.name, startAt });
+    return () =>
+      navigation.navigate('LogViewer', { profileId: profile.id, source, title: job.name, startAt });
   }
 
   return (
@@ -93,19 +100,39 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
         )}
       >
         <Column style={styles.pill}>
-          <Pill label={isStale ? `Seen ${formatAge(job.seenAt, now)}` : label} tone={isStale ? 'muted' : tone} />
+          <Pill
+            label={isStale ? `Seen ${formatAge(job.seenAt, now)}` : label}
+            tone={isStale ? 'muted' : tone}
+          />
         </Column>
       </ScreenHeader>
       <ScreenScrollView>
         <Column gap="md">
           {!isConnected && <ConnectCallout serverJob={serverJob} now={now} />}
-          {job.endCause === 'reboot' && job.state === 'stopped' && <Callout icon="power" tone="warning" message="The server restarted." />}
-          {job.state === 'ended' && job.isOwn && <Callout message="Its process is gone, and its output does not say why." />}
-          {hasFailed && <JobErrorCard job={job} details={details} onOpenLog={createLogOpener('lastError')} />}
-          {isActive(job) ? <RunningJobFigures profileId={profile.id} job={job} now={now} /> : <EndedJobFigures job={job} />}
-          {isConnected && serverJobs && job.isOwn && <JobCurvesCard job={job} poller={serverJobs.getCurvePoller(job.id)} />}
+          {job.endCause === 'reboot' && job.state === 'stopped' && (
+            <Callout icon="power" tone="warning" message="The server restarted." />
+          )}
+          {job.state === 'ended' && job.isOwn && (
+            <Callout message="Its process is gone, and its output does not say why." />
+          )}
+          {hasFailed && (
+            <JobErrorCard job={job} details={details} onOpenLog={createLogOpener('lastError')} />
+          )}
+          {isActive(job) ? (
+            <RunningJobFigures profileId={profile.id} job={job} now={now} />
+          ) : (
+            <EndedJobFigures job={job} />
+          )}
+          {isConnected && serverJobs && job.isOwn && (
+            <JobCurvesCard job={job} poller={serverJobs.getCurvePoller(job.id)} />
+          )}
           {!hasFailed && (isConnected || details.lastLines) && (
-            <JobOutputCard job={job} lines={details.lastLines ?? []} now={now} onOpenLog={createLogOpener('end')} />
+            <JobOutputCard
+              job={job}
+              lines={details.lastLines ?? []}
+              now={now}
+              onOpenLog={createLogOpener('end')}
+            />
           )}
           <JobProperties job={job} gpuJob={details.gpuJob} />
         </Column>
@@ -116,7 +143,9 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
 }
 
 export function JobScreen({ route: { params } }: NativeStackScreenProps<RootStackParams, 'Job'>) {
-  const serverJob = useJobs().find(({ job, profile }) => profile.id === params.profileId && job.id === params.jobId);
+  const serverJob = useJobs().find(
+    ({ job, profile }) => profile.id === params.profileId && job.id === params.jobId,
+  );
   if (serverJob) return <JobView serverJob={serverJob} />;
   return (
     <Screen>

@@ -27,10 +27,25 @@ export function JobsScreen() {
     <Screen>
       <ScreenHeader title="Jobs" />
       <GroupedList
-        header={<SegmentedControl label="Owner" options={OWNER_OPTIONS} value={owner} onChange={setOwner} />}
+        header={
+          <SegmentedControl
+            label="Owner"
+            options={OWNER_OPTIONS}
+            value={owner}
+            onChange={setOwner}
+          />
+        }
         groups={[
-          { title: 'Running', rows: createRows(jobs.filter(({ job }) => isActive(job))), emptyText: 'A job appears here once it uses a GPU.' },
-          { title: 'Last 30 days', rows: createRows(jobs.filter(({ job }) => !isActive(job))), emptyText: 'No job has ended.' },
+          {
+            title: 'Running',
+            rows: createRows(jobs.filter(({ job }) => isActive(job))),
+            emptyText: 'A job appears here once it uses a GPU.',
+          },
+          {
+            title: 'Last 30 days',
+            rows: createRows(jobs.filter(({ job }) => !isActive(job))),
+            emptyText: 'No job has ended.',
+          },
         ]}
       />
     </Screen>

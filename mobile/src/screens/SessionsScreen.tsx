@@ -37,7 +37,9 @@ function PhoneSessions({ onAddServer }: { onAddServer?(): void }) {
     <Column isFlexible>
       <Row style={styles.header}>
         <SessionsTitle />
-        {onAddServer && <IconButton icon="plus" tone="primary" label="Add server" onPress={onAddServer} />}
+        {onAddServer && (
+          <IconButton icon="plus" tone="primary" label="Add server" onPress={onAddServer} />
+        )}
         <IconButton
           icon="download"
           label="Import ssh_config"

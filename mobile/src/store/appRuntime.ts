@@ -129,7 +129,14 @@ function createAppRuntime(adapters: PlatformAdapters) {
   });
 
   const forwards = createForwardStore({ records, sessions });
-  const freeGpus = createFreeGpuStore({ profiles, sessions, device, gpuSnapshots, jobs, rejectedLogins });
+  const freeGpus = createFreeGpuStore({
+    profiles,
+    sessions,
+    device,
+    gpuSnapshots,
+    jobs,
+    rejectedLogins,
+  });
   const windows = createWindowStore({ adapters, records, settings, sessions, notices });
   const keyboard = createKeyboardStore({ adapters, prompts, appLock, windows });
   const monitorActions = createMonitorActions({ prompts, notices });

@@ -102,7 +102,7 @@ export function createSessionServices(
   disposables.add(recordStatusReadings(profileId, telemetry, dependencies));
   disposables.add(dependencies.gpuSnapshots.watchGpus(profileId, telemetry.gpus));
   const jobs = disposables.add(
-new ServerJobs(telemetry, dependencies.jobs.getRepository(profileId)),
+    new ServerJobs(telemetry, dependencies.jobs.getRepository(profileId)),
   );
 
   const files = disposables.add(createFileWorkspace(session, dependencies));

@@ -62,7 +62,11 @@ export function createFreeGpuStore({
       store.setState({ failures: { ...failures, [profileId]: failure } });
   }
 
-  async function checkServer(serverScan: ServerScan, profile: ServerProfile, includesJobs: boolean): Promise<void> {
+  async function checkServer(
+    serverScan: ServerScan,
+    profile: ServerProfile,
+    includesJobs: boolean,
+  ): Promise<void> {
     const services = sessions.getServices(profile.id);
     if (!services || !sessions.store.getState().connectedProfileIds.includes(profile.id)) {
       return serverScan.readServer(profile, async (link) => {
@@ -73,7 +77,8 @@ export function createFreeGpuStore({
         } finally {
           // Jobs also end when the driver fails.
           const repository = jobs.getRepository(profile.id);
-          if (includesJobs && (report || repository.listJobs().length > 0)) await scanJobs(link, report, repository);
+          if (includesJobs && (report || repository.listJobs().length > 0))
+            await scanJobs(link, report, repository);
         }
       });
     }

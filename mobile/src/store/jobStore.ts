@@ -1,6 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isActive, JOB_HISTORY_MS, jobHistorySchema, type JobHistory, type JobRecord } from '../services/jobs/jobRecord';
+import {
+  isActive,
+  JOB_HISTORY_MS,
+  jobHistorySchema,
+  type JobHistory,
+  type JobRecord,
+} from '../services/jobs/jobRecord';
 import type { JobDetails, JobRepository } from '../services/jobs/jobRepository';
 import { compareJobs, describeJobEnd } from '../services/jobs/jobStatus';
 import type { Machine } from '../services/jobs/machineProbe';
@@ -29,7 +35,9 @@ function pruneJobs(jobs: JobRecord[], maxCount: number): JobRecord[] {
   const recentJobs = jobs.filter((job) => Date.now() - getLastTime(job) < JOB_HISTORY_MS);
   if (recentJobs.length <= maxCount) return recentJobs;
   const getRank = (job: JobRecord) => Number(job.isOwn || isActive(job));
-  return recentJobs.sort((first, second) => getRank(second) - getRank(first) || compareJobs(first, second)).slice(0, maxCount);
+  return recentJobs
+    .sort((first, second) => getRank(second) - getRank(first) || compareJobs(first, second))
+    .slice(0, maxCount);
 }
 
 /** The running jobs of every server, and those that ended in the last 30 days. */
@@ -42,10 +50,14 @@ export function createJobStore({ records, profiles, notices }: Dependencies) {
     isRouteBound: true,
     getOldestTime: ({ seenAt, jobs }) => Math.min(seenAt, ...jobs.map(getLastTime)),
     removeOldestEntry: (history) =>
-      history.jobs.length > 0 ? { ...history, jobs: pruneJobs(history.jobs, history.jobs.length - 1) } : undefined,
+      history.jobs.length > 0
+        ? { ...history, jobs: pruneJobs(history.jobs, history.jobs.length - 1) }
+        : undefined,
   });
   /** By profile id, then by job id. */
-  const details = createStore<Partial<Record<string, Partial<Record<string, JobDetails>>>>>(() => ({}));
+  const details = createStore<Partial<Record<string, Partial<Record<string, JobDetails>>>>>(
+    () => ({}),
+  );
 
   function getRepository(profileId: string): JobRepository {
     const listJobs = () => cache.getValue(profileId)?.jobs ?? [];
@@ -57,13 +69,16 @@ export function createJobStore({ records, profiles, notices }: Dependencies) {
       const history = cache.getValue(profileId);
       if (!history) return;
       const isKnown = history.jobs.some(({ id }) => id === job.id);
-      const jobs = isKnown ? history.jobs.map((other) => (other.id === job.id ? job : other)) : [...history.jobs, job];
+      const jobs = isKnown
+        ? history.jobs.map((other) => (other.id === job.id ? job : other))
+        : [...history.jobs, job];
       cache.setValue(profileId, { ...history, jobs });
     }
 
     function recordMachine({ hostName, bootId, bootedAt }: Machine): void {
       const history = cache.getValue(profileId);
-      const hasRebooted = history?.machine.hostName === hostName && history.machine.bootId !== bootId;
+      const hasRebooted =
+        history?.machine.hostName === hostName && history.machine.bootId !== bootId;
       if (hasRebooted) rebootText = `${getServerName()} has restarted.`;
       cache.setValue(profileId, {
         machine: { hostName, bootId },
@@ -75,17 +90,25 @@ export function createJobStore({ records, profiles, notices }: Dependencies) {
 
     function recordEnds(endedJobs: JobRecord[]): void {
       // A scan and a session can both have seen the end.
-      const newJobs = endedJobs.filter((job) => listJobs().some((other) => other.id === job.id && isActive(other)));
+      const newJobs = endedJobs.filter((job) =>
+        listJobs().some((other) => other.id === job.id && isActive(other)),
+      );
       newJobs.forEach(saveJob);
       const ownJobs = newJobs.filter(({ isOwn }) => isOwn);
       const lines = [
         ...(rebootText === null ? [] : [rebootText]),
-        ...ownJobs.slice(0, MAX_NOTICE_LINE_COUNT).map((job) => describeJobEnd(job, getServerName())),
+        ...ownJobs
+          .slice(0, MAX_NOTICE_LINE_COUNT)
+          .map((job) => describeJobEnd(job, getServerName())),
       ];
       rebootText = null;
-      if (ownJobs.length > MAX_NOTICE_LINE_COUNT) lines.push(`and ${ownJobs.length - MAX_NOTICE_LINE_COUNT} more`);
-      const hasFailure = ownJobs.some(({ state }) => state === 'crashed' || state === 'outOfMemory');
-      if (lines.length > 0) notices.showNotice({ text: lines.join('\n'), tone: hasFailure ? 'error' : 'info' });
+      if (ownJobs.length > MAX_NOTICE_LINE_COUNT)
+        lines.push(`and ${ownJobs.length - MAX_NOTICE_LINE_COUNT} more`);
+      const hasFailure = ownJobs.some(
+        ({ state }) => state === 'crashed' || state === 'outOfMemory',
+      );
+      if (lines.length > 0)
+        notices.showNotice({ text: lines.join('\n'), tone: hasFailure ? 'error' : 'info' });
       if (newJobs.length > 0) void cache.saveValues();
     }
 
@@ -100,7 +123,10 @@ export function createJobStore({ records, profiles, notices }: Dependencies) {
         if (job) saveJob(update(job));
       },
       updateDetails(id, changes) {
-        const entries = listJobs().map((job) => [job.id, job.id === id ? { ...getDetails(id), ...changes } : getDetails(job.id)]);
+        const entries = listJobs().map((job) => [
+          job.id,
+          job.id === id ? { ...getDetails(id), ...changes } : getDetails(job.id),
+        ]);
         details.setState({ [profileId]: Object.fromEntries(entries) });
       },
     };

@@ -65,7 +65,12 @@ export function createMonitorActions({ prompts, notices }: Dependencies) {
     notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}`, cause: error });
   }
 
-  async function signalProcess(telemetry: ServerTelemetry, target: ProcessRef, signal: KillSignal, onSignal?: () => void) {
+  async function signalProcess(
+    telemetry: ServerTelemetry,
+    target: ProcessRef,
+    signal: KillSignal,
+    onSignal?: () => void,
+  ) {
     const isFirstSignal = signal === 'TERM';
     const isConfirmed = await prompts.requestConfirmation({
       title: isFirstSignal

@@ -10,7 +10,8 @@ export function FreeGpuSummary() {
   const servers = useGpuServers(DEFAULT_GPU_FILTER).filter(({ isRecent }) => isRecent);
   const freeCount = servers.reduce((sum, { gpus }) => sum + gpus.length, 0);
   const totalCount = servers.reduce((sum, { snapshot }) => sum + snapshot.gpus.length, 0);
-  const formatSummary = (count: string) => (servers.length > 0 ? `${count} free` : 'Find a free GPU');
+  const formatSummary = (count: string) =>
+    servers.length > 0 ? `${count} free` : 'Find a free GPU';
   return (
     <SectionHeading
       title="Servers"

@@ -2,7 +2,11 @@ import { useMemo, useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
 import type { Curve } from '../../services/jobs/curves/curvePoints';
-import { createCurveScale, findNearestPoint, smoothPoints } from '../../services/jobs/curves/curveScale';
+import {
+  createCurveScale,
+  findNearestPoint,
+  smoothPoints,
+} from '../../services/jobs/curves/curveScale';
 import { formatMetric } from '../../services/jobs/formatJob';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Dot } from '../monitor/metricViews';
@@ -37,7 +41,10 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
       training,
       evaluation,
       smoothed: isSmoothed ? smoothPoints(training, weight) : training,
-      scale: createCurveScale(points.length > 0 ? points.map(({ value }) => value) : [1], isLogarithmic),
+      scale: createCurveScale(
+        points.length > 0 ? points.map(({ value }) => value) : [1],
+        isLogarithmic,
+      ),
       maxX: Math.max(1, total ?? 0, ...points.map(({ x }) => x)),
     };
   }, [curve, total, isSmoothed, isLogarithmic]);
@@ -62,7 +69,10 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
           <Row key={label} gap="xs">
             <Dot tone={tone} />
             <AppText variant="caption">
-              {label} <AppText variant="caption" isBold>{formatMetric(value)}</AppText>
+              {label}{' '}
+              <AppText variant="caption" isBold>
+                {formatMetric(value)}
+              </AppText>
             </AppText>
           </Row>
         ))}
@@ -112,7 +122,19 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
 const useStyles = createThemedStyles((colors) => ({
   body: { alignItems: 'flex-start' },
   plot: { height: CURVE_HEIGHT },
-  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.text, pointerEvents: 'none' },
+  cursor: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
   spread: { justifyContent: 'space-between' },
-  axis: { height: CURVE_HEIGHT + 4, marginTop: -2, alignItems: 'flex-end', justifyContent: 'space-between' },
+  axis: {
+    height: CURVE_HEIGHT + 4,
+    marginTop: -2,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
 }));

@@ -22,25 +22,63 @@ interface CurvePlotProps {
   width: number;
 }
 
-export const CurvePlot = memo(function CurvePlot({ training, smoothed, evaluation, scale, maxX, width }: CurvePlotProps) {
+export const CurvePlot = memo(function CurvePlot({
+  training,
+  smoothed,
+  evaluation,
+  scale,
+  maxX,
+  width,
+}: CurvePlotProps) {
   const { colors } = useTheme();
   const getX = ({ x }: CurvePoint) => INSET + ((width - 2 * INSET) * x) / maxX;
   const getLevelY = (level: number) => INSET + (CURVE_HEIGHT - 2 * INSET) * (1 - level);
   const getY = ({ value }: CurvePoint) => getLevelY(scale.getLevel(value));
   const formatLine = (points: CurvePoint[]) =>
-    points.map((point, index) => `${index === 0 ? 'M' : 'L'}${getX(point).toFixed(1)} ${getY(point).toFixed(1)}`).join('');
+    points
+      .map(
+        (point, index) =>
+          `${index === 0 ? 'M' : 'L'}${getX(point).toFixed(1)} ${getY(point).toFixed(1)}`,
+      )
+      .join('');
   const lastPoint = smoothed.at(-1);
   return (
     <Svg width={width} height={CURVE_HEIGHT} pointerEvents="none">
       {GRID_LEVELS.map(getLevelY).map((y) => (
-        <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} strokeDasharray="3 4" />
+        <Line
+          key={y}
+          x1={0}
+          x2={width}
+          y1={y}
+          y2={y}
+          stroke={colors.border}
+          strokeDasharray="3 4"
+        />
       ))}
-      {smoothed !== training && <Path d={formatLine(training)} fill="none" stroke={colors.primary} strokeOpacity={0.3} />}
-      <Path d={formatLine(smoothed)} fill="none" stroke={colors.primary} strokeWidth={1.75} strokeLinejoin="round" />
-      <Path d={formatLine(evaluation)} fill="none" stroke={colors.vram} strokeWidth={1.5} strokeDasharray="4 3" />
+      {smoothed !== training && (
+        <Path d={formatLine(training)} fill="none" stroke={colors.primary} strokeOpacity={0.3} />
+      )}
+      <Path
+        d={formatLine(smoothed)}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={1.75}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={formatLine(evaluation)}
+        fill="none"
+        stroke={colors.vram}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
       {evaluation.length <= MAX_DOT_COUNT &&
-        evaluation.map((point) => <Circle key={point.x} cx={getX(point)} cy={getY(point)} r={2.5} fill={colors.vram} />)}
-      {lastPoint && <Circle cx={getX(lastPoint)} cy={getY(lastPoint)} r={4} fill={colors.primary} />}
+        evaluation.map((point) => (
+          <Circle key={point.x} cx={getX(point)} cy={getY(point)} r={2.5} fill={colors.vram} />
+        ))}
+      {lastPoint && (
+        <Circle cx={getX(lastPoint)} cy={getY(lastPoint)} r={4} fill={colors.primary} />
+      )}
     </Svg>
   );
 });

@@ -7,7 +7,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import type { GpuJob } from '../../services/jobs/groupJobs';
 import { isActive } from '../../services/jobs/jobRecord';
 import type { ServerJob } from '../../services/jobs/listVisibleJobs';
-import { createAttachRequest } from '../../services/jobs/tmuxPanes';
+import { createAttachLaunch } from '../../services/jobs/tmuxPanes';
 import { quoteShellArgument } from '../../services/shell/quoteShellArgument';
 import { space } from '../../theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
@@ -15,7 +15,13 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 
 /** For a job on a connected server. */
-export function JobActions({ serverJob: { job, profile }, gpuJob }: { serverJob: ServerJob; gpuJob?: GpuJob }) {
+export function JobActions({
+  serverJob: { job, profile },
+  gpuJob,
+}: {
+  serverJob: ServerJob;
+  gpuJob?: GpuJob;
+}) {
   const { sessions } = useRuntime();
   const openServer = useOpenServer();
   const openTerminal = useOpenTerminal();
@@ -31,18 +37,49 @@ export function JobActions({ serverJob: { job, profile }, gpuJob }: { serverJob:
     openServer(profile.id, 'Files');
   }
   function openTerminalAt(path: string): void {
-    openTerminal(profile.id, { title: job.name, script: `cd ${quoteShellArgument(path)}\nexec "\${SHELL:-sh}" -l` });
+    openTerminal(profile.id, {
+      title: job.name,
+      script: `cd ${quoteShellArgument(path)}\nexec "\${SHELL:-sh}" -l`,
+    });
   }
 
   return (
     <ActionBar>
       <Row isWrapping>
-        {pane && <Button label="Attach" icon="terminal" onPress={() => openTerminal(profile.id, createAttachRequest(pane))} style={styles.button} />}
-        {!pane && directory !== null && (
-          <Button label={runningJob ? 'Terminal' : 'Terminal here'} icon="terminal" onPress={() => openTerminalAt(directory)} style={styles.button} />
+        {pane && (
+          <Button
+            label="Attach"
+            icon="terminal"
+            onPress={() => openTerminal(profile.id, createAttachLaunch(pane))}
+            style={styles.button}
+          />
         )}
-        {directory !== null && <Button label="Files" icon="folder" variant="secondary" onPress={() => openFiles(directory)} style={styles.button} />}
-        {runningJob && <Button label="Kill" icon="x-octagon" variant="destructive" onPress={() => killJob(runningJob)} style={styles.button} />}
+        {!pane && directory !== null && (
+          <Button
+            label={runningJob ? 'Terminal' : 'Terminal here'}
+            icon="terminal"
+            onPress={() => openTerminalAt(directory)}
+            style={styles.button}
+          />
+        )}
+        {directory !== null && (
+          <Button
+            label="Files"
+            icon="folder"
+            variant="secondary"
+            onPress={() => openFiles(directory)}
+            style={styles.button}
+          />
+        )}
+        {runningJob && (
+          <Button
+            label="Kill"
+            icon="x-octagon"
+            variant="destructive"
+            onPress={() => killJob(runningJob)}
+            style={styles.button}
+          />
+        )}
       </Row>
     </ActionBar>
   );

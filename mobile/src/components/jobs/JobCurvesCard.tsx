@@ -31,7 +31,13 @@ interface OptionProps {
 function ChartOption({ label, role, isChecked, onPress }: OptionProps) {
   const styles = useStyles();
   return (
-    <Touchable role={role} label={label} aria-checked={isChecked} onPress={onPress} style={styles.option}>
+    <Touchable
+      role={role}
+      label={label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.option}
+    >
       <View style={[styles.optionContent, isChecked && styles.checked]}>
         <AppText variant="caption" tone={isChecked ? 'primary' : 'muted'} isBold={isChecked}>
           {label}
@@ -41,13 +47,25 @@ function ChartOption({ label, role, isChecked, onPress }: OptionProps) {
   );
 }
 
-function describeSource({ format, path }: NonNullable<JobCurves['source']>, { directory }: JobRecord): string {
+function describeSource(
+  { format, path }: NonNullable<JobCurves['source']>,
+  { directory }: JobRecord,
+): string {
   const shownPath = format === 'events' ? path?.replace(/\/[^/]*$/, '') : path;
-  return joinLabels(`From ${FORMAT_NAMES[format]}`, shownPath?.replace(/^\/proc\/\d+\/(root|fd\/\d+)/, '').replace(`${directory}/`, ''));
+  return joinLabels(
+    `From ${FORMAT_NAMES[format]}`,
+    shownPath?.replace(/^\/proc\/\d+\/(root|fd\/\d+)/, '').replace(`${directory}/`, ''),
+  );
 }
 
 /** Renders nothing for a job that reports no metric. */
-export function JobCurvesCard({ job, poller }: { job: JobRecord; poller: ServerPoller<JobCurves> }) {
+export function JobCurvesCard({
+  job,
+  poller,
+}: {
+  job: JobRecord;
+  poller: ServerPoller<JobCurves>;
+}) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   useEffect(() => (isFocused ? poller.retain() : undefined), [poller, isFocused]);
@@ -75,9 +93,21 @@ export function JobCurvesCard({ job, poller }: { job: JobRecord; poller: ServerP
   const total = curve.axis === 'step' ? job.progress.totalSteps : job.progress.totalEpochs;
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal role="radiogroup" aria-label="Metric" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.metrics}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Metric"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.metrics}
+      >
         {value.curves.map(({ name }) => (
-          <ChartOption key={name} role="radio" label={name} isChecked={name === curve.name} onPress={() => setSelectedName(name)} />
+          <ChartOption
+            key={name}
+            role="radio"
+            label={name}
+            isChecked={name === curve.name}
+            onPress={() => setSelectedName(name)}
+          />
         ))}
       </ScrollView>
       <CurveChart {...{ curve, total, isSmoothed, isLogarithmic }} />
@@ -85,8 +115,18 @@ export function JobCurvesCard({ job, poller }: { job: JobRecord; poller: ServerP
         <AppText variant="micro" tone="muted" numberOfLines={3} style={styles.source}>
           {describeSource(value.source, job)}
         </AppText>
-        <ChartOption role="checkbox" label="Smooth" isChecked={isSmoothed} onPress={() => setIsSmoothed(!isSmoothed)} />
-        <ChartOption role="checkbox" label="Log scale" isChecked={isLogarithmic} onPress={() => setIsLogarithmic(!isLogarithmic)} />
+        <ChartOption
+          role="checkbox"
+          label="Smooth"
+          isChecked={isSmoothed}
+          onPress={() => setIsSmoothed(!isSmoothed)}
+        />
+        <ChartOption
+          role="checkbox"
+          label="Log scale"
+          isChecked={isLogarithmic}
+          onPress={() => setIsLogarithmic(!isLogarithmic)}
+        />
       </Row>
     </Card>
   );
@@ -98,6 +138,12 @@ const useStyles = createThemedStyles((colors) => ({
   metrics: { gap: 6 },
   source: { flex: 1 },
   option: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  optionContent: { alignItems: 'center', paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.key, backgroundColor: colors.raised },
+  optionContent: {
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.key,
+    backgroundColor: colors.raised,
+  },
   checked: { backgroundColor: applyOpacity(colors.primaryFill, 0.16) },
 }));

@@ -27,7 +27,10 @@ export function JobErrorCard({ job, details: { error, lastLines }, onOpenLog }: 
   const { notices } = useRuntime();
   const lines = error?.lines ?? lastLines ?? [];
   const copyError = () =>
-    Clipboard.setStringAsync(lines.join('\n')).then(() => notices.showNotice({ text: 'Copied' }), notices.showError);
+    Clipboard.setStringAsync(lines.join('\n')).then(
+      () => notices.showNotice({ text: 'Copied' }),
+      notices.showError,
+    );
   return (
     <Card style={styles.card}>
       <Row>
@@ -41,7 +44,9 @@ export function JobErrorCard({ job, details: { error, lastLines }, onOpenLog }: 
           {error.message}
         </AppText>
       ) : null}
-      {lines.length > 0 && <OutputLines lines={lines.slice(-TRACEBACK_LINE_COUNT)} isFailure={!!error} />}
+      {lines.length > 0 && (
+        <OutputLines lines={lines.slice(-TRACEBACK_LINE_COUNT)} isFailure={!!error} />
+      )}
       {lines.length === 0 && error === null && (
         <AppText variant="caption" tone="muted">
           The output of this run is no longer on the server.
@@ -49,8 +54,22 @@ export function JobErrorCard({ job, details: { error, lastLines }, onOpenLog }: 
       )}
       {lines.length > 0 && (
         <Row isWrapping>
-          {onOpenLog && <Button label="Open log here" icon="file-text" variant="secondary" onPress={onOpenLog} style={styles.button} />}
-          <Button label="Copy error" icon="copy" variant="secondary" onPress={() => void copyError()} style={styles.button} />
+          {onOpenLog && (
+            <Button
+              label="Open log here"
+              icon="file-text"
+              variant="secondary"
+              onPress={onOpenLog}
+              style={styles.button}
+            />
+          )}
+          <Button
+            label="Copy error"
+            icon="copy"
+            variant="secondary"
+            onPress={() => void copyError()}
+            style={styles.button}
+          />
         </Row>
       )}
     </Card>
@@ -58,7 +77,10 @@ export function JobErrorCard({ job, details: { error, lastLines }, onOpenLog }: 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { borderColor: applyOpacity(colors.error, 0.5), backgroundColor: applyOpacity(colors.error, 0.08) },
+  card: {
+    borderColor: applyOpacity(colors.error, 0.5),
+    backgroundColor: applyOpacity(colors.error, 0.08),
+  },
   title: { flex: 1 },
   button: { flexGrow: 1 },
 }));

@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useHourCycle } from '../../hooks/useHourCycle';
 import { useGpuSnapshot } from '../../hooks/useGpuServers';
 import { formatDuration } from '../../services/formatValues';
-import { formatFraction, formatMetric, formatNearTime, formatPosition } from '../../services/jobs/formatJob';
+import {
+  formatFraction,
+  formatMetric,
+  formatNearTime,
+  formatPosition,
+} from '../../services/jobs/formatJob';
 import type { JobRecord } from '../../services/jobs/jobRecord';
 import { getFinishTime } from '../../services/jobs/jobStatus';
 import { formatMemory, formatNumber, formatPercent } from '../../services/telemetry/formatReadings';
@@ -39,13 +44,25 @@ function formatOptional(value: number | null, format: (value: number) => string)
 }
 
 function formatRunTime({ startedAt }: JobRecord, until: number): string | null {
-  return formatOptional(startedAt, (time) => formatDuration((until - time) / 1000).replace(/( h \d+) min/, '$1'));
+  return formatOptional(startedAt, (time) =>
+    formatDuration((until - time) / 1000).replace(/( h \d+) min/, '$1'),
+  );
 }
 
-export function RunningJobFigures({ profileId, job, now }: { profileId: string; job: JobRecord; now: number }) {
+export function RunningJobFigures({
+  profileId,
+  job,
+  now,
+}: {
+  profileId: string;
+  job: JobRecord;
+  now: number;
+}) {
   const hourCycle = useHourCycle();
   const { snapshot, isLive } = useGpuSnapshot(profileId);
-  const loads = (isLive && snapshot ? snapshot.gpus : []).flatMap(({ index, util }) => (job.gpuIndexes.includes(index) ? (util ?? []) : []));
+  const loads = (isLive && snapshot ? snapshot.gpus : []).flatMap(({ index, util }) =>
+    job.gpuIndexes.includes(index) ? (util ?? []) : [],
+  );
   const { progress } = job;
   const { tone, warning } = getJobAppearance(job);
   const finishTime = getFinishTime(job);
@@ -76,13 +93,24 @@ export function RunningJobFigures({ profileId, job, now }: { profileId: string; 
           </Column>
         </Row>
       )}
-      {progress.fraction !== null && <ProgressBar label="Job progress" fraction={progress.fraction} tone={tone} />}
+      {progress.fraction !== null && (
+        <ProgressBar label="Job progress" fraction={progress.fraction} tone={tone} />
+      )}
       <FigureRow
         figures={{
           Step: formatOptional(progress.step, formatNumber),
           Epoch: formatOptional(progress.epoch, formatNumber),
-          Speed: tone === 'warning' ? null : formatOptional(progress.stepsPerSecond, (speed) => `${formatMetric(Number(speed.toPrecision(2)))}/s`),
-          'GPU use': loads.length > 0 ? formatPercent(loads.reduce((sum, load) => sum + load) / loads.length) : null,
+          Speed:
+            tone === 'warning'
+              ? null
+              : formatOptional(
+                  progress.stepsPerSecond,
+                  (speed) => `${formatMetric(Number(speed.toPrecision(2)))}/s`,
+                ),
+          'GPU use':
+            loads.length > 0
+              ? formatPercent(loads.reduce((sum, load) => sum + load) / loads.length)
+              : null,
           Running: formatRunTime(job, job.seenAt),
         }}
       />

@@ -15,7 +15,13 @@ export function OutputLines({ lines, isFailure }: { lines: string[]; isFailure?:
   return (
     <View style={styles.lines}>
       {lines.map((line, index) => (
-        <AppText key={index} variant="micro" isMonospace numberOfLines={2} tone={isFailure && index === lines.length - 1 ? 'error' : 'text'}>
+        <AppText
+          key={index}
+          variant="micro"
+          isMonospace
+          numberOfLines={2}
+          tone={isFailure && index === lines.length - 1 ? 'error' : 'text'}
+        >
           {line}
         </AppText>
       ))}
@@ -33,8 +39,11 @@ interface JobOutputCardProps {
 
 function describeMissingOutput({ isOwn, sources, endedAt }: JobRecord): string {
   if (!isOwn) return 'The output of another user’s job is not read.';
-  if (sources.length === 0) return 'Its output goes nowhere that the app can read. Run it in a persistent shell or tmux, or send its output to a file.';
-  return endedAt === null ? 'Nothing yet. Python holds back output to a file unless it runs with -u.' : 'The output of this run is no longer on the server.';
+  if (sources.length === 0)
+    return 'Its output goes nowhere that the app can read. Run it in a persistent shell or tmux, or send its output to a file.';
+  return endedAt === null
+    ? 'Nothing yet. Python holds back output to a file unless it runs with -u.'
+    : 'The output of this run is no longer on the server.';
 }
 
 export function JobOutputCard({ job, lines, now, onOpenLog }: JobOutputCardProps) {
@@ -45,7 +54,11 @@ export function JobOutputCard({ job, lines, now, onOpenLog }: JobOutputCardProps
         <AppText role="heading" isBold style={styles.title}>
           Output
           {job.outputAt !== null && job.endedAt === null && (
-            <AppText variant="caption" tone="muted" style={styles.age}>{` · ${formatAge(job.outputAt, now)}`}</AppText>
+            <AppText
+              variant="caption"
+              tone="muted"
+              style={styles.age}
+            >{` · ${formatAge(job.outputAt, now)}`}</AppText>
           )}
         </AppText>
         {onOpenLog && <Button label="Open log" variant="plain" onPress={onOpenLog} />}
@@ -66,5 +79,10 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { minHeight: 44, marginRight: -space.md },
   title: { flex: 1 },
   age: { fontWeight: '400' },
-  lines: { gap: 3, padding: space.sm + 2, borderRadius: radius.button, backgroundColor: colors.background },
+  lines: {
+    gap: 3,
+    padding: space.sm + 2,
+    borderRadius: radius.button,
+    backgroundColor: colors.background,
+  },
 }));

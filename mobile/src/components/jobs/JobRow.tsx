@@ -6,7 +6,12 @@ import { useHourCycle } from '../../hooks/useHourCycle';
 import { useFrequentJobReads, useJobDetails } from '../../hooks/useJobs';
 import { useNow } from '../../hooks/useNow';
 import { formatAge, formatCount, formatDuration } from '../../services/formatValues';
-import { formatGpuRange, formatLoss, formatNearTime, formatPosition } from '../../services/jobs/formatJob';
+import {
+  formatGpuRange,
+  formatLoss,
+  formatNearTime,
+  formatPosition,
+} from '../../services/jobs/formatJob';
 import { isActive } from '../../services/jobs/jobRecord';
 import type { JobDetails } from '../../services/jobs/jobRepository';
 import { getFinishTime, isReadingStale } from '../../services/jobs/jobStatus';
@@ -27,17 +32,28 @@ interface JobRowProps {
   isInServerList?: boolean;
 }
 
-function describeLocation({ job, profile }: ServerJob, { gpuJob }: JobDetails, isInServerList: boolean): string {
+function describeLocation(
+  { job, profile }: ServerJob,
+  { gpuJob }: JobDetails,
+  isInServerList: boolean,
+): string {
   const { gpuIndexes, isOwn, user } = job;
   if (!isInServerList) {
-    return joinLabels(profile.name, !isOwn && user, isActive(job) && gpuIndexes.length > 1 && formatCount(gpuIndexes.length, 'GPU'));
+    return joinLabels(
+      profile.name,
+      !isOwn && user,
+      isActive(job) && gpuIndexes.length > 1 && formatCount(gpuIndexes.length, 'GPU'),
+    );
   }
-  const usage = gpuJob?.container ? `container ${gpuJob.container}` : gpuJob?.memUsed && formatMemory(gpuJob.memUsed);
+  const usage = gpuJob?.container
+    ? `container ${gpuJob.container}`
+    : gpuJob?.memUsed && formatMemory(gpuJob.memUsed);
   return joinLabels(isOwn ? 'you' : user, formatGpuRange(gpuIndexes), usage || null);
 }
 
 function describeProgress({ job }: ServerJob, { error, lastLines }: JobDetails): string {
-  if (job.errorType !== null) return error?.message ? `${job.errorType}: ${error.message}` : job.errorType;
+  if (job.errorType !== null)
+    return error?.message ? `${job.errorType}: ${error.message}` : job.errorType;
   if (job.endCause === 'reboot' && job.state === 'stopped') return 'The server restarted';
   return formatPosition(job.progress) || (lastLines?.at(-1) ?? '');
 }
@@ -60,9 +76,15 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
   );
   const finishTime = getFinishTime(job);
   const formatFinish = (time: number) =>
-    isInServerList ? `${formatDuration((time - now) / 1000)} left` : `done about ${formatNearTime(time, hourCycle, now)}`;
-  const status = isActive(job) ? (warning ?? (finishTime !== null && finishTime > now ? formatFinish(finishTime) : '')) : label;
-  const progressText = (isInServerList && !warning && formatLoss(job.progress)) || describeProgress(serverJob, details);
+    isInServerList
+      ? `${formatDuration((time - now) / 1000)} left`
+      : `done about ${formatNearTime(time, hourCycle, now)}`;
+  const status = isActive(job)
+    ? (warning ?? (finishTime !== null && finishTime > now ? formatFinish(finishTime) : ''))
+    : label;
+  const progressText =
+    (isInServerList && !warning && formatLoss(job.progress)) ||
+    describeProgress(serverJob, details);
   const { fraction } = job.progress;
 
   return (
@@ -82,7 +104,11 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
             {subtitle}
           </AppText>
         </Column>
-        {job.lossTrend.length > 1 ? <LossSparkline losses={job.lossTrend} /> : <Icon name="chevron-right" size={18} tone="muted" />}
+        {job.lossTrend.length > 1 ? (
+          <LossSparkline losses={job.lossTrend} />
+        ) : (
+          <Icon name="chevron-right" size={18} tone="muted" />
+        )}
       </Row>
       {isActive(job) && fraction !== null && tone !== 'warning' && (
         <ProgressBar label="Job progress" fraction={fraction} tone={isStale ? 'muted' : tone} />
@@ -92,7 +118,12 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
           <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.progress}>
             {progressText}
           </AppText>
-          <AppText variant="caption" isBold tone={isActive(job) && !warning ? 'text' : tone} style={styles.status}>
+          <AppText
+            variant="caption"
+            isBold
+            tone={isActive(job) && !warning ? 'text' : tone}
+            style={styles.status}
+          >
             {status}
           </AppText>
         </Row>
@@ -102,7 +133,12 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: space.md + 2, paddingVertical: space.sm + 2 },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    gap: 6,
+    paddingHorizontal: space.md + 2,
+    paddingVertical: space.sm + 2,
+  },
   progress: { flex: 1 },
   status: { maxWidth: '65%', textAlign: 'right' },
 });

@@ -17,7 +17,13 @@ export function LossSparkline({ losses }: { losses: number[] }) {
   });
   return (
     <Svg width={WIDTH} height={HEIGHT} pointerEvents="none">
-      <Path d={`M${points.join('L')}`} fill="none" stroke={colors.primary} strokeWidth={1.5} strokeLinejoin="round" />
+      <Path
+        d={`M${points.join('L')}`}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }

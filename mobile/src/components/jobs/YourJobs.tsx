@@ -16,12 +16,19 @@ export function YourJobs() {
   const newestTime = Math.max(...jobs.map(({ job }) => job.seenAt));
   if (jobs.length === 0) return null;
   // However many jobs run, the latest end keeps a row for a day.
-  const endedJob = jobs.find(({ job }) => !isActive(job) && newestTime - (job.endedAt ?? 0) < RECENT_END_MS);
+  const endedJob = jobs.find(
+    ({ job }) => !isActive(job) && newestTime - (job.endedAt ?? 0) < RECENT_END_MS,
+  );
   const shownJobs = jobs.slice(0, ROW_COUNT);
   if (endedJob && !shownJobs.includes(endedJob)) shownJobs[ROW_COUNT - 1] = endedJob;
   return (
     <Column>
-      <SectionHeading title="Your jobs" linkText={`All ${jobs.length}`} linkLabel="All jobs" onPress={() => navigation.navigate('Jobs')} />
+      <SectionHeading
+        title="Your jobs"
+        linkText={`All ${jobs.length}`}
+        linkLabel="All jobs"
+        onPress={() => navigation.navigate('Jobs')}
+      />
       <ListSection>
         {shownJobs.map((serverJob) => (
           <JobRow key={`${serverJob.profile.id}:${serverJob.job.id}`} serverJob={serverJob} />

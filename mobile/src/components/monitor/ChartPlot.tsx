@@ -81,7 +81,14 @@ export const ChartPlot = memo(function ChartPlot({
               strokeLinejoin="round"
               strokeLinecap="round"
             />
-            {latestPoint && <Circle cx={Number(getX(latestPoint)) - DOT_RADIUS} cy={getY(latestPoint.value)} r={DOT_RADIUS} fill={colors[tone]} />}
+            {latestPoint && (
+              <Circle
+                cx={Number(getX(latestPoint)) - DOT_RADIUS}
+                cy={getY(latestPoint.value)}
+                r={DOT_RADIUS}
+                fill={colors[tone]}
+              />
+            )}
           </G>
         );
       })}

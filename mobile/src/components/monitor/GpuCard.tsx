@@ -72,33 +72,33 @@ export function GpuCard({ profileId, gpu }: { profileId: string; gpu: Gpu }) {
       ? formatQuantity(gpu.powerWatts, ' W')
       : `${formatNumber(gpu.powerWatts)} / ${formatQuantity(gpu.powerLimitWatts, ' W')}`;
   return (
-<Card>
-        <Row gap="md">
-          <Gauge label={`${title} utilisation`} percent={gpu.util} />
-          <Column isFlexible gap="xs">
-            <TitleRow title={title} note={shortenGpuName(gpu.name)}>
-              <AppText
-                variant="caption"
-                isMonospace
-                tone={(gpu.tempC ?? 0) > threshold ? 'warning' : 'text'}
-              >
-                {temperature}
+    <Card>
+      <Row gap="md">
+        <Gauge label={`${title} utilisation`} percent={gpu.util} />
+        <Column isFlexible gap="xs">
+          <TitleRow title={title} note={shortenGpuName(gpu.name)}>
+            <AppText
+              variant="caption"
+              isMonospace
+              tone={(gpu.tempC ?? 0) > threshold ? 'warning' : 'text'}
+            >
+              {temperature}
+            </AppText>
+          </TitleRow>
+          <ProgressBar
+            label={`${title} memory`}
+            tone="vram"
+            fraction={vramPercent && vramPercent / 100}
+          />
+          <Row isWrapping style={styles.metrics}>
+            {[memory, power].map((text, index) => (
+              <AppText key={index} variant="micro" tone="muted" isMonospace>
+                {text}
               </AppText>
-            </TitleRow>
-            <ProgressBar
-              label={`${title} memory`}
-              tone="vram"
-              fraction={vramPercent && vramPercent / 100}
-            />
-            <Row isWrapping style={styles.metrics}>
-              {[memory, power].map((text, index) => (
-                <AppText key={index} variant="micro" tone="muted" isMonospace>
-                  {text}
-                </AppText>
-              ))}
-            </Row>
-          </Column>
-        </Row>
+            ))}
+          </Row>
+        </Column>
+      </Row>
       {getWarnings(gpu).map(({ icon, tone, text }) => (
         <Row key={text}>
           <Icon name={icon} size={15} tone={tone} />

@@ -3,7 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useAlertRuleStore } from '../../hooks/useStores';
 import { findRule } from '../../services/alerts/alertRules';
-import { formatMemoryUsage, formatNumber, formatPercent, formatQuantity } from '../../services/telemetry/formatReadings';
+import {
+  formatMemoryUsage,
+  formatNumber,
+  formatPercent,
+  formatQuantity,
+} from '../../services/telemetry/formatReadings';
 import { isGpuFree, type Gpu } from '../../services/telemetry/gpu/gpu';
 import { getVramPercent } from '../../services/telemetry/history/chartSeries';
 import { radius, space } from '../../theme/tokens';
@@ -33,7 +38,10 @@ function GpuCell({ gpu, isHot, isWide, onPress }: GpuCellProps) {
   const vramPercent = getVramPercent(gpu);
   const formatGibibytes = (bytes: number | null) => formatNumber(bytes && bytes / GIBIBYTE);
   const utilisation = util === null ? 'unknown' : formatPercent(util);
-  const state = fault === null ? `utilisation ${utilisation}, ${formatMemoryUsage(memUsed, memTotal)}, ${formatQuantity(gpu.tempC, ' °C')}` : 'not responding';
+  const state =
+    fault === null
+      ? `utilisation ${utilisation}, ${formatMemoryUsage(memUsed, memTotal)}, ${formatQuantity(gpu.tempC, ' °C')}`
+      : 'not responding';
   return (
     <Touchable
       label={`GPU ${index}, ${state}${isFree ? ', free' : ''}`}
@@ -49,10 +57,19 @@ function GpuCell({ gpu, isHot, isWide, onPress }: GpuCellProps) {
           {formatQuantity(gpu.tempC, '°')}
         </AppText>
       </Row>
-      <AppText variant="heading" isMonospace numberOfLines={1} tone={fault !== null ? 'error' : isFree ? 'success' : 'text'}>
+      <AppText
+        variant="heading"
+        isMonospace
+        numberOfLines={1}
+        tone={fault !== null ? 'error' : isFree ? 'success' : 'text'}
+      >
         {fault !== null ? 'fault' : isFree ? 'free' : formatPercent(util)}
       </AppText>
-      <ProgressBar label={`GPU ${index} memory`} tone="vram" fraction={vramPercent && vramPercent / 100} />
+      <ProgressBar
+        label={`GPU ${index} memory`}
+        tone="vram"
+        fraction={vramPercent && vramPercent / 100}
+      />
       <AppText variant="micro" tone="muted" numberOfLines={1}>
         {formatGibibytes(memUsed)}/{formatGibibytes(memTotal)}
         {isWide ? ' GiB' : ' G'}
@@ -75,10 +92,19 @@ export function GpuGrid({ profileId, gpus, onSelect }: GpuGridProps) {
   const columnCount = Math.min(gpus.length, [8, 4].find((count) => count <= fittingCount) ?? 2);
   const cellWidth = Math.floor((width + GAP) / columnCount - GAP);
   return (
-    <Row isWrapping style={{ gap: GAP }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <Row
+      isWrapping
+      style={{ gap: GAP }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {gpus.map((gpu) => (
         <View key={gpu.index} style={{ width: cellWidth }}>
-          <GpuCell gpu={gpu} isHot={(gpu.tempC ?? 0) > threshold} isWide={cellWidth >= MIN_WIDE_CELL_WIDTH * fontScale} onPress={() => onSelect(gpu.index)} />
+          <GpuCell
+            gpu={gpu}
+            isHot={(gpu.tempC ?? 0) > threshold}
+            isWide={cellWidth >= MIN_WIDE_CELL_WIDTH * fontScale}
+            onPress={() => onSelect(gpu.index)}
+          />
         </View>
       ))}
     </Row>
@@ -86,7 +112,14 @@ export function GpuGrid({ profileId, gpus, onSelect }: GpuGridProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { gap: 3, padding: space.sm - 1, borderWidth: 1, borderColor: colors.border, borderRadius: radius.input, backgroundColor: colors.card },
+  cell: {
+    gap: 3,
+    padding: space.sm - 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.input,
+    backgroundColor: colors.card,
+  },
   free: { borderStyle: 'dashed', borderColor: colors.success },
   faulty: { borderColor: colors.error },
   heading: { gap: 0, justifyContent: 'space-between' },

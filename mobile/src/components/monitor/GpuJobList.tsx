@@ -16,7 +16,9 @@ export function GpuJobList({ profileId, report }: { profileId: string; report: G
     .filter(({ job, profile }) => profile.id === profileId && isActive(job))
     .sort((first, second) => Number(second.job.isOwn) - Number(first.job.isOwn));
   const unknownProcesses = [
-    ...report.gpus.flatMap(({ index, processes }) => (processes ?? []).map((process) => ({ ...process, location: `GPU ${index}` }))),
+    ...report.gpus.flatMap(({ index, processes }) =>
+      (processes ?? []).map((process) => ({ ...process, location: `GPU ${index}` })),
+    ),
     ...report.unassignedProcesses.map((process) => ({ ...process, location: null })),
   ].filter(({ pid }) => !jobs.some(({ job }) => pid !== null && job.pids.includes(pid)));
   if (jobs.length === 0 && unknownProcesses.length === 0) return null;
@@ -31,7 +33,11 @@ export function GpuJobList({ profileId, report }: { profileId: string; report: G
             {name ?? 'Unknown process'}
           </AppText>
           <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {joinLabels(`PID ${pid ?? 'unknown'}`, location, memUsed !== null && formatMemory(memUsed))}
+            {joinLabels(
+              `PID ${pid ?? 'unknown'}`,
+              location,
+              memUsed !== null && formatMemory(memUsed),
+            )}
           </AppText>
         </Column>
       ))}

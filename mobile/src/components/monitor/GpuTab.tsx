@@ -2,7 +2,12 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatQuantity, joinLabels } from '../../services/telemetry/formatReadings';
-import { isGpuFree, summarizeGpuModels, type Gpu, type GpuReport } from '../../services/telemetry/gpu/gpu';
+import {
+  isGpuFree,
+  summarizeGpuModels,
+  type Gpu,
+  type GpuReport,
+} from '../../services/telemetry/gpu/gpu';
 import { createGpuSelector, getVramPercent } from '../../services/telemetry/history/chartSeries';
 import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -38,7 +43,12 @@ interface GpuSheetProps extends MonitorTabProps {
 function GpuSheet({ profileId, telemetry, gpu, onDismiss }: GpuSheetProps) {
   const series = useMemo(() => createChartSeries(gpu.index), [gpu.index]);
   return (
-    <BottomSheet title={gpu.name} subtitle={gpu.uuid ?? undefined} dismissLabel="Close" onDismiss={onDismiss}>
+    <BottomSheet
+      title={gpu.name}
+      subtitle={gpu.uuid ?? undefined}
+      dismissLabel="Close"
+      onDismiss={onDismiss}
+    >
       <GpuCard profileId={profileId} gpu={gpu} />
       <UsageChart label={`GPU ${gpu.index} chart`} history={telemetry.history} series={series} />
     </BottomSheet>
@@ -59,18 +69,30 @@ function GpuOverview({ profileId, telemetry, report }: MonitorTabProps & { repor
     <ScrollView contentContainerStyle={styles.content}>
       <Column gap="sm">
         <Row style={styles.heading}>
-          <SectionTitle>{joinLabels(summarizeGpuModels(gpus), `${gpus.filter(isGpuFree).length} free`)}</SectionTitle>
-          <AppText variant="caption" isBold>{formatTotalPower(gpus)}</AppText>
+          <SectionTitle>
+            {joinLabels(summarizeGpuModels(gpus), `${gpus.filter(isGpuFree).length} free`)}
+          </SectionTitle>
+          <AppText variant="caption" isBold>
+            {formatTotalPower(gpus)}
+          </AppText>
         </Row>
         <GpuGrid profileId={profileId} gpus={gpus} onSelect={setSelectedIndex} />
       </Column>
-      {gpus.map((gpu) => gpu.fault !== null && <GpuCard key={gpu.index} profileId={profileId} gpu={gpu} />)}
+      {gpus.map(
+        (gpu) => gpu.fault !== null && <GpuCard key={gpu.index} profileId={profileId} gpu={gpu} />,
+      )}
       <GpuJobList profileId={profileId} report={report} />
       <UsageChart label="GPU chart" history={telemetry.history} series={MEAN_SERIES} />
       <AppText variant="micro" tone="muted">
         {joinLabels(driverVersion && `driver ${driverVersion}`, tool)}
       </AppText>
-      {selectedGpu && <GpuSheet {...{ profileId, telemetry }} gpu={selectedGpu} onDismiss={() => setSelectedIndex(null)} />}
+      {selectedGpu && (
+        <GpuSheet
+          {...{ profileId, telemetry }}
+          gpu={selectedGpu}
+          onDismiss={() => setSelectedIndex(null)}
+        />
+      )}
     </ScrollView>
   );
 }

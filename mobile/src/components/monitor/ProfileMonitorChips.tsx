@@ -17,8 +17,13 @@ export function ProfileMonitorChips({ profileId }: { profileId: string }) {
   const telemetry = useTelemetry(profileId);
   const isConnected = useIsConnected(profileId);
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
-  const rebootedAt = useStore(useRuntime().jobs.store, (histories) => histories[profileId]?.rebootedAt ?? null);
-  const failure = useFreeGpuStore(({ failures }) => (isConnected ? undefined : failures[profileId]));
+  const rebootedAt = useStore(
+    useRuntime().jobs.store,
+    (histories) => histories[profileId]?.rebootedAt ?? null,
+  );
+  const failure = useFreeGpuStore(({ failures }) =>
+    isConnected ? undefined : failures[profileId],
+  );
   const llmServer = useReading(telemetry?.llmServers).value?.find(
     ({ metrics }) => metrics?.outputTokensPerSecond,
   );
@@ -26,7 +31,9 @@ export function ProfileMonitorChips({ profileId }: { profileId: string }) {
   const alertCount = useActiveAlertCount(profileId);
   return (
     <>
-      {rebootedAt !== null && now - rebootedAt < REBOOT_CHIP_MS && <Chip icon="power" tone="warning" label={`Restarted ${formatAge(rebootedAt, now)}`} />}
+      {rebootedAt !== null && now - rebootedAt < REBOOT_CHIP_MS && (
+        <Chip icon="power" tone="warning" label={`Restarted ${formatAge(rebootedAt, now)}`} />
+      )}
       {failure && <Chip icon="alert-circle" label={failure.text} />}
       {isConnected && llmServer && (
         <Chip label={`${getLlmServerName(llmServer)} ${tokenRate} tok/s`} />

@@ -56,14 +56,18 @@ export const ProfileCard = memo(function ProfileCard({
           <ProfileAvatar name={profile.name} />
           <Column isFlexible>
             {/* The names of a cluster's nodes differ at their end. */}
-<AppText variant="heading" numberOfLines={3} ellipsizeMode="middle">
+            <AppText variant="heading" numberOfLines={3} ellipsizeMode="middle">
               {profile.name}
             </AppText>
             <AppText variant="caption" tone="muted" isMonospace numberOfLines={1}>
               {formatLogin(profile)}
             </AppText>
           </Column>
-          {status === 'idle' ? <LastSeenLabel profileId={profile.id} /> : <StatusPill profileId={profile.id} />}
+          {status === 'idle' ? (
+            <LastSeenLabel profileId={profile.id} />
+          ) : (
+            <StatusPill profileId={profile.id} />
+          )}
         </Row>
         <ProfileGpuCells profileId={profile.id} />
         <Row isWrapping style={styles.chips}>

@@ -91,13 +91,23 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
           paddingHorizontal: space.lg - HALF_COLUMN_GAP,
           paddingBottom: bottom + space.lg,
         }}
-        refreshControl={<RefreshControl refreshing={isRefreshing} tintColor={colors.muted} onRefresh={() => void refreshServers()} />}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            tintColor={colors.muted}
+            onRefresh={() => void refreshServers()}
+          />
+        }
         ListHeaderComponent={
           <Column style={styles.fullRow}>
-<YourJobs />
-<FreeGpuSummary />
-{isSearchable && (<View style={styles.search}><SearchField label="Search servers" value={query} onChangeText={setQuery} /></View>)}
-</Column>
+            <YourJobs />
+            <FreeGpuSummary />
+            {isSearchable && (
+              <View style={styles.search}>
+                <SearchField label="Search servers" value={query} onChangeText={setQuery} />
+              </View>
+            )}
+          </Column>
         }
         ListFooterComponent={
           <View style={styles.fullRow}>

@@ -34,7 +34,10 @@ export class ServerScan {
   }
 
   /** Connects, runs `read` and disconnects. */
-  async readServer(profile: ServerProfile, read: (link: { connection: SshConnection; runner: ProbeRunner }) => Promise<void>): Promise<void> {
+  async readServer(
+    profile: ServerProfile,
+    read: (link: { connection: SshConnection; runner: ProbeRunner }) => Promise<void>,
+  ): Promise<void> {
     const chain = resolveJumpChain(profile, this.dependencies.getProfiles());
     const controller = new AbortController();
     this.controllers.add(controller);

@@ -28,17 +28,26 @@ export class JobTracker {
    * `gpuJobs` is null when the GPUs could not be read. Outputs are read when the list of jobs has
    * changed, and otherwise once per `outputIntervalMs`. Between those, nothing is sent.
    */
-  async updateJobs(runner: ProbeRunner, machine: Machine, gpuJobs: GpuJob[] | null, outputIntervalMs: number): Promise<void> {
-    const jobsById = new Map(gpuJobs?.map((job) => [formatRecordId(getJobOrigin(job, machine)), job]));
+  async updateJobs(
+    runner: ProbeRunner,
+    machine: Machine,
+    gpuJobs: GpuJob[] | null,
+    outputIntervalMs: number,
+  ): Promise<void> {
+    const jobsById = new Map(
+      gpuJobs?.map((job) => [formatRecordId(getJobOrigin(job, machine)), job]),
+    );
     const listedIds = [...jobsById.keys()].join();
     const now = Date.now();
     if (listedIds !== this.listedIds) this.changedAt = now;
-    const isFullUpdate = listedIds !== this.listedIds || Math.abs(now - this.fullUpdateAt) >= outputIntervalMs;
+    const isFullUpdate =
+      listedIds !== this.listedIds || Math.abs(now - this.fullUpdateAt) >= outputIntervalMs;
     if (isFullUpdate) {
       this.repository.recordMachine(machine);
       this.recordListedJobs(jobsById, machine);
     }
-    if (isFullUpdate || now - this.changedAt < EXIT_WAIT_MS) await this.recordEndedJobs(runner, machine, jobsById);
+    if (isFullUpdate || now - this.changedAt < EXIT_WAIT_MS)
+      await this.recordEndedJobs(runner, machine, jobsById);
     if (!isFullUpdate) return;
     this.listedIds = listedIds;
     this.fullUpdateAt = now;
@@ -47,19 +56,31 @@ export class JobTracker {
 
   // One address can lead to several login nodes, whose boots and PIDs are unrelated.
   private listActiveJobs({ hostName }: Machine): JobRecord[] {
-    return this.repository.listJobs().filter((job) => isActive(job) && job.origin.hostName === hostName);
+    return this.repository
+      .listJobs()
+      .filter((job) => isActive(job) && job.origin.hostName === hostName);
   }
 
   private recordListedJobs(jobsById: Map<string, GpuJob>, machine: Machine): void {
     for (const [id, job] of jobsById) {
       const records = this.repository.listJobs();
-      const record = records.find((record) => record.id === id) ?? createRecordOfJob(job, machine, records.map(({ name }) => name));
+      const record =
+        records.find((record) => record.id === id) ??
+        createRecordOfJob(
+          job,
+          machine,
+          records.map(({ name }) => name),
+        );
       this.repository.saveJob(syncJobRecord(record, job, machine));
       this.repository.updateDetails(id, { gpuJob: job });
     }
   }
 
-  private async recordEndedJobs(runner: ProbeRunner, machine: Machine, jobsById: Map<string, GpuJob>): Promise<void> {
+  private async recordEndedJobs(
+    runner: ProbeRunner,
+    machine: Machine,
+    jobsById: Map<string, GpuJob>,
+  ): Promise<void> {
     const missingJobs = this.listActiveJobs(machine).filter(({ id }) => !jobsById.has(id));
     const isFromThisBoot = ({ origin }: JobRecord) => origin.bootId === machine.bootId;
     const endedJobs = [
@@ -67,7 +88,12 @@ export class JobTracker {
       ...(await findEndedJobs(runner, missingJobs.filter(isFromThisBoot))),
     ];
     // An output that hangs, as on a dead NFS mount, must not hide the end. A lost link is retried.
-    const outputs = await readFinalOutputs(runner, endedJobs, this.repository.listJobs(), machine).catch((error: unknown) => {
+    const outputs = await readFinalOutputs(
+      runner,
+      endedJobs,
+      this.repository.listJobs(),
+      machine,
+    ).catch((error: unknown) => {
       if (getErrorCode(error) !== 'timeout') throw error;
       return [];
     });
@@ -78,16 +104,26 @@ export class JobTracker {
       const summary = summarizeJobOutput(output.text, { knownTotalSteps: job.progress.totalSteps });
       const endCause = isFromThisBoot(job) ? job.endCause : 'reboot';
       results.push(applyFinalOutput({ ...job, endCause }, summary, output, Date.now()));
-      this.repository.updateDetails(job.id, { error: summary.error, ...(output.text.trim() !== '' && { lastLines: summary.lastLines }) });
+      this.repository.updateDetails(job.id, {
+        error: summary.error,
+        ...(output.text.trim() !== '' && { lastLines: summary.lastLines }),
+      });
     }
     this.repository.recordEnds(results);
   }
 
-  private async readRunningOutputs(runner: ProbeRunner, machine: Machine, jobsById: Map<string, GpuJob>): Promise<void> {
+  private async readRunningOutputs(
+    runner: ProbeRunner,
+    machine: Machine,
+    jobsById: Map<string, GpuJob>,
+  ): Promise<void> {
     const jobs = this.listActiveJobs(machine);
     const requests = jobs.map(({ id, sources }) => {
       const gpuJob = jobsById.get(id);
-      return { sources: gpuJob ? listOutputSources(gpuJob, 'descriptor') : sources, endedScript: null };
+      return {
+        sources: gpuJob ? listOutputSources(gpuJob, 'descriptor') : sources,
+        endedScript: null,
+      };
     });
     const outputs = requests.some(({ sources }) => sources.length > 0)
       ? await runner.runProbe(createJobOutputProbe(requests, machine.clockOffsetMs))
@@ -101,8 +137,12 @@ export class JobTracker {
         continue;
       }
       const runSeconds = startedAt === null ? null : (now - startedAt) / 1000;
-      const summary = summarizeJobOutput(text, { runSeconds, knownTotalSteps: progress.totalSteps });
-      const isUnchanged = summary.lastLines.join() === this.repository.getDetails(id)?.lastLines?.join();
+      const summary = summarizeJobOutput(text, {
+        runSeconds,
+        knownTotalSteps: progress.totalSteps,
+      });
+      const isUnchanged =
+        summary.lastLines.join() === this.repository.getDetails(id)?.lastLines?.join();
       this.repository.updateJob(id, (job) => {
         const outputAt = (isUnchanged ? job.outputAt : null) ?? Math.min(now, changedAt ?? now);
         return { ...applyRunningOutput(job, summary, outputAt, now), seenAt: now };

@@ -66,10 +66,18 @@ export class ServerJobs {
     const jobs = this.repository.listJobs();
     const job = jobs.find(({ id }) => id === jobId);
     if (!job || isActive(job) || this.repository.getDetails(jobId)?.error !== undefined) return;
-    const [output] = await readFinalOutputs(this.telemetry.engine, [job], jobs, await this.getMachine());
-    const { error, errorType, step, lastLines } = summarizeJobOutput(output?.text ?? '', { knownTotalSteps: job.progress.totalSteps });
+    const [output] = await readFinalOutputs(
+      this.telemetry.engine,
+      [job],
+      jobs,
+      await this.getMachine(),
+    );
+    const { error, errorType, step, lastLines } = summarizeJobOutput(output?.text ?? '', {
+      knownTotalSteps: job.progress.totalSteps,
+    });
     // The log or pane can hold another run by now.
-    const isSameRun = job.errorType === null ? step === job.progress.step : errorType === job.errorType;
+    const isSameRun =
+      job.errorType === null ? step === job.progress.step : errorType === job.errorType;
     this.repository.updateDetails(jobId, isSameRun ? { error, lastLines } : { error: null });
   }
 
@@ -81,7 +89,8 @@ export class ServerJobs {
   private async readJobs({ runner }: ProbeContext, previous: Machine | null): Promise<Machine> {
     const machine = previous ?? (await runner.runProbe(machineProbe));
     const reading = await this.telemetry.gpuJobs.readRecentValue().catch(() => null);
-    const usualIntervalMs = this.viewerCount > 0 ? VISIBLE_OUTPUT_INTERVAL_MS : HIDDEN_OUTPUT_INTERVAL_MS;
+    const usualIntervalMs =
+      this.viewerCount > 0 ? VISIBLE_OUTPUT_INTERVAL_MS : HIDDEN_OUTPUT_INTERVAL_MS;
     const intervalMs = previous === null || this.isRefreshRequested ? 0 : usualIntervalMs;
     this.isRefreshRequested = false;
     await this.tracker.updateJobs(runner, machine, reading?.jobs ?? null, intervalMs);

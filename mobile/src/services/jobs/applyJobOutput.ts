@@ -22,7 +22,11 @@ function selectProgress(summary: JobSummary): JobProgress {
   };
 }
 
-function getSpeed(value: number | null, originValue: number | null, seconds: number): number | null {
+function getSpeed(
+  value: number | null,
+  originValue: number | null,
+  seconds: number,
+): number | null {
   const increase = (value ?? NaN) - (originValue ?? NaN);
   return increase > 0 && seconds >= MIN_SPEED_SPAN_SECONDS ? increase / seconds : null;
 }
@@ -33,7 +37,9 @@ function measureSpeed(job: JobRecord, progress: JobProgress, outputAt: number): 
   const previous = job.progress;
   const hasMoved = step !== previous.step || fraction !== previous.fraction;
   const progressAt = hasMoved ? outputAt : (job.progressAt ?? outputAt);
-  const hasRestarted = totalSteps !== previous.totalSteps || (fraction ?? step ?? 0) < (previous.fraction ?? previous.step ?? 0);
+  const hasRestarted =
+    totalSteps !== previous.totalSteps ||
+    (fraction ?? step ?? 0) < (previous.fraction ?? previous.step ?? 0);
   const isOriginUsable = !hasRestarted && hasPosition(previous);
   const speedOrigin = (isOriginUsable && job.speedOrigin) || { time: progressAt, step, fraction };
 
@@ -47,24 +53,39 @@ function measureSpeed(job: JobRecord, progress: JobProgress, outputAt: number): 
     progress: {
       ...progress,
       stepsPerSecond: progress.stepsPerSecond ?? getSpeed(step, speedOrigin.step, seconds),
-      remainingSeconds: (prefersMeasured ? measuredRemaining : null) ?? progress.remainingSeconds ?? measuredRemaining,
+      remainingSeconds:
+        (prefersMeasured ? measuredRemaining : null) ??
+        progress.remainingSeconds ??
+        measuredRemaining,
     },
   };
 }
 
-function estimateOutputInterval(job: JobRecord, summary: JobSummary, outputAt: number, now: number): number | null {
+function estimateOutputInterval(
+  job: JobRecord,
+  summary: JobSummary,
+  outputAt: number,
+  now: number,
+): number | null {
   const { step, epoch, stepsPerSecond, stepInterval } = summary;
   const isContinuous = now - job.seenAt < MAX_CONTINUOUS_GAP_MS;
   const pauseSeconds = isContinuous ? (outputAt - (job.outputAt ?? outputAt)) / 1000 : 0;
   const runSeconds = (outputAt - (job.startedAt ?? outputAt)) / 1000;
   const reportCount = step === null ? epoch : step / (stepInterval ?? step);
   if (!hasPosition(summary)) return null;
-  const estimate = stepsPerSecond ? (stepInterval ?? 1) / stepsPerSecond : runSeconds / (reportCount || 1);
+  const estimate = stepsPerSecond
+    ? (stepInterval ?? 1) / stepsPerSecond
+    : runSeconds / (reportCount || 1);
   return Math.max(job.outputIntervalSeconds ?? estimate, PAUSE_WEIGHT * pauseSeconds);
 }
 
 /** The record of a running job after a reading of its output, which last changed at `outputAt`. */
-export function applyRunningOutput(job: JobRecord, summary: JobSummary, outputAt: number, now: number): JobRecord {
+export function applyRunningOutput(
+  job: JobRecord,
+  summary: JobSummary,
+  outputAt: number,
+  now: number,
+): JobRecord {
   const progress = selectProgress(summary);
   // The last loss can be further back than the part of the output that is read.
   const hasLoss = progress.loss !== null || progress.isLossNan || !hasPosition(progress);
@@ -78,7 +99,11 @@ export function applyRunningOutput(job: JobRecord, summary: JobSummary, outputAt
   };
 }
 
-function getEndState(job: JobRecord, { error, isComplete }: JobSummary, { exitStatus }: JobOutput): JobState {
+function getEndState(
+  job: JobRecord,
+  { error, isComplete }: JobSummary,
+  { exitStatus }: JobOutput,
+): JobState {
   if (exitStatus?.isOomKilled) return 'outOfMemory';
   if (job.endCause === 'killedInApp') return 'stopped';
   if (exitStatus?.code === 0) return 'finished';
@@ -89,7 +114,12 @@ function getEndState(job: JobRecord, { error, isComplete }: JobSummary, { exitSt
 }
 
 /** The record of a job whose process has gone. */
-export function applyFinalOutput(job: JobRecord, summary: JobSummary, output: JobOutput, now: number): JobRecord {
+export function applyFinalOutput(
+  job: JobRecord,
+  summary: JobSummary,
+  output: JobOutput,
+  now: number,
+): JobRecord {
   const state = getEndState(job, summary, output);
   const progress = hasPosition(summary) ? selectProgress(summary) : job.progress;
   const wasWatched = now - job.seenAt < MAX_CONTINUOUS_GAP_MS;

@@ -11,7 +11,9 @@ export function formatMetric(value: number): string {
   const magnitude = Math.abs(value);
   if (magnitude >= 1000 && magnitude < 1e7) return formatNumber(value);
   const isExtreme = magnitude !== 0 && (magnitude < 0.001 || magnitude >= 1e7);
-  return isExtreme ? Number(value.toPrecision(3)).toExponential() : String(Number(value.toPrecision(4)));
+  return isExtreme
+    ? Number(value.toPrecision(3)).toExponential()
+    : String(Number(value.toPrecision(4)));
 }
 
 export function formatFraction(fraction: number): string {
@@ -24,10 +26,19 @@ function formatCounter(name: string, count: number, total: number | null): strin
 }
 
 /** "step 12,605 of 20,000", "epoch 36 of 100" or "epoch 3 · 45% of this epoch". */
-export function formatPosition({ step, totalSteps, epoch, totalEpochs, fraction, epochFraction }: JobProgress): string {
+export function formatPosition({
+  step,
+  totalSteps,
+  epoch,
+  totalEpochs,
+  fraction,
+  epochFraction,
+}: JobProgress): string {
   const epochText = epoch !== null && formatCounter('epoch', epoch, totalEpochs);
-  if (epochFraction !== null) return joinLabels(epochText, `${formatFraction(epochFraction)} of this epoch`);
-  if (step !== null && (totalSteps !== null || totalEpochs === null)) return formatCounter('step', step, totalSteps);
+  if (epochFraction !== null)
+    return joinLabels(epochText, `${formatFraction(epochFraction)} of this epoch`);
+  if (step !== null && (totalSteps !== null || totalEpochs === null))
+    return formatCounter('step', step, totalSteps);
   return epochText || (fraction === null ? '' : formatFraction(fraction));
 }
 
@@ -38,13 +49,16 @@ export function formatLoss({ loss, isLossNan }: JobProgress): string | null {
 
 /** "02:40", with the date when it is further away. */
 export function formatNearTime(time: number, hourCycle: HourCycle, now: number): string {
-  return Math.abs(time - now) < SAME_DAY_MS ? formatTime(time, hourCycle) : formatDateTime(time, hourCycle);
+  return Math.abs(time - now) < SAME_DAY_MS
+    ? formatTime(time, hourCycle)
+    : formatDateTime(time, hourCycle);
 }
 
 /** "GPU 0–3" or "GPU 0, 2". */
 export function formatGpuRange(indexes: number[]): string | null {
   const [first = 0] = indexes;
   if (indexes.length === 0) return null;
-  const isRange = indexes.length > 2 && indexes.every((index, position) => index === first + position);
+  const isRange =
+    indexes.length > 2 && indexes.every((index, position) => index === first + position);
   return `GPU ${isRange ? `${first}–${indexes.at(-1)}` : indexes.join(', ')}`;
 }

@@ -1,7 +1,7 @@
 import { parseReply } from '../../../../test/fakes/FakeProbeServer';
 import { groupJobs } from './groupJobs';
 import { createJobContextProbe } from './jobContextProbe';
-import { getJobTitle } from './jobSnapshot';
+import { createJobName, getJobTitle } from './jobNames';
 
 const PANE = { id: '%1', pid: 10, label: 'train:0' };
 const CONTAINER_ID = 'ab'.repeat(32);
@@ -29,7 +29,9 @@ function groupRanks(parentCommand, rankCommands, contextFields = {}) {
       gpuProcessesByPid: processesByPid,
       panes: [PANE],
       containerIdsByPid: new Map(),
-      containerNamesById: new Map(),
+      containersById: new Map(),
+      directoriesByPid: new Map(),
+      homeMountPids: [],
       outputTargets: [21, 22].map((pid) => ({ pid, descriptor: 2, path: '/dev/pts/3' })),
       ...contextFields,
     },
@@ -93,14 +95,14 @@ test("reads no output of another user's job", () => {
 test('names the container of a job', () => {
   const [job] = groupRanks('torchrun a.py', ['python a.py'], {
     containerIdsByPid: new Map([[21, CONTAINER_ID]]),
-    containerNamesById: new Map([[CONTAINER_ID, 'trainer']]),
+    containersById: new Map([[CONTAINER_ID, { name: 'trainer' }]]),
   });
   expect(job.container).toBe('trainer');
 });
 
 test("does not report the login's own container", async () => {
   const cgroups = `self/cgroup:${CONTAINER_ID}\n21/cgroup:${CONTAINER_ID}\n22/cgroup:${'c'.repeat(64)}`;
-  const context = await parseReply(createJobContextProbe([21, 22]), '0', '', cgroups, '');
+  const context = await parseReply(createJobContextProbe([21, 22]), '0', '', cgroups, '', '', '');
   expect([...context.containerIdsByPid.keys()]).toEqual([22]);
 });
 
@@ -109,4 +111,24 @@ test.each([
   ['llama-server --api-key secret', 'llama-server'],
 ])('leaves the arguments of "%s" out of the stored title', (command, expected) => {
   expect(getJobTitle(command)).toBe(expected);
+});
+
+test("reads the log of a root container that mounts the login's home", () => {
+  const [job] = groupRanks('torchrun a.py', ['python a.py'], {
+    loginUid: 1001,
+    homeMountPids: [21],
+    containerIdsByPid: new Map([[21, CONTAINER_ID]]),
+    containersById: new Map([[CONTAINER_ID, { engine: 'docker', id: CONTAINER_ID }]]),
+  });
+  expect(job).toMatchObject({ isOwn: true, containerLog: { engine: 'docker', id: CONTAINER_ID } });
+});
+
+test.each([
+  ['python train.py --output_dir runs/sft-7b/', [], 'sft-7b'],
+  ['python eval.py --token hf_secret --suite mmlu', [], 'eval.py --suite mmlu'],
+  ['python train.py --model https://me:secret@host/model', [], 'train.py'],
+  ['python train.py --lr 0.1 --seed 2', ['train.py --lr 0.1'], 'train.py --seed 2'],
+  ['python train.py', ['train.py'], 'train.py #2'],
+])('names "%s"', (command, usedNames, expected) => {
+  expect(createJobName(command, [], usedNames)).toBe(expected);
 });

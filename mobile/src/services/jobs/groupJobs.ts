@@ -52,8 +52,13 @@ export function listOutputSources(job: GpuJob, fileAccess: 'descriptor' | 'path'
   const { logFiles, pane, containerLog } = job;
   const usesPath = fileAccess === 'path' && job.container === null;
   return [
-    ...logFiles.map(({ path, descriptorPath }): LogSource => ({ kind: 'file', path: usesPath ? path : descriptorPath })),
-    ...(pane && job.isPaneReadable ? [{ kind: 'tmux' as const, socketPath: pane.socketPath, paneId: pane.id }] : []),
+    ...logFiles.map(({ path, descriptorPath }): LogSource => ({
+      kind: 'file',
+      path: usesPath ? path : descriptorPath,
+    })),
+    ...(pane && job.isPaneReadable
+      ? [{ kind: 'tmux' as const, socketPath: pane.socketPath, paneId: pane.id }]
+      : []),
     ...(containerLog ? [containerLog] : []),
   ];
 }
@@ -66,7 +71,9 @@ function createJob(firstRank: ProcessDetails, context: JobContext): GpuJob {
   const containerId = context.containerIdsByPid.get(firstRank.pid);
   const container = context.containersById.get(containerId ?? '');
   // A container runs as root whoever started it, so the home directory that it mounts decides.
-  const isOwn = firstRank.uid === context.loginUid || (!!container && context.homeMountPids.includes(firstRank.pid));
+  const isOwn =
+    firstRank.uid === context.loginUid ||
+    (!!container && context.homeMountPids.includes(firstRank.pid));
   const targets = context.outputTargets.filter(({ pid }) => pid === firstRank.pid && isOwn);
   const files = targets.filter(({ isRegularFile }) => isRegularFile);
   return {
@@ -80,11 +87,19 @@ function createJob(firstRank: ProcessDetails, context: JobContext): GpuJob {
     container: containerId
       ? (container?.name ?? containerId.slice(0, SHORT_CONTAINER_ID_LENGTH))
       : null,
-    containerLog: container && isOwn && files.length === 0 ? { kind: 'container', engine: container.engine, id: container.id } : null,
+    containerLog:
+      container && isOwn && files.length === 0
+        ? { kind: 'container', engine: container.engine, id: container.id }
+        : null,
     directory: context.directoriesByPid.get(firstRank.pid) ?? null,
     pane: pane ?? null,
     logFiles: [...new Map(files.map((file) => [file.path, file])).values()],
-    isPaneReadable: !!pane && targets.some(({ path }) => path.startsWith('/dev/pts/') || (path.startsWith('pipe:') && files.length === 0)),
+    isPaneReadable:
+      !!pane &&
+      targets.some(
+        ({ path }) =>
+          path.startsWith('/dev/pts/') || (path.startsWith('pipe:') && files.length === 0),
+      ),
   };
 }
 

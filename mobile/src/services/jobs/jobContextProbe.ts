@@ -50,7 +50,8 @@ function parseContainerIds(output: string): Map<number, string> {
 
 function parseOutputTargets(output: string): OutputTarget[] {
   return splitLines(output).flatMap((line) => {
-    const [, pid, descriptor, kind, path] = /^(\d+) (\d+\/fd\/\d+) (file|other) (.+)$/.exec(line) ?? [];
+    const [, pid, descriptor, kind, path] =
+      /^(\d+) (\d+\/fd\/\d+) (file|other) (.+)$/.exec(line) ?? [];
     if (!path) return [];
     return {
       pid: Number(pid),
@@ -85,7 +86,12 @@ for pid in ${pidList}; do print_target $pid/fd/1 0; print_target $pid/fd/2 0; do
       ancestorPids: [...new Set(splitLines(ancestors.output).map(Number))].filter((pid) => pid > 0),
       containerIdsByPid: parseContainerIds(cgroups.output),
       outputTargets: parseOutputTargets(targets.output),
-      directoriesByPid: new Map([...directories.output.matchAll(/^(\d+) (\/.*)$/gm)].map(([, pid, path = '']) => [Number(pid), path])),
+      directoriesByPid: new Map(
+        [...directories.output.matchAll(/^(\d+) (\/.*)$/gm)].map(([, pid, path = '']) => [
+          Number(pid),
+          path,
+        ]),
+      ),
       homeMountPids: splitLines(homeMounts.output).map((line) => parseInt(line, 10)),
     }),
   };

@@ -10,7 +10,8 @@ const DETAIL_OPTIONS = [
   /^(suite|task|tasks|dataset|model|model_name|model_name_or_path|arch)$/,
   /^(lr|learning_rate|fold|seed)$/,
 ];
-const GENERIC_NAME_PATTERN = /^(out|outputs?|runs?|logs?|results?|checkpoints?|ckpts?|models?|tmp|nohup|train|main|stdout|\.*)$/;
+const GENERIC_NAME_PATTERN =
+  /^(out|outputs?|runs?|logs?|results?|checkpoints?|ckpts?|models?|tmp|nohup|train|main|stdout|\.*)$/;
 // Short enough and plain enough not to be a token or a URL with a login.
 const SAFE_VALUE_PATTERN = /^(?!.*[A-Za-z0-9]{20})[\w.+-]{1,40}$/;
 
@@ -59,14 +60,19 @@ export function createJobName(command: string, logPaths: string[], usedNames: st
   const runNames = findOptions(command, RUN_NAME_OPTIONS)
     .map(({ value }) => value)
     .filter((name) => !GENERIC_NAME_PATTERN.test(name));
-  const details = findOptions(command, DETAIL_OPTIONS).map(({ prefix, value }) => `${script} ${prefix}${value}`);
+  const details = findOptions(command, DETAIL_OPTIONS).map(
+    ({ prefix, value }) => `${script} ${prefix}${value}`,
+  );
   const logNames = logPaths
     .map((path) => getBaseName(path).replace(/\.\w+$/, ''))
     .filter((name) => !GENERIC_NAME_PATTERN.test(name) && !script.startsWith(name))
     .map((name) => `${script} (${name})`);
   const [firstName = script, ...otherNames] = [...runNames, ...details, ...logNames];
   const numberedNames = usedNames.map((_name, index) => `${firstName} #${index + 2}`);
-  return [firstName, ...otherNames, ...numberedNames].find((name) => !usedNames.includes(name)) ?? firstName;
+  return (
+    [firstName, ...otherNames, ...numberedNames].find((name) => !usedNames.includes(name)) ??
+    firstName
+  );
 }
 
 /** The arguments that can name a directory, for the search for metric files. */

@@ -45,7 +45,11 @@ function buildSourceCommand(source: LogSource, hasEnded: boolean): string {
   return `${status} && ${source.engine} logs --tail ${ENDED_LINE_COUNT} ${id} 2>&1 | tail -c ${OUTPUT_TAIL_BYTES} | filter_output`;
 }
 
-function joinOutputs({ sources, endedScript }: OutputRequest, outputs: string[], clockOffsetMs: number): JobOutput {
+function joinOutputs(
+  { sources, endedScript }: OutputRequest,
+  outputs: string[],
+  clockOffsetMs: number,
+): JobOutput {
   const parts = sources.flatMap((source, index) => {
     const [status, seconds, exitCode, isOomKilled] =
       /^(?:changed (\d+)|running (?:true.*|false (\d+) (\w+)))\n/.exec(outputs[index] ?? '') ?? [];
@@ -60,7 +64,9 @@ function joinOutputs({ sources, endedScript }: OutputRequest, outputs: string[],
   const times = parts.flatMap(({ changedAt }) => changedAt ?? []);
   const isOld = ({ changedAt }: JobOutput) => Math.max(...times) - (changedAt ?? 0) > SAME_TIME_MS;
   return {
-    text: [...parts.filter(isOld), ...parts.filter((part) => !isOld(part))].map(({ text }) => text).join('\n'),
+    text: [...parts.filter(isOld), ...parts.filter((part) => !isOld(part))]
+      .map(({ text }) => text)
+      .join('\n'),
     changedAt: times.length > 0 ? Math.max(...times) : null,
     exitStatus: parts.find(({ exitStatus }) => exitStatus)?.exitStatus ?? null,
   };
@@ -70,7 +76,10 @@ function joinOutputs({ sources, endedScript }: OutputRequest, outputs: string[],
  * Reads the end of each request's output. The jobs are either all running or all ended, and at
  * least one has a source. `clockOffsetMs` converts the server's time to the device's.
  */
-export function createJobOutputProbe(requests: OutputRequest[], clockOffsetMs: number): Probe<JobOutput[]> {
+export function createJobOutputProbe(
+  requests: OutputRequest[],
+  clockOffsetMs: number,
+): Probe<JobOutput[]> {
   const hasEnded = requests.some(({ endedScript }) => endedScript !== null);
   const filter = hasEnded
     ? buildOutputFilter(ENDED_LINE_COUNT, ENDED_LINE_COUNT)
@@ -79,10 +88,14 @@ export function createJobOutputProbe(requests: OutputRequest[], clockOffsetMs: n
     name: hasEnded ? 'endedJobOutput' : 'jobOutput',
     commands: requests
       .flatMap(({ sources }) => sources.map((source) => buildSourceCommand(source, hasEnded)))
-      .map((command, index) => (index === 0 ? `filter_output() { ${filter}; }\n${command}` : command)),
+      .map((command, index) =>
+        index === 0 ? `filter_output() { ${filter}; }\n${command}` : command,
+      ),
     parse(...results) {
       const outputs = results.map(({ output }) => output);
-      return requests.map((request) => joinOutputs(request, outputs.splice(0, request.sources.length), clockOffsetMs));
+      return requests.map((request) =>
+        joinOutputs(request, outputs.splice(0, request.sources.length), clockOffsetMs),
+      );
     },
   };
 }

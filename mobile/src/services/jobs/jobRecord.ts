@@ -7,7 +7,11 @@ export const JOB_HISTORY_MS = 30 * 24 * 3_600_000;
 
 const logSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('file'), path: z.string() }),
-  z.object({ kind: z.literal('container'), engine: z.enum(['docker', 'podman', 'nerdctl']), id: z.string() }),
+  z.object({
+    kind: z.literal('container'),
+    engine: z.enum(['docker', 'podman', 'nerdctl']),
+    id: z.string(),
+  }),
   z.object({ kind: z.literal('tmux'), socketPath: z.string(), paneId: z.string() }),
 ]);
 
@@ -52,7 +56,9 @@ const jobRecordSchema = z.object({
   /** When `progress` reached its position. */
   progressAt: timestampSchema.nullable(),
   /** An earlier position, from which the speed is measured. */
-  speedOrigin: z.object({ time: timestampSchema, step: z.number().nullable(), fraction: z.number().nullable() }).nullable(),
+  speedOrigin: z
+    .object({ time: timestampSchema, step: z.number().nullable(), fraction: z.number().nullable() })
+    .nullable(),
   /** The event files or the CSV file that hold its curves. */
   metricPaths: z.array(z.string()),
   /** A few training losses, evenly spread over the run. */

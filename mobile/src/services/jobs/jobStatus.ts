@@ -20,7 +20,9 @@ export function getStallSeconds(job: JobRecord): number | null {
   const { outputAt, outputIntervalSeconds, seenAt } = job;
   if (!isActive(job) || outputAt === null || outputIntervalSeconds === null) return null;
   const seconds = (seenAt - outputAt) / 1000;
-  return seconds > Math.max(MIN_STALL_SECONDS, STALL_INTERVAL_COUNT * outputIntervalSeconds) ? seconds : null;
+  return seconds > Math.max(MIN_STALL_SECONDS, STALL_INTERVAL_COUNT * outputIntervalSeconds)
+    ? seconds
+    : null;
 }
 
 /** True when the figures of a running job are not current, and must show their age. */
@@ -39,8 +41,12 @@ export function getFinishTime(job: JobRecord): number | null {
 export function compareJobs(first: JobRecord, second: JobRecord): number {
   const getTime = ({ endedAt, startedAt }: JobRecord) => endedAt ?? startedAt ?? 0;
   if (isActive(first) !== isActive(second)) return isActive(first) ? -1 : 1;
-  const countFigures = ({ progress }: JobRecord) => Number(progress.loss !== null) + Number(progress.step !== null);
-  return (isActive(first) ? countFigures(second) - countFigures(first) : 0) || getTime(second) - getTime(first);
+  const countFigures = ({ progress }: JobRecord) =>
+    Number(progress.loss !== null) + Number(progress.step !== null);
+  return (
+    (isActive(first) ? countFigures(second) - countFigures(first) : 0) ||
+    getTime(second) - getTime(first)
+  );
 }
 
 /** "sft-7b on train-01: Crashed (KeyError)". */

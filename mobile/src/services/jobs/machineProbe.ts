@@ -12,7 +12,12 @@ export interface Machine {
 
 export const machineProbe: Probe<Machine> = {
   name: 'machineIdentity',
-  commands: ['uname -n', 'cat /proc/sys/kernel/random/boot_id', 'head -n 1 /proc/uptime', 'exec date +%s'],
+  commands: [
+    'uname -n',
+    'cat /proc/sys/kernel/random/boot_id',
+    'head -n 1 /proc/uptime',
+    'exec date +%s',
+  ],
   parse(hostName, bootId, uptime, date) {
     const uptimeSeconds = parseNumber(uptime.output);
     const serverSeconds = parseNumber(date.output);

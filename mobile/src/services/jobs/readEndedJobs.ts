@@ -12,7 +12,9 @@ export const NO_OUTPUT: JobOutput = { text: '', changedAt: null, exitStatus: nul
 /** A job that has only released its GPU has not ended. */
 export async function findEndedJobs(runner: ProbeRunner, jobs: JobRecord[]): Promise<JobRecord[]> {
   if (jobs.length === 0) return [];
-  const processes = await runner.runProbe(createProcessDetailsProbe(jobs.map(({ origin }) => origin.pid)));
+  const processes = await runner.runProbe(
+    createProcessDetailsProbe(jobs.map(({ origin }) => origin.pid)),
+  );
   // A zombie has no command line.
   const runningIds = processes.filter(({ command, name }) => command !== `[${name}]`).map(getJobId);
   return jobs.filter(({ origin }) => !runningIds.includes(getJobId(origin)));
@@ -21,7 +23,10 @@ export async function findEndedJobs(runner: ProbeRunner, jobs: JobRecord[]): Pro
 /** Leaves out a log or pane that a later job has taken over. */
 export function listRemainingSources(job: JobRecord, allJobs: JobRecord[]): LogSource[] {
   const usedSources = allJobs
-    .filter((other) => other.id !== job.id && (other.startedAt ?? other.seenAt) > (job.startedAt ?? job.seenAt))
+    .filter(
+      (other) =>
+        other.id !== job.id && (other.startedAt ?? other.seenAt) > (job.startedAt ?? job.seenAt),
+    )
     .flatMap(({ sources }) => sources.map((source) => JSON.stringify(source)));
   return job.sources.filter((source) => !usedSources.includes(JSON.stringify(source)));
 }

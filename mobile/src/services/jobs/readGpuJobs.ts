@@ -34,7 +34,9 @@ async function readJobContext(
   const ancestors =
     ancestorPids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(ancestorPids)) : [];
   // A job is still shown when tmux hangs or the container engine refuses the login.
-  const panes = await runner.runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()])).catch(() => []);
+  const panes = await runner
+    .runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()]))
+    .catch(() => []);
   const containerList =
     containerIdsByPid.size > 0
       ? await sources.containers.readRecentValue().catch(() => null)
@@ -47,7 +49,9 @@ async function readJobContext(
       ...gpuProcessesByPid,
     ]),
     panes,
-    containersById: new Map(containerList?.containers.map((container) => [container.id, container])),
+    containersById: new Map(
+      containerList?.containers.map((container) => [container.id, container]),
+    ),
   };
 }
 

@@ -35,8 +35,8 @@ export interface SummaryOptions {
 }
 
 interface OutputLine {
- line: string;
- bar: ProgressBar | null;
+  line: string;
+  bar: ProgressBar | null;
 }
 
 function isAtLastStep({ step, totalSteps, fraction }: JobProgress, stepInterval: number | null) {
@@ -58,7 +58,9 @@ function selectCurrentRun(lines: OutputLine[], runSeconds: number): OutputLine[]
 /** Reads the end of a job's output. A figure is null when the text does not say. */
 export function summarizeJobOutput(text: string, options: SummaryOptions = {}): JobSummary {
   const lines = selectCurrentRun(
-    splitOutputLines(text).slice(-MAX_LINE_COUNT).map((line) => ({ line, bar: parseProgressBar(line) })),
+    splitOutputLines(text)
+      .slice(-MAX_LINE_COUNT)
+      .map((line) => ({ line, bar: parseProgressBar(line) })),
     options.runSeconds ?? Infinity,
   );
   const reader = new ProgressReader(options.knownTotalSteps);
@@ -72,7 +74,8 @@ export function summarizeJobOutput(text: string, options: SummaryOptions = {}): 
     if (isError && !bar) return;
     const { advanceCount } = reader;
     const hadError = errors.getError() !== null;
-    if (hadError && !bar && !/loss|step|epoch|iter/i.test(line) && !COMPLETION_PATTERN.test(line)) return;
+    if (hadError && !bar && !/loss|step|epoch|iter/i.test(line) && !COMPLETION_PATTERN.test(line))
+      return;
     reader.readLine(line, bar && isError ? { ...bar, trailingText: '' } : bar);
     if (reader.advanceCount > advanceCount) {
       // tqdm prints its bar once more after a traceback, with the steps since its last redraw.

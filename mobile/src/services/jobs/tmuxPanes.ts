@@ -1,5 +1,5 @@
 import { quoteShellArgument } from '../shell/quoteShellArgument';
-import type { TerminalRequest } from '../terminal/paneLaunch';
+import type { PaneLaunch } from '../terminal/paneLaunch';
 import type { Probe } from '../telemetry/engine/probe';
 import { EXTEND_PATH_COMMAND } from '../telemetry/engine/ProbeShell';
 import { splitLines } from '../telemetry/parseValues';
@@ -53,9 +53,13 @@ export function describePane(pane: TmuxPane): string {
 }
 
 /** The terminal continues as a login shell after a detach, or when the pane no longer exists. */
-export function createAttachRequest({ socketPath, id, label }: TmuxPane): TerminalRequest {
+export function createAttachLaunch(pane: TmuxPane): PaneLaunch {
+  const { socketPath, id, label } = pane;
+  const shellId = getShellId(pane);
+  if (shellId !== undefined) return { kind: 'attach', shellId };
   const target = `-t ${quoteShellArgument(id)}`;
   return {
+    kind: 'script',
     title: `tmux ${label}`,
     script: [
       `(${EXTEND_PATH_COMMAND}`,

@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 
 import type { LogSource } from '../../types/logSource';
+import { buildTmuxCommand } from '../jobs/tmuxPanes';
 import { quoteShellArgument } from '../shell/quoteShellArgument';
 import { requireOutput, ToolError, type Probe } from '../telemetry/engine/probe';
 import { MAX_MATCH_COUNT, type LogMatches, type LogQuery, type RecentOutput } from './logTypes';
@@ -18,7 +19,7 @@ function buildPrintCommand(source: LogSource, lineCount?: number): string {
     case 'container':
       return `${source.engine} logs ${lineCount ? `--tail ${lineCount} ` : ''}${quoteShellArgument(source.id)} 2>&1`;
     case 'tmux':
-      return `tmux -S ${quoteShellArgument(source.socketPath)} capture-pane -p -e -J -S -${lineCount ?? ''} -t ${quoteShellArgument(source.paneId)} 2>&1`;
+      return `${buildTmuxCommand(source.socketPath)} capture-pane -p -e -J -S -${lineCount ?? ''} -t ${quoteShellArgument(source.paneId)} 2>&1`;
   }
 }
 

@@ -86,9 +86,21 @@ describe.each([
     ['monitorSettings', 'monitorSettings'],
     ['gpuSnapshots', 'gpuSnapshots'],
     ['statusReadings', 'statusReadings'],
-    ['lastVisits', 'jobSnapshots'],
   ])('keeps %s', (key, domain) => {
     expect(runtime[domain].store.getState()).toMatchObject(getVersion1Value(key));
+  });
+
+  test('keeps the jobs', () => {
+    const [{ hostName, bootId, jobs }] = Object.values(getVersion1Value('lastVisits'));
+    const [{ pid, startTime, logPaths, paneId: _paneId, ...fields }] = jobs;
+    expect(Object.values(runtime.jobs.store.getState())[0].jobs).toMatchObject([
+      {
+        ...fields,
+        isOwn: true,
+        origin: { hostName, bootId, pid, startTime },
+        sources: [{ path: logPaths[0] }],
+      },
+    ]);
   });
 
   test('keeps the alert history', () => {

@@ -7,7 +7,13 @@ import type { Machine } from '../machineProbe';
 import { LOSS } from '../output/metricNames';
 import { listRemainingSources } from '../readEndedJobs';
 import { combineCurves, CurveBuffer, thinPoints, type JobCurves } from './curvePoints';
-import { createMetricSampleProbe, createMetricSearchProbe, type MetricFormat, type SampleCursor, type SearchScope } from './curveProbes';
+import {
+  createMetricSampleProbe,
+  createMetricSearchProbe,
+  type MetricFormat,
+  type SampleCursor,
+  type SearchScope,
+} from './curveProbes';
 import { parseMetricSample } from './parseMetricSample';
 
 const TREND_POINT_COUNT = 32;
@@ -35,16 +41,26 @@ export class JobCurveReader {
     if (this.finalCurves) return this.finalCurves;
     const paths = await this.findMetricPaths(runner, job, machine);
     const format = paths[0]?.endsWith('.csv') ? 'csv' : 'events';
-    let result = await this.readSources(runner, job, format, paths.map((path) => ({ kind: 'file', path })));
+    let result = await this.readSources(
+      runner,
+      job,
+      format,
+      paths.map((path) => ({ kind: 'file', path })),
+    );
     if (!result.curves.some(({ name }) => name === LOSS)) {
       // The pane of an ended job has moved on to other commands.
-      const sources = listRemainingSources(job, this.repository.listJobs()).filter(({ kind }) => isActive(job) || kind !== 'tmux');
+      const sources = listRemainingSources(job, this.repository.listJobs()).filter(
+        ({ kind }) => isActive(job) || kind !== 'tmux',
+      );
       const logResult = await this.readSources(runner, job, 'log', sources);
       if (logResult.curves.length > 0) result = logResult;
     }
     const losses = result.curves.find(({ name }) => name === LOSS)?.training ?? [];
-    const lossTrend = thinPoints(losses, TREND_POINT_COUNT).map(({ value }) => Number(value.toPrecision(4)));
-    if (lossTrend.length > 0) this.repository.updateJob(job.id, (latest) => ({ ...latest, lossTrend }));
+    const lossTrend = thinPoints(losses, TREND_POINT_COUNT).map(({ value }) =>
+      Number(value.toPrecision(4)),
+    );
+    if (lossTrend.length > 0)
+      this.repository.updateJob(job.id, (latest) => ({ ...latest, lossTrend }));
     if (!isActive(job)) this.finalCurves = result;
     return result;
   }
@@ -56,7 +72,11 @@ export class JobCurveReader {
     return [{ root, directory: job.directory, paths: listPathArguments(gpuJob?.command ?? '') }];
   }
 
-  private async findMetricPaths(runner: ProbeRunner, job: JobRecord, machine: Machine): Promise<string[]> {
+  private async findMetricPaths(
+    runner: ProbeRunner,
+    job: JobRecord,
+    machine: Machine,
+  ): Promise<string[]> {
     const [scope] = this.getScope(job);
     const startedAt = job.startedAt ?? job.seenAt;
     const endedAt = job.endedAt ?? Date.now();
@@ -67,7 +87,12 @@ export class JobCurveReader {
       job: scope,
       otherJobs: this.repository
         .listJobs()
-        .filter((other) => other.id !== job.id && (other.endedAt ?? Infinity) > startedAt && (other.startedAt ?? 0) < endedAt)
+        .filter(
+          (other) =>
+            other.id !== job.id &&
+            (other.endedAt ?? Infinity) > startedAt &&
+            (other.startedAt ?? 0) < endedAt,
+        )
         .flatMap((other) => this.getScope(other)),
       pids: job.pids,
       start: getServerSeconds(startedAt) - CLOCK_TOLERANCE_SECONDS,
@@ -76,12 +101,18 @@ export class JobCurveReader {
     const foundPaths = await runner.runProbe(createMetricSearchProbe(search, getRunningPid(job)));
     this.nextSearchAt = Date.now() + this.searchDelayMs;
     this.searchDelayMs *= 2;
-    const metricPaths = foundPaths.length > 0 ? foundPaths.slice(0, MAX_FILE_COUNT) : job.metricPaths;
+    const metricPaths =
+      foundPaths.length > 0 ? foundPaths.slice(0, MAX_FILE_COUNT) : job.metricPaths;
     this.repository.updateJob(job.id, (latest) => ({ ...latest, metricPaths }));
     return metricPaths;
   }
 
-  private async readSources(runner: ProbeRunner, job: JobRecord, format: MetricFormat, sources: LogSource[]): Promise<JobCurves> {
+  private async readSources(
+    runner: ProbeRunner,
+    job: JobRecord,
+    format: MetricFormat,
+    sources: LogSource[],
+  ): Promise<JobCurves> {
     const buffers: CurveBuffer[] = [];
     let curveSource: JobCurves['source'] = null;
     for (const source of sources) {
@@ -90,11 +121,17 @@ export class JobCurveReader {
       const path = source.kind === 'file' ? source.path : null;
       // A pane's history and a container's last lines shift, so they are read from their start.
       const cursor = (path !== null && previous?.cursor) || { offset: 0, checksum: 0 };
-      const sample = await runner.runProbe(createMetricSampleProbe(format, source, cursor, getRunningPid(job)));
+      const sample = await runner.runProbe(
+        createMetricSampleProbe(format, source, cursor, getRunningPid(job)),
+      );
       if (!sample) continue;
-      const values = await parseMetricSample(format, sample.text, { path: path ?? '', knownTotalSteps: job.progress.totalSteps });
+      const values = await parseMetricSample(format, sample.text, {
+        path: path ?? '',
+        knownTotalSteps: job.progress.totalSteps,
+      });
       // Points that have left a pane's history are kept.
-      const buffer = previous && (sample.isContinuation || path === null) ? previous.buffer : new CurveBuffer();
+      const buffer =
+        previous && (sample.isContinuation || path === null) ? previous.buffer : new CurveBuffer();
       await buffer.addValues(values);
       this.states.set(key, { cursor: sample.cursor, buffer });
       buffers.push(buffer);

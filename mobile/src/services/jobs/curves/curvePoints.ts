@@ -7,7 +7,8 @@ const MAX_POINT_COUNT = 800;
 const MAX_SERIES_COUNT = 32;
 const VALUE_BATCH_SIZE = 5000;
 // These count the run's progress, or time an evaluation.
-const HIDDEN_NAME_PATTERN = /^(eval\/)?(epoch|step|global_step|v_num|hp_metric|runtime|\w+_per_second|flos|total_flos|time|timestamp|wall_time)?$/;
+const HIDDEN_NAME_PATTERN =
+  /^(eval\/)?(epoch|step|global_step|v_num|hp_metric|runtime|\w+_per_second|flos|total_flos|time|timestamp|wall_time)?$/;
 
 export interface CurvePoint {
   x: number;
@@ -41,7 +42,9 @@ export function thinPoints(points: CurvePoint[], count: number): CurvePoint[] {
   const firstX = points[0]?.x ?? 0;
   const spacing = ((points.at(-1)?.x ?? 0) - firstX) / count;
   const getPart = (point?: CurvePoint) => point && Math.ceil((point.x - firstX) / spacing);
-  return points.length <= count ? points : points.filter((point, index) => getPart(point) !== getPart(points[index + 1]));
+  return points.length <= count
+    ? points
+    : points.filter((point, index) => getPart(point) !== getPart(points[index + 1]));
 }
 
 /** The points that one source has yielded so far. */
@@ -66,11 +69,16 @@ export class CurveBuffer {
     // A run that restarts from a checkpoint replaces what it had reported after it.
     while ((series.points.at(-1)?.x ?? -Infinity) >= x) series.points.pop();
     series.points.push({ x, value });
-    if (series.points.length > 2 * MAX_POINT_COUNT) series.points = thinPoints(series.points, MAX_POINT_COUNT);
+    if (series.points.length > 2 * MAX_POINT_COUNT)
+      series.points = thinPoints(series.points, MAX_POINT_COUNT);
   }
 
   listSeries() {
-    return [...this.series].map(([name, { axis, points }]) => ({ name, axis, points: [...points] }));
+    return [...this.series].map(([name, { axis, points }]) => ({
+      name,
+      axis,
+      points: [...points],
+    }));
   }
 }
 
@@ -84,5 +92,7 @@ export function combineCurves(buffers: CurveBuffer[]): Curve[] {
     if (curve.axis === axis && points.length > curve[kind].length) curve[kind] = points;
     curves.set(baseName, curve);
   }
-  return [...curves.values()].sort((first, second) => Number(second.name === LOSS) - Number(first.name === LOSS));
+  return [...curves.values()].sort(
+    (first, second) => Number(second.name === LOSS) - Number(first.name === LOSS),
+  );
 }

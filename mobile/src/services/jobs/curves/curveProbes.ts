@@ -45,7 +45,11 @@ export interface MetricSample {
  * -I keeps the job's directory and variables from replacing standard modules. Where only an
  * environment has Python, as with conda, the job's own interpreter serves.
  */
-function buildPythonCommand(pid: number | null, script: string, values: (string | number)[]): string {
+function buildPythonCommand(
+  pid: number | null,
+  script: string,
+  values: (string | number)[],
+): string {
   const fallback = pid === null ? '' : ` || readlink /proc/${pid}/exe | grep '/python[0-9.]*$'`;
   const argumentList = [script, ...values].map((value) => quoteShellArgument(String(value)));
   return `"$(command -v python3${fallback} || echo python3)" -I -S -c ${argumentList.join(' ')}`;

@@ -28,7 +28,8 @@ export function createCurveScale(values: number[], isLogarithmic: boolean): Curv
 
 export function findNearestPoint(points: CurvePoint[], x: number): CurvePoint | undefined {
   return points.reduce<CurvePoint | undefined>(
-    (nearest, point) => (nearest && Math.abs(nearest.x - x) <= Math.abs(point.x - x) ? nearest : point),
+    (nearest, point) =>
+      nearest && Math.abs(nearest.x - x) <= Math.abs(point.x - x) ? nearest : point,
     undefined,
   );
 }

@@ -29,8 +29,10 @@ function readTensorField(field: number, tensor: Tensor, reader: PbfReader): void
   if (field === TENSOR_FIELDS.type) tensor.type = reader.readVarint();
   else if (field === TENSOR_FIELDS.floatValues) reader.readPackedFloat(tensor.values);
   else if (field === TENSOR_FIELDS.doubleValues) reader.readPackedDouble(tensor.values);
-  else if (field === TENSOR_FIELDS.content && tensor.type === DT_FLOAT) reader.readPackedFloat(tensor.values);
-  else if (field === TENSOR_FIELDS.content && tensor.type === DT_DOUBLE) reader.readPackedDouble(tensor.values);
+  else if (field === TENSOR_FIELDS.content && tensor.type === DT_FLOAT)
+    reader.readPackedFloat(tensor.values);
+  else if (field === TENSOR_FIELDS.content && tensor.type === DT_DOUBLE)
+    reader.readPackedDouble(tensor.values);
 }
 
 function readValueField(field: number, result: SummaryValue, reader: PbfReader): void {
@@ -43,7 +45,8 @@ function readValueField(field: number, result: SummaryValue, reader: PbfReader):
 }
 
 function readSummaryField(field: number, values: SummaryValue[], reader: PbfReader): void {
-  if (field === SUMMARY_VALUE_FIELD) values.push(reader.readMessage<SummaryValue>(readValueField, { tag: '', value: null }));
+  if (field === SUMMARY_VALUE_FIELD)
+    values.push(reader.readMessage<SummaryValue>(readValueField, { tag: '', value: null }));
 }
 
 function readEventField(field: number, event: ScalarEvent, reader: PbfReader): void {

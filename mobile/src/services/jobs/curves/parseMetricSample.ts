@@ -19,19 +19,29 @@ function parseEvents(text: string, path: string): Promise<MetricValue[]> {
   const namesByTag = new Map<string, string>();
   function getName(tag: string): string {
     // A mean over an epoch stays apart from the value at each step.
-    const name = namesByTag.get(tag) ?? normalizeMetricName(tag.replace(/_epoch$/, '_by_epoch'), isEvaluation);
+    const name =
+      namesByTag.get(tag) ?? normalizeMetricName(tag.replace(/_epoch$/, '_by_epoch'), isEvaluation);
     namesByTag.set(tag, name);
     return name;
   }
   return flatMapInBatches(
     splitLines(text),
     (line) => {
-      const { step, values } = decodeEvent(Uint8Array.from(atob(line), (character) => character.charCodeAt(0)));
+      const { step, values } = decodeEvent(
+        Uint8Array.from(atob(line), (character) => character.charCodeAt(0)),
+      );
       return values.flatMap(({ tag, value }): MetricValue[] =>
         // The Trainer ends with the mean loss of the whole run.
         value === null || tag === 'train/train_loss'
           ? []
-          : [{ name: getName(tag), axis: tag.startsWith('epoch_') ? 'epoch' : 'step', x: step, value }],
+          : [
+              {
+                name: getName(tag),
+                axis: tag.startsWith('epoch_') ? 'epoch' : 'step',
+                x: step,
+                value,
+              },
+            ],
       );
     },
     EVENT_BATCH_SIZE,
@@ -40,8 +50,11 @@ function parseEvents(text: string, path: string): Promise<MetricValue[]> {
 
 function parseCsv(text: string): Promise<MetricValue[]> {
   const [header = '', ...rows] = splitLines(text);
-  const parseRow = (row: string) => Papa.parse<string[]>(row.trim(), { delimiter: ',' }).data[0] ?? [];
-  const names = parseRow(header).map((name) => normalizeMetricName(name.trim().replace(/_epoch$/, '_by_epoch')));
+  const parseRow = (row: string) =>
+    Papa.parse<string[]>(row.trim(), { delimiter: ',' }).data[0] ?? [];
+  const names = parseRow(header).map((name) =>
+    normalizeMetricName(name.trim().replace(/_epoch$/, '_by_epoch')),
+  );
   const stepIndex = names.findIndex((name) => STEP_COLUMN_PATTERN.test(name));
   const xIndex = stepIndex >= 0 ? stepIndex : names.indexOf('epoch');
   const axis = stepIndex >= 0 ? 'step' : 'epoch';
@@ -66,7 +79,12 @@ async function parseLog(text: string, knownTotalSteps: number | null): Promise<M
     // In a sample of the log, the counter before an evaluation can be that of its own bar.
     const isEvaluation = metrics.every(([name]) => name.startsWith(EVALUATION_PREFIX));
     lastX = isEvaluation ? Math.max(lastX, position) : position;
-    return metrics.map(([name, value]): MetricValue => ({ name, axis: step === null ? 'epoch' : 'step', x: lastX, value }));
+    return metrics.map(([name, value]): MetricValue => ({
+      name,
+      axis: step === null ? 'epoch' : 'step',
+      x: lastX,
+      value,
+    }));
   });
 }
 

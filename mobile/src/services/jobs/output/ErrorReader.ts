@@ -28,12 +28,17 @@ const FATAL_LINES: [pattern: RegExp, type: string, kind: JobError['kind']][] = [
   [/(^|\d\s+)Bus error|\bSIGBUS\b/, 'Bus error', 'crashed'],
   [/(^|\d\s+)Illegal instruction/, 'Illegal instruction', 'crashed'],
   [/(^|\d\s+)Aborted( {2}| \(core|$)|^terminate called|\bSIGABRT\b/, 'Aborted', 'crashed'],
-  [/(^|\d\s+|\]\+?\s*)(Terminated|Killed|Hangup)( {2}|$)|\^C$|Detected KeyboardInterrupt/, 'Signal', 'stopped'],
+  [
+    /(^|\d\s+|\]\+?\s*)(Terminated|Killed|Hangup)( {2}|$)|\^C$|Detected KeyboardInterrupt/,
+    'Signal',
+    'stopped',
+  ],
 ];
 
 function classifyException(text: string): JobError['kind'] {
   if (OUT_OF_MEMORY_PATTERN.test(text)) return 'outOfMemory';
-  const isSignal = INTERRUPT_PATTERN.test(text) && /^Keyboard/.test(text) !== SECONDARY_PATTERN.test(text);
+  const isSignal =
+    INTERRUPT_PATTERN.test(text) && /^Keyboard/.test(text) !== SECONDARY_PATTERN.test(text);
   return isSignal ? 'stopped' : 'crashed';
 }
 
@@ -50,7 +55,8 @@ export class ErrorReader {
     if (IGNORED_TRACEBACK_PATTERN.test(line)) return (this.isTracebackIgnored = true);
     if (TRACEBACK_PATTERN.test(line)) this.traceback ??= [];
     const [, type, message = ''] = EXCEPTION_PATTERN.exec(line) ?? [];
-    const isBareException = type && EXCEPTION_NAME_PATTERN.test(type) && (isLastLine || OUT_OF_MEMORY_PATTERN.test(line));
+    const isBareException =
+      type && EXCEPTION_NAME_PATTERN.test(type) && (isLastLine || OUT_OF_MEMORY_PATTERN.test(line));
     const lines = [...(this.traceback ?? []), line].slice(-MAX_TRACEBACK_LINE_COUNT);
     if (type && (this.traceback || isBareException)) {
       const text = `${type} ${message}`;

@@ -41,7 +41,11 @@ export class ProgressReader {
 
   getProgress(): JobProgress {
     const isLossNan = this.loss !== null && !Number.isFinite(this.loss);
-    return { ...getRunPosition(this.step, this.epoch), loss: isLossNan ? null : this.loss, isLossNan };
+    return {
+      ...getRunPosition(this.step, this.epoch),
+      loss: isLossNan ? null : this.loss,
+      isLossNan,
+    };
   }
 
   private readText(line: string, isInsideBar = false): Map<string, number> {
@@ -51,7 +55,8 @@ export class ProgressReader {
     this.declaredTotalSteps = fields.declaredTotalSteps ?? this.declaredTotalSteps;
     this.declaredTotalEpochs = fields.declaredTotalEpochs ?? this.declaredTotalEpochs;
     const previousEpoch = this.epoch?.count;
-    const isEpochReport = epoch && (step || epoch.total || metrics.size > 0 || /^\W*epoch/i.test(line));
+    const isEpochReport =
+      epoch && (step || epoch.total || metrics.size > 0 || /^\W*epoch/i.test(line));
     if (isEpochReport) this.setEpoch(epoch, !step && metrics.size > 0);
     const hasEpochChanged = this.epoch?.count !== previousEpoch;
 
@@ -86,9 +91,18 @@ export class ProgressReader {
       this.epoch !== null &&
       printedTotal !== null &&
       scope !== 'run' &&
-      (scope === 'epoch' || this.hasStepRestarted || !this.fitsWholeRun(count, printedTotal, hasEpoch));
+      (scope === 'epoch' ||
+        this.hasStepRestarted ||
+        !this.fitsWholeRun(count, printedTotal, hasEpoch));
     const fraction = total && count <= total ? count / total : null;
-    this.setStep({ count, total, fraction, isPerEpoch, countPerSecond: null, remainingSeconds: null });
+    this.setStep({
+      count,
+      total,
+      fraction,
+      isPerEpoch,
+      countPerSecond: null,
+      remainingSeconds: null,
+    });
   }
 
   /** "Epoch 3/10, step 1300/6000" counts the whole run, but "Epoch 3/10, step 100/6000" cannot. */
@@ -111,18 +125,28 @@ export class ProgressReader {
     const epochBar = role === 'epochs' ? bar : this.bars.getOuterBar();
     if (epochBar?.count != null && (role === 'epochs' || !this.epoch)) {
       const count = Math.min(epochBar.count + 1, epochBar.total ?? Infinity);
-      if (count !== this.epoch?.count && this.step) this.step = { ...this.step, count: 0, fraction: 0 };
-      this.epoch = { count, total: epochBar.total, completedCount: epochBar.count, isQuoted: false };
+      if (count !== this.epoch?.count && this.step)
+        this.step = { ...this.step, count: 0, fraction: 0 };
+      this.epoch = {
+        count,
+        total: epochBar.total,
+        completedCount: epochBar.count,
+        isQuoted: false,
+      };
       if (this.step) this.step.isPerEpoch = true;
     }
     if (role === 'steps') {
       const hasEpochLabel = epoch !== null && /epoch/i.test(bar.label);
       // Lightning counts from 0, and its Rich bar shows the last index in place of a total.
-      const isLightning = hasEpochLabel && (bar.postfix.includes('v_num') || (bar.style === 'rich' && bar.postfix.includes('•')));
+      const isLightning =
+        hasEpochLabel &&
+        (bar.postfix.includes('v_num') || (bar.style === 'rich' && bar.postfix.includes('•')));
       this.isZeroBased ||= isLightning;
       const showsLastIndex = isLightning && bar.style === 'rich' && epoch.total !== null;
-      if (hasEpochLabel) this.setEpoch(showsLastIndex ? { ...epoch, total: Number(epoch.total) + 1 } : epoch, false);
-      if (this.hasEpochChangedInBar) this.isBarAcrossEpochs = (bar.count ?? 0) >= (previousBar?.count ?? 0);
+      if (hasEpochLabel)
+        this.setEpoch(showsLastIndex ? { ...epoch, total: Number(epoch.total) + 1 } : epoch, false);
+      if (this.hasEpochChangedInBar)
+        this.isBarAcrossEpochs = (bar.count ?? 0) >= (previousBar?.count ?? 0);
       this.hasEpochChangedInBar = false;
       const isInEpoch = this.epoch?.isQuoted === false && !this.isBarAcrossEpochs;
       const isPerEpoch = bar.style === 'keras' || hasEpochLabel || isInEpoch;

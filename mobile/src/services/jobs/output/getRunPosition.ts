@@ -40,7 +40,8 @@ export function getRunPosition(step: StepState | null, epoch: EpochState | null)
   if (!step?.isPerEpoch) return position;
 
   const { count, total, countPerSecond } = step;
-  const runStep = completedCount !== null && count !== null && total ? completedCount * total + count : null;
+  const runStep =
+    completedCount !== null && count !== null && total ? completedCount * total + count : null;
   const totalSteps = total && totalEpochs ? total * totalEpochs : null;
   const fraction = getFraction(step.fraction ?? 0);
   return {

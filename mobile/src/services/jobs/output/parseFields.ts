@@ -34,8 +34,10 @@ const TOTAL_EPOCHS_PATTERN = /\b(?:total|max|num)[_ ](?:train_)?epochs['"]? ?[:=
 // After one of these, a number is a setting or a past value: "best loss 0.3", "warmup steps 500".
 const OTHER_VALUE_WORD_PATTERN =
   /^(best|min|max|lowest|target|previous|prev|initial|packet|stop|warmup|every|per|total|num|optimization|accumulation|from)$/;
-const SETTINGS_PATTERN = /Namespace\(|Arguments\(|\b(config|args|hparams|hyperparameters)\b['"]?[:= ]/i;
-const WELL_KNOWN_METRIC_PATTERN = /loss|^(eval\/)?(lr|acc|accuracy|ppl|perplexity|reward|grad_norm)$/;
+const SETTINGS_PATTERN =
+  /Namespace\(|Arguments\(|\b(config|args|hparams|hyperparameters)\b['"]?[:= ]/i;
+const WELL_KNOWN_METRIC_PATTERN =
+  /loss|^(eval\/)?(lr|acc|accuracy|ppl|perplexity|reward|grad_norm)$/;
 
 function parseValue(text: string): number {
   return /inf/i.test(text) ? Infinity : Number(text.replaceAll(',', ''));
@@ -103,7 +105,10 @@ export function parseFields(line: string): LineFields {
     } else if (total) {
       if (name === '') unnamedCounter ??= createCounter(value, total);
       else if (/^(info|debug)$/.test(name)) unnamedCounter ??= createCounter(value, total);
-    } else if (WELL_KNOWN_METRIC_PATTERN.test(name) || (/[:=]/.test(separator) && /[.e]/.test(value))) {
+    } else if (
+      WELL_KNOWN_METRIC_PATTERN.test(name) ||
+      (/[:=]/.test(separator) && /[.e]/.test(value))
+    ) {
       if (name !== '' && !fields.metrics.has(name)) fields.metrics.set(name, parseValue(value));
     }
   }

@@ -146,7 +146,9 @@ const PREPARATION_PATTERN =
 /** True for a download or a step of start-up, which is not the job's own work. */
 export function isPreparationBar({ label, postfix }: ProgressBar): boolean {
   if (/loss/i.test(label + postfix)) return false;
-  return BYTE_RATE_PATTERN.test(postfix) || PREPARATION_PATTERN.test(label.replace(/DataLoader/, ''));
+  return (
+    BYTE_RATE_PATTERN.test(postfix) || PREPARATION_PATTERN.test(label.replace(/DataLoader/, ''))
+  );
 }
 
 export function getBarFraction({ count, total, percent }: ProgressBar): number | null {
