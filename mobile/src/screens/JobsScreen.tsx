@@ -28,7 +28,7 @@ export function JobsScreen() {
       <ScreenHeader title="Jobs" />
       <GroupedList
         header={
-          <SegmentedControl
+          <SegmentedControl<typeof owner>
             label="Owner"
             options={OWNER_OPTIONS}
             value={owner}

@@ -9,8 +9,6 @@ const MIN_SPEED_SPAN_SECONDS = 4;
 const RELIABLE_SPEED_SPAN_SECONDS = 300;
 // A longer gap between two readings can hide any number of outputs.
 const MAX_CONTINUOUS_GAP_MS = 75_000;
-// A pause that the job came back from may recur, but is far longer than its usual interval.
-const PAUSE_WEIGHT = 0.2;
 const SIGNAL_EXIT_CODES = [130, 137, 143];
 
 function selectProgress(summary: JobSummary): JobProgress {
@@ -61,22 +59,12 @@ function measureSpeed(job: JobRecord, progress: JobProgress, outputAt: number): 
   };
 }
 
-function estimateOutputInterval(
-  job: JobRecord,
-  summary: JobSummary,
-  outputAt: number,
-  now: number,
-): number | null {
-  const { step, epoch, stepsPerSecond, stepInterval } = summary;
-  const isContinuous = now - job.seenAt < MAX_CONTINUOUS_GAP_MS;
-  const pauseSeconds = isContinuous ? (outputAt - (job.outputAt ?? outputAt)) / 1000 : 0;
-  const runSeconds = (outputAt - (job.startedAt ?? outputAt)) / 1000;
+function estimateOutputInterval({ progress, startedAt }: JobRecord, stepInterval: number | null, outputAt: number): number | null {
+  const { step, epoch, stepsPerSecond } = progress;
+  if (!hasPosition(progress)) return null;
+  if (stepsPerSecond) return (stepInterval ?? 1) / stepsPerSecond;
   const reportCount = step === null ? epoch : step / (stepInterval ?? step);
-  if (!hasPosition(summary)) return null;
-  const estimate = stepsPerSecond
-    ? (stepInterval ?? 1) / stepsPerSecond
-    : runSeconds / (reportCount || 1);
-  return Math.max(job.outputIntervalSeconds ?? estimate, PAUSE_WEIGHT * pauseSeconds);
+  return (outputAt - (startedAt ?? outputAt)) / 1000 / (reportCount || 1);
 }
 
 /** The record of a running job after a reading of its output, which last changed at `outputAt`. */
@@ -90,11 +78,14 @@ export function applyRunningOutput(
   // The last loss can be further back than the part of the output that is read.
   const hasLoss = progress.loss !== null || progress.isLossNan || !hasPosition(progress);
   const { loss, isLossNan } = hasLoss ? progress : job.progress;
+  const measuredJob = { ...job, ...measureSpeed(job, { ...progress, loss, isLossNan }, outputAt) };
+  const isContinuous = now - job.seenAt < MAX_CONTINUOUS_GAP_MS;
+  const pauseSeconds = isContinuous ? (outputAt - (job.outputAt ?? outputAt)) / 1000 : 0;
   return {
-    ...job,
-    ...measureSpeed(job, { ...progress, loss, isLossNan }, outputAt),
+    ...measuredJob,
     outputAt,
-    outputIntervalSeconds: estimateOutputInterval(job, summary, outputAt, now),
+    outputIntervalSeconds: estimateOutputInterval(measuredJob, summary.stepInterval, outputAt),
+    longestPauseSeconds: Math.max(job.longestPauseSeconds, pauseSeconds),
     errorType: summary.error?.kind === 'outOfMemory' ? summary.errorType : null,
   };
 }

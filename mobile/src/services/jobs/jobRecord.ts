@@ -52,6 +52,8 @@ const jobRecordSchema = z.object({
   outputAt: timestampSchema.nullable(),
   /** The usual time between two outputs. */
   outputIntervalSeconds: z.number().nullable(),
+  /** The longest silence that the job was seen to come back from. */
+  longestPauseSeconds: z.number(),
   progress: jobProgressSchema,
   /** When `progress` reached its position. */
   progressAt: timestampSchema.nullable(),
@@ -102,6 +104,7 @@ export function createJobRecord(
     sources: [],
     outputAt: null,
     outputIntervalSeconds: null,
+    longestPauseSeconds: 0,
     progress: EMPTY_PROGRESS,
     progressAt: null,
     speedOrigin: null,

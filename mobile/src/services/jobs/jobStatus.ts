@@ -3,6 +3,7 @@ import { isActive, type JobRecord, type JobState } from './jobRecord';
 // Evaluations and checkpoints pause the output of a healthy job for a minute or two.
 const MIN_STALL_SECONDS = 180;
 const STALL_INTERVAL_COUNT = 10;
+const STALL_PAUSE_COUNT = 2;
 // Longer than two of the slowest readings.
 const MAX_CURRENT_AGE_MS = 75_000;
 
@@ -20,7 +21,7 @@ export function getStallSeconds(job: JobRecord): number | null {
   const { outputAt, outputIntervalSeconds, seenAt } = job;
   if (!isActive(job) || outputAt === null || outputIntervalSeconds === null) return null;
   const seconds = (seenAt - outputAt) / 1000;
-  return seconds > Math.max(MIN_STALL_SECONDS, STALL_INTERVAL_COUNT * outputIntervalSeconds)
+  return seconds > Math.max(MIN_STALL_SECONDS, STALL_INTERVAL_COUNT * outputIntervalSeconds, STALL_PAUSE_COUNT * job.longestPauseSeconds)
     ? seconds
     : null;
 }

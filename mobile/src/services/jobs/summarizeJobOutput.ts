@@ -47,9 +47,7 @@ function isAtLastStep({ step, totalSteps, fraction }: JobProgress, stepInterval:
 
 /** In a log that was appended to, the current run starts with its own first bar. */
 function selectCurrentRun(lines: OutputLine[], runSeconds: number): OutputLine[] {
-  const previousRunIndex = lines.findLastIndex(
-    ({ bar }) => (bar?.elapsedSeconds ?? 0) > runSeconds + ELAPSED_TOLERANCE_SECONDS,
-  );
+  const previousRunIndex = lines.map(({ bar }) => (bar?.elapsedSeconds ?? 0) > runSeconds + ELAPSED_TOLERANCE_SECONDS).lastIndexOf(true);
   if (previousRunIndex < 0) return lines;
   const startIndex = lines.findIndex(({ bar }, index) => bar && index > previousRunIndex);
   return startIndex < 0 ? [] : lines.slice(startIndex);

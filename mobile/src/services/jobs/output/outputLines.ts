@@ -42,7 +42,7 @@ export function selectCommandOutput(paneText: string, endedScript: string | null
   if (endedScript === null) return commands.at(-1)?.lines.join('\n') ?? '';
   const candidates = commands.filter(({ lines }) => lines.length > 0);
   const command =
-    candidates.findLast(({ prompt }) => prompt.includes(endedScript)) ??
+    candidates.filter(({ prompt }) => prompt.includes(endedScript)).at(-1) ??
     // The job's own prompt has scrolled out of the capture.
     candidates.find(({ prompt }) => prompt === '') ??
     candidates.at(-1);
