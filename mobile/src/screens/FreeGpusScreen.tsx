@@ -12,14 +12,11 @@ import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { Column, Row } from '../components/ui/Stack';
 import { StateView } from '../components/ui/StateView';
 import { useGpuServers } from '../hooks/useGpuServers';
-import { useOpenTerminal } from '../hooks/useOpenTerminal';
+import { useOpenGpuTerminal } from '../hooks/useOpenGpuTerminal';
 import { useRuntime } from '../hooks/useRuntime';
 import { useFreeGpuStore, useProfileStore } from '../hooks/useStores';
 import { formatCount } from '../services/formatValues';
-import {
-  createGpuTerminalRequest,
-  formatGpuIndexes,
-} from '../services/freeGpus/createGpuTerminalRequest';
+import { formatGpuIndexes } from '../services/freeGpus/createGpuTerminalRequest';
 import type { ScanFailure } from '../services/freeGpus/describeScanError';
 import type { SnapshotGpu } from '../services/freeGpus/gpuSnapshot';
 import { DEFAULT_GPU_FILTER, type GpuServer } from '../services/freeGpus/listFreeGpus';
@@ -64,7 +61,7 @@ function NoGpusView({ hasReadings }: { hasReadings: boolean }) {
 function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SnapshotGpu[] }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const openTerminal = useOpenTerminal();
+  const openTerminal = useOpenGpuTerminal();
   const { profile, snapshot } = server;
   return (
     <View style={[styles.selectionBar, { paddingBottom: bottom + space.md }]}>
@@ -80,7 +77,7 @@ function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SnapshotGpu[]
         <Button
           label="Open terminal"
           icon="terminal"
-          onPress={() => openTerminal(profile.id, createGpuTerminalRequest(snapshot.tool, gpus))}
+          onPress={() => void openTerminal(profile.id, snapshot, gpus)}
         />
       </Row>
     </View>

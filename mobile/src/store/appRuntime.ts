@@ -135,6 +135,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     device,
     gpuSnapshots,
     jobs,
+    notices,
     rejectedLogins,
   });
   const windows = createWindowStore({ adapters, records, settings, sessions, notices });

@@ -6,6 +6,8 @@ import {
   isWithoutGpus,
   type ScanFailure,
 } from '../services/freeGpus/describeScanError';
+import { formatGpuIndexes } from '../services/freeGpus/createGpuTerminalRequest';
+import { findTakenGpus, type SnapshotGpu } from '../services/freeGpus/gpuSnapshot';
 import { ServerScan } from '../services/freeGpus/ServerScan';
 import { scanJobs } from '../services/jobs/scanJobs';
 import type { GpuReport } from '../services/telemetry/gpu/gpu';
@@ -14,6 +16,7 @@ import type { ServerProfile } from '../types/profile';
 import type { DeviceStore } from './deviceStore';
 import type { GpuSnapshotStore } from './gpuSnapshotStore';
 import type { JobStore } from './jobStore';
+import type { NoticeStore } from './noticeStore';
 import type { ProfileStore } from './profileStore';
 import type { RejectedLoginStore } from './rejectedLoginStore';
 import type { SessionStore } from './sessionStore';
@@ -41,6 +44,7 @@ interface Dependencies {
   device: DeviceStore;
   gpuSnapshots: GpuSnapshotStore;
   jobs: JobStore;
+  notices: NoticeStore;
   rejectedLogins: RejectedLoginStore;
 }
 
@@ -51,6 +55,7 @@ export function createFreeGpuStore({
   device,
   gpuSnapshots,
   jobs,
+  notices,
   rejectedLogins,
 }: Dependencies) {
   const store = createStore<ScanState>(() => IDLE_SCAN_STATE);
@@ -115,6 +120,22 @@ export function createFreeGpuStore({
     await gpuSnapshots.saveSnapshots();
   }
 
+  /** Compares `chosenGpus` with the next reading of the profile's open session. */
+  function warnIfTaken(profileId: string, chosenGpus: SnapshotGpu[]): void {
+    const unsubscribe = sessions
+      .getServices(profileId)
+      ?.telemetry.gpus.store.subscribe(({ value, error }) => {
+        if (value === null || error !== null) return;
+        unsubscribe?.();
+        const indexes = findTakenGpus(chosenGpus, value.gpus);
+        if (indexes.length === 0) return;
+        notices.showNotice({
+          tone: 'error',
+          text: `A job has started on ${formatGpuIndexes(indexes)} since the list was read.`,
+        });
+      });
+  }
+
   const stopScan = () => controller.abort();
 
   device.store.subscribe(({ isForeground }) => isForeground || stopScan());
@@ -126,5 +147,5 @@ export function createFreeGpuStore({
     }
   });
 
-  return { store, checkAllServers, stopScan };
+  return { store, checkAllServers, stopScan, warnIfTaken };
 }

@@ -1,6 +1,7 @@
 import { quoteShellArgument } from '../shell/quoteShellArgument';
 import type { TerminalRequest } from '../terminal/paneLaunch';
 import type { GpuTool } from '../telemetry/gpu/gpu';
+import { buildLoginShellScript } from './buildLoginShellScript';
 import type { SnapshotGpu } from './gpuSnapshot';
 
 export const KFD_NODES_DIRECTORY = '/sys/class/kfd/kfd/topology/nodes';
@@ -65,11 +66,7 @@ export function createGpuTerminalRequest(tool: GpuTool, gpus: SnapshotGpu[]): Te
   const title = formatGpuIndexes(gpus.map(({ index }) => index));
   return {
     title,
-    script: [
-      ...lines,
-      `export ${name}="$devices"`,
-      `echo '${name} is set to ${title}.'`,
-      'exec "${SHELL:-sh}" -l',
-    ].join('\n'),
+    isInheritedByTmux: true,
+    script: [...lines, `export ${name}="$devices"`, buildLoginShellScript(name, title)].join('\n'),
   };
 }

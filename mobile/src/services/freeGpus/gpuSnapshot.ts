@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../../types/profile';
-import type { GpuReport } from '../telemetry/gpu/gpu';
+import { isGpuFree, type Gpu, type GpuReport } from '../telemetry/gpu/gpu';
 
 // Long enough to check all servers and choose. After that, someone else may have taken the GPU.
 const MAX_RECENT_AGE_MS = 5 * 60_000;
@@ -47,4 +47,15 @@ export function createGpuSnapshot({ tool, gpus }: GpuReport): GpuSnapshot {
 
 export function isSnapshotRecent({ seenAt, isOutdated }: GpuSnapshot, now: number): boolean {
   return !isOutdated && Math.abs(now - seenAt) < MAX_RECENT_AGE_MS;
+}
+
+/** The indexes of `chosenGpus` that are no longer free, or that have a new process. */
+export function findTakenGpus(chosenGpus: SnapshotGpu[], currentGpus: Gpu[]): number[] {
+  return chosenGpus.flatMap((chosen) => {
+    const current = currentGpus.find(({ index }) => index === chosen.index);
+    const hasNewProcess = current?.processes?.some(({ pid }) => !chosen.processes?.includes(pid));
+    return hasNewProcess || (current && isGpuFree(chosen) && !isGpuFree(current))
+      ? chosen.index
+      : [];
+  });
 }

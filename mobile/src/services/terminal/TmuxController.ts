@@ -111,6 +111,9 @@ export class TmuxController {
     const shell = group.getFocusedPane()?.shell;
     const client = shell?.store.getState().tmuxSession ? this.findClient(shell) : undefined;
     const isName = typeof target === 'string';
+    const launch = shell?.launch;
+    if (isName && launch?.kind === 'script' && launch.isInheritedByTmux)
+      return group.openLaunch({ kind: 'tmux', sessionName: target, shellScript: launch.script });
     if (!client?.terminalName)
       return group.openLaunch(
         isName ? { kind: 'tmux', sessionName: target } : { kind: 'tmuxSession', session: target },

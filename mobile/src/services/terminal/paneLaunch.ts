@@ -8,6 +8,8 @@ export interface TerminalRequest {
   title: string;
   /** A POSIX `sh` script that the new pane runs on its pty. */
   script: string;
+  /** A tmux session that the app creates from this pane runs `script` as each of its shells. */
+  isInheritedByTmux?: boolean;
 }
 
 /** What a pane runs. */
@@ -15,7 +17,7 @@ export type PaneLaunch =
   /** `startupCommand` is typed into the login shell, so that `cd` and `export` last. */
   | { kind: 'shell'; startupCommand?: string }
   /** The user's own tmux session of that name, which is created if needed. */
-  | { kind: 'tmux'; sessionName: string }
+  | { kind: 'tmux'; sessionName: string; shellScript?: string }
   | { kind: 'tmuxSession'; session: TmuxSessionKey }
   /** An existing persistent shell. `saved` is set when this device showed it before a restart. */
   | {
@@ -66,6 +68,12 @@ function formatTmuxScript(command: string): string {
 /** A POSIX script, or undefined for the login shell. */
 export function getLaunchScript(launch: PaneLaunch): string | undefined {
   // -u: an SSH session often has no locale, and tmux would then replace non-ASCII text.
+  if (launch.kind === 'tmux' && launch.shellScript !== undefined) {
+    const command = quoteTmuxArgument(wrapPosixScript(launch.shellScript));
+    return formatTmuxScript(
+      `"$tmux" -u new-session -s ${quoteTmuxArgument(launch.sessionName)} ${command} \\; set default-command ${command}`,
+    );
+  }
   if (launch.kind === 'tmux')
     return formatTmuxScript(
       `"$tmux" -u new-session -A -s ${quoteTmuxArgument(launch.sessionName)}`,
