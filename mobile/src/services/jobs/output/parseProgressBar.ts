@@ -17,6 +17,8 @@ export interface ProgressBar {
 // " 63%|██▌ | 126/200 [06:12<03:38, 1.2it/s, loss=1.8]". A narrow pane truncates it anywhere.
 const TQDM_PATTERN =
   /(\d{1,3})%(?:\|[^|]{0,400}\|| (?=[\d.]+[kMG]?\/[\d.]+[kMG]? \[))(?: *([\d.]+[kMG]?)\/([\d.]+[kMG]?) )?(?:\[([^\]]*)(\])?)?/g;
+// A truncated bar has no closing bracket, so only these show where the program's text starts.
+const APPENDED_TEXT_PATTERN = /(\^C|[A-Z][a-z]{4}[^=]*|loss\W+nan.*)$/;
 // "126it [06:12, 1.2it/s]".
 const TQDM_WITHOUT_TOTAL_PATTERN = /(?:^| )(\d+)[a-z]{2,8} \[(\d+:\d\d[^\]]*)\]/;
 // Keras 3: "450/1875 ━━━━ 12s 8ms/step". Keras 2: "450/1875 [==>...] - ETA: 1:12".
@@ -89,7 +91,9 @@ function parseTqdmBar(line: string): ProgressBar | null {
     count: parseCount(count),
     total: parseCount(total),
     ...parseTqdmStatistics(statistics, !closingBracket),
-    trailingText: closingBracket ? line.slice(match.index + text.length) : '',
+    trailingText: closingBracket
+      ? line.slice(match.index + text.length)
+      : (APPENDED_TEXT_PATTERN.exec(line.slice(match.index))?.[0] ?? ''),
   });
 }
 
