@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.primary },
   connected: { borderLeftColor: colors.success },
-  content: { gap: space.sm + 2, padding: space.md + 2, paddingBottom: space.xs },
+  content: { gap: space.sm, padding: space.md + 2, paddingBottom: space.sm + 2 },
   heading: { paddingRight: space.xl },
   chips: { gap: 6 },
   menuButton: { position: 'absolute', right: 0, top: space.md },

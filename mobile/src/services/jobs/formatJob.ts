@@ -44,7 +44,7 @@ export function formatPosition({
 
 export function formatLoss({ loss, isLossNan }: JobProgress): string | null {
   if (isLossNan) return 'loss NaN';
-  return loss === null ? null : `loss ${formatMetric(loss)}`;
+  return loss === null ? null : `loss\u00a0${formatMetric(loss)}`;
 }
 
 /** "02:40", with the date when it is further away. */

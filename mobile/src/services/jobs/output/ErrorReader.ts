@@ -60,7 +60,12 @@ export class ErrorReader {
     const lines = [...(this.traceback ?? []), line].slice(-MAX_TRACEBACK_LINE_COUNT);
     if (type && (this.traceback || isBareException)) {
       const text = `${type} ${message}`;
-      const error = { type, message, lines, kind: classifyException(text) };
+      const error = {
+        type,
+        message: message.replace(/^\[Errno \d+\] /, ''),
+        lines,
+        kind: classifyException(text),
+      };
       if (!this.isTracebackIgnored) this.addError(error, SECONDARY_PATTERN.test(text));
       this.traceback = null;
       this.isTracebackIgnored = false;
