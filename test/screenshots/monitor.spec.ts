@@ -56,7 +56,7 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await page.evaluate('runtime.alerts.store.setState({ banners: [] })');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await captureWhenShown(page, '8 × H100', 'profile-card');
+  await captureWhenShown(page, '2 GPUs free', 'profile-card');
 });
 
 test('monitor error states', async ({ page, startServer, openApp }) => {

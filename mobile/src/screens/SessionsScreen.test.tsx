@@ -57,10 +57,11 @@ test('shows the server tabs after the host key is trusted', async () => {
   expect(await screen.findByRole('tab', { name: 'Monitor' })).toBeOnTheScreen();
 });
 
-test('names the credential of a profile that has never connected', async () => {
+test('shows no chip for a credential that is in place', async () => {
   await addProfile(runtime, { authType: 'key', keyId: (await addKey(runtime)).id });
   await renderApp(runtime);
-  expect(await screen.findByText('phone')).toBeOnTheScreen();
+  await screen.findByText('train-01');
+  expect(screen.queryByText('phone')).toBeNull();
 });
 
 test('connects to a new profile from its editor', async () => {

@@ -37,10 +37,11 @@ function GpuCell({ gpu, isHot, isWide, onPress }: GpuCellProps) {
   const isFree = isGpuFree(gpu);
   const vramPercent = getVramPercent(gpu);
   const formatGibibytes = (bytes: number | null) => formatNumber(bytes && bytes / GIBIBYTE);
+  const memory = memUsed === null ? 'VRAM unknown' : formatMemoryUsage(memUsed, memTotal);
   const utilisation = util === null ? 'unknown' : formatPercent(util);
   const state =
     fault === null
-      ? `utilisation ${utilisation}, ${formatMemoryUsage(memUsed, memTotal)}, ${formatQuantity(gpu.tempC, ' °C')}`
+      ? `utilisation ${utilisation}, ${memory}, ${formatQuantity(gpu.tempC, ' °C')}`
       : 'not responding';
   return (
     <Touchable

@@ -19,7 +19,7 @@ import { Touchable } from '../ui/Touchable';
 import { ChartPlot, PLOT_HEIGHT, type ChartSeries } from './ChartPlot';
 import { Dot } from './metricViews';
 
-const MIN_DURATION_MS = 4000;
+const MIN_DURATION_MS = 20_000;
 const RANGES = [
   { label: '15 min', durationMs: HISTORY_DURATION_MS / 4 },
   { label: '1 h', durationMs: HISTORY_DURATION_MS },
