@@ -189,6 +189,13 @@ describe('real programs', () => {
     ]);
   });
 
+  test('takes the step and loss of a silent job from its curve', async () => {
+    const job = await startJob(`${PYTHON} train.py >/dev/null 2>&1`);
+    writeFileSync(path.join(directory, 'metrics.csv'), 'step,loss\n5,2\n');
+    await readCurves(job);
+    expect(listJobs()[0].progress).toMatchObject({ step: 5, loss: 2 });
+  });
+
   test('ignores a CSV file that two jobs can own', async () => {
     const job = await startJob(
       `${PYTHON} train.py print >a.log & ${PYTHON} train.py print b >b.log`,

@@ -56,23 +56,28 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
 
   if (profiles.length === 0) {
     return (
-      <StateView
-        icon="server"
-        title="Add your first server"
-        message="Get a shell, watch your GPUs and open your notebooks. All you need is SSH access."
-      >
-        <Button
-          label="Add server"
-          icon="plus"
-          onPress={() => navigation.navigate('ProfileEditor', {})}
-        />
-        <Button
-          label="Import from ssh_config"
-          icon="download"
-          variant="secondary"
-          onPress={() => navigation.navigate('SshConfigImport')}
-        />
-      </StateView>
+      <>
+        <View style={styles.emptyNotice}>
+          <SyncPendingNotice />
+        </View>
+        <StateView
+          icon="server"
+          title="Add your first server"
+          message="Get a shell, watch your GPUs and open your notebooks. All you need is SSH access."
+        >
+          <Button
+            label="Add server"
+            icon="plus"
+            onPress={() => navigation.navigate('ProfileEditor', {})}
+          />
+          <Button
+            label="Import from ssh_config"
+            icon="download"
+            variant="secondary"
+            onPress={() => navigation.navigate('SshConfigImport')}
+          />
+        </StateView>
+      </>
     );
   }
 
@@ -100,6 +105,7 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
         }
         ListHeaderComponent={
           <Column style={styles.fullRow}>
+            <SyncPendingNotice />
             <YourJobs />
             <FreeGpuSummary />
             {isSearchable && (
@@ -110,10 +116,7 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
           </Column>
         }
         ListFooterComponent={
-          <View style={styles.fullRow}>
-            <SyncPendingNotice />
-            {selectedProfileId === undefined && <DesktopCard />}
-          </View>
+          <View style={styles.fullRow}>{selectedProfileId === undefined && <DesktopCard />}</View>
         }
         ListEmptyComponent={
           <AppText tone="muted" style={styles.noMatch}>
@@ -137,6 +140,7 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
 }
 
 const styles = StyleSheet.create({
+  emptyNotice: { paddingHorizontal: space.lg },
   search: { paddingBottom: space.md },
   item: { paddingBottom: space.sm + 2, paddingHorizontal: HALF_COLUMN_GAP },
   fullRow: { paddingHorizontal: HALF_COLUMN_GAP },

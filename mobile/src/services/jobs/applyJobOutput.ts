@@ -59,7 +59,11 @@ function measureSpeed(job: JobRecord, progress: JobProgress, outputAt: number): 
   };
 }
 
-function estimateOutputInterval({ progress, startedAt }: JobRecord, stepInterval: number | null, outputAt: number): number | null {
+function estimateOutputInterval(
+  { progress, startedAt }: JobRecord,
+  stepInterval: number | null,
+  outputAt: number,
+): number | null {
   const { step, epoch, stepsPerSecond } = progress;
   if (!hasPosition(progress)) return null;
   if (stepsPerSecond) return (stepInterval ?? 1) / stepsPerSecond;
@@ -74,6 +78,7 @@ export function applyRunningOutput(
   outputAt: number,
   now: number,
 ): JobRecord {
+  if (job.isProgressFromMetrics && !hasPosition(summary)) return { ...job, outputAt };
   const progress = selectProgress(summary);
   // The last loss can be further back than the part of the output that is read.
   const hasLoss = progress.loss !== null || progress.isLossNan || !hasPosition(progress);
@@ -83,6 +88,7 @@ export function applyRunningOutput(
   const pauseSeconds = isContinuous ? (outputAt - (job.outputAt ?? outputAt)) / 1000 : 0;
   return {
     ...measuredJob,
+    isProgressFromMetrics: false,
     outputAt,
     outputIntervalSeconds: estimateOutputInterval(measuredJob, summary.stepInterval, outputAt),
     longestPauseSeconds: Math.max(job.longestPauseSeconds, pauseSeconds),

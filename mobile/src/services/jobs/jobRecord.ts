@@ -55,6 +55,8 @@ const jobRecordSchema = z.object({
   /** The longest silence that the job was seen to come back from. */
   longestPauseSeconds: z.number(),
   progress: jobProgressSchema,
+  /** True when the output says nothing, and `progress` is the last point of the loss curve. */
+  isProgressFromMetrics: z.boolean().default(false),
   /** When `progress` reached its position. */
   progressAt: timestampSchema.nullable(),
   /** An earlier position, from which the speed is measured. */
@@ -106,6 +108,7 @@ export function createJobRecord(
     outputIntervalSeconds: null,
     longestPauseSeconds: 0,
     progress: EMPTY_PROGRESS,
+    isProgressFromMetrics: false,
     progressAt: null,
     speedOrigin: null,
     metricPaths: [],

@@ -174,3 +174,14 @@ describe('selectCommandOutput', () => {
     expect(selectCommandOutput(pane, null)).toBe('');
   });
 });
+
+test('takes no date for a counter', () => {
+  expect(
+    summarizeJobOutput('01/11 02:16:04 INFO Epoch(train) [1][50/200] loss: 1.2'),
+  ).toMatchObject({ totalSteps: null, epoch: 1, epochFraction: 0.25 });
+});
+
+test('reports no error that the program caught and retried', () => {
+  const text = `${formatTraceback('OSError: 5').replace('<module>', 'upload')}Retrying in 5 s`;
+  expect(summarizeJobOutput(text).errorType).toBeNull();
+});

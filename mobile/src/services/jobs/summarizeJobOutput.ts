@@ -4,7 +4,7 @@ import { splitOutputLines } from './output/outputLines';
 import { parseProgressBar, type ProgressBar } from './output/parseProgressBar';
 import { ProgressReader } from './output/ProgressReader';
 
-// A job's state is in the end of its output. Reading this many lines takes 50 ms without a JIT.
+// A job's state is in the end of its output. Reading this many lines takes up to 70 ms without a JIT.
 const MAX_LINE_COUNT = 600;
 const LAST_LINE_COUNT = 6;
 // The job's age is known only to within a sample.
@@ -47,7 +47,9 @@ function isAtLastStep({ step, totalSteps, fraction }: JobProgress, stepInterval:
 
 /** In a log that was appended to, the current run starts with its own first bar. */
 function selectCurrentRun(lines: OutputLine[], runSeconds: number): OutputLine[] {
-  const previousRunIndex = lines.map(({ bar }) => (bar?.elapsedSeconds ?? 0) > runSeconds + ELAPSED_TOLERANCE_SECONDS).lastIndexOf(true);
+  const previousRunIndex = lines
+    .map(({ bar }) => (bar?.elapsedSeconds ?? 0) > runSeconds + ELAPSED_TOLERANCE_SECONDS)
+    .lastIndexOf(true);
   if (previousRunIndex < 0) return lines;
   const startIndex = lines.findIndex(({ bar }, index) => bar && index > previousRunIndex);
   return startIndex < 0 ? [] : lines.slice(startIndex);
@@ -56,9 +58,7 @@ function selectCurrentRun(lines: OutputLine[], runSeconds: number): OutputLine[]
 /** Reads the end of a job's output. A figure is null when the text does not say. */
 export function summarizeJobOutput(text: string, options: SummaryOptions = {}): JobSummary {
   const lines = selectCurrentRun(
-    splitOutputLines(text)
-      .slice(-MAX_LINE_COUNT)
-      .map((line) => ({ line, bar: parseProgressBar(line) })),
+    splitOutputLines(text, MAX_LINE_COUNT).map((line) => ({ line, bar: parseProgressBar(line) })),
     options.runSeconds ?? Infinity,
   );
   const reader = new ProgressReader(options.knownTotalSteps);

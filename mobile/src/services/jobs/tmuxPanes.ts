@@ -4,6 +4,9 @@ import type { Probe } from '../telemetry/engine/probe';
 import { EXTEND_PATH_COMMAND } from '../telemetry/engine/ProbeShell';
 import { splitLines } from '../telemetry/parseValues';
 
+// A tmux that only the login shell's PATH has, as with conda, is found through its running server.
+const TMUX_PROGRAM = `"$(command -v tmux || readlink "/proc/$(pgrep -o -u "$(id -u)" '^tmux')/exe" || echo tmux)"`;
+
 export interface TmuxPane {
   socketPath: string;
   /** Such as "%3". It stays the same when the pane is moved or its session is renamed. */
@@ -15,7 +18,9 @@ export interface TmuxPane {
 
 /** An empty `socketPath` selects the default server. */
 export function buildTmuxCommand(socketPath: string): string {
-  return socketPath === '' ? 'tmux -u' : `tmux -u -S ${quoteShellArgument(socketPath)}`;
+  return socketPath === ''
+    ? `${TMUX_PROGRAM} -u`
+    : `${TMUX_PROGRAM} -u -S ${quoteShellArgument(socketPath)}`;
 }
 
 /** The panes on every socket in the login's tmux directory, and on those that `pids` inherited. */
@@ -29,7 +34,7 @@ export function createTmuxPanesProbe(pids: number[]): Probe<TmuxPane[]> {
 cat ${environmentPaths} | tr '\\0' '\\n' | sed -n 's/^TMUX=\\([^,]*\\).*/\\1/p'; } 2>/dev/null | sort -u |
 while read -r socket; do
   [ -S "$socket" ] && [ -O "$socket" ] && echo "socket $socket" &&
-    tmux -u -S "$socket" list-panes -a -F '#{pane_id} #{pane_pid} #{session_name}:#{window_index}' </dev/null
+    ${TMUX_PROGRAM} -u -S "$socket" list-panes -a -F '#{pane_id} #{pane_pid} #{session_name}:#{window_index}' </dev/null
 done`,
     ],
     parse({ output }) {

@@ -6,7 +6,8 @@ import type { JobRepository } from '../jobRepository';
 import type { Machine } from '../machineProbe';
 import { LOSS } from '../output/metricNames';
 import { listRemainingSources } from '../readEndedJobs';
-import { combineCurves, CurveBuffer, thinPoints, type JobCurves } from './curvePoints';
+import { applyCurves } from './applyCurves';
+import { combineCurves, CurveBuffer, type JobCurves } from './curvePoints';
 import {
   createMetricSampleProbe,
   createMetricSearchProbe,
@@ -16,7 +17,6 @@ import {
 } from './curveProbes';
 import { parseMetricSample } from './parseMetricSample';
 
-const TREND_POINT_COUNT = 32;
 const MAX_FILE_COUNT = 4;
 // A writer can create its file late, so the search is repeated at doubling intervals.
 const FIRST_SEARCH_DELAY_MS = 20_000;
@@ -55,12 +55,7 @@ export class JobCurveReader {
       const logResult = await this.readSources(runner, job, 'log', sources);
       if (logResult.curves.length > 0) result = logResult;
     }
-    const losses = result.curves.find(({ name }) => name === LOSS)?.training ?? [];
-    const lossTrend = thinPoints(losses, TREND_POINT_COUNT).map(({ value }) =>
-      Number(value.toPrecision(4)),
-    );
-    if (lossTrend.length > 0)
-      this.repository.updateJob(job.id, (latest) => ({ ...latest, lossTrend }));
+    this.repository.updateJob(job.id, (latest) => applyCurves(latest, result.curves));
     if (!isActive(job)) this.finalCurves = result;
     return result;
   }

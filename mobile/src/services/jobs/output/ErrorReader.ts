@@ -19,6 +19,7 @@ const SECONDARY_PATTERN =
   /^(ChildFailedError|ProcessRaisedException|ProcessExitedException|CalledProcessError|SignalException|Dist(Backend|Network|Store)Error|EngineDeadError|SystemExit)\b|Connection (closed|reset) by peer|NCCL communicator was aborted|Engine core initialization failed/;
 const OUT_OF_MEMORY_PATTERN =
   /^(OutOfMemoryError|\w*MemoryError|ResourceExhaustedError)\b|out of memory|OUT_OF_MEMORY|_ALLOC_FAILED|OOM when|can't allocate memory|bad_alloc/i;
+const RECOVERY_PATTERN = /\b(retrying|skipping|continuing|falling back|recovered)\b/i;
 const INTERRUPT_PATTERN = /^KeyboardInterrupt|got signal: (1|2|15)\b|SIG(TERM|INT|HUP|KILL)\b/;
 
 // What a shell, a runtime or the kernel prints when there is no traceback.
@@ -75,6 +76,8 @@ export class ErrorReader {
       this.traceback = lines;
       return true;
     }
+    const wasUncaught = this.rootError?.lines.some((frame) => frame.endsWith('in <module>'));
+    if (RECOVERY_PATTERN.test(line) && !wasUncaught) this.markSurvived();
     const [, signalName, kind] = FATAL_LINES.find(([pattern]) => pattern.test(line)) ?? [];
     // A signal that follows an exception is its consequence.
     if (signalName && kind && !this.rootError)

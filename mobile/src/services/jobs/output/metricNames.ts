@@ -6,7 +6,7 @@ const EVALUATION_WORD_PATTERN =
   /^(val|valid|validation|validating|eval|evaluation|evaluating|test|testing|dev)$/;
 // These say how a value was gathered, not what it measures.
 const NEUTRAL_WORD_PATTERN =
-  /^(train|training|trn|tr|avg|average|mean|running|cur|current|metrics)$/;
+  /^(train|training|trn|tr|avg|avr|average|mean|running|cur|current|metrics)$/;
 const LOSS_QUALIFIER_PATTERN = /^(total|step|batch|iter|epoch|lm|losses)$/;
 
 export function isEvaluationWord(word: string): boolean {

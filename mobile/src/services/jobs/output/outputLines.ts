@@ -11,11 +11,14 @@ const RANK_PREFIX_PATTERN =
 const RICH_BAR_PATTERN = /[━╸╺]{2}/;
 const RICH_CONTINUATION_PATTERN = /^ {12,}\S/;
 
-/** One entry per line and per redraw, without colours, rank prefixes and blank lines. */
-export function splitOutputLines(output: string): string[] {
+/** The last lines and redraws, without colours, rank prefixes and blank lines. */
+export function splitOutputLines(output: string, maxLineCount = Infinity): string[] {
   const lines: string[] = [];
   let isInRichRow = false;
-  for (const text of output.replace(CONTROL_PATTERN, '').split(/[\r\n]+/)) {
+  for (const text of output
+    .replace(CONTROL_PATTERN, '')
+    .split(/[\r\n]+/)
+    .slice(-maxLineCount)) {
     const line = text.slice(0, MAX_LINE_LENGTH).trimEnd().replace(RANK_PREFIX_PATTERN, '');
     if (line === '') continue;
     // Rich wraps each column of a bar by itself, so the metrics continue on indented lines.

@@ -22,9 +22,11 @@ const NUMBER = String.raw`[-+]?(?:(?:${INTEGER})(?:\.\d+)?|\.\d+)(?:e[-+]?\d+)?|
 // A word with an optional value and total, or a counter without a name, such as "[450/1000]".
 const TOKEN_PATTERN = new RegExp(
   String.raw`([a-z][\w/@]*…?)(?:(['"]?\s*[:=]\s*|\s+#?|(?=\[))['"[(]?\s*(?:tensor\(|np\.float\d+\()?(${NUMBER})(?:\s*(?:/|of)\s*(${INTEGER})(?![\d.]*\.\d))?(%|[:/-]\d|[a-z]+)?)?` +
-    String.raw`|(?:^|[\s[(|])(${INTEGER})\s*/\s*(${INTEGER})(?![\d/]|\.\d)`,
+    String.raw`|(?:^|[\s[(|])(${INTEGER})\s*/\s*(${INTEGER})(?![\d/]|\.\d| \d\d:\d\d)`,
   'gi',
 );
+// "Epoch(train) [1][50/7330]" is read as "train Epoch [1][50/7330]".
+const PHASE_SUFFIX_PATTERN = /\b(epoch|iter)\((train|val|test)\)/i;
 const STEP_NAME_PATTERN = /^(global_?)?(steps?|it|iters?|itr|iterations?|(num_)?updates?)$/;
 const BATCH_NAME_PATTERN = /^(mini)?batch(_idx)?$/;
 const EPOCH_NAME_PATTERN = /^(epoch|ep)$/;
@@ -74,7 +76,7 @@ export function parseFields(line: string): LineFields {
   let isEvaluation = false;
   let previousWord = '';
   let isStepInSentence = false;
-  for (const match of line.matchAll(TOKEN_PATTERN)) {
+  for (const match of line.replace(PHASE_SUFFIX_PATTERN, '$2 $1').matchAll(TOKEN_PATTERN)) {
     const [, word = '', separator = '', value, total, suffix, count, countTotal] = match;
     const qualifier = previousWord;
     previousWord = value === undefined ? word.toLowerCase() : '';
