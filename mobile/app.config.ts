@@ -118,6 +118,11 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
+    // The system's photo picker needs none of these.
+    [
+      'expo-image-picker',
+      { photosPermission: false, cameraPermission: false, microphonePermission: false },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-local-authentication',

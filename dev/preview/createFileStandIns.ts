@@ -1,27 +1,44 @@
-import type { FileAdapters } from '../../mobile/src/types/files';
+import type { FileAdapters, PickedFile } from '../../mobile/src/types/files';
 import { createPortableSha256 } from '../createPortableSha256';
 import { MemoryFileSystem } from '../MemoryFileSystem';
 
-function chooseBrowserFiles(): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
+function chooseBrowserFiles(accept = ''): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    multiple: true,
+    accept,
+  });
   return new Promise((resolve) => {
     input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
     input.click();
   });
 }
 
+async function convertToJpeg(photo: File): Promise<File> {
+  const bitmap = await createImageBitmap(photo);
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg' });
+  return new File([jpeg], `${photo.name.replace(/\.[^.]*$/, '')}.jpg`);
+}
+
 export function createFileStandIns(): FileAdapters {
   const localFiles = new MemoryFileSystem();
+  const createPickedFile = (file: File): PickedFile => ({
+    name: file.name,
+    moveTo: async (path) => localFiles.writeBytes(path, new Uint8Array(await file.arrayBuffer())),
+  });
   return {
     localFiles,
     cacheFiles: new MemoryFileSystem(),
     createSha256: createPortableSha256,
-    pickFiles: async () =>
-      (await chooseBrowserFiles()).map((file) => ({
-        name: file.name,
-        moveTo: async (path) =>
-          localFiles.writeBytes(path, new Uint8Array(await file.arrayBuffer())),
-      })),
+    pickFiles: async () => (await chooseBrowserFiles()).map(createPickedFile),
+    async pickPhotos({ isMetadataRemoved }) {
+      const photos = await chooseBrowserFiles('image/*');
+      return (isMetadataRemoved ? await Promise.all(photos.map(convertToJpeg)) : photos).map(
+        createPickedFile,
+      );
+    },
     shareFile: async (uri) =>
       Object.assign(document.createElement('a'), { href: uri, download: '' }).click(),
   };

@@ -50,6 +50,7 @@ function createFakeAdapters() {
     createSha256: createPortableSha256,
     cacheFiles: new MemoryFileSystem(),
     pickFiles: async () => [],
+    pickPhotos: async () => [],
     shareFile: async () => {},
     buildSettings: { version: '1.0.0' },
     createSyncStore: () => UNREACHABLE_SYNC_STORE,

@@ -9,6 +9,7 @@ import { ConflictResolver } from '../services/transfers/ConflictResolver';
 import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { FileSide } from '../types/files';
 import { useAppNavigation } from './useAppNavigation';
+import { useOpenRemotePath } from './useOpenRemotePath';
 import { useRuntime } from './useRuntime';
 
 const MAX_LISTED_NAME_COUNT = 6;
@@ -30,6 +31,7 @@ export function useFileActions(
 ) {
   const { prompts, notices, adapters, appLock, fileConflicts } = useRuntime();
   const navigation = useAppNavigation();
+  const openRemotePath = useOpenRemotePath();
   const getDirectory = (side: FileSide) => panels[side].getDirectory();
 
   function reportError(error: unknown): void {
@@ -178,12 +180,8 @@ export function useFileActions(
       const typedPath = (
         await prompts.requestInput({ title: 'Go to folder', fields, submitLabel: 'Go' })
       )?.values[0]?.trim();
-      if (!typedPath) return;
-      const panel = panels[side];
-      const absolutePath = typedPath.replace(/^~(?=\/|$)/, () => panel.store.getState().homePath);
-      await panel.fileSystem
-        .getRealPath(absolutePath)
-        .then((path) => panel.openDirectory(path), reportError);
+      if (typedPath)
+        await openRemotePath(profileId, typedPath, { baseDirectory: getDirectory(side) });
     },
 
     addLocalFiles: () =>

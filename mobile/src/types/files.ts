@@ -85,6 +85,11 @@ export interface PickedFile {
   moveTo(path: string): Promise<void>;
 }
 
+export interface PhotoOptions {
+  /** Encodes each photo again as a JPEG, which has no location or other metadata. */
+  isMetadataRemoved: boolean;
+}
+
 export interface IncrementalHash {
   addBytes(data: Uint8Array): void;
   getHexDigest(): string;
@@ -97,5 +102,7 @@ export interface FileAdapters {
   cacheFiles: LocalFileSystem;
   createSha256(): IncrementalHash;
   pickFiles(): Promise<PickedFile[]>;
+  /** Shows the system's photo picker, which needs no permission. Empty when it is cancelled. */
+  pickPhotos(options: PhotoOptions): Promise<PickedFile[]>;
   shareFile(uri: string): Promise<void>;
 }

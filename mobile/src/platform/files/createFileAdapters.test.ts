@@ -1,13 +1,28 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { createFileAdapters } from './createFileAdapters';
 
 const mockMoveFile = jest.fn();
+const mockDeleteFile = jest.fn();
+const mockExcludeFromBackup = jest.fn();
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo', () => ({
+  requireOptionalNativeModule: () => ({ excludeFromBackup: mockExcludeFromBackup }),
+}));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: { Current: 'current' },
+}));
+jest.mock('expo-image-manipulator', () => {
+  const saveAsync = async ({ format }) => ({ uri: `file:///cache/encoded.${format}` });
+  const context = { renderAsync: async () => ({ saveAsync, release() {} }), release() {} };
+  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
+});
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
@@ -15,6 +30,9 @@ jest.mock('expo-file-system', () => {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
     create() {}
+    delete() {
+      mockDeleteFile(this.uri);
+    }
     move(destination) {
       return mockMoveFile(this.uri, destination.uri);
     }
@@ -27,6 +45,7 @@ jest.mock('expo-file-system', () => {
 });
 
 beforeEach(() => {
+  jest.clearAllMocks();
   Platform.OS = 'ios';
 });
 
@@ -57,4 +76,48 @@ test('moves a picked file to the escaped URI of its destination', async () => {
 test('shares a file by its URI', async () => {
   await createFileAdapters().shareFile('file:///documents/a.txt');
   expect(shareAsync).toHaveBeenCalledWith('file:///documents/a.txt');
+});
+
+test.each([
+  ['ios', [['file:///documents']]],
+  ['android', []],
+])('on %s excludes %j from backups', (platform, expectedCalls) => {
+  Platform.OS = platform;
+  createFileAdapters();
+  expect(mockExcludeFromBackup.mock.calls).toEqual(expectedCalls);
+});
+
+describe('pickPhotos', () => {
+  async function pickPhoto(options) {
+    const assets = [{ fileName: 'IMG_1.heic', uri: 'file:///cache/7.heic' }];
+    launchImageLibraryAsync.mockResolvedValue({ assets });
+    const [photo] = await createFileAdapters().pickPhotos(options);
+    await photo.moveTo(`/${photo.name}`);
+  }
+
+  test('returns the original file', async () => {
+    await pickPhoto({ isMetadataRemoved: false });
+    expect(mockMoveFile).toHaveBeenCalledWith(
+      'file:///cache/7.heic',
+      'file:///documents/IMG_1.heic',
+    );
+  });
+
+  test('returns a newly encoded JPEG when metadata is removed', async () => {
+    await pickPhoto({ isMetadataRemoved: true });
+    expect(mockMoveFile).toHaveBeenCalledWith(
+      'file:///cache/encoded.jpeg',
+      'file:///documents/IMG_1.jpg',
+    );
+  });
+
+  test('deletes the copy that has the metadata', async () => {
+    await pickPhoto({ isMetadataRemoved: true });
+    expect(mockDeleteFile).toHaveBeenCalledWith('file:///cache/7.heic');
+  });
+
+  test('returns no photos when the picker is cancelled', async () => {
+    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await createFileAdapters().pickPhotos({ isMetadataRemoved: true })).toEqual([]);
+  });
 });

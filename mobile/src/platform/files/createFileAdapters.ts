@@ -5,14 +5,28 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { FileAdapters } from '../../types/files';
+import type { FileAdapters, PickedFile } from '../../types/files';
+import { runOptionalFeature } from '../system/runOptionalFeature';
+import { findSystemModule } from '../system/systemModule';
 import { createExpoFileSystem } from './createExpoFileSystem';
+import { pickPhotos } from './pickPhotos';
 
 export function createFileAdapters(): FileAdapters {
   // iOS shows the whole document directory in the Files app. On Android it also holds private data.
   const localFiles = createExpoFileSystem(
     Platform.OS === 'ios' ? Paths.document : new Directory(Paths.document, 'files'),
   );
+  // Downloads must not reach iCloud. On Android the manifest turns backups off.
+  if (Platform.OS === 'ios')
+    void runOptionalFeature('backupExclusion', () =>
+      findSystemModule()?.excludeFromBackup(Paths.document.uri),
+    );
+
+  const createPickedFile = ({ name, uri }: { name: string; uri: string }): PickedFile => ({
+    name,
+    moveTo: (path) => new File(uri).move(new File(localFiles.getUri(path))),
+  });
+
   return {
     localFiles,
     cacheFiles: createExpoFileSystem(new Directory(Paths.cache, 'previews')),
@@ -22,11 +36,9 @@ export function createFileAdapters(): FileAdapters {
     },
     async pickFiles() {
       const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
-      return (assets ?? []).map(({ name, uri }) => ({
-        name,
-        moveTo: (path) => new File(uri).move(new File(localFiles.getUri(path))),
-      }));
+      return (assets ?? []).map(createPickedFile);
     },
+    pickPhotos: async (options) => (await pickPhotos(options)).map(createPickedFile),
     shareFile: (uri) => shareAsync(uri),
   };
 }

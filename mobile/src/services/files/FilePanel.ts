@@ -39,6 +39,7 @@ export class FilePanel {
   }));
   private requestCount = 0;
   private deletionCount = 0;
+  private isHomePathKnown = false;
 
   constructor(
     readonly side: FileSide,
@@ -94,8 +95,9 @@ export class FilePanel {
     this.requestCount += 1;
     const requestId = this.requestCount;
     try {
-      const path = this.store.getState().path ?? (await this.findHomePath());
-      const entries = await sortEntries(await this.listEntries(path), this.getSortOrder());
+      if (!this.isHomePathKnown) await this.findHomePath();
+      const listing = await this.listEntries(this.getDirectory());
+      const entries = await sortEntries(listing, this.getSortOrder());
       if (requestId !== this.requestCount) return;
       const { selectedNames } = this.store.getState();
       const remainingNames = entries
@@ -145,10 +147,10 @@ export class FilePanel {
       : undefined;
   }
 
-  private async findHomePath(): Promise<string> {
+  private async findHomePath(): Promise<void> {
     const homePath = await this.fileSystem.getRealPath('.');
     this.store.setState(({ path }) => ({ homePath, path: path ?? homePath }));
-    return homePath;
+    this.isHomePathKnown = true;
   }
 
   private async listEntries(path: string): Promise<PanelEntry[]> {
