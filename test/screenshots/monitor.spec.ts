@@ -16,10 +16,12 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await openMonitor(page, 'GPU');
   await expect(page.getByText(/^Utilisation \d/)).toBeVisible();
   await fillChartHistory(page);
-  await captureWhenShown(page, 'python train.py --cfg 7b.yaml', 'gpu');
-  await pressButton(page, /^Kill process/);
+  await captureWhenShown(page, 'sft-7b', 'gpu');
+  await pressButton(page, 'Job sft-7b, Running');
+  await pressButton(page, 'Kill');
   await captureWhenShown(page, /receives SIGTERM/, 'kill');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await selectTab(page, 'System');
   await captureWhenShown(page, /B\/s/, 'system');
   await selectTab(page, 'LLM');
