@@ -27,7 +27,7 @@ test('workspace', async ({ page, startServer, openApp }) => {
   await connectToServer(page, 'inference');
   await connectToServer(page);
   await runInTerminal(page, 'ls -l ~/llm');
-  await expect(page.getByText('GPU 7').first()).toBeVisible();
+  await expect(page.getByLabel(/^GPU 7,/).first()).toBeVisible();
   await captureScreen(page, 'workspace-monitor', [820, 1366]);
   for (const tool of ['Web', 'Ports']) {
     await pressButton(page, new RegExp(`^${tool}(, \\d+)?$`));
@@ -79,7 +79,7 @@ test('external display', async ({ page, startServer, openApp }) => {
   await page.keyboard.type('ls -l ~/llm\n');
   await captureDisplay(page, 'terminal');
   await captureScreen(page, 'external-terminal', [820]);
-  await expect(page.getByText('GPU 7').first()).toBeVisible();
+  await expect(page.getByLabel(/^GPU 7,/).first()).toBeVisible();
   for (const mode of ['dashboard', 'monitor']) {
     await page.evaluate(`runtime.settings.updateSettings({ externalDisplayMode: '${mode}' })`);
     await captureDisplay(page, mode);

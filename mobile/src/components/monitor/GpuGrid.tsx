@@ -22,7 +22,7 @@ const GIBIBYTE = 1024 ** 3;
 const GAP = 6;
 const MIN_CELL_WIDTH = 66;
 // At this width or more, "GPU 7" and its temperature share a line.
-const MIN_WIDE_CELL_WIDTH = 80;
+const MIN_WIDE_CELL_WIDTH = 74;
 
 interface GpuCellProps {
   gpu: Gpu;
@@ -89,8 +89,10 @@ export function GpuGrid({ profileId, gpus, onSelect }: GpuGridProps) {
   const { threshold } = findRule(useAlertRuleStore()[profileId] ?? [], profileId, 'gpuTemp');
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * space.lg);
-  const fittingCount = (width + GAP) / (MIN_CELL_WIDTH * fontScale + GAP);
-  const columnCount = Math.min(gpus.length, [8, 4].find((count) => count <= fittingCount) ?? 2);
+  const fitsColumns = (count: number, cellWidth: number) =>
+    count * (cellWidth * fontScale + GAP) <= width + GAP;
+  const narrowCount = fitsColumns(4, MIN_CELL_WIDTH) ? 4 : 2;
+  const columnCount = Math.min(gpus.length, fitsColumns(8, MIN_WIDE_CELL_WIDTH) ? 8 : narrowCount);
   const cellWidth = Math.floor((width + GAP) / columnCount - GAP);
   return (
     <Row
