@@ -74,6 +74,11 @@ test('offers SIGKILL when a process survives SIGTERM', async () => {
   expect(await screen.findByRole('button', { name: 'Send SIGKILL' })).toBeOnTheScreen();
 });
 
+test('charts the first GPU reading at once', async () => {
+  await openMonitor();
+  expect(screen.getByText('Utilisation 97%')).toBeOnTheScreen();
+});
+
 test('shows the sample under a touch on the chart', async () => {
   await openMonitor();
   const chart = screen.getByLabelText('GPU chart');

@@ -35,6 +35,14 @@ export class MetricHistory {
     this.store.setState({ latest: sample });
   }
 
+  /** Completes a latest sample that was taken before the GPU tool had answered. */
+  fillLatestGpus(gpus: GpuSample[]): void {
+    const { latest } = this.store.getState();
+    if (!latest || latest.gpus.length > 0) return;
+    this.nextIndex = (this.nextIndex + CAPACITY - 1) % CAPACITY;
+    this.addSample({ ...latest, gpus });
+  }
+
   /** Oldest first. */
   getSamplesSince(startTime: number): MetricSample[] {
     return [...this.samples.slice(this.nextIndex), ...this.samples.slice(0, this.nextIndex)].filter(

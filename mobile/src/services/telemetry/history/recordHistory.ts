@@ -3,7 +3,7 @@ import type { GpuReport } from '../gpu/gpu';
 import type { Disk } from '../system/diskProbe';
 import type { SystemSample } from '../system/systemProbe';
 import type { TelemetryEngine } from '../TelemetryEngine';
-import type { MetricHistory } from './MetricHistory';
+import type { GpuSample, MetricHistory } from './MetricHistory';
 
 // Longer than a slow GPU tool takes, so that its line is unbroken.
 const MAX_READING_AGE_MS = 15_000;
@@ -11,6 +11,16 @@ const MAX_READING_AGE_MS = 15_000;
 function getCurrentValue<Value>(poller: ServerPoller<Value>): Value | null {
   const { value, error, updatedAt } = poller.store.getState();
   return error === null && Date.now() - (updatedAt ?? 0) < MAX_READING_AGE_MS ? value : null;
+}
+
+function createGpuSamples(report: GpuReport | null): GpuSample[] {
+  return (report?.gpus ?? []).map(({ index, util, memUsed, memTotal, tempC }) => ({
+    index,
+    util,
+    memUsed,
+    memTotal,
+    tempC,
+  }));
 }
 
 /** Adds a sample for each system reading, with the disk and GPU readings that are current. */
@@ -25,13 +35,15 @@ export function recordHistory(
 ): void {
   let isAfterGap = true;
   engine.store.subscribe(() => (isAfterGap = true));
+  pollers.gpus.store.subscribe(({ value, error }) => {
+    if (error === null && !isAfterGap) history.fillLatestGpus(createGpuSamples(value));
+  });
   pollers.system.store.subscribe(({ value, error }) => {
     if (value === null || error !== null) {
       isAfterGap = true;
       return;
     }
     const disks = getCurrentValue(pollers.disks) ?? [];
-    const gpus = getCurrentValue(pollers.gpus)?.gpus ?? [];
     history.addSample({
       t: Date.now(),
       isAfterGap,
@@ -40,13 +52,7 @@ export function recordHistory(
       memTotal: value.memTotal,
       temps: value.temps,
       diskUsedPct: disks.length > 0 ? Math.max(...disks.map(({ usedPct }) => usedPct)) : null,
-      gpus: gpus.map(({ index, util, memUsed, memTotal, tempC }) => ({
-        index,
-        util,
-        memUsed,
-        memTotal,
-        tempC,
-      })),
+      gpus: createGpuSamples(getCurrentValue(pollers.gpus)),
     });
     isAfterGap = false;
   });
