@@ -23,7 +23,12 @@ export function createFakeSyncStore({ readLog, writeLog }: SyncLogStorage): Sync
     },
     async pull(since) {
       const log = readLog();
-      const page = log.slice(since, since + SYNC_LIMITS.maxBatchSize);
+      let pageLength = 0;
+      const page = log
+        .slice(since, since + SYNC_LIMITS.maxBatchSize)
+        .filter(
+          (record) => (pageLength += record?.payload.length ?? 0) <= SYNC_LIMITS.maxPageLength,
+        );
       const cursor = since + page.length;
       return {
         records: page.filter((record) => record !== null),

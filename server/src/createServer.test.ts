@@ -44,9 +44,13 @@ test('keeps the record with the greatest updatedAt', async () => {
   expect((await store.pull(0)).records).toEqual([newer]);
 });
 
-test('returns the records after the cursor in pages', async () => {
+test.each([
+  ['count', SYNC_LIMITS.maxBatchSize, 4],
+  ['bytes', 2, SYNC_LIMITS.maxPageLength / 2],
+])('bounds a page by %s', async (_limit, recordCount, payloadLength) => {
   const { store } = await startInstance();
-  await store.push(Array.from({ length: SYNC_LIMITS.maxBatchSize }, () => createRecord()));
+  const payload = 'A'.repeat(payloadLength);
+  await store.push(Array.from({ length: recordCount }, () => createRecord({ payload })));
   const lastRecord = createRecord();
   await store.push([lastRecord]);
   const firstPage = await store.pull(0);

@@ -15,6 +15,10 @@ test('settings, sync and About', async ({ page, openApp }) => {
   await pressButton(page, 'Show code');
   await expect(page.getByText('Synced just now')).toBeVisible();
   await captureScreen(page, 'sync');
+  await page.evaluate('localStorage.clear()');
+  await pressButton(page, 'Sync now');
+  await expect(page.getByText('Upload again from this device')).toBeVisible();
+  await captureScreen(page, 'sync-copy-deleted');
   await pressButton(page, 'Back');
 
   await pressButton(page, /^About/);

@@ -26,7 +26,8 @@ export function createHttpSyncStore(url: string, token: string): SyncStore {
       });
       if (response.ok) return await response.text();
       throw new CodedError(
-        STATUS_ERROR_CODES[response.status] ?? 'syncRefused',
+        STATUS_ERROR_CODES[response.status] ??
+          (response.status >= 500 ? 'syncOutage' : 'syncRefused'),
         `Sync request failed: method=${method} status=${response.status}`,
       );
     } catch (error) {

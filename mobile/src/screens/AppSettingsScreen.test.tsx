@@ -42,7 +42,7 @@ test('refuses a mistyped sync code', async () => {
   expect(await screen.findByText(/incomplete or mistyped/)).toBeOnTheScreen();
 });
 
-test('shows sync pending when the store is unreachable', async () => {
+test('names an unreachable address when sync is turned on', async () => {
   await openSyncForm();
   await pressControl('Turn on sync');
   expect(await screen.findByText(/could not be reached/)).toBeOnTheScreen();

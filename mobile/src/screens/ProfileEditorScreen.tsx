@@ -45,11 +45,21 @@ function ProtectedProfilePrompt({
   );
 }
 
+function DeletedProfileView() {
+  return (
+    <Screen>
+      <ScreenHeader title="Edit server" />
+      <StateView icon="trash-2" tone="muted" title="This server was deleted on another device" />
+    </Screen>
+  );
+}
+
 function ProfileEditor({ profile }: { profile: ServerProfile | undefined }) {
   const [isAuthorized, setIsAuthorized] = useState(!profile?.requireBiometric);
   if (profile && !isAuthorized) {
     return <ProtectedProfilePrompt profile={profile} onAuthorized={() => setIsAuthorized(true)} />;
   }
+  if (!isAuthorized) return <DeletedProfileView />;
   return <ProfileForm profile={profile} />;
 }
 

@@ -8,7 +8,7 @@ import { Section } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
 import { useSnippetStore } from '../hooks/useStores';
-import { sortSnippets } from '../services/snippets/snippetLists';
+import { sortSnippets } from '../services/snippets/snippetOrder';
 import type { Snippet } from '../types/snippet';
 
 export function SnippetsScreen() {

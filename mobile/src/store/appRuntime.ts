@@ -39,6 +39,7 @@ import { disconnectSession } from './session/disconnectSession';
 import { createSessionStore } from './sessionStore';
 import { createSnippetStore } from './snippetStore';
 import { createStatusReadingStore } from './statusReadingStore';
+import { createSyncLedger } from './syncLedger';
 import { createSyncStore } from './syncStore';
 import { createTemporaryFileStore } from './temporaryFileStore';
 import { createTerminalSizeStore } from './terminalSizeStore';
@@ -63,9 +64,10 @@ function createAppRuntime(adapters: PlatformAdapters) {
   });
 
   const settings = createAppSettingsStore({ records });
-  const profiles: ProfileStore = createProfileStore({ records, passwords });
-  const trustedHosts = createTrustedHostStore({ records });
-  const snippets = createSnippetStore({ records });
+  const syncLedger = createSyncLedger({ records, settings });
+  const profiles: ProfileStore = createProfileStore({ records, passwords, syncLedger });
+  const trustedHosts = createTrustedHostStore({ records, syncLedger });
+  const snippets = createSnippetStore({ records, syncLedger });
   const appLock = createAppLockStore({ adapters, records, settings, device, notices });
   const keyDerivations = new KeyDerivationQueue();
   const keys = createKeyStore({ adapters, records, secrets, prompts, keyDerivations });
@@ -147,7 +149,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     secrets,
     settings,
     device,
-    notices,
+    syncLedger,
     profiles,
     snippets,
     trustedHosts,

@@ -110,7 +110,7 @@ describe('Check all', () => {
   test('tries a rejected login again after the profile is edited', async () => {
     transport.password = 'changed';
     await checkAllServers();
-    await runtime.profiles.saveProfile(profile, { profileId: profile.id, password: 'changed' });
+    await runtime.profiles.editProfile(profile.id, {}, 'changed');
     await checkAllServers();
     expect(getSnapshots()[profile.id]).toBeDefined();
   });

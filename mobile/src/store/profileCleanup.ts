@@ -1,4 +1,5 @@
 import { findReroutedProfiles } from '../services/profiles/findReroutedProfiles';
+import { getRouteKey } from '../services/profiles/getRouteKey';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { SecretStore } from '../services/storage/SecretStore';
 import type { NoticeStore } from './noticeStore';
@@ -36,6 +37,13 @@ export function startProfileCleanup(dependencies: Dependencies): void {
     }
     for (const { id } of findReroutedProfiles(previousProfiles, nextProfiles)) {
       records.deleteRouteBoundValues(id);
+    }
+  });
+  // A session keeps its old route, and so goes on storing readings of the old machine.
+  dependencies.sessions.store.subscribe(({ pinnedChains }, previous) => {
+    for (const [id, chain = []] of Object.entries(previous.pinnedChains)) {
+      if (!pinnedChains[id] && getRouteKey(chain) !== getRouteKey(profiles.findChain(id) ?? []))
+        records.deleteRouteBoundValues(id);
     }
   });
 }

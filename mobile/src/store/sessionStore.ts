@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
+import { findJumpChain } from '../services/profiles/findJumpChain';
+import { pinChain } from '../services/profiles/pinRoute';
 import type { ConnectionDependencies } from '../services/sessions/connectionTypes';
-import { ServerSession } from '../services/sessions/ServerSession';
+import { isConnectionStep, ServerSession } from '../services/sessions/ServerSession';
+import type { ServerProfile } from '../types/profile';
 import type { SessionServices } from './createSessionServices';
 import type { DeviceStore } from './deviceStore';
 
@@ -10,6 +13,8 @@ interface SessionListState {
   services: Partial<Record<string, SessionServices>>;
   /** In the order of their connection. */
   connectedProfileIds: string[];
+  /** The route of each session that has connected. It stays until the session closes. */
+  pinnedChains: Partial<Record<string, ServerProfile[]>>;
 }
 
 interface Dependencies {
@@ -25,7 +30,11 @@ export function createSessionStore({
   device,
   createServices,
 }: Dependencies) {
-  const store = createStore<SessionListState>(() => ({ services: {}, connectedProfileIds: [] }));
+  const store = createStore<SessionListState>(() => ({
+    services: {},
+    connectedProfileIds: [],
+    pinnedChains: {},
+  }));
 
   /** Undefined while the profile has no open session. */
   function getServices(profileId: string): SessionServices | undefined {
@@ -45,16 +54,40 @@ export function createSessionStore({
     store.setState({ connectedProfileIds: isConnected ? [...otherIds, profileId] : otherIds });
   }
 
+  /** Its shells, transfers and forwards must not resume on an address that arrives by sync. */
+  function createSession(profileId: string): ServerSession {
+    const getProfiles = () =>
+      pinChain(
+        connectionDependencies.getProfiles(),
+        store.getState().pinnedChains[profileId] ?? [],
+      );
+    const session = new ServerSession(
+      profileId,
+      { ...connectionDependencies, getProfiles },
+      device.store.getState(),
+    );
+    let attemptedChain: ServerProfile[] | undefined;
+    // These subscriptions end with the session, which is not used again once it is closed.
+    session.store.subscribe(({ status }, previous) => {
+      if (!isConnectionStep(status) || isConnectionStep(previous.status)) return;
+      const profile = getProfiles().find(({ id }) => id === profileId);
+      attemptedChain = (profile && findJumpChain(profile, getProfiles())) ?? undefined;
+    });
+    session.onConnected(() => {
+      store.setState(({ pinnedChains }) => ({
+        pinnedChains: { ...pinnedChains, [profileId]: attemptedChain },
+      }));
+      setConnected(profileId, true);
+      return () => setConnected(profileId, false);
+    });
+    return session;
+  }
+
   /** Returns the profile's session, and creates an idle one if it has none. */
   function openSession(profileId: string): ServerSession {
     const existingServices = getServices(profileId);
     if (existingServices) return existingServices.session;
-    const session = new ServerSession(profileId, connectionDependencies, device.store.getState());
-    // The subscription ends with the session, which is not used again once it is closed.
-    session.onConnected(() => {
-      setConnected(profileId, true);
-      return () => setConnected(profileId, false);
-    });
+    const session = createSession(profileId);
     const services = createServices(session);
     store.setState((state) => ({ services: { ...state.services, [profileId]: services } }));
     return session;
@@ -67,6 +100,9 @@ export function createSessionStore({
     store.setState({ services });
     closedServices.dispose();
     closedServices.session.disconnect();
+    store.setState(({ pinnedChains: { [profileId]: _closed, ...pinnedChains } }) => ({
+      pinnedChains,
+    }));
   }
 
   function closeAllSessions(): void {

@@ -1,64 +1,72 @@
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
-import { sortSnippets } from '../services/snippets/snippetLists';
+import { createOrderBetween, sortSnippets } from '../services/snippets/snippetOrder';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
-import { getNextUpdatedAt, upsertById } from '../services/storage/records';
+import { createSyncedCollection, type SyncLedger } from '../services/sync/SyncedCollection';
+import { applyEdit } from '../services/sync/syncedItems';
+import { SNIPPET_POLICY } from '../services/sync/syncPolicies';
 import { snippetSchema, type Snippet, type SnippetFields } from '../types/snippet';
+
+interface Dependencies {
+  records: RecordRegistry;
+  syncLedger: SyncLedger;
+}
 
 export type SnippetStore = ReturnType<typeof createSnippetStore>;
 
-export function createSnippetStore({ records }: { records: RecordRegistry }) {
+export function createSnippetStore({ records, syncLedger }: Dependencies) {
   const record = records.defineRecord<Snippet[]>({
     key: 'snippets',
     label: 'snippets',
     schema: z.array(snippetSchema),
     defaultValue: [],
   });
+  const { collection, deleteItems } = createSyncedCollection(record, SNIPPET_POLICY, syncLedger);
 
-  /** Appends a snippet, or updates `snippetId`. */
-  function saveSnippet(fields: SnippetFields, snippetId = createUuid()): Promise<void> {
+  /** Appends a snippet. */
+  function saveSnippet(fields: SnippetFields): Promise<void> {
     return record.updateValue((snippets) => {
-      const previous = snippets.find(({ id }) => id === snippetId);
-      const nextOrder = snippets.reduce((maximum, { order }) => Math.max(maximum, order + 1), 0);
-      return upsertById(snippets, {
-        ...fields,
-        id: snippetId,
-        order: previous?.order ?? nextOrder,
-        updatedAt: getNextUpdatedAt(previous?.updatedAt),
-      });
+      const order = snippets.reduce((maximum, snippet) => Math.max(maximum, snippet.order + 1), 0);
+      return [...snippets, { ...fields, id: createUuid(), order, updatedAt: Date.now() }];
     });
   }
 
-  function deleteSnippet(snippetId: string): Promise<void> {
-    return record.updateValue((snippets) => snippets.filter(({ id }) => id !== snippetId));
+  function replaceSnippet(
+    snippets: Snippet[],
+    snippetId: string,
+    changes: Partial<Snippet>,
+  ): Snippet[] {
+    return snippets.map((snippet) =>
+      snippet.id === snippetId ? applyEdit(SNIPPET_POLICY, snippet, changes) : snippet,
+    );
   }
 
-  /** Moves a snippet to `targetIndex` of the sorted list. */
+  function updateSnippet(snippetId: string, changes: Partial<SnippetFields>): Promise<void> {
+    return record.updateValue((snippets) => replaceSnippet(snippets, snippetId, changes));
+  }
+
+  /** Moves a snippet to `targetIndex` of the sorted list, and changes no other. */
   function moveSnippet(snippetId: string, targetIndex: number): Promise<void> {
     return record.updateValue((snippets) => {
-      const movedSnippet = snippets.find(({ id }) => id === snippetId);
-      if (!movedSnippet) return snippets;
-      const reordered = sortSnippets(snippets).filter((snippet) => snippet !== movedSnippet);
-      reordered.splice(Math.max(0, targetIndex), 0, movedSnippet);
-      return reordered.map((snippet, order) =>
-        snippet.order === order
-          ? snippet
-          : { ...snippet, order, updatedAt: getNextUpdatedAt(snippet.updatedAt) },
+      const others = sortSnippets(snippets).filter(({ id }) => id !== snippetId);
+      const index = Math.min(Math.max(0, targetIndex), others.length);
+      return replaceSnippet(
+        snippets,
+        snippetId,
+        createOrderBetween(snippetId, others[index - 1], others[index]),
       );
     });
   }
 
-  function deleteSnippetsInScope(profileId: string): Promise<void> {
-    return record.updateValue((snippets) => snippets.filter(({ scope }) => scope !== profileId));
-  }
-
   return {
     store: record.store,
+    collection,
     saveSnippet,
+    updateSnippet,
     updateSnippets: record.updateValue,
-    deleteSnippet,
-    deleteSnippetsInScope,
     moveSnippet,
+    deleteSnippet: (snippetId: string) => deleteItems(({ id }) => id === snippetId),
+    deleteSnippetsInScope: (profileId: string) => deleteItems(({ scope }) => scope === profileId),
   };
 }

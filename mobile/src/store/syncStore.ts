@@ -3,24 +3,24 @@ import { createStore } from 'zustand/vanilla';
 
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { SecretStore } from '../services/storage/SecretStore';
+import { exchangeRecords } from '../services/sync/exchangeRecords';
 import { generateSyncCode, parseSyncCode } from '../services/sync/syncCode';
-import { createSyncedCollection, recordDeletions } from '../services/sync/SyncedCollection';
+import { limitSyncDuration } from '../services/sync/syncContext';
+import type { SyncLedger } from '../services/sync/SyncedCollection';
+import { PAYLOAD_SCHEMA_VERSION } from '../services/sync/syncedItems';
 import { syncUrlSchema } from '../services/sync/syncForm';
-import { PROFILE_POLICY, SNIPPET_POLICY, TRUSTED_HOST_POLICY } from '../services/sync/syncPolicies';
-import { limitSyncDuration, SyncRun } from '../services/sync/SyncRun';
-import { INITIAL_SYNC_STATE, syncStateSchema, type SyncState } from '../services/sync/syncTypes';
+import { SyncScheduler } from '../services/sync/SyncScheduler';
+import { INITIAL_SYNC_STATE, omitServerRecords, restartPull } from '../services/sync/syncState';
 import type { PlatformAdapters } from '../types/adapters';
-import { CodedError } from '../types/errors';
+import { CodedError, getErrorCode } from '../types/errors';
 import type { AppSettingsStore } from './appSettingsStore';
 import type { DeviceStore } from './deviceStore';
-import type { NoticeStore } from './noticeStore';
+import { mergeJoinedDuplicates } from './mergeJoinedDuplicates';
 import type { ProfileStore } from './profileStore';
 import type { SnippetStore } from './snippetStore';
 import type { TrustedHostStore } from './trustedHostStore';
 
 const CODE_SECRET_NAME = 'sync-code';
-// Joins a burst of edits, such as an import, into one sync.
-const EDIT_DELAY_MS = 1000;
 
 export interface SyncStatus {
   phase: 'syncing' | 'synced' | 'pending';
@@ -28,14 +28,19 @@ export interface SyncStatus {
   error: unknown;
   rejectedCount: number;
   oversizedCount: number;
+  /** Records that only a later release can read. */
+  heldCount: number;
+  isServerEmpty: boolean;
+  url: string | null;
+  lastSyncedAt: number | null;
 }
 
-const INITIAL_STATUS: SyncStatus = {
+const INITIAL_RESULT = {
   phase: 'pending',
   error: null,
   rejectedCount: 0,
   oversizedCount: 0,
-};
+} as const;
 
 interface Dependencies {
   adapters: PlatformAdapters;
@@ -43,124 +48,136 @@ interface Dependencies {
   secrets: SecretStore;
   settings: AppSettingsStore;
   device: DeviceStore;
-  notices: NoticeStore;
+  syncLedger: SyncLedger;
   profiles: ProfileStore;
   snippets: SnippetStore;
   trustedHosts: TrustedHostStore;
 }
 
-export function createSyncStore({
-  adapters,
-  records,
-  secrets,
-  settings,
-  device,
-  notices,
-  profiles,
-  snippets,
-  trustedHosts,
-}: Dependencies) {
-  const record = records.defineRecord({
-    key: 'sync',
-    label: 'sync progress',
-    schema: syncStateSchema,
-    defaultValue: INITIAL_SYNC_STATE,
-  });
-  const store = createStore<SyncStatus & Pick<SyncState, 'url' | 'lastSyncedAt'>>(() => ({
-    ...INITIAL_STATUS,
+export function createSyncStore(dependencies: Dependencies) {
+  const { adapters, records, secrets, settings, device, profiles, snippets, trustedHosts } =
+    dependencies;
+  const { state, isEnabled } = dependencies.syncLedger;
+  const store = createStore<SyncStatus>(() => ({
+    ...INITIAL_RESULT,
+    heldCount: 0,
+    isServerEmpty: true,
     url: null,
     lastSyncedAt: null,
   }));
   const queue = new PQueue({ concurrency: 1 });
-  const collections = [
-    createSyncedCollection(profiles.store, profiles.updateProfiles, PROFILE_POLICY),
-    createSyncedCollection(snippets.store, snippets.updateSnippets, SNIPPET_POLICY),
-    createSyncedCollection(
-      trustedHosts.store,
-      trustedHosts.updateTrustedHosts,
-      TRUSTED_HOST_POLICY,
-    ),
-  ];
-  let editTimer: ReturnType<typeof setTimeout> | undefined;
+  const collections = [profiles.collection, snippets.collection, trustedHosts.collection];
+  const scheduler = new SyncScheduler(
+    () => void syncNow(),
+    () => device.store.getState().isForeground,
+  );
 
-  const isEnabled = () =>
-    records.store.getState().status === 'ready' && settings.store.getState().syncEnabled;
   const readSyncCode = () => secrets.readSecret(CODE_SECRET_NAME);
 
-  async function openStore() {
-    const credentials = parseSyncCode((await readSyncCode()) ?? '');
-    const { url } = record.getValue();
+  function openStore(url: string | null, code: string | null) {
+    const credentials = parseSyncCode(code ?? '');
     if (!credentials || !url)
-      throw new CodedError('syncCodeMissing', 'Sync is enabled without a code or an address');
+      throw new CodedError('syncCodeMissing', 'Sync has no code or no address');
     return {
-      syncStore: adapters.createSyncStore(url, credentials.token),
+      store: adapters.createSyncStore(url, credentials.token),
       encryptionKey: credentials.encryptionKey,
     };
   }
 
+  /** Rejects unless a sync server answers. Resolves with null if it has an outage. */
+  async function readFirstPage(url: string, code: string | null) {
+    return limitSyncDuration(openStore(url, code).store.pull(0)).catch((error: unknown) => {
+      if (getErrorCode(error) === 'syncOutage') return null;
+      throw error;
+    });
+  }
+
+  async function runExchange(): Promise<void> {
+    const context = {
+      ...openStore(state.getValue().url, await readSyncCode()),
+      collections,
+      state,
+    };
+    const { oversizedCount } = await exchangeRecords(context, {
+      readerVersion: `${PAYLOAD_SCHEMA_VERSION}/${adapters.buildSettings.version}`,
+      mergeDuplicates: () =>
+        mergeJoinedDuplicates(dependencies, (id) => id in state.getValue().serverRecords),
+      onRejected: (count) =>
+        store.setState(({ rejectedCount }) => ({ rejectedCount: rejectedCount + count })),
+    });
+    store.setState({ phase: 'synced', error: null, oversizedCount });
+  }
+
   /** Never rejects: the result is in `store`. */
   function syncNow(): Promise<void> {
-    clearTimeout(editTimer);
     // A run that has not started yet will include the latest changes.
     if (queue.size > 0) return queue.onIdle();
     return queue.add(async () => {
       if (!isEnabled()) return;
+      scheduler.cancelRun();
       store.setState({ phase: 'syncing' });
-      try {
-        const { syncStore, encryptionKey } = await openStore();
-        const run = new SyncRun(syncStore, encryptionKey, collections, record);
-        await run.exchangeRecords();
-        const rejectedCount = store.getState().rejectedCount + run.rejectedCount;
-        store.setState({
-          phase: 'synced',
-          error: null,
-          rejectedCount,
-          oversizedCount: run.oversizedCount,
-        });
-      } catch (error) {
-        store.setState({ phase: 'pending', error });
-      }
+      await runExchange().catch((error: unknown) => store.setState({ phase: 'pending', error }));
+      scheduler.scheduleNextRun(store.getState().phase === 'synced');
     });
   }
 
-  /** Joins `code`, or starts with a new one. Local data is merged with the store's. */
-  async function enableSync(url: string, code = generateSyncCode()): Promise<void> {
+  /**
+   * Joins `code`, or starts with a new one. Local data is merged with the server's. Rejects, and
+   * leaves sync off, when `urlText` is not the address of a sync server.
+   */
+  async function enableSync(urlText: string, code = generateSyncCode()) {
+    const url = syncUrlSchema.parse(urlText);
+    const firstPage = await readFirstPage(url, code);
     await queue.add(async () => {
-      await record.updateValue(() => ({ ...INITIAL_SYNC_STATE, url: syncUrlSchema.parse(url) }));
+      await state.updateValue(() => ({ ...INITIAL_SYNC_STATE, url, isJoining: true }));
       await secrets.writeSecret(CODE_SECRET_NAME, code.trim());
       await settings.updateSettings({ syncEnabled: true });
     });
+    await syncNow();
+    return { wasServerEmpty: firstPage?.records.length === 0 && !firstPage.hasMore };
+  }
+
+  /** Keeps the code and the unsent changes. Rejects as `enableSync` does. */
+  async function changeUrl(urlText: string): Promise<void> {
+    const url = syncUrlSchema.parse(urlText);
+    await readFirstPage(url, await readSyncCode());
+    await queue.add(() => state.updateValue((value) => ({ ...restartPull(value), url })));
+    await syncNow();
+  }
+
+  /** Sends the records that the server has lost. */
+  async function uploadAgain(): Promise<void> {
+    await queue.add(() =>
+      state.updateValue((value) => omitServerRecords(value, value.unconfirmedIds)),
+    );
     await syncNow();
   }
 
   /** Keeps local data. Sync stays on if the server's copy cannot be deleted, so the user can retry. */
   function disableSync({ isServerCopyDeleted }: { isServerCopyDeleted: boolean }): Promise<void> {
-    clearTimeout(editTimer);
     return queue.add(async () => {
       if (isServerCopyDeleted)
-        await limitSyncDuration((await openStore()).syncStore.deleteRecords());
+        await limitSyncDuration(
+          openStore(state.getValue().url, await readSyncCode()).store.deleteRecords(),
+        );
       await settings.updateSettings({ syncEnabled: false });
+      scheduler.cancelRun();
       await secrets.deleteSecret(CODE_SECRET_NAME);
-      await record.updateValue(({ url }) => ({ ...INITIAL_SYNC_STATE, url }));
-      store.setState(INITIAL_STATUS);
+      await state.updateValue(({ url }) => ({ ...INITIAL_SYNC_STATE, url }));
+      store.setState(INITIAL_RESULT);
     });
   }
 
-  for (const collection of collections) {
-    collection.onChange((removedItems) => {
-      if (!isEnabled()) return;
-      record
-        .updateValue((state) => recordDeletions(state, collection.kind, removedItems))
-        .catch(notices.showError);
-      clearTimeout(editTimer);
-      editTimer = setTimeout(() => void syncNow(), EDIT_DELAY_MS);
-    });
-  }
-  record.store.subscribe(({ url, lastSyncedAt }) => store.setState({ url, lastSyncedAt }));
+  for (const collection of collections)
+    collection.onChange(() => isEnabled() && scheduler.scheduleAfterEdit());
+  state.store.subscribe(({ url, lastSyncedAt, serverRecords, position }) => {
+    const heldCount = Object.values(serverRecords).filter(({ status }) => status === 'held').length;
+    store.setState({ url, lastSyncedAt, heldCount, isServerEmpty: position === null });
+  });
   records.onReady(() => void syncNow());
   device.store.subscribe(({ resumeCount }, previous) => {
     if (resumeCount !== previous.resumeCount) void syncNow();
   });
 
-  return { store, syncNow, enableSync, disableSync, readSyncCode };
+  return { store, syncNow, enableSync, changeUrl, uploadAgain, disableSync, readSyncCode };
 }

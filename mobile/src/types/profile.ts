@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { syncMetadataSchema } from './syncMetadata';
+
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.number().int().nonnegative();
 export const portSchema = z.number().int().min(1).max(65_535);
@@ -22,10 +24,11 @@ export const serverProfileSchema = z.object({
   persistentShells: z.boolean().optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  syncMetadata: syncMetadataSchema.optional(),
 });
 
 export type ServerProfile = z.infer<typeof serverProfileSchema>;
-export type ProfileFields = Omit<ServerProfile, 'id' | 'createdAt' | 'updatedAt'>;
+export type ProfileFields = Omit<ServerProfile, 'id' | 'createdAt' | 'updatedAt' | 'syncMetadata'>;
 
 export const DEFAULT_PROFILE_FIELDS: ProfileFields = {
   name: '',

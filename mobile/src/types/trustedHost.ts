@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { portSchema, timestampSchema } from './profile';
+import { syncMetadataSchema } from './syncMetadata';
 
 export const trustedHostSchema = z.object({
   id: z.uuid(),
@@ -12,6 +13,7 @@ export const trustedHostSchema = z.object({
   fingerprint: z.string(),
   addedAt: timestampSchema,
   updatedAt: timestampSchema,
+  syncMetadata: syncMetadataSchema.optional(),
 });
 
 export type TrustedHost = z.infer<typeof trustedHostSchema>;

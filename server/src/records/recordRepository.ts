@@ -18,8 +18,13 @@ const UPSERT_RECORDS = `
 // float8 is exact up to 2^53, and pg returns it as a number.
 const SELECT_PAGE = `
   SELECT id, kind, updated_at::float8 AS "updatedAt", is_deleted AS "isDeleted", payload,
-    revision::float8 AS cursor
-  FROM records WHERE token_hash = $1 AND revision > $2 ORDER BY revision LIMIT $3`;
+    revision::float8 AS cursor, next_revision IS NOT NULL AS "hasMore"
+  FROM (
+    SELECT *, sum(octet_length(payload)) OVER pages AS page_length, lead(revision) OVER pages AS next_revision
+    FROM records WHERE token_hash = $1 AND revision > $2
+    WINDOW pages AS (ORDER BY revision) ORDER BY revision LIMIT $3
+  ) AS candidates
+  WHERE page_length <= $4 ORDER BY revision`;
 
 /** Keeps each record whose `updatedAt` is greater than the stored one's. All or nothing. */
 export function writeRecords(
@@ -45,15 +50,14 @@ export async function readRecords(
   tokenHash: Buffer,
   since: number,
 ): Promise<PullResponse> {
-  const { rows } = await pool.query<SyncRecord & { cursor: number }>(SELECT_PAGE, [
-    tokenHash,
-    since,
-    SYNC_LIMITS.maxBatchSize,
-  ]);
+  const { rows } = await pool.query<SyncRecord & { cursor: number; hasMore: boolean }>(
+    SELECT_PAGE,
+    [tokenHash, since, SYNC_LIMITS.maxBatchSize, SYNC_LIMITS.maxPageLength],
+  );
   return {
-    records: rows.map(({ cursor, ...record }) => record),
+    records: rows.map(({ cursor, hasMore, ...record }) => record),
     cursor: rows.at(-1)?.cursor ?? since,
-    hasMore: rows.length === SYNC_LIMITS.maxBatchSize,
+    hasMore: rows.at(-1)?.hasMore ?? false,
   };
 }
 

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRuntime } from '../../hooks/useRuntime';
+import { getChangedFields } from '../../services/getChangedFields';
 import { findReroutedProfiles } from '../../services/profiles/findReroutedProfiles';
 import {
   createProfileFormInput,
@@ -13,9 +15,14 @@ import {
 } from '../../services/profiles/profileForm';
 import { findProfilesWithInvalidatedPassword } from '../../services/profiles/savedPasswords';
 import { upsertById } from '../../services/storage/records';
-import { DEFAULT_PROFILE_FIELDS, type ServerProfile } from '../../types/profile';
+import {
+  DEFAULT_PROFILE_FIELDS,
+  type ProfileFields,
+  type ServerProfile,
+} from '../../types/profile';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../ui/Screen';
@@ -25,14 +32,16 @@ import { PinnedServiceFields } from './PinnedServiceFields';
 import { SignInFields } from './SignInFields';
 import { PersistentShellField, StartupFields } from './StartupFields';
 
-/** Edits `profile`, or adds a server when it is undefined. */
+/** Edits `profile`, or adds a server when it is undefined or gets deleted meanwhile. */
 export function ProfileForm({ profile }: { profile: ServerProfile | undefined }) {
+  const [initialProfile] = useState(profile);
+  const isDeleted = initialProfile !== undefined && profile === undefined;
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
   const { profiles, sessions, passwords, prompts, notices } = useRuntime();
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: createProfileFormInput(profile ?? DEFAULT_PROFILE_FIELDS),
+    defaultValues: createProfileFormInput(initialProfile ?? DEFAULT_PROFILE_FIELDS),
     mode: 'onTouched',
   });
   const openAlerts = (profileId: string) => navigation.navigate('Alerts', { profileId });
@@ -73,28 +82,43 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
     });
   }
 
+  /** Resolves with the profile's id, or null if the user keeps editing. */
+  async function saveChanges(
+    editedProfile: ServerProfile,
+    changes: Partial<ProfileFields>,
+    password: string | null,
+  ): Promise<string | null> {
+    if (!(await confirmPasswordLoss(editedProfile, password !== ''))) return null;
+    const disconnectedProfiles = findProfilesToDisconnect(editedProfile);
+    if (!(await confirmDisconnect(disconnectedProfiles))) return null;
+    await profiles.editProfile(editedProfile.id, changes, password);
+    for (const { id } of disconnectedProfiles) sessions.closeSession(id);
+    return editedProfile.id;
+  }
+
   async function saveProfile(
     { password, isPasswordRemoved, ...fields }: ProfileFormOutput,
     openNextScreen?: (profileId: string) => void,
   ) {
-    const jumpHostError = findJumpHostError(
-      profile?.id,
-      fields.jumpHostId,
-      profiles.store.getState(),
-    );
+    // Another device may have changed the fields that were not edited here.
+    const changes = initialProfile
+      ? getChangedFields<ProfileFields>(initialProfile, fields)
+      : fields;
+    const editedProfile = profile && { ...profile, ...changes };
+    const { jumpHostId } = editedProfile ?? fields;
+    const jumpHostError = findJumpHostError(profile?.id, jumpHostId, profiles.store.getState());
     if (jumpHostError) return notices.showNotice({ text: jumpHostError, tone: 'error' });
-    const isPasswordReplaced = password !== '' || isPasswordRemoved;
-    if (profile && !(await confirmPasswordLoss({ ...profile, ...fields }, isPasswordReplaced)))
-      return;
-    const disconnectedProfiles = profile ? findProfilesToDisconnect({ ...profile, ...fields }) : [];
-    if (!(await confirmDisconnect(disconnectedProfiles))) return;
-    const savedProfile = await profiles.saveProfile(fields, {
-      profileId: profile?.id,
-      password: isPasswordRemoved && password === '' ? null : password,
-    });
+
+    const profileId = editedProfile
+      ? await saveChanges(
+          editedProfile,
+          changes,
+          isPasswordRemoved && password === '' ? null : password,
+        )
+      : (await profiles.saveProfile(fields, { password })).id;
+    if (profileId === null) return;
     leaveScreen();
-    for (const { id } of disconnectedProfiles) sessions.closeSession(id);
-    openNextScreen?.(savedProfile.id);
+    openNextScreen?.(profileId);
   }
 
   function submitForm(openNextScreen?: (profileId: string) => void) {
@@ -107,9 +131,9 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
 
   return (
     <Screen>
-      <ScreenHeader title={profile ? 'Edit server' : 'Add server'}>
+      <ScreenHeader title={initialProfile ? 'Edit server' : 'Add server'}>
         <Button
-          label="Save"
+          label={isDeleted ? 'Save as new' : 'Save'}
           variant="plain"
           isBusy={form.formState.isSubmitting}
           onPress={() => submitForm()}
@@ -117,6 +141,13 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
       </ScreenHeader>
       <FormProvider {...form}>
         <ScreenScrollView>
+          {isDeleted && (
+            <Callout
+              tone="warning"
+              title={`${initialProfile.name} was deleted on another device`}
+              message="You can save these settings as a new server. Its password, snippets and forwards are gone."
+            />
+          )}
           <AddressFields />
           <SignInFields profile={profile} />
           <JumpHostField profileId={profile?.id} />
@@ -133,7 +164,7 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
           </ListSection>
         </ScreenScrollView>
       </FormProvider>
-      {!profile && (
+      {!initialProfile && (
         <ActionBar>
           <Button
             label="Save and connect"

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useSessionState } from '../../hooks/useSession';
+import { useSessionProfile } from '../../hooks/useSessionProfile';
 import { useProfile } from '../../hooks/useStores';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import { radius, space } from '../../theme/tokens';
@@ -34,6 +35,7 @@ export const ProfileCard = memo(function ProfileCard({
   onShowMenu,
 }: ProfileCardProps) {
   const styles = useStyles();
+  const login = formatLogin(useSessionProfile(profile));
   const status = useSessionState(profile.id, (state) => state.status);
   const jumpHost = useProfile(profile.jumpHostId);
 
@@ -47,7 +49,7 @@ export const ProfileCard = memo(function ProfileCard({
     >
       <Touchable
         label={`${profile.name}, ${STATUS_APPEARANCE[status].label}`}
-        accessibilityHint={`Opens ${formatLogin(profile)}`}
+        accessibilityHint={`Opens ${login}`}
         onPress={() => onOpen(profile.id)}
         onLongPress={() => onShowMenu(profile.id)}
         style={styles.content}
@@ -60,7 +62,7 @@ export const ProfileCard = memo(function ProfileCard({
               {profile.name}
             </AppText>
             <AppText variant="caption" tone="muted" isMonospace numberOfLines={1}>
-              {formatLogin(profile)}
+              {login}
             </AppText>
           </Column>
           {status === 'idle' ? (

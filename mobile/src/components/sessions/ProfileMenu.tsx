@@ -3,6 +3,7 @@ import { useDisconnect } from '../../hooks/useDisconnect';
 import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionServices } from '../../hooks/useSession';
+import { useSessionProfile } from '../../hooks/useSessionProfile';
 import { findDependants } from '../../services/profiles/findJumpChain';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import type { ServerProfile } from '../../types/profile';
@@ -20,6 +21,7 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
   const { profiles, prompts, notices } = useRuntime();
   const authorizeProfile = useProfileAuthorization();
   const disconnect = useDisconnect();
+  const sessionProfile = useSessionProfile(profile);
   const hasSession = useSessionServices(profile.id)?.session !== undefined;
 
   async function duplicateProfile() {
@@ -51,7 +53,7 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
   return (
     <MenuSheet
       title={profile.name}
-      subtitle={formatLogin(profile)}
+      subtitle={formatLogin(sessionProfile)}
       onDismiss={onDismiss}
       items={[
         ...extraItems,

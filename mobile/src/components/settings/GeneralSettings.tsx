@@ -1,7 +1,7 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting, useSyncStore } from '../../hooks/useStores';
-import { SYNC_PHASE_APPEARANCE } from '../sync/SyncDetails';
+import { getSyncAppearance } from '../sync/syncAppearance';
 import { ListRow, SwitchRow } from '../ui/ListRow';
 import { ListSection, Section } from '../ui/ListSection';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -50,13 +50,13 @@ export function GeneralSettings() {
   const navigation = useAppNavigation();
   const { adapters } = useRuntime();
   const isSyncEnabled = useSetting('syncEnabled');
-  const phase = useSyncStore((state) => state.phase);
+  const syncTitle = useSyncStore((status) => getSyncAppearance(status).title);
   return (
     <ListSection title="General">
       <ListRow
         icon="cloud"
         title="Sync"
-        value={isSyncEnabled ? SYNC_PHASE_APPEARANCE[phase].title : 'Off'}
+        value={isSyncEnabled ? syncTitle : 'Off'}
         onPress={() => navigation.navigate('SyncSettings')}
       />
       <ListRow

@@ -4,9 +4,11 @@ import { useController, useForm } from 'react-hook-form';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useProfileStore } from '../../hooks/useStores';
+import { useProfileStore, useSnippetStore } from '../../hooks/useStores';
+import { getChangedFields } from '../../services/getChangedFields';
 import { snippetFormSchema } from '../../services/snippets/snippetForm';
-import { GLOBAL_SCOPE, type Snippet } from '../../types/snippet';
+import { GLOBAL_SCOPE, type Snippet, type SnippetFields } from '../../types/snippet';
+import { Callout } from '../ui/Callout';
 import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { ListRow } from '../ui/ListRow';
@@ -28,6 +30,9 @@ export function SnippetEditor({
 }: SnippetEditorProps) {
   const { snippets, prompts, notices } = useRuntime();
   const scopes = [{ id: GLOBAL_SCOPE, name: 'All servers' }, ...useProfileStore()];
+  const isDeleted = useSnippetStore(
+    (items) => snippet !== undefined && !items.some(({ id }) => id === snippet.id),
+  );
   const [isChoosingScope, setIsChoosingScope] = useState(false);
   const form = useForm({
     resolver: zodResolver(snippetFormSchema),
@@ -59,11 +64,20 @@ export function SnippetEditor({
       <FormSheet
         title={snippet ? 'Edit snippet' : 'New snippet'}
         form={form}
-        onSave={async (fields) => {
-          await snippets.saveSnippet(fields, snippet?.id);
-        }}
+        onSave={(fields) =>
+          snippet && !isDeleted
+            ? snippets.updateSnippet(snippet.id, getChangedFields<SnippetFields>(snippet, fields))
+            : snippets.saveSnippet(fields)
+        }
         onDismiss={onDismiss}
       >
+        {isDeleted && (
+          <Callout
+            tone="warning"
+            title="Deleted on another device"
+            message="Save keeps this text as a new snippet."
+          />
+        )}
         <FormTextField
           name="title"
           label="Title"
@@ -85,7 +99,7 @@ export function SnippetEditor({
             value={scopeLabel}
             onPress={() => setIsChoosingScope(true)}
           />
-          {snippet && (
+          {snippet && !isDeleted && (
             <ListRow
               icon="trash-2"
               tone="error"

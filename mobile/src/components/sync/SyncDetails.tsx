@@ -1,33 +1,21 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
-import { useNow } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSyncStore } from '../../hooks/useStores';
-import { describeError } from '../../services/describeError';
-import { formatAge, formatCount } from '../../services/formatValues';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
 import { CodeBlock } from '../ui/CodeBlock';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { MenuSheet } from '../ui/MenuSheet';
-
-export const SYNC_PHASE_APPEARANCE = {
-  syncing: { title: 'Syncing…', icon: 'refresh-cw', tone: 'primary' },
-  synced: { title: 'Up to date', icon: 'check-circle', tone: 'success' },
-  pending: { title: 'Sync pending', icon: 'cloud-off', tone: 'warning' },
-} as const;
+import { SyncStatusSection } from './SyncStatusSection';
 
 export function SyncDetails() {
   const { sync, notices, prompts } = useRuntime();
-  const { phase, error, rejectedCount, oversizedCount, url, lastSyncedAt } = useSyncStore();
-  const now = useNow(10_000);
+  const url = useSyncStore((status) => status.url);
   const [shownCode, setShownCode] = useState<string | null>(null);
   const [isDisabling, setIsDisabling] = useState(false);
   const reportError = (cause: unknown) => notices.showError(cause, { feature: 'sync' });
-  const lastSyncText =
-    lastSyncedAt === null ? 'Not synced yet' : `Synced ${formatAge(lastSyncedAt, now)}`;
 
   async function copyCode() {
     await setStringAsync((await sync.readSyncCode()) ?? '');
@@ -38,7 +26,7 @@ export function SyncDetails() {
     const isConfirmed = await prompts.requestConfirmation({
       title: 'Delete the server’s copy?',
       message:
-        'Each device keeps what it has now. Turn sync off on the others too, or they upload their later changes.',
+        'Each device keeps what it has now. The others stop syncing, and offer to upload their data again.',
       detail: url ?? undefined,
       confirmLabel: 'Delete',
       isDestructive: true,
@@ -48,37 +36,7 @@ export function SyncDetails() {
 
   return (
     <>
-      <ListSection title="Status">
-        <ListRow
-          {...SYNC_PHASE_APPEARANCE[phase]}
-          subtitle={
-            error
-              ? `${describeError(error, { feature: 'sync' }).message} Your changes are safe on this device.`
-              : lastSyncText
-          }
-          accessory={
-            <Button
-              label="Sync now"
-              variant="plain"
-              isDisabled={phase === 'syncing'}
-              onPress={sync.syncNow}
-            />
-          }
-        />
-        <ListRow icon="cloud" title="Sync server" subtitle={url ?? ''} isSubtitleMonospace />
-      </ListSection>
-      {rejectedCount > 0 && (
-        <Callout
-          tone="error"
-          message={`Ignored ${formatCount(rejectedCount, 'record')} that your devices did not write in that form. The sync server may have been tampered with.`}
-        />
-      )}
-      {oversizedCount > 0 && (
-        <Callout
-          tone="warning"
-          message={`${formatCount(oversizedCount, 'item')} over 48 KB cannot sync. Shorten the snippet or startup command.`}
-        />
-      )}
+      <SyncStatusSection />
       <ListSection
         title="Add another device"
         footer="Anyone with this code can read and change your synced servers. Treat it as a password."

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSyncStore } from '../../hooks/useStores';
+import { describeError } from '../../services/describeError';
 import { syncFormSchema } from '../../services/sync/syncForm';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -17,7 +18,7 @@ const MODE_OPTIONS = [
 ] as const;
 
 export function SyncSetupForm() {
-  const { sync, adapters, notices } = useRuntime();
+  const { sync, sessions, adapters, prompts, notices } = useRuntime();
   const previousUrl = useSyncStore(({ url }) => url);
   const form = useForm({
     resolver: zodResolver(syncFormSchema),
@@ -29,8 +30,29 @@ export function SyncSetupForm() {
   });
   const { field: modeField } = useController({ control: form.control, name: 'mode' });
 
-  function enableSync({ url, mode, code }: z.output<typeof syncFormSchema>) {
-    return sync.enableSync(url, mode === 'join' ? code : undefined).catch(notices.showError);
+  /** A merged server gets the synced one's id, which closes its session. */
+  async function confirmJoin(): Promise<boolean> {
+    if (sessions.store.getState().connectedProfileIds.length === 0) return true;
+    return prompts.requestConfirmation({
+      title: 'Join while connected?',
+      message:
+        'A server that your other devices also have is merged with theirs, and disconnects. Its transfers end.',
+      confirmLabel: 'Join',
+    });
+  }
+
+  async function enableSync({ url, mode, code }: z.output<typeof syncFormSchema>) {
+    const isJoining = mode === 'join';
+    if (isJoining && !(await confirmJoin())) return;
+    try {
+      const { wasServerEmpty } = await sync.enableSync(url, isJoining ? code : undefined);
+      if (isJoining && wasServerEmpty)
+        notices.showNotice({
+          text: 'The sync server held nothing for this code. Its copy may have been deleted.',
+        });
+    } catch (error) {
+      form.setError('url', { message: describeError(error, { feature: 'sync' }).message });
+    }
   }
 
   return (

@@ -69,9 +69,8 @@ test('omits an API key', async () => {
 
 test('omits the sync code', async () => {
   const syncCode = generateSyncCode();
-  runtime.adapters.createSyncStore = () => {
-    throw new CodedError('syncUnreachable', syncCode);
-  };
+  const pull = () => Promise.reject(new CodedError('syncOutage', syncCode));
+  runtime.adapters.createSyncStore = () => ({ pull });
   await runtime.sync.enableSync('https://sync.example', syncCode);
   await expectErrorWithout('sync', syncCode);
 });

@@ -27,7 +27,7 @@ export const hostInputSchema = z
   );
 
 export const profileFormSchema = serverProfileSchema
-  .omit({ id: true, createdAt: true, updatedAt: true })
+  .omit({ id: true, createdAt: true, updatedAt: true, syncMetadata: true })
   .extend({
     name: z.string().trim().max(80, 'Use at most 80 characters'),
     host: hostInputSchema,

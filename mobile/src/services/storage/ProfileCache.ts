@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { CacheRow } from './CacheStorage';
-import { readProfileRows, type ProfileRowFormat, type ValuesByProfile } from './profileRows';
+import {
+  readProfileRows,
+  replaceProfileId,
+  type ProfileRowFormat,
+  type ValuesByProfile,
+} from './profileRows';
 import type { RowStorage } from './RowStorage';
 import { getLatestVersion } from './storedFormat';
 
@@ -51,6 +56,11 @@ export class ProfileCache<Value> {
     if (!this.hasProfile(profileId)) return;
     this.replaceValue(profileId, value);
     this.rows.caches.saveRowsIfStale();
+  }
+
+  async copyValue(sourceId: string, targetId: string): Promise<void> {
+    const value = this.getValue(sourceId);
+    if (value !== undefined) this.setValue(targetId, replaceProfileId(value, sourceId, targetId));
   }
 
   deleteValue(profileId: string): Promise<void> {

@@ -2,7 +2,12 @@ import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import { CodedError } from '../../types/errors';
-import { readProfileRows, type ProfileRowFormat, type ValuesByProfile } from './profileRows';
+import {
+  readProfileRows,
+  replaceProfileId,
+  type ProfileRowFormat,
+  type ValuesByProfile,
+} from './profileRows';
 import type { RowStorage } from './RowStorage';
 import { encodeValue } from './storedFormat';
 
@@ -50,6 +55,12 @@ export class ProfileRecord<Value> {
       await this.writeValue(profileId, nextValue);
       this.store.setState({ [profileId]: nextValue });
     });
+  }
+
+  async copyValue(sourceId: string, targetId: string): Promise<void> {
+    const value = this.store.getState()[sourceId];
+    if (value !== undefined)
+      await this.updateValue(targetId, () => replaceProfileId(value, sourceId, targetId));
   }
 
   deleteValue(profileId: string): Promise<void> {

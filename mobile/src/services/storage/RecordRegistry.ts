@@ -17,6 +17,7 @@ interface RegisteredRecord {
 interface RegisteredCache {
   definition: { isRouteBound: boolean };
   loadValue(storedKeys: readonly string[]): Promise<void>;
+  copyValue(sourceId: string, targetId: string): Promise<void>;
   deleteValue(profileId: string): Promise<void>;
 }
 
@@ -36,7 +37,7 @@ export class RecordRegistry {
   readonly store = createStore<RegistryState>(() => ({ status: 'loading', unreadableLabels: [] }));
   private readonly rows: RowStorage;
   private readonly records: RegisteredRecord[] = [];
-  private readonly profileRecords: Pick<ProfileRecord<unknown>, 'deleteValue'>[] = [];
+  private readonly profileRecords: Pick<ProfileRecord<unknown>, 'copyValue' | 'deleteValue'>[] = [];
   private readonly caches: RegisteredCache[] = [];
 
   constructor(
@@ -95,6 +96,11 @@ export class RecordRegistry {
 
   /** Never rejects. */
   readonly saveCaches = (): Promise<void> => this.rows.caches.saveRows();
+
+  async copyProfileValues(sourceId: string, targetId: string): Promise<void> {
+    for (const owner of [...this.caches, ...this.profileRecords])
+      await owner.copyValue(sourceId, targetId);
+  }
 
   async deleteProfileValues(profileId: string): Promise<void> {
     const owners = [...this.caches, ...this.profileRecords];

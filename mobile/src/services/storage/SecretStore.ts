@@ -61,6 +61,16 @@ export class SecretStore {
     }
   }
 
+  /** Stores each secret of one profile under the id of another as well. */
+  async copySecrets(sourceProfileId: string, targetProfileId: string): Promise<void> {
+    const names = await this.runOperation(() => this.readIndex());
+    for (const name of names.filter((candidate) => candidate.includes(sourceProfileId))) {
+      const text = await this.readSecret(name);
+      if (text !== null)
+        await this.writeSecret(name.replace(sourceProfileId, targetProfileId), text);
+    }
+  }
+
   deleteSecret(name: string): Promise<void> {
     return this.deleteSecrets((candidate) => candidate === name);
   }

@@ -40,6 +40,11 @@ export function splitByField(fieldName: string) {
   };
 }
 
+/** A copy of `value` for another profile. An id is a UUID, so no other text equals it. */
+export function replaceProfileId<Value>(value: Value, sourceId: string, targetId: string): Value {
+  return JSON.parse(JSON.stringify(value).replaceAll(sourceId, targetId));
+}
+
 export interface LoadedProfileRows<Value> {
   /** `text` is null for a value from the shared row, which has no row of its own yet. */
   entries: Map<string, { value: Value; text: string | null }>;

@@ -109,10 +109,7 @@ describe('a failed write', () => {
   test.each(['new password', null])(
     'of a new host with password=%s keeps the old password',
     async (password) => {
-      const saving = runtime.profiles.saveProfile(
-        { ...profile, host: 'new.example' },
-        { profileId: profile.id, password },
-      );
+      const saving = runtime.profiles.editProfile(profile.id, { host: 'new.example' }, password);
       await expect(saving).rejects.toMatchObject({ code: 'storageFailed' });
       expect(await readPassword()).toBe(FAKE_PASSWORD);
     },

@@ -1,11 +1,14 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
-import type { SyncRecord } from '@tensorside/shared';
+import type { PulledRecord, SyncRecord } from '@tensorside/shared';
 
 export type RecordHeader = Omit<SyncRecord, 'payload'>;
 
-function createCipher(key: Uint8Array, { id, kind, isDeleted, updatedAt }: RecordHeader) {
+function createCipher(
+  key: Uint8Array,
+  { id, kind, isDeleted, updatedAt }: Omit<PulledRecord, 'payload'>,
+) {
   const associatedData = new TextEncoder().encode(JSON.stringify([id, kind, isDeleted, updatedAt]));
   return managedNonce(xchacha20poly1305)(key, associatedData);
 }
@@ -19,7 +22,7 @@ export function encryptRecord(key: Uint8Array, header: RecordHeader, content: un
 }
 
 /** Throws when the payload or any field of the header was changed. */
-export function decryptRecord(key: Uint8Array, record: SyncRecord): unknown {
+export function decryptRecord(key: Uint8Array, record: PulledRecord): unknown {
   return JSON.parse(
     new TextDecoder().decode(createCipher(key, record).decrypt(base64.decode(record.payload))),
   );

@@ -1,50 +1,61 @@
+import type { SyncKind } from '@tensorside/shared';
+import type { z } from 'zod';
+
 import { serverProfileSchema, type ServerProfile } from '../../types/profile';
 import { snippetSchema, type Snippet } from '../../types/snippet';
+import type { SyncedItem } from '../../types/syncMetadata';
 import { getHostAddressKey, trustedHostSchema, type TrustedHost } from '../../types/trustedHost';
-import { selectLatest, type SyncPolicy } from './syncTypes';
 
-export const SNIPPET_POLICY: SyncPolicy<Snippet> = { kind: 'snippet', schema: snippetSchema };
+/** How one kind of record syncs. */
+export interface SyncPolicy<Item extends SyncedItem> {
+  kind: SyncKind;
+  schema: z.ZodType<Item> & { shape: object };
+  /** The fields that sync; any other stays on its device. The fields of one group merge as one. */
+  fieldGroups: (keyof Item & string)[][];
+  /** What a payload holds in place of a required field that stays on its device. */
+  deviceDefaults?: Partial<Item>;
+  /** The fields whose local value this device keeps, although another device has changed them. */
+  listRetainedFields?(local: Item, merged: Item): (keyof Item & string)[];
+  /** For items of which a device has one per key, whichever device created it. */
+  getUniqueKey?(item: Item): string;
+}
 
-/** `keyId` stays on its device, and `requireBiometric` syncs on but never off. */
+export const SNIPPET_POLICY: SyncPolicy<Snippet> = {
+  kind: 'snippet',
+  schema: snippetSchema,
+  fieldGroups: [['title'], ['command'], ['scope'], ['order', 'orderSuffix']],
+};
+
+/** Never list a field that grants a server access to this device, such as agent forwarding. */
 export const PROFILE_POLICY: SyncPolicy<ServerProfile> = {
   kind: 'profile',
   schema: serverProfileSchema,
-  exportItem: (profile) => ({ ...profile, keyId: null }),
-  mergeItems(local, remote, { syncedVersion = -1 }) {
-    const latest = selectLatest(local, remote);
-    const superseded = latest === local ? remote : local;
-    // Protection that was turned on in a concurrent, superseded edit must still reach every device.
-    const isProtectionLost =
-      superseded.requireBiometric &&
-      !latest.requireBiometric &&
-      superseded.updatedAt > syncedVersion;
-    return {
-      ...latest,
-      keyId: local.keyId,
-      requireBiometric: local.requireBiometric || latest.requireBiometric || isProtectionLost,
-      updatedAt: latest.updatedAt + (isProtectionLost ? 1 : 0),
-    };
+  fieldGroups: [
+    ['name'],
+    ['host', 'port', 'username', 'jumpHostId'],
+    ['authType'],
+    ['requireBiometric'],
+    ['pinnedServicePorts'],
+    ['startupMode'],
+    ['startupCommand'],
+    ['persistentShells'],
+    ['createdAt'],
+  ],
+  deviceDefaults: { keyId: null },
+  // The synced sign-in method is only what a new device starts with. Protection never syncs off.
+  listRetainedFields(local, merged) {
+    if (!local.requireBiometric) return ['authType'];
+    return merged.persistentShells
+      ? ['authType', 'requireBiometric', 'persistentShells']
+      : ['authType', 'requireBiometric'];
   },
 };
 
-/**
- * A local key is never replaced by a different one: the next connection shows the mismatch prompt
- * if the server's key has really changed.
- */
 export const TRUSTED_HOST_POLICY: SyncPolicy<TrustedHost> = {
   kind: 'trustedHost',
   schema: trustedHostSchema,
-  reconcileList(merged, previous) {
-    const previousByAddress = new Map(previous.map((host) => [getHostAddressKey(host), host]));
-    const hostsByAddress = new Map<string, TrustedHost>();
-    // In id order, so that every device keeps the same one of two records for one address.
-    for (const host of [...merged].sort((first, second) => (first.id < second.id ? -1 : 1))) {
-      const addressKey = getHostAddressKey(host);
-      const localHost = previousByAddress.get(addressKey);
-      const isDifferentKey = localHost !== undefined && localHost.fingerprint !== host.fingerprint;
-      if (!hostsByAddress.has(addressKey))
-        hostsByAddress.set(addressKey, isDifferentKey ? localHost : host);
-    }
-    return [...hostsByAddress.values()];
-  },
+  fieldGroups: [['host', 'port', 'jumpChain'], ['keyType', 'fingerprint'], ['addedAt']],
+  // If the server's key has really changed, the next connection shows the mismatch prompt.
+  listRetainedFields: () => ['keyType', 'fingerprint'],
+  getUniqueKey: getHostAddressKey,
 };

@@ -59,10 +59,10 @@ export function createServerWeb(
     });
   }
 
-  // Read on connecting: a later edit of the profile does not move the open connection.
+  // Read at the first connection: a later edit of the profile does not move the session.
   let routeKey = '';
   disposables.addSubscription(
-    session.onConnected(() => void (routeKey = getRouteKey(profiles.findChain(profileId) ?? []))),
+    session.onConnected(() => void (routeKey ||= getRouteKey(profiles.findChain(profileId) ?? []))),
   );
 
   const discovery = disposables.add(new ServiceDiscovery(telemetry, showPortNotice));

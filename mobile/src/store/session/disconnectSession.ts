@@ -79,7 +79,7 @@ export function closeDeletedSession(
   // Deferred, because a shell changes state inside its session's own update.
   for (const { store } of shells) store.subscribe(() => void Promise.resolve().then(closeIfUnused));
   notices.showNotice({
-    text: `${name} was deleted on another device. It stays connected so that its programs keep running.`,
+    text: `${name} was deleted or merged by sync. It stays connected so that its programs keep running.`,
     action: { label: 'Disconnect', onPress: () => sessions.closeSession(id) },
   });
 }
