@@ -13,6 +13,10 @@ test('settings, sync and About', async ({ page, openApp }) => {
   await page.getByRole('radio', { name: 'First device' }).click();
   await pressButton(page, 'Turn on sync');
   await pressButton(page, 'Show code');
+  await captureScreen(page, 'sync-empty');
+  await page.evaluate(
+    `runtime.snippets.saveSnippet({ title: 'a', command: 'ls', scope: 'global' })`,
+  );
   await expect(page.getByText('Synced just now')).toBeVisible();
   await captureScreen(page, 'sync');
   await page.evaluate('localStorage.clear()');

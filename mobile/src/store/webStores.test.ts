@@ -198,10 +198,8 @@ describe('local ports', () => {
     await connectPinned();
     const [firstPort] = getLocalPorts();
     closeSessions(runtime);
-    await runtime.profiles.saveProfile(
-      { ...runtime.profiles.findProfile(session.profileId), host: 'other.example' },
-      { profileId: session.profileId, password: runtime.adapters.sshTransport.password },
-    );
+    const { password } = runtime.adapters.sshTransport;
+    await runtime.profiles.editProfile(session.profileId, { host: 'other.example' }, password);
     await connectProfile(runtime, session.profileId);
     await flushEvents();
     expect(getLocalPorts().map((port) => port === firstPort)).toEqual([false]);
