@@ -15,7 +15,7 @@ test.describe('acceptance check 5: a download', () => {
 
   test('shows progress', async ({ page }) => {
     await expect(page.getByText('Downloading 14 of 14')).toBeVisible();
-    await expect(page.getByText(/MB of 1.3 GB/)).toBeVisible();
+    await expect(page.getByText(/MiB of 1.2 GiB/)).toBeVisible();
   });
 
   test('leaves no partial file when it is cancelled', async ({ page }) => {

@@ -3,9 +3,10 @@ import { formatAge, formatBytes, formatDuration } from './formatValues';
 test.each([
   [0, '0 B'],
   [999, '999 B'],
-  [2_400_000, '2.4 MB'],
-  [999_600, '1.0 MB'],
-  [184_000, '184 KB'],
+  [2_400_000, '2.3 MiB'],
+  [1_048_000, '1.0 MiB'],
+  [184_000, '180 KiB'],
+  [75_161_927_680, '70 GiB'],
 ])('formats %d bytes as %s', (byteCount, expected) => {
   expect(formatBytes(byteCount)).toBe(expected);
 });

@@ -1,11 +1,11 @@
-const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'];
+const BYTE_UNITS = ['B', 'KiB', 'MiB', 'GiB', 'TiB', 'PiB'];
 
-/** File sizes and rates, in decimal units. */
+/** Sizes and rates, in the binary units of `df -h`, `du -h` and `free -h`. */
 export function formatBytes(byteCount: number): string {
   let value = byteCount;
   let unitIndex = 0;
   while (value >= 999.5 && unitIndex < BYTE_UNITS.length - 1) {
-    value /= 1000;
+    value /= 1024;
     unitIndex += 1;
   }
   const digitCount = unitIndex > 0 && value < 9.95 ? 1 : 0;

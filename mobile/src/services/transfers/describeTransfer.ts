@@ -32,7 +32,7 @@ export function describeDestination({ direction, destinationDirectory }: Transfe
   return `to ${destinationDirectory === REMOTE_HOME_PATH ? '~' : destinationDirectory}`;
 }
 
-/** "11 MB/s · 5 s left"; empty while unknown. */
+/** "11 MiB/s · 5 s left"; empty while unknown. */
 export function describeTransferSpeed({
   status,
   bytesPerSecond,

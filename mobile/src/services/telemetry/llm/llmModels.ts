@@ -6,7 +6,7 @@ import type { LlmKind } from './llmKinds';
 
 export interface LlmModel {
   name: string;
-  /** Such as "8B · Q4_K_M · 4.9 GB". */
+  /** Such as "8B · Q4_K_M · 4.6 GiB". */
   description: string | null;
   /** Where Ollama holds a loaded model, such as "100% GPU". */
   placement: string | null;
