@@ -11,8 +11,10 @@ import { DisconnectedView, ReadingErrorView } from '../components/monitor/Readin
 import { SystemTab } from '../components/monitor/SystemTab';
 import { Column } from '../components/ui/Stack';
 import { LoadingView, StateView } from '../components/ui/StateView';
+import { useRuntime } from '../hooks/useRuntime';
 import { useIsConnected } from '../hooks/useSession';
 import { useReading, useTelemetry } from '../hooks/useTelemetry';
+import { orderMonitorTabs, type MonitorTabName } from '../services/telemetry/monitorTabs';
 import { getErrorCode } from '../types/errors';
 import type { ServerToolProps } from '../types/navigation';
 
@@ -25,14 +27,20 @@ const TABS = {
   Databases: DatabasesTab,
   Processes: ProcessesTab,
 };
-type TabName = keyof typeof TABS;
-const TAB_NAMES = Object.keys(TABS) as TabName[];
 
 export function MonitorScreen({ profileId, isVisible }: ServerToolProps) {
   const telemetry = useTelemetry(profileId);
   const isConnected = useIsConnected(profileId);
   const { value: host, error } = useReading(telemetry?.engine.host);
-  const [selectedTab, setSelectedTab] = useState<TabName | null>(null);
+  const llmServers = useReading(telemetry?.llmServers).value;
+  const listing = useReading(telemetry?.containers).value;
+  const { monitorSettings, notices } = useRuntime();
+  const [selectedTab, setSelectedTab] = useState(() => monitorSettings.getLastTab(profileId));
+
+  function selectTab(name: MonitorTabName) {
+    setSelectedTab(name);
+    monitorSettings.saveLastTab(profileId, name).catch(notices.showError);
+  }
 
   if (host ? host.kernelName !== 'Linux' : getErrorCode(error) === 'shellUnavailable') {
     return (
@@ -50,16 +58,17 @@ export function MonitorScreen({ profileId, isVisible }: ServerToolProps) {
     return <ReadingErrorView error={error} onRetry={() => void telemetry.engine.host.refresh()} />;
   }
 
-  const hasGpuTool = host.tools.some((tool) => tool.endsWith('-smi'));
-  const tabName = selectedTab ?? (hasGpuTool ? 'GPU' : 'System');
+  const llmServerCount = llmServers?.length ?? 0;
+  const tabNames = orderMonitorTabs({ tools: host.tools, llmServerCount, listing });
+  const tabName = tabNames.find((name) => name === selectedTab) ?? tabNames[0] ?? 'System';
   const Tab = TABS[tabName];
   return (
     <Column isFlexible>
-      <PillTabs<TabName>
+      <PillTabs<MonitorTabName>
         label="Monitor sections"
-        options={TAB_NAMES}
+        options={tabNames}
         value={tabName}
-        onChange={setSelectedTab}
+        onChange={selectTab}
       />
       {isVisible && <Tab profileId={profileId} telemetry={telemetry} />}
     </Column>

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { splitByKey } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { SecretStore } from '../services/storage/SecretStore';
@@ -27,6 +29,13 @@ export function createMonitorSettingsStore({ records, secrets, profiles }: Depen
     splitSharedRow: splitByKey,
     defaultValue: DEFAULT_MONITOR_SETTINGS,
   });
+  const lastTab = records.defineProfileRecord<string | null>({
+    key: 'monitorTab',
+    label: 'last monitor tab',
+    schema: z.string().nullable(),
+    splitSharedRow: splitByKey,
+    defaultValue: null,
+  });
   const apiKeys = new ApiKeyStore(secrets);
 
   function updateLlmPorts(profileId: string, getPorts: (ports: number[]) => number[]) {
@@ -36,11 +45,11 @@ export function createMonitorSettingsStore({ records, secrets, profiles }: Depen
     }));
   }
 
-  /** An empty `apiKey` deletes the saved one. */
+  /** An empty `apiKey` keeps the saved one. `removeLlmPort` deletes it. */
   async function saveLlmPort(profileId: string, port: number, apiKey: string): Promise<void> {
-    await apiKeys.writeApiKey(profiles.resolveChain(profileId), port, apiKey || null, () =>
-      updateLlmPorts(profileId, (ports) => [...new Set([...ports, port])]),
-    );
+    const addPort = () => updateLlmPorts(profileId, (ports) => [...new Set([...ports, port])]);
+    if (apiKey === '') await addPort();
+    else await apiKeys.writeApiKey(profiles.resolveChain(profileId), port, apiKey, addPort);
   }
 
   async function removeLlmPort(profileId: string, port: number): Promise<void> {
@@ -59,6 +68,8 @@ export function createMonitorSettingsStore({ records, secrets, profiles }: Depen
     getSettings: record.getValue,
     saveDatabaseSettings: (profileId: string, kind: DatabaseKind, database: DatabaseSettings) =>
       record.updateValue(profileId, (settings) => ({ ...settings, [kind]: database })),
+    getLastTab: lastTab.getValue,
+    saveLastTab: (profileId: string, name: string) => lastTab.updateValue(profileId, () => name),
     saveLlmPort,
     removeLlmPort,
     readApiKey,

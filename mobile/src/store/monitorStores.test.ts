@@ -251,6 +251,11 @@ describe('API keys', () => {
     expect([...runtime.adapters.storage.items.values()].join()).not.toContain('secret-key');
   });
 
+  test('keeps the key when the form is saved with an empty one', async () => {
+    await runtime.monitorSettings.saveLlmPort(profileId, 8000, '');
+    expect(await runtime.monitorSettings.readApiKey(profileId, 8000)).toBe('secret-key');
+  });
+
   test('withholds the key after the profile points at another host', async () => {
     await runtime.profiles.updateProfile(profileId, { host: 'other.example' });
     expect(await runtime.monitorSettings.readApiKey(profileId, 8000)).toBeNull();

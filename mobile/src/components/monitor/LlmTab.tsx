@@ -46,7 +46,7 @@ function LlmEndpointSheet({
       <FormTextField
         name="apiKey"
         label="API key"
-        hint="Optional. It is kept in the keychain."
+        hint="Optional. It is kept in the keychain. Left empty, a saved key stays."
         isSecret
         isMonospace
       />

@@ -5,6 +5,7 @@ import { parseMounts, type Mount } from './parseMounts';
 const TOOL_NAMES = [
   ...['nvidia-smi', 'amd-smi', 'rocm-smi', 'xpu-smi'],
   ...['docker', 'podman', 'nerdctl'],
+  ...['kubectl', 'psql', 'mariadb', 'mysql'],
 ];
 const MAX_SENSOR_COUNT = 24;
 // The inode of the kernel's initial PID namespace (PROC_PID_INIT_INO).
@@ -34,7 +35,7 @@ export interface HostInfo {
   cgroup: CgroupLimits;
   sensors: Sensor[];
   mounts: Mount[];
-  /** The GPU tools and container engines that are installed. */
+  /** Those of `TOOL_NAMES` that are installed. */
   tools: string[];
 }
 
