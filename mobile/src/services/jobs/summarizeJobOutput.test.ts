@@ -15,6 +15,8 @@ const formatTraceback = (exception, prefix = '') =>
 
 test.each([
   ['step 20/6000 | loss 4.25 | lr 3.0e-04', 20, 6000, 4.25],
+  ['step 300/1000 loss 0.5\nstep 300 val_loss 0.9', 300, 1000, 0.5],
+  ['Train: 4 [ 150/1251 ( 12%)]  Loss: 4.52 (4.61)', null, null, 4.52],
   ['iter 62: loss 3.9, time 512.33ms, mfu 38.10%', 62, null, 3.9],
   ['step 250: train loss 1.9, val loss 2.1', 250, null, 1.9],
   ['2027-01-11 02:16:04,227 INFO Step 12,600 of 20,000 - Loss: 1.5e-2', 12600, 20000, 0.015],

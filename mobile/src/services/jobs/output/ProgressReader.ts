@@ -85,7 +85,11 @@ export class ProgressReader {
     hasEpochChanged: boolean,
   ): void {
     this.bars.clearCurrent();
-    const total = printedTotal ?? (scope === 'epoch' ? null : this.declaredTotalSteps);
+    // An evaluation line often repeats the step without the total that the training lines print.
+    const { total: lastTotal = null, isPerEpoch: wasPerEpoch } = this.step ?? {};
+    const isSameRun = !wasPerEpoch && count >= (this.step?.count ?? 0) && count <= (lastTotal ?? 0);
+    const runTotal = this.declaredTotalSteps ?? (isSameRun ? lastTotal : null);
+    const total = printedTotal ?? (scope === 'epoch' ? null : runTotal);
     this.hasStepRestarted ||= hasEpochChanged && count <= (this.step?.count ?? -1);
     const isPerEpoch =
       this.epoch !== null &&

@@ -27,6 +27,8 @@ const TOKEN_PATTERN = new RegExp(
 );
 // "Epoch(train) [1][50/7330]" is read as "train Epoch [1][50/7330]".
 const PHASE_SUFFIX_PATTERN = /\b(epoch|iter)\((train|val|test)\)/i;
+// In "Train: 4 [150/1251]", the number before the counter is the epoch.
+const UNNAMED_EPOCH_PATTERN = /\b(train(?:ing)?):? +(\d+ *\[ *\d+ *\/)/i;
 const STEP_NAME_PATTERN = /^(global_?)?(steps?|it|iters?|itr|iterations?|(num_)?updates?)$/;
 const BATCH_NAME_PATTERN = /^(mini)?batch(_idx)?$/;
 const EPOCH_NAME_PATTERN = /^(epoch|ep)$/;
@@ -76,7 +78,10 @@ export function parseFields(line: string): LineFields {
   let isEvaluation = false;
   let previousWord = '';
   let isStepInSentence = false;
-  for (const match of line.replace(PHASE_SUFFIX_PATTERN, '$2 $1').matchAll(TOKEN_PATTERN)) {
+  const text = line
+    .replace(PHASE_SUFFIX_PATTERN, '$2 $1')
+    .replace(UNNAMED_EPOCH_PATTERN, '$1 epoch $2');
+  for (const match of text.matchAll(TOKEN_PATTERN)) {
     const [, word = '', separator = '', value, total, suffix, count, countTotal] = match;
     const qualifier = previousWord;
     previousWord = value === undefined ? word.toLowerCase() : '';
