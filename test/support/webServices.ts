@@ -1,12 +1,8 @@
 import type { ServerSession } from '../../mobile/src/services/sessions/ServerSession';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
-import type { PortForward } from '../../mobile/src/types/portForward';
+import type { ForwardFields } from '../../mobile/src/types/portForward';
 import type { PageRequest } from '../../mobile/src/types/webBrowser';
 import { waitUntil } from './waitUntil';
-
-type ForwardFields<Forward = PortForward> = Forward extends unknown
-  ? Omit<Forward, 'id' | 'profileId'>
-  : never;
 
 export function getServerWeb(runtime: AppRuntime, { profileId }: ServerSession) {
   const serverWeb = runtime.sessions.getServices(profileId)?.web;

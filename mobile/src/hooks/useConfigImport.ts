@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import type { ConfigHost } from '../services/sshConfig/HostResolver';
+import { findKeyForFile } from '../services/sshConfig/identityFiles';
 import {
-  getFileName,
   getHops,
   getHostRouteKey,
   getProfileIdsByRoute,
-  planImport,
+  type HostOffers,
 } from '../services/sshConfig/planImport';
+import { importHosts } from '../store/importHosts';
 import type { SshKey } from '../types/sshKey';
 import { useRuntime } from './useRuntime';
 import { useKeyStore, useProfileStore } from './useStores';
@@ -26,17 +27,23 @@ export function useConfigImport(hosts: ConfigHost[]) {
   const profiles = useProfileStore();
   const keys = useKeyStore();
   const [usernameText, setUsernameText] = useState('');
-  const [choices, setChoices] = useState(new Map<ConfigHost, boolean>());
+  // By alias, which stays the same when an included file is added.
+  const [choices, setChoices] = useState(new Map<string, boolean>());
+  const [offers, setOffers] = useState(new Map<string, HostOffers>());
   const [assignedKeys, setAssignedKeys] = useState(new Map<string, SshKey>());
   const defaultUsername = usernameText.trim();
   const profileIdsByRoute = useMemo(() => getProfileIdsByRoute(profiles), [profiles]);
 
-  /** An imported key is named after its file. */
-  function findKey(identityFile: string): SshKey | undefined {
-    return (
-      assignedKeys.get(identityFile) ?? keys.find(({ name }) => name === getFileName(identityFile))
-    );
-  }
+  const identityFiles = useMemo(
+    () => [...new Set(hosts.flatMap(getHops).flatMap((hop) => hop.identityFiles))],
+    [hosts],
+  );
+  const matchedKeys = useMemo(
+    () => new Map(identityFiles.map((file) => [file, findKeyForFile(file, keys, identityFiles)])),
+    [identityFiles, keys],
+  );
+  const findKey = (identityFile: string) =>
+    assignedKeys.get(identityFile) ?? matchedKeys.get(identityFile);
 
   const aliasesByRoute = new Map<string, string>();
   const entries = hosts.map((host): ImportEntry => {
@@ -45,7 +52,8 @@ export function useConfigImport(hosts: ConfigHost[]) {
     if (!previousAlias && !host.failure) aliasesByRoute.set(routeKey, host.alias);
     const sameAsNote = previousAlias ? `Same server as ${previousAlias}` : null;
     const duplicateNote = profileIdsByRoute.has(routeKey) ? 'Already added' : sameAsNote;
-    const isSelected = !host.failure && !duplicateNote && (choices.get(host) ?? !host.warning);
+    const isSelected =
+      !host.failure && !duplicateNote && (choices.get(host.alias) ?? !host.warning);
     return { host, isSelected, duplicateNote, key: host.identityFiles.map(findKey).find(Boolean) };
   });
   const selectedHosts = entries.filter(({ isSelected }) => isSelected).map(({ host }) => host);
@@ -54,15 +62,12 @@ export function useConfigImport(hosts: ConfigHost[]) {
     identityFiles.some(findKey) ? [] : identityFiles.slice(0, 1),
   );
 
-  /** Resolves with the number of profiles added, including jump hosts. */
-  async function importHosts(): Promise<number> {
-    let addedCount = 0;
-    await runtime.profiles.updateProfiles((currentProfiles) => {
-      const newProfiles = planImport(selectedHosts, currentProfiles, { defaultUsername, findKey });
-      addedCount = newProfiles.length;
-      return [...currentProfiles, ...newProfiles];
-    });
-    return addedCount;
+  /** A second alias of a selected server adds no profile, but its forwards count. */
+  function importSelection(): Promise<number> {
+    const getKey = (host: ConfigHost) => getHostRouteKey(host, defaultUsername);
+    const selectedKeys = new Set(selectedHosts.map(getKey));
+    const importedHosts = hosts.filter((host) => !host.failure && selectedKeys.has(getKey(host)));
+    return importHosts(runtime, importedHosts, { defaultUsername, findKey, offers });
   }
 
   return {
@@ -76,14 +81,17 @@ export function useConfigImport(hosts: ConfigHost[]) {
     ),
     isUsernameMissing: defaultUsername === '' && selectedHops.some(({ username }) => !username),
     setHostSelected: (host: ConfigHost, isSelected: boolean) =>
-      setChoices(new Map(choices).set(host, isSelected)),
+      setChoices(new Map(choices).set(host.alias, isSelected)),
     /** A host with a warning is selected only by its own checkbox. */
     setAllSelected: (isSelected: boolean) =>
-      setChoices(new Map(hosts.map((host) => [host, isSelected && !host.warning]))),
+      setChoices(new Map(hosts.map((host) => [host.alias, isSelected && !host.warning]))),
     assignKey: (identityFiles: string[], key: SshKey) =>
       setAssignedKeys(
         new Map([...assignedKeys, ...identityFiles.map((file) => [file, key] as const)]),
       ),
-    importHosts,
+    getOffers: ({ alias }: ConfigHost) => offers.get(alias) ?? {},
+    setOffers: ({ alias }: ConfigHost, hostOffers: HostOffers) =>
+      setOffers(new Map(offers).set(alias, hostOffers)),
+    importHosts: importSelection,
   };
 }

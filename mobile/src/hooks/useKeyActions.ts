@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { getKeyFileName } from '../services/keys/describeKey';
 import { findProfilesUsingKey } from '../services/keys/keyUsage';
+import { findDependants } from '../services/profiles/findJumpChain';
 import { getErrorCode } from '../types/errors';
 import type { SshKey } from '../types/sshKey';
 import { playHaptic } from './playHaptic';
@@ -55,11 +56,12 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
   }
 
   async function deleteKey() {
-    const names = findProfilesUsingKey(profiles.store.getState(), key.id).map(({ name }) => name);
+    const allProfiles = profiles.store.getState();
+    const keyProfiles = findProfilesUsingKey(allProfiles, key.id);
+    const dependants = keyProfiles.flatMap(({ id }) => findDependants(id, allProfiles));
+    const names = [...new Set([...keyProfiles, ...dependants])].map(({ name }) => name);
     const usageWarning =
-      names.length > 0
-        ? `It signs in to ${names.join(', ')}, which cannot connect until you choose another key. `
-        : '';
+      names.length > 0 ? `${names.join(', ')} cannot connect until you choose another key. ` : '';
     const isConfirmed = await prompts.requestConfirmation({
       title: `Delete ${key.name}?`,
       message: `${usageWarning}The private key is removed from this device for good. Servers keep the public key.`,
@@ -68,6 +70,8 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    const isProtected = keyProfiles.some(({ requireBiometric }) => requireBiometric);
+    if (isProtected && !(await appLock.verifyOwner(`Delete ${key.name}`))) return;
     await keys.deleteKey(key);
     onDeleted();
   }

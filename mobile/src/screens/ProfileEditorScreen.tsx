@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentProps } from 'react';
 
 import { ProfileForm } from '../components/profileEditor/ProfileForm';
 import { Button } from '../components/ui/Button';
@@ -54,19 +54,19 @@ function DeletedProfileView() {
   );
 }
 
-function ProfileEditor({ profile }: { profile: ServerProfile | undefined }) {
+function ProfileEditor({ profile, hostInput }: ComponentProps<typeof ProfileForm>) {
   const [isAuthorized, setIsAuthorized] = useState(!profile?.requireBiometric);
   if (profile && !isAuthorized) {
     return <ProtectedProfilePrompt profile={profile} onAuthorized={() => setIsAuthorized(true)} />;
   }
   if (!isAuthorized) return <DeletedProfileView />;
-  return <ProfileForm profile={profile} />;
+  return <ProfileForm profile={profile} hostInput={hostInput} />;
 }
 
 export function ProfileEditorScreen({
   route,
 }: NativeStackScreenProps<RootStackParams, 'ProfileEditor'>) {
-  const { profileId } = route.params;
+  const { profileId, hostInput } = route.params;
   // The key keeps one profile's authorisation from carrying over when the route's params change.
-  return <ProfileEditor key={profileId} profile={useProfile(profileId)} />;
+  return <ProfileEditor key={profileId} profile={useProfile(profileId)} hostInput={hostInput} />;
 }

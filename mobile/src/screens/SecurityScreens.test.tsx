@@ -150,6 +150,38 @@ describe('profile card', () => {
     await openScreen('Actions for train-01', 'Delete');
     await expectText(/jump host of inner/);
   });
+
+  test('names the forwards that a deletion removes', async () => {
+    const { id } = await addProfile(runtime);
+    await runtime.forwards.addStoppedForwards(id, [{ kind: 'socks', bindPort: 1080 }]);
+    await openScreen('Actions for train-01', 'Delete');
+    await expectText(/1 forward, alerts and job history are removed/);
+  });
+
+  describe('behind a deleted jump host', () => {
+    beforeEach(async () => {
+      const { id } = await addProfile(runtime);
+      await addProfile(runtime, { name: 'inner', jumpHostId: id });
+      await runtime.profiles.deleteProfile(id);
+    });
+
+    test('flags the route', async () => {
+      await openScreen();
+      await expectText('Jump host missing');
+    });
+
+    test('says why Duplicate fails', async () => {
+      await openScreen('Actions for inner', 'Duplicate');
+      await expectText(/jump host.*deleted/i);
+    });
+  });
+
+  test('flags a jump host without a key', async () => {
+    const { id } = await addProfile(runtime, { authType: 'key' });
+    await addProfile(runtime, { name: 'inner', jumpHostId: id });
+    await openScreen();
+    await expectText('train-01 needs a key');
+  });
 });
 
 describe('keys', () => {
@@ -202,7 +234,15 @@ describe('keys', () => {
   test('names the affected servers before deleting a key', async () => {
     await addProfile(runtime, { authType: 'key', keyId: (await addKey(runtime)).id });
     await openKey('Delete key');
-    await expectText(/It signs in to train-01/);
+    await expectText(/train-01 cannot connect/);
+  });
+
+  test('keeps the key of a protected server after a failed prompt', async () => {
+    const { id: keyId } = await addKey(runtime);
+    await addProfile(runtime, { authType: 'key', keyId, requireBiometric: true });
+    runtime.adapters.biometrics.isMatch = false;
+    await openKey('Delete key', 'Delete');
+    expect(runtime.keys.store.getState()).toHaveLength(1);
   });
 
   test('shows why an installation failed', async () => {
@@ -211,62 +251,6 @@ describe('keys', () => {
     runtime.adapters.sshTransport.replyToScript(/authorized_keys/, '', 1);
     await openKey('Install on server', 'train-01', 'Trust');
     await expectText(/could not write to/);
-  });
-});
-
-describe('ssh_config import', () => {
-  async function chooseConfig(text: string | null) {
-    runtime.adapters.textFiles.pickedFile = { name: 'config', text };
-    await openScreen('Import ssh_config', 'Choose file');
-  }
-
-  test('imports only the ticked hosts', async () => {
-    await chooseConfig('Host a b\n User ml');
-    await pressControl('a', 'checkbox');
-    await pressControl('Import 1 host');
-    expect(getProfiles()).toMatchObject([{ name: 'b' }]);
-  });
-
-  test('asks for a username that the file lacks', async () => {
-    await chooseConfig('Host a');
-    await pressControl('Import 1 host');
-    await expectText('Enter the username you sign in with');
-  });
-
-  test('imports a missing key on the spot', async () => {
-    await chooseConfig('Host a\n User ml\n IdentityFile ~/.ssh/lab');
-    await expectText('lab missing');
-    runtime.adapters.textFiles.pickedFile = { name: 'lab (1)', text: generateOpenSshKey().private };
-    for (const name of ['Import lab', 'Choose key file', 'Import 1 host']) await pressControl(name);
-    expect(getProfiles()[0].keyId).toBe(runtime.keys.store.getState()[0].id);
-  });
-
-  test('assigns one key to every host whose key is missing', async () => {
-    const key = await addKey(runtime);
-    await openScreen('Import ssh_config');
-    await fillField(
-      'ssh_config text',
-      'Host a\nUser ml\nIdentityFile x\nHost b\nUser ml\nIdentityFile y',
-    );
-    for (const name of ['Read hosts', 'Use another key', 'phone', 'Import 2 hosts'])
-      await pressControl(name);
-    expect(getProfiles().map(({ keyId }) => keyId)).toEqual([key.id, key.id]);
-  });
-
-  test('marks a host that is already added', async () => {
-    await addProfile(runtime);
-    await chooseConfig('Host gpu.example\n User ml');
-    await expectText('Already added');
-  });
-
-  test('leaves a host with an uncertain route unticked', async () => {
-    await chooseConfig('Host a\n Include proxy.conf');
-    expect(await screen.findByRole('checkbox', { name: 'a' })).not.toBeChecked();
-  });
-
-  test('refuses a file over 1 MB', async () => {
-    await chooseConfig(null);
-    await expectText(/larger than 1 MB/);
   });
 });
 

@@ -6,7 +6,7 @@ export type ServerTool = 'Terminal' | 'Monitor' | 'Files' | 'Web' | 'Ports';
 
 export type RootStackParams = {
   Sessions: undefined;
-  ProfileEditor: { profileId?: string };
+  ProfileEditor: { profileId?: string; hostInput?: string };
   Server: { profileId: string; screen?: ServerTool };
   Alerts: { profileId: string };
   FileViewer: { profileId: string; side: FileSide; path: string };

@@ -16,3 +16,6 @@ export const portForwardSchema = z.discriminatedUnion('kind', [
 
 export type PortForward = z.infer<typeof portForwardSchema>;
 export type ForwardKind = PortForward['kind'];
+
+type OmitIds<Forward> = Forward extends unknown ? Omit<Forward, 'id' | 'profileId'> : never;
+export type ForwardFields = OmitIds<PortForward>;

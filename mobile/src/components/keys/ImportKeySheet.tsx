@@ -13,11 +13,11 @@ import { TextField } from '../ui/TextField';
 import type { AddKeySheetProps } from './CreateKeySheet';
 
 interface ImportKeySheetProps extends AddKeySheetProps {
-  /** The file that an ssh_config names. */
-  expectedFileName?: string;
+  /** Replaces the file's name, for a key that an ssh_config names by its path. */
+  keyName?: string;
 }
 
-export function ImportKeySheet({ expectedFileName, onAdded, onDismiss }: ImportKeySheetProps) {
+export function ImportKeySheet({ keyName, onAdded, onDismiss }: ImportKeySheetProps) {
   const { adapters, appLock, keys, notices } = useRuntime();
   const [pastedText, setPastedText] = useState('');
   const [errorText, setErrorText] = useState<string>();
@@ -39,7 +39,7 @@ export function ImportKeySheet({ expectedFileName, onAdded, onDismiss }: ImportK
     if (file.text === null) {
       throw new CodedError('keyFileTooLarge', `File is too large: maxBytes=${MAX_KEY_FILE_BYTES}`);
     }
-    await importKey(file.name, file.text);
+    await importKey(keyName ?? file.name, file.text);
   }
 
   async function runImport(action: () => Promise<void>) {
@@ -55,14 +55,14 @@ export function ImportKeySheet({ expectedFileName, onAdded, onDismiss }: ImportK
   return (
     <BottomSheet
       title="Import a key"
-      subtitle={expectedFileName}
+      subtitle={keyName}
       onDismiss={onDismiss}
       footer={
         pastedText.trim() !== '' && (
           <Button
             label="Import pasted key"
             isBusy={isImporting}
-            onPress={() => runImport(() => importKey(expectedFileName ?? 'Pasted key', pastedText))}
+            onPress={() => runImport(() => importKey(keyName ?? 'Pasted key', pastedText))}
           />
         )
       }

@@ -7,6 +7,8 @@ import { MenuSheet } from '../ui/MenuSheet';
 import { CreateKeySheet } from './CreateKeySheet';
 import { ImportKeySheet } from './ImportKeySheet';
 
+const FINGERPRINT_LENGTH = 'SHA256:'.length + 8;
+
 interface KeyChoiceSheetProps {
   selectedKeyId: string | null;
   onSelect(key: SshKey): void;
@@ -27,7 +29,8 @@ export function KeyChoiceSheet({ selectedKeyId, onSelect, onDismiss }: KeyChoice
       items={[
         ...keys.map((key) => ({
           label: key.name,
-          description: formatKeyType(key),
+          // Two keys can have one name.
+          description: `${formatKeyType(key)} · ${key.fingerprint.slice(0, FINGERPRINT_LENGTH)}…`,
           icon: 'key' as const,
           isSelected: key.id === selectedKeyId,
           onPress: () => onSelect(key),

@@ -1,27 +1,13 @@
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { parseHostInput } from '../../services/profiles/parseHostInput';
 import type { ProfileFormInput } from '../../services/profiles/profileForm';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
 import { Section } from '../ui/ListSection';
 import { Column, Row } from '../ui/Stack';
 
-/** Moves a username and port that were typed or pasted with the host into their own fields. */
-export function splitHostInput({
-  getValues,
-  setValue,
-}: Pick<ReturnType<typeof useFormContext<ProfileFormInput>>, 'getValues' | 'setValue'>): void {
-  const parsed = parseHostInput(getValues('host'));
-  for (const name of ['host', 'port', 'username'] as const) {
-    const value = parsed[name];
-    if (value !== undefined && value !== getValues(name))
-      setValue(name, value, { shouldDirty: true, shouldValidate: true });
-  }
-}
-
-export function AddressFields() {
+export function AddressFields({ onHostBlur }: { onHostBlur(): void }) {
   const form = useFormContext<ProfileFormInput>();
   return (
     <Section title="Server">
@@ -34,7 +20,7 @@ export function AddressFields() {
           inputMode="url"
           isMonospace
           returnKeyType="next"
-          onBlur={() => splitHostInput(form)}
+          onBlur={onHostBlur}
           onSubmitEditing={() => form.setFocus('username')}
         />
         <Row gap="md" style={styles.row}>

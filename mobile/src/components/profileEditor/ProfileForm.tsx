@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePastedCommand } from '../../hooks/usePastedCommand';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getChangedFields } from '../../services/getChangedFields';
 import { findReroutedProfiles } from '../../services/profiles/findReroutedProfiles';
@@ -14,6 +15,7 @@ import {
   type ProfileFormOutput,
 } from '../../services/profiles/profileForm';
 import { findProfilesWithInvalidatedPassword } from '../../services/profiles/savedPasswords';
+import type { SshCommand } from '../../services/sshConfig/parseSshCommand';
 import { upsertById } from '../../services/storage/records';
 import {
   DEFAULT_PROFILE_FIELDS,
@@ -26,14 +28,21 @@ import { Callout } from '../ui/Callout';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../ui/Screen';
-import { AddressFields, splitHostInput } from './AddressFields';
+import { AddressFields } from './AddressFields';
 import { JumpHostField } from './JumpHostField';
+import { PastedCommandSection } from './PastedCommandSection';
 import { PinnedServiceFields } from './PinnedServiceFields';
 import { SignInFields } from './SignInFields';
 import { PersistentShellField, StartupFields } from './StartupFields';
 
+interface ProfileFormProps {
+  profile: ServerProfile | undefined;
+  /** An address or an `ssh` command to start with, as if it were pasted into the host field. */
+  hostInput?: string;
+}
+
 /** Edits `profile`, or adds a server when it is undefined or gets deleted meanwhile. */
-export function ProfileForm({ profile }: { profile: ServerProfile | undefined }) {
+export function ProfileForm({ profile, hostInput }: ProfileFormProps) {
   const [initialProfile] = useState(profile);
   const isDeleted = initialProfile !== undefined && profile === undefined;
   const navigation = useAppNavigation();
@@ -46,6 +55,14 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
   });
   const openAlerts = (profileId: string) => navigation.navigate('Alerts', { profileId });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const pasted = usePastedCommand(form);
+  const pasteHostInput = useEffectEvent((text: string) => {
+    form.setValue('host', text, { shouldDirty: true });
+    pasted.splitHostInput();
+  });
+  useEffect(() => {
+    if (hostInput !== undefined) pasteHostInput(hostInput);
+  }, [hostInput]);
 
   async function confirmPasswordLoss(editedProfile: ServerProfile, isOwnPasswordReplaced: boolean) {
     const names = (
@@ -97,9 +114,13 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
   }
 
   async function saveProfile(
-    { password, isPasswordRemoved, ...fields }: ProfileFormOutput,
+    { password, isPasswordRemoved, ...formFields }: ProfileFormOutput,
+    command: SshCommand | null,
     openNextScreen?: (profileId: string) => void,
   ) {
+    if (command?.host.failure)
+      return notices.showNotice({ text: command.host.failure, tone: 'error' });
+    const fields = command ? await pasted.completeFields(formFields, command) : formFields;
     // Another device may have changed the fields that were not edited here.
     const changes = initialProfile
       ? getChangedFields<ProfileFields>(initialProfile, fields)
@@ -117,15 +138,16 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
         )
       : (await profiles.saveProfile(fields, { password })).id;
     if (profileId === null) return;
+    if (command) await pasted.addForwards(profileId, command).catch(notices.showError);
     leaveScreen();
     openNextScreen?.(profileId);
   }
 
   function submitForm(openNextScreen?: (profileId: string) => void) {
     // Save does not blur the host field on a phone.
-    splitHostInput(form);
+    const command = pasted.splitHostInput();
     form
-      .handleSubmit((values) => saveProfile(values, openNextScreen))()
+      .handleSubmit((values) => saveProfile(values, command, openNextScreen))()
       .catch(notices.showError);
   }
 
@@ -148,9 +170,10 @@ export function ProfileForm({ profile }: { profile: ServerProfile | undefined })
               message="You can save these settings as a new server. Its password, snippets and forwards are gone."
             />
           )}
-          <AddressFields />
+          <AddressFields onHostBlur={pasted.splitHostInput} />
+          <PastedCommandSection pasted={pasted} />
           <SignInFields profile={profile} />
-          <JumpHostField profileId={profile?.id} />
+          {!pasted.command?.host.jumpHost && <JumpHostField profileId={profile?.id} />}
           <StartupFields />
           <PersistentShellField />
           <PinnedServiceFields />

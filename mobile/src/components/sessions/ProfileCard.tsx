@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { useSessionState } from '../../hooks/useSession';
 import { useSessionProfile } from '../../hooks/useSessionProfile';
-import { useProfile } from '../../hooks/useStores';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -13,12 +12,12 @@ import { ProfileGpuCells } from '../freeGpus/ProfileGpuCells';
 import { ProfileMonitorChips } from '../monitor/ProfileMonitorChips';
 import { OpenPanesChip } from '../terminal/OpenPanesChip';
 import { AppText } from '../ui/AppText';
-import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { LastSeenLabel } from './LastSeenLabel';
 import { ProfileAvatar } from './ProfileAvatar';
+import { RouteChip } from './RouteChip';
 import { STATUS_APPEARANCE, StatusPill } from './StatusPill';
 
 interface ProfileCardProps {
@@ -37,7 +36,6 @@ export const ProfileCard = memo(function ProfileCard({
   const styles = useStyles();
   const login = formatLogin(useSessionProfile(profile));
   const status = useSessionState(profile.id, (state) => state.status);
-  const jumpHost = useProfile(profile.jumpHostId);
 
   return (
     <View
@@ -75,7 +73,7 @@ export const ProfileCard = memo(function ProfileCard({
         <Row isWrapping style={styles.chips}>
           <ProfileMonitorChips profileId={profile.id} />
           <OpenPanesChip profileId={profile.id} />
-          {jumpHost && <Chip icon="corner-down-right" label={`via ${jumpHost.name}`} />}
+          {profile.jumpHostId !== null && <RouteChip profile={profile} />}
           <CredentialChips profile={profile} />
         </Row>
       </Touchable>

@@ -1,11 +1,15 @@
+import { getStringAsync } from 'expo-clipboard';
+
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisconnect } from '../../hooks/useDisconnect';
 import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionServices } from '../../hooks/useSession';
 import { useSessionProfile } from '../../hooks/useSessionProfile';
+import { describeDeletion } from '../../services/profiles/describeDeletion';
 import { findDependants } from '../../services/profiles/findJumpChain';
 import { formatLogin } from '../../services/profiles/formatAddress';
+import { isAddressInput } from '../../services/profiles/parseHostInput';
 import type { ServerProfile } from '../../types/profile';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 
@@ -18,7 +22,7 @@ interface ProfileMenuProps {
 
 export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenuProps) {
   const navigation = useAppNavigation();
-  const { profiles, prompts, notices } = useRuntime();
+  const { profiles, snippets, forwards, settings, prompts, notices } = useRuntime();
   const authorizeProfile = useProfileAuthorization();
   const disconnect = useDisconnect();
   const sessionProfile = useSessionProfile(profile);
@@ -30,17 +34,25 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
     notices.showNotice({ text: `Added ${copy.name}`, tone: 'success' });
   }
 
+  async function pasteAddress() {
+    const hostInput = await getStringAsync();
+    if (isAddressInput(hostInput))
+      navigation.navigate('ProfileEditor', { profileId: profile.id, hostInput });
+    else notices.showNotice({ text: 'Copy the server’s ssh command or its user@host:port first.' });
+  }
+
   async function deleteProfile() {
-    const dependantNames = findDependants(profile.id, profiles.store.getState()).map(
-      ({ name }) => name,
-    );
-    const dependantWarning =
-      dependantNames.length > 0
-        ? ` It is the jump host of ${dependantNames.join(', ')}, which cannot connect until you choose another.`
-        : '';
     const isConfirmed = await prompts.requestConfirmation({
       title: `Delete ${profile.name}?`,
-      message: `Its saved password and settings are removed. Files on the server are not touched.${dependantWarning}`,
+      message: describeDeletion({
+        hasSession,
+        isSynced: settings.store.getState().syncEnabled,
+        snippetCount: snippets.store.getState().filter(({ scope }) => scope === profile.id).length,
+        forwardCount: forwards.store.getState()[profile.id]?.length ?? 0,
+        dependantNames: findDependants(profile.id, profiles.store.getState()).map(
+          ({ name }) => name,
+        ),
+      }),
       detail: formatLogin(profile),
       confirmLabel: 'Delete',
       isDestructive: true,
@@ -61,6 +73,11 @@ export function ProfileMenu({ profile, extraItems = [], onDismiss }: ProfileMenu
           label: 'Edit',
           icon: 'edit-2',
           onPress: () => navigation.navigate('ProfileEditor', { profileId: profile.id }),
+        },
+        {
+          label: 'Paste new address',
+          icon: 'clipboard',
+          onPress: () => pasteAddress().catch(notices.showError),
         },
         {
           label: 'Duplicate',

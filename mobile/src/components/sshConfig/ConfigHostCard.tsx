@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import type { ImportEntry } from '../../hooks/useConfigImport';
+import { formatCount } from '../../services/formatValues';
 import { formatHostAndPort, formatLogin } from '../../services/profiles/formatAddress';
-import { getFileName, getHops } from '../../services/sshConfig/planImport';
+import { getKeyName } from '../../services/sshConfig/identityFiles';
+import { getHops } from '../../services/sshConfig/planImport';
 import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -16,6 +18,7 @@ export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onTogg
   const isSelectable = host.failure === null && duplicateNote === null;
   const jumpAliases = host.jumpHost ? getHops(host.jumpHost).map(({ alias }) => alias) : [];
   const [identityFile] = host.identityFiles;
+  const forwardCount = host.forwards.length;
   const note = host.failure ?? duplicateNote ?? host.warning;
   const checkIcon = isSelected ? 'check-square' : 'square';
   const statusIcon = host.failure ? 'slash' : 'check';
@@ -32,17 +35,21 @@ export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onTogg
             {host.username ? formatLogin(host) : formatHostAndPort(host)}
           </AppText>
         )}
-        {isSelectable && (jumpAliases.length > 0 || identityFile !== undefined) && (
-          <Row isWrapping gap="xs">
-            {jumpAliases.length > 0 && (
-              <Chip icon="corner-down-right" label={`via ${jumpAliases.join(', ')}`} />
-            )}
-            {key && <Chip icon="key" label={key.name} />}
-            {!key && identityFile !== undefined && (
-              <Chip icon="key" tone="warning" label={`${getFileName(identityFile)} missing`} />
-            )}
-          </Row>
-        )}
+        {isSelectable &&
+          (jumpAliases.length > 0 || identityFile !== undefined || forwardCount > 0) && (
+            <Row isWrapping gap="xs">
+              {jumpAliases.length > 0 && (
+                <Chip icon="corner-down-right" label={`via ${jumpAliases.join(', ')}`} />
+              )}
+              {forwardCount > 0 && (
+                <Chip icon="share-2" label={formatCount(forwardCount, 'forward')} />
+              )}
+              {key && <Chip icon="key" label={key.name} />}
+              {!key && identityFile !== undefined && (
+                <Chip icon="key" tone="warning" label={`${getKeyName(identityFile)} missing`} />
+              )}
+            </Row>
+          )}
         {note !== null && (
           <AppText variant="caption" tone={note === duplicateNote ? 'muted' : 'warning'}>
             {note}

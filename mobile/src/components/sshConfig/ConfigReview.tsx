@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '../../hooks/playHaptic';
@@ -7,7 +7,7 @@ import { useConfigImport } from '../../hooks/useConfigImport';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatCount } from '../../services/formatValues';
 import type { SshConfig } from '../../services/sshConfig/parseSshConfig';
-import { getFileName } from '../../services/sshConfig/planImport';
+import { getKeyName } from '../../services/sshConfig/identityFiles';
 import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
 import { ImportKeySheet } from '../keys/ImportKeySheet';
 import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
@@ -21,10 +21,17 @@ import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 import { ConfigHostCard } from './ConfigHostCard';
 import { ConfigWarnings } from './ConfigWarnings';
+import { HostOfferRows } from './HostOfferRows';
 
 const MAX_MISSING_KEY_ROW_COUNT = 10;
 
-export function ConfigReview({ config, onImported }: { config: SshConfig; onImported(): void }) {
+interface ConfigReviewProps {
+  config: SshConfig;
+  includedFilesSection: ReactNode;
+  onImported(): void;
+}
+
+export function ConfigReview({ config, includedFilesSection, onImported }: ConfigReviewProps) {
   const { notices } = useRuntime();
   const selection = useConfigImport(config.hosts);
   const { selectedCount, missingIdentityFiles, isUsernameMissing } = selection;
@@ -49,10 +56,11 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
 
   const header = (
     <Column gap="lg">
+      {includedFilesSection}
       {config.warnings.length > 0 && (
         <Callout
           tone="warning"
-          message={`${formatCount(config.warnings.length, 'line')} could not be imported, so a host may lack settings such as its jump host. See the end of this list.`}
+          message={`${formatCount(config.warnings.length, 'setting')} could not be imported. See the end of this list.`}
         />
       )}
       {selection.hasHostWithoutUsername && (
@@ -90,7 +98,7 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
             <ListRow
               key={identityFile}
               icon="key"
-              title={`Import ${getFileName(identityFile)}`}
+              title={`Import ${getKeyName(identityFile)}`}
               subtitle={identityFile}
               isSubtitleMonospace
               onPress={() => setIdentityFileToImport(identityFile)}
@@ -125,6 +133,13 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
               entry={item}
               onToggle={() => selection.setHostSelected(item.host, !item.isSelected)}
             />
+            {item.isSelected && (
+              <HostOfferRows
+                host={item.host}
+                offers={selection.getOffers(item.host)}
+                onChange={(offers) => selection.setOffers(item.host, offers)}
+              />
+            )}
           </View>
         )}
       />
@@ -144,7 +159,7 @@ export function ConfigReview({ config, onImported }: { config: SshConfig; onImpo
       )}
       {identityFileToImport !== undefined && (
         <ImportKeySheet
-          expectedFileName={getFileName(identityFileToImport)}
+          keyName={getKeyName(identityFileToImport)}
           onAdded={(key) => selection.assignKey([identityFileToImport], key)}
           onDismiss={() => setIdentityFileToImport(undefined)}
         />

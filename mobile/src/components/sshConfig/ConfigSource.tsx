@@ -1,13 +1,8 @@
 import { useState } from 'react';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { usePickConfigFile } from '../../hooks/usePickConfigFile';
 import { describeError } from '../../services/describeError';
-import {
-  MAX_CONFIG_BYTES,
-  parseSshConfig,
-  type SshConfig,
-} from '../../services/sshConfig/parseSshConfig';
-import { CodedError } from '../../types/errors';
+import { parseSshConfig } from '../../services/sshConfig/parseSshConfig';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -23,26 +18,22 @@ const NO_HOSTS_MESSAGE =
 interface ConfigSourceProps {
   pastedText: string;
   onChangeText(text: string): void;
-  onParsed(config: SshConfig): void;
+  onParsed(text: string): void;
 }
 
 export function ConfigSource({ pastedText, onChangeText, onParsed }: ConfigSourceProps) {
-  const { adapters, appLock } = useRuntime();
+  const pickFile = usePickConfigFile();
   const [failure, setFailure] = useState<{ message: string; warnings?: string[] }>();
   const showError = (error: unknown) => setFailure({ message: describeError(error).message });
 
   async function readConfig(text: string) {
     const config = parseSshConfig(text);
-    if (config.hosts.length > 0) onParsed(config);
+    if (config.hosts.length + config.includePatterns.length > 0) onParsed(text);
     else setFailure({ message: NO_HOSTS_MESSAGE, warnings: config.warnings });
   }
 
   async function chooseFile() {
-    const file = await appLock.runWithoutLocking(() =>
-      adapters.textFiles.pickTextFile(MAX_CONFIG_BYTES),
-    );
-    if (file?.text === null)
-      throw new CodedError('configTooLarge', `File is too large: maxBytes=${MAX_CONFIG_BYTES}`);
+    const file = await pickFile();
     if (file) await readConfig(file.text);
   }
 

@@ -1,45 +1,22 @@
-export interface ParsedHostInput {
-  host: string;
-  port?: string;
-  username?: string;
-}
+import { parseSshCommand, type SshCommand } from '../sshConfig/parseSshCommand';
+import { parseDestination, type Destination } from './parseDestination';
+import { hostInputSchema } from './profileForm';
 
-// Options of ssh(1) that take a value.
-const VALUE_OPTION = /^-[46AaCfGgKkMNnqsTtVvXxYy]*([BbcDEeFIiJLlmOoPpRSWw])(.*)$/;
+function getDestination({ host, portText }: SshCommand): Destination {
+  return { host: host.host, port: portText, username: host.username || undefined };
+}
 
 /** Reads `user@host:port`, `[::1]:22`, `ssh://user@host:port` or an `ssh` command line. */
-export function parseHostInput(text: string): ParsedHostInput {
-  const words = text
-    .trim()
-    .replace(/^\$\s+/, '')
-    .split(/\s+/);
-  if (words.length === 1) return parseDestination(words[0] ?? '');
-  return words[0] === 'ssh' ? parseSshArguments(words.slice(1)) : { host: text.trim() };
+export function parseHostInput(text: string): Destination {
+  const command = parseSshCommand(text);
+  if (command) return getDestination(command);
+  const destination = text.trim().replace(/^\$\s+/, '');
+  return /\s/.test(destination) ? { host: destination } : parseDestination(destination);
 }
 
-function parseSshArguments(words: string[]): ParsedHostInput {
-  const options: Record<string, string | undefined> = {};
-  let destination: string | undefined;
-  for (let word = words.shift(); word !== undefined; word = words.shift()) {
-    const [, letter, attachedValue] = VALUE_OPTION.exec(word) ?? [];
-    if (letter) options[letter] ??= attachedValue || words.shift();
-    else if (word.startsWith('-')) continue;
-    else if (destination === undefined) destination = word;
-    else break;
-  }
-  const parsed = parseDestination(destination ?? '');
-  return {
-    host: parsed.host,
-    port: options.p ?? parsed.port,
-    username: options.l ?? parsed.username,
-  };
-}
-
-function parseDestination(text: string): ParsedHostInput {
-  const destination = text.replace(/^ssh:\/\/(.*?)\/?$/, '$1');
-  const separatorIndex = destination.lastIndexOf('@');
-  const username = separatorIndex > 0 ? destination.slice(0, separatorIndex) : undefined;
-  const address = destination.slice(separatorIndex + 1);
-  const match = /^\[(.+)\](?::(\d+))?$/.exec(address) ?? /^([^:]+):(\d+)$/.exec(address);
-  return { host: match?.[1] ?? address, port: match?.[2], username };
+/** False for other text on the clipboard, such as a password, which could pass as a host name. */
+export function isAddressInput(text: string): boolean {
+  const { host, port } = parseHostInput(text);
+  const isQualified = parseSshCommand(text) !== null || port !== undefined || /[.:]/.test(host);
+  return isQualified && hostInputSchema.safeParse(host).success;
 }

@@ -1,8 +1,12 @@
+import type { ForwardFields } from '../../types/portForward';
 import { hostInputSchema, portInputSchema } from '../profiles/profileForm';
+import { capitalizeLocation } from './listSkippedLines';
 import { evaluateMatch } from './matchCriteria';
 import { isAlias, matchPatternList } from './matchPattern';
-import { parseProxyLine, type HostReference } from './parseProxyLine';
-import type { ConfigBlock, ConfigLine } from './readConfigBlocks';
+import { isForwardLine, parseForwardLine } from './parseForwardLine';
+import { isProxyLine, parseProxyLine, type HostReference } from './parseProxyLine';
+import type { ConfigBlock } from './readConfigBlocks';
+import type { ConfigLine } from './readConfigLine';
 
 export interface ConfigHost {
   alias: string;
@@ -11,6 +15,8 @@ export interface ConfigHost {
   /** Empty when the file sets none; ssh then uses the name of the local account. */
   username: string;
   identityFiles: string[];
+  forwards: ForwardFields[];
+  remoteCommand: string | null;
   /** The hop before this host, which has its own `jumpHost`. */
   jumpHost: ConfigHost | null;
   /** Why the host cannot be imported, in the user's words. */
@@ -22,16 +28,16 @@ export interface ConfigHost {
 interface HostSettings {
   /** The first line of each setting. ProxyJump and ProxyCommand compete for `proxy`. */
   lines: Partial<Record<'hostname' | 'port' | 'user' | 'proxy', ConfigLine>>;
+  remoteCommand?: string;
   identityFiles: string[];
+  forwards: ForwardFields[];
   warning: string | null;
 }
 
+type IndexedBlock = ConfigBlock & { index: number };
+
 /** No real route is this long, so reaching it means that the jump hosts form a loop. */
 const MAX_HOP_COUNT = 32;
-
-export function isProxyLine({ keyword }: ConfigLine): boolean {
-  return keyword === 'proxyjump' || keyword === 'proxycommand';
-}
 
 function expandTokens(text: string, values: Record<string, string>): string {
   return text.replace(/%(.)/g, (token, name: string) =>
@@ -44,18 +50,26 @@ function getHostName({ lines }: HostSettings, alias: string): string {
   return hostName === undefined ? alias : expandTokens(hostName, { h: alias });
 }
 
-function applyLine(settings: HostSettings, line: ConfigLine, header: ConfigLine | null): void {
-  const { keyword, words, lineNumber } = line;
+function applyLine(settings: HostSettings, line: ConfigLine, headers: ConfigLine[]): void {
+  const { keyword, words, location } = line;
   if (keyword === 'hostname' || keyword === 'port' || keyword === 'user') {
     settings.lines[keyword] ??= line;
   } else if (isProxyLine(line)) {
     settings.lines.proxy ??= line;
   } else if (keyword === 'identityfile' && words[0] && words[0].toLowerCase() !== 'none') {
     settings.identityFiles.push(words[0]);
-  } else if (keyword === 'include' && header && !['*', 'all'].includes(header.words.join())) {
+  } else if (keyword === 'remotecommand') {
+    settings.remoteCommand ??= line.value;
+  } else if (isForwardLine(line)) {
+    const forward = parseForwardLine(line)?.forward;
+    if (forward) settings.forwards.push(forward);
+  } else if (
+    keyword === 'include' &&
+    headers.some((header) => !['*', 'all'].includes(header.words.join()))
+  ) {
     // An Include for every host is reported once, for the whole file.
     if (!settings.lines.proxy)
-      settings.warning ??= `The Include on line ${lineNumber} may give it a jump host.`;
+      settings.warning ??= `The Include on ${location} may give it a jump host.`;
   }
 }
 
@@ -67,7 +81,7 @@ function findValidationError({ lines }: HostSettings, host: string, port: string
       (line.words.length > 1 && !isProxyLine(line)),
   );
   if (invalidLine)
-    return `Line ${invalidLine.lineNumber} needs exactly one value, with matching quotes.`;
+    return `${capitalizeLocation(invalidLine.location)} needs exactly one value, with matching quotes.`;
   if (!hostInputSchema.safeParse(host).success)
     return `“${host}” is not a host name or IP address.`;
   if (!portInputSchema.safeParse(port).success) return `“${port}” is not a port from 1 to 65535.`;
@@ -77,13 +91,14 @@ function findValidationError({ lines }: HostSettings, host: string, port: string
 /** Resolves an alias as `ssh -G` does: for each setting, the first value that applies wins. */
 export class HostResolver {
   /** Indexing the blocks that list only aliases keeps a file of many hosts linear in cost. */
-  private readonly blocksByAlias = new Map<string, ConfigBlock[]>();
-  private readonly patternBlocks: ConfigBlock[] = [];
+  private readonly blocksByAlias = new Map<string, IndexedBlock[]>();
+  private readonly patternBlocks: IndexedBlock[] = [];
   private readonly settingsCache = new Map<string, HostSettings>();
 
   constructor(blocks: ConfigBlock[]) {
-    for (const block of blocks) {
-      const { header } = block;
+    for (const [index, { headers, lines }] of blocks.entries()) {
+      const block = { headers, lines, index };
+      const header = headers.at(-1);
       if (header?.keyword !== 'host' || !header.words.every(isAlias)) {
         this.patternBlocks.push(block);
         continue;
@@ -105,12 +120,18 @@ export class HostResolver {
     const port = reference.port ?? portLine?.words[0] ?? '22';
     const username = reference.username ?? userLine?.words[0] ?? '';
     const identityFiles = [reference.identityFile ?? [], settings.identityFiles].flat();
+    const tokens = { h: host, n: alias, p: port, r: username };
+    const { remoteCommand = 'none' } = settings;
     const resolved: ConfigHost = {
       alias,
       host,
       port: Number(port),
       username,
       identityFiles: [...new Set(identityFiles)],
+      forwards: [
+        ...new Map(settings.forwards.map((forward) => [JSON.stringify(forward), forward])).values(),
+      ],
+      remoteCommand: remoteCommand === 'none' ? null : expandTokens(remoteCommand, tokens),
       jumpHost: null,
       failure: findValidationError(settings, host, port),
       warning: route.length > 0 ? null : settings.warning,
@@ -122,12 +143,11 @@ export class HostResolver {
     if (!hops) {
       return {
         ...resolved,
-        failure: `It needs the proxy on line ${proxy?.lineNumber}, which a phone cannot run.`,
+        failure: `It needs the proxy in ${proxy?.location}, which a phone cannot run.`,
       };
     }
     const lastHop = hops.at(-1);
     if (!lastHop) return resolved;
-    const tokens = { h: host, n: alias, p: port, r: username };
     const hopReference = {
       ...lastHop,
       alias: expandTokens(lastHop.alias, tokens),
@@ -142,17 +162,18 @@ export class HostResolver {
     };
   }
 
-  private getSettings({ alias, username }: HostReference): HostSettings {
-    const cacheKey = JSON.stringify([alias, username]);
-    const settings = this.settingsCache.get(cacheKey) ?? this.collectSettings(alias, username);
+  private getSettings(reference: HostReference): HostSettings {
+    const cacheKey = JSON.stringify([reference.alias, reference.username]);
+    if (reference.commandLines) return this.collectSettings(reference);
+    const settings = this.settingsCache.get(cacheKey) ?? this.collectSettings(reference);
     this.settingsCache.set(cacheKey, settings);
     return settings;
   }
 
-  private collectSettings(alias: string, username: string | undefined): HostSettings {
-    const settings: HostSettings = { lines: {}, identityFiles: [], warning: null };
+  private collectSettings({ alias, username, commandLines = [] }: HostReference): HostSettings {
+    const settings: HostSettings = { lines: {}, identityFiles: [], forwards: [], warning: null };
     const blocks = [...this.patternBlocks, ...(this.blocksByAlias.get(alias) ?? [])].sort(
-      (first, second) => (first.header?.lineNumber ?? 0) - (second.header?.lineNumber ?? 0),
+      (first, second) => first.index - second.index,
     );
     const testHeader = ({ keyword, words }: ConfigLine) =>
       keyword === 'host'
@@ -163,12 +184,18 @@ export class HostResolver {
             user: username ?? settings.lines.user?.words[0],
           });
 
-    for (const { header, lines } of blocks) {
-      const isMatch = header ? testHeader(header) : true;
-      if (isMatch) {
-        for (const line of lines) applyLine(settings, line, header);
-      } else if (isMatch === undefined && !settings.lines.proxy && lines.some(isProxyLine)) {
-        settings.warning ??= `The Match on line ${header?.lineNumber} may give it a jump host.`;
+    // A Match line is tested once, before the lines under it, even if an Include divides them.
+    const results = new Map<ConfigLine, boolean | undefined>();
+    for (const line of commandLines) applyLine(settings, line, []);
+    for (const { headers, lines } of blocks) {
+      for (const header of headers)
+        if (!results.has(header)) results.set(header, testHeader(header));
+      if (headers.some((header) => results.get(header) === false)) continue;
+      const uncertainHeader = headers.find((header) => results.get(header) === undefined);
+      if (!uncertainHeader) {
+        for (const line of lines) applyLine(settings, line, headers);
+      } else if (!settings.lines.proxy && lines.some(isProxyLine)) {
+        settings.warning ??= `The Match on ${uncertainHeader.location} may give it a jump host.`;
       }
     }
     return settings;

@@ -1,5 +1,5 @@
-import { parseHostInput } from '../profiles/parseHostInput';
-import type { ConfigLine } from './readConfigBlocks';
+import { parseDestination } from '../profiles/parseDestination';
+import type { ConfigLine } from './readConfigLine';
 
 /** A host as a command line names it. Its values override those in the file. */
 export interface HostReference {
@@ -7,14 +7,20 @@ export interface HostReference {
   port?: string;
   username?: string;
   identityFile?: string;
+  /** The options of a command line, which do not apply to its jump hosts. */
+  commandLines?: ConfigLine[];
 }
 
-const SSH_PROGRAM = /(?:^|[/\\])ssh(?:\.exe)?$/i;
+export const SSH_PROGRAM = /(?:^|[/\\])ssh(?:\.exe)?$/i;
 // Flags that do not change the route, then optionally one of the options that a profile can hold.
 const SSH_OPTION = /^-[46AaCNqTvXxY]*(?:([Wilp])(.*))?$/;
 
+export function isProxyLine({ keyword }: ConfigLine): boolean {
+  return keyword === 'proxyjump' || keyword === 'proxycommand';
+}
+
 function parseReference(destination: string): HostReference {
-  const { host, port, username } = parseHostInput(destination);
+  const { host, port, username } = parseDestination(destination);
   return { alias: host, port, username };
 }
 

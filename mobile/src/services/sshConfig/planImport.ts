@@ -1,11 +1,22 @@
 import { v4 as createUuid } from 'uuid';
 
-import { DEFAULT_PROFILE_FIELDS, type ServerProfile } from '../../types/profile';
+import {
+  DEFAULT_PROFILE_FIELDS,
+  type ProfileFields,
+  type ServerProfile,
+} from '../../types/profile';
 import type { SshKey } from '../../types/sshKey';
 import { getRouteKey, getRouteKeys } from '../profiles/getRouteKey';
 import type { ConfigHost } from './HostResolver';
 
+/** What the user has turned on for one host. */
+export interface HostOffers {
+  runsRemoteCommand?: boolean;
+}
+
 export interface ImportOptions {
+  /** By alias. */
+  offers?: Map<string, HostOffers>;
   /** For hosts without a User line. */
   defaultUsername: string;
   /** The key that stands for each IdentityFile path, where there is one. */
@@ -17,8 +28,13 @@ export function getHops(host: ConfigHost): ConfigHost[] {
   return host.jumpHost ? [...getHops(host.jumpHost), host] : [host];
 }
 
-export function getFileName(filePath: string): string {
-  return filePath.split(/[/\\]/).at(-1) ?? filePath;
+export function getOfferedFields(
+  { remoteCommand }: ConfigHost,
+  { runsRemoteCommand }: HostOffers = {},
+): Partial<ProfileFields> {
+  return runsRemoteCommand && remoteCommand
+    ? { startupMode: 'command', startupCommand: remoteCommand }
+    : {};
 }
 
 export function getHostRouteKey(host: ConfigHost, defaultUsername: string): string {
@@ -35,7 +51,7 @@ export function getProfileIdsByRoute(profiles: ServerProfile[]): Map<string, str
 export function planImport(
   hosts: ConfigHost[],
   profiles: ServerProfile[],
-  { defaultUsername, findKey }: ImportOptions,
+  { defaultUsername, findKey, offers }: ImportOptions,
 ): ServerProfile[] {
   const profileIdsByRoute = getProfileIdsByRoute(profiles);
   const newProfiles: ServerProfile[] = [];
@@ -47,6 +63,7 @@ export function planImport(
     if (existingId) return existingId;
     const profile: ServerProfile = {
       ...DEFAULT_PROFILE_FIELDS,
+      ...getOfferedFields(hop, offers?.get(hop.alias)),
       id: createUuid(),
       name: hop.alias,
       host: hop.host,

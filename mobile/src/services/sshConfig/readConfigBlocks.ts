@@ -1,72 +1,78 @@
-export interface ConfigLine {
-  lineNumber: number;
-  /** In lower case. */
-  keyword: string;
-  words: string[];
-  /** The line as written, for messages. */
-  text: string;
-  hasUnclosedQuote: boolean;
-}
+import { readConfigLine, type ConfigLine } from './readConfigLine';
 
 export interface ConfigBlock {
-  /** The Host or Match line; null for the lines before the first of them. */
-  header: ConfigLine | null;
+  /** The block applies if all of these match: the headers around its Include, then its own. */
+  headers: ConfigLine[];
   lines: ConfigLine[];
 }
 
-const KEYWORD = /^([A-Za-z][A-Za-z\d]*)(?:\s*=\s*|\s+|$)/;
-// A word is a run of escapes, quoted strings and plain characters. A lone quote is unclosed.
-const WORD = /(?:\\['"\\ ]|"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|[^\s"'])+|["']/g;
-const QUOTED_PART = /\\(['"\\ ])|"((?:\\.|[^"\\])*)"|'((?:\\.|[^'\\])*)'/g;
-
-function removeQuotes(word: string): string {
-  return word.replace(
-    QUOTED_PART,
-    (_match, escaped?: string, doubleQuoted?: string, singleQuoted?: string) =>
-      escaped ?? (doubleQuoted ?? singleQuoted ?? '').replace(/\\(['"\\])/g, '$1'),
-  );
+export interface IncludedFile {
+  /** The `value` of the Include line that names the file. */
+  pattern: string;
+  name: string;
+  text: string;
 }
 
-/** Splits as OpenSSH's argv_split does: a `#` at the start of a word begins a comment. */
-function splitWords(text: string): Pick<ConfigLine, 'words' | 'hasUnclosedQuote'> {
-  const words: string[] = [];
-  for (const [word] of text.matchAll(WORD)) {
-    if (word.startsWith('#')) break;
-    if (word === '"' || word === "'") return { words, hasUnclosedQuote: true };
-    words.push(removeQuotes(word));
-  }
-  return { words, hasUnclosedQuote: false };
-}
-
-/** Groups the lines of a file under their Host and Match lines. */
-export function readConfigBlocks(fileText: string): {
+export interface ConfigBlocks {
   blocks: ConfigBlock[];
-  unreadableLineNumbers: number[];
-} {
-  let block: ConfigBlock = { header: null, lines: [] };
-  const blocks = [block];
-  const unreadableLineNumbers: number[] = [];
-  // trim() also removes a byte order mark and the no-break spaces of text copied from a web page.
-  const lineTexts = fileText.split(/\r\n?|\n/).map((text) => text.trim());
-  for (const [index, text] of lineTexts.entries()) {
-    if (text === '' || text.startsWith('#')) continue;
-    const [prefix, keyword] = KEYWORD.exec(text) ?? [];
-    if (prefix === undefined || keyword === undefined) {
-      unreadableLineNumbers.push(index + 1);
-      continue;
-    }
-    const line = {
-      lineNumber: index + 1,
-      keyword: keyword.toLowerCase(),
-      text,
-      ...splitWords(text.slice(prefix.length)),
-    };
-    if (line.keyword === 'host' || line.keyword === 'match') {
-      block = { header: line, lines: [] };
-      blocks.push(block);
-    } else {
-      block.lines.push(line);
+  /** Every line, in order, except the Include lines that have a file. */
+  lines: ConfigLine[];
+  includePatterns: Set<string>;
+  unreadableLocations: string[];
+}
+
+/** Groups the lines of a file, and of the files that it includes, under their Host and Match lines. */
+export function readConfigBlocks(text: string, includedFiles: IncludedFile[]): ConfigBlocks {
+  const result: ConfigBlocks = {
+    blocks: [],
+    lines: [],
+    includePatterns: new Set(),
+    unreadableLocations: [],
+  };
+
+  function startBlock(headers: ConfigLine[]): ConfigBlock {
+    const block = { headers, lines: [] };
+    result.blocks.push(block);
+    return block;
+  }
+
+  /** `availableFiles` leaves out the files that are being read, so that none includes itself. */
+  function readFile(
+    file: Omit<IncludedFile, 'pattern'>,
+    outerHeaders: ConfigLine[],
+    availableFiles: IncludedFile[],
+  ): void {
+    let block = startBlock(outerHeaders);
+    // trim() also removes a byte order mark and the no-break spaces of text copied from a web page.
+    const lineTexts = file.text.split(/\r\n?|\n/).map((lineText) => lineText.trim());
+    for (const [index, lineText] of lineTexts.entries()) {
+      if (lineText === '' || lineText.startsWith('#')) continue;
+      const location = `line ${index + 1}${file.name && ` of ${file.name}`}`;
+      const line = readConfigLine(lineText, location);
+      if (!line) {
+        result.unreadableLocations.push(location);
+        continue;
+      }
+      if (line.keyword === 'include') result.includePatterns.add(line.value);
+      const files =
+        line.keyword === 'include'
+          ? availableFiles.filter(({ pattern }) => pattern === line.value)
+          : [];
+      if (files.length > 0) {
+        const otherFiles = availableFiles.filter((other) => !files.includes(other));
+        // ssh reads the matches of a pattern in lexical order.
+        files.sort((first, second) => (first.name < second.name ? -1 : 1));
+        for (const includedFile of files) readFile(includedFile, block.headers, otherFiles);
+        block = startBlock(block.headers);
+        continue;
+      }
+      result.lines.push(line);
+      if (line.keyword === 'host' || line.keyword === 'match')
+        block = startBlock([...outerHeaders, line]);
+      else block.lines.push(line);
     }
   }
-  return { blocks, unreadableLineNumbers };
+
+  readFile({ name: '', text }, [], includedFiles);
+  return result;
 }
