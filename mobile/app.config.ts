@@ -102,9 +102,11 @@ const config: ExpoConfig = {
     './plugins/withAssistantActions',
     './plugins/withLoopbackCleartext',
     './plugins/withoutDeviceTransfer',
+    './plugins/withoutPush',
     './plugins/withStableActivity',
     './plugins/withStorageSize',
     'expo-app-intents',
+    ['expo-notifications', { enableRemoteNotifications: false }],
     [
       'expo-widgets',
       {

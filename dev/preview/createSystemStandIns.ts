@@ -63,8 +63,16 @@ export function createSystemStandIns(): SystemAdapters {
     },
     backgroundService: {
       setActivity: async () => {},
-      requestPermission: async () => {},
       onDisconnectRequest: (listener) => subscribeToStandInEvent('disconnect', listener),
+      onAppClose: (listener) => subscribeToStandInEvent('close', listener),
+    },
+    localNotifications: {
+      hasPermission: async () => true,
+      requestPermission: async () => {},
+      openSystemSettings: async () => {},
+      postNotification: async (lastNotification) =>
+        void Object.assign(window, { lastNotification }),
+      onTap: (listener) => subscribeToStandInEvent('notification', listener),
     },
     publishStatus: async (statusSnapshot) => void Object.assign(window, { statusSnapshot }),
   };

@@ -1,3 +1,4 @@
+import type { LocalNotification, NotificationTarget } from '../../mobile/src/types/notifications';
 import type {
   BackgroundActivity,
   ShortcutModifier,
@@ -24,6 +25,11 @@ export function createFakeSystemAdapters() {
     windowEvents: createEmitter<WindowEvent>(),
     links: createEmitter<string>(),
     disconnectRequests: createEmitter<void>(),
+    appClosures: createEmitter<void>(),
+    notificationTaps: createEmitter<NotificationTarget>(),
+    notifications: [] as LocalNotification[],
+    hasNotificationPermission: true,
+    permissionRequestCount: 0,
     launchLink: null as string | null,
     openedWindowCount: 0,
     areWindowsPrivate: false,
@@ -55,8 +61,16 @@ export function createFakeSystemAdapters() {
     backgroundService: {
       setActivity: async (activity: BackgroundActivity | null) =>
         void (system.backgroundActivity = activity),
-      requestPermission: async () => {},
       onDisconnectRequest: system.disconnectRequests.subscribe,
+      onAppClose: system.appClosures.subscribe,
+    },
+    localNotifications: {
+      hasPermission: async () => system.hasNotificationPermission,
+      requestPermission: async () => void (system.permissionRequestCount += 1),
+      openSystemSettings: async () => {},
+      postNotification: async (notification: LocalNotification) =>
+        void system.notifications.push(notification),
+      onTap: system.notificationTaps.subscribe,
     },
     publishStatus: async (snapshot: StatusSnapshot) => void (system.snapshot = snapshot),
   };

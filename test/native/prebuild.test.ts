@@ -163,6 +163,13 @@ describe('Android project', () => {
     ]);
   });
 
+  it.each(['FirebaseInitProvider', 'ExpoFirebaseMessagingService', 'c2dm.permission.RECEIVE'])(
+    'removes %s from the merged manifest',
+    (name) => {
+      expect(readProjectFile(MANIFEST)).toContain(`${name}" tools:node="remove"`);
+    },
+  );
+
   it('excludes app data from backups', () => {
     expect(readProjectFile(MANIFEST)).toContain('android:allowBackup="false"');
   });

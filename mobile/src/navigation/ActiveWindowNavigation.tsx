@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { useAppNavigation, useOpenServer } from '../hooks/useAppNavigation';
 import { useBackButton } from '../hooks/useBackButton';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { useRuntime } from '../hooks/useRuntime';
 import { useWindowStore } from '../hooks/useStores';
 
@@ -14,6 +15,7 @@ export function ActiveWindowNavigation() {
   const serverRequest = useWindowStore((state) => state.serverRequest);
   const hasOtherWindows = useWindowStore(({ windowIds }) => windowIds.length > 1);
 
+  useNotificationTaps();
   useEffect(() => {
     if (!serverRequest) return;
     store.setState({ serverRequest: null });

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
 import { AlertRuleSheet } from '../components/alerts/AlertRuleSheet';
+import { describeBackgroundLimit } from '../components/alerts/describeBackgroundLimit';
 import { StatusRow } from '../components/monitor/metricViews';
 import { Button } from '../components/ui/Button';
 import { Callout } from '../components/ui/Callout';
@@ -72,7 +73,7 @@ export function AlertsScreen({ route }: NativeStackScreenProps<RootStackParams, 
       <ScreenScrollView>
         <Callout
           title={isConnected ? undefined : 'Not connected'}
-          message="Alerts run only while the app is open and this server is connected."
+          message={`Alerts run while this server is connected. ${describeBackgroundLimit()}`}
         />
         <ListSection title="Rules">
           {ALERT_METRICS.map((metric) => {

@@ -5,6 +5,7 @@ import {
   TypingSettings,
 } from '../components/settings/GeneralSettings';
 import { LargeScreenSettings } from '../components/settings/LargeScreenSettings';
+import { NotificationSettings } from '../components/settings/NotificationSettings';
 import { SecuritySettings } from '../components/settings/SecuritySettings';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 
@@ -15,6 +16,7 @@ export function AppSettingsScreen() {
       <ScreenScrollView>
         <AppearanceSettings />
         <TypingSettings />
+        <NotificationSettings />
         <KeepAwakeSettings />
         <SecuritySettings />
         <LargeScreenSettings />

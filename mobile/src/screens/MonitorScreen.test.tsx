@@ -189,3 +189,17 @@ describe('jobs and free GPUs', () => {
     expect(screen.getByText(/^Seen /)).toBeOnTheScreen();
   });
 });
+
+test('opens on the tab that was last chosen for the server', async () => {
+  await runtime.monitorSettings.saveLastTab(profileId, 'Databases');
+  await openMonitor();
+  expect(screen.getByRole('tab', { name: 'Databases' })).toBeSelected();
+});
+
+test('a tap on the notification of an alert opens Alerts', async () => {
+  await renderApp(runtime);
+  await act(async () =>
+    runtime.adapters.system.notificationTaps.emit({ kind: 'alert', profileId }),
+  );
+  expect(screen.getByText('No alerts yet')).toBeOnTheScreen();
+});

@@ -1,10 +1,16 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { alertEventSchema, type AlertEvent } from '../services/alerts/alertRules';
+import {
+  alertEventSchema,
+  describeEvent,
+  METRIC_DEFINITIONS,
+  type AlertEvent,
+} from '../services/alerts/alertRules';
 import { splitByField, type ValuesByProfile } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { AlertRuleStore } from './alertRuleStore';
+import type { NotificationStore } from './notificationStore';
 
 export const MAX_EVENTS_PER_SERVER = 100;
 
@@ -17,11 +23,12 @@ interface AlertState {
 interface Dependencies {
   records: RecordRegistry;
   alertRules: AlertRuleStore;
+  notifications: NotificationStore;
 }
 
 export type AlertStore = ReturnType<typeof createAlertStore>;
 
-export function createAlertStore({ records, alertRules }: Dependencies) {
+export function createAlertStore({ records, alertRules, notifications }: Dependencies) {
   const cache = records.defineProfileCache<AlertEvent[]>({
     key: 'alertHistory',
     schema: z.array(alertEventSchema),
@@ -36,7 +43,12 @@ export function createAlertStore({ records, alertRules }: Dependencies) {
   const getEvents = (profileId: string) => cache.getValue(profileId) ?? [];
 
   function saveEvents(profileId: string, events: AlertEvent[]): Promise<void> {
-    cache.setValue(profileId, events);
+    const isOverLimit = events.length > MAX_EVENTS_PER_SERVER;
+    const droppedEvent = isOverLimit ? events.filter(({ cleared }) => cleared).pop() : null;
+    cache.setValue(
+      profileId,
+      events.filter((event) => event !== droppedEvent),
+    );
     return cache.saveValues();
   }
 
@@ -44,14 +56,35 @@ export function createAlertStore({ records, alertRules }: Dependencies) {
     store.setState(({ banners }) => ({ banners: banners.filter((event) => !isMatch(event)) }));
   }
 
-  function addEvent(event: AlertEvent): void {
-    if (!alertRules.getRule(event.profileId, event.ruleMetric).isMuted) {
+  function addEvent(event: AlertEvent, isAnnounced = true): void {
+    if (isAnnounced && !alertRules.getRule(event.profileId, event.ruleMetric).isMuted) {
       store.setState(({ banners }) => ({ banners: [...banners, event] }));
+      const text = `${METRIC_DEFINITIONS[event.ruleMetric].alertTitle}: ${describeEvent(event)}`;
+      notifications.postEvent({ kind: 'alert', profileId: event.profileId, text });
     }
-    const events = getEvents(event.profileId);
-    const isFull = events.length >= MAX_EVENTS_PER_SERVER;
-    const droppedEvent = isFull ? events.filter(({ cleared }) => cleared).pop() : null;
-    void saveEvents(event.profileId, [event, ...events.filter((other) => other !== droppedEvent)]);
+    void saveEvents(event.profileId, [event, ...getEvents(event.profileId)]);
+  }
+
+  /** For an alert of which only some subjects have recovered. */
+  function splitEvent(
+    profileId: string,
+    eventId: string,
+    parts: Record<'active' | 'cleared', Partial<AlertEvent>>,
+  ): void {
+    store.setState(({ banners }) => ({
+      banners: banners.map((event) =>
+        event.id === eventId ? { ...event, ...parts.active } : event,
+      ),
+    }));
+    const events = getEvents(profileId).flatMap((event) =>
+      event.id === eventId
+        ? [
+            { ...event, ...parts.active },
+            { ...event, ...parts.cleared, cleared: true },
+          ]
+        : event,
+    );
+    void saveEvents(profileId, events);
   }
 
   function clearEvents(profileId: string, isMatch: (event: AlertEvent) => boolean): void {
@@ -72,6 +105,7 @@ export function createAlertStore({ records, alertRules }: Dependencies) {
   return {
     store,
     addEvent,
+    splitEvent,
     clearEvents,
     dismissBanner: (eventId: string) => removeBanners(({ id }) => id === eventId),
     /** Keeps the alerts that are still active. */

@@ -29,6 +29,7 @@ import { startLinkHandler } from './linkHandler';
 import { createMonitorActions } from './monitorActions';
 import { createMonitorSettingsStore } from './monitorSettingsStore';
 import { createNoticeStore } from './noticeStore';
+import { createNotificationStore } from './notificationStore';
 import { persistDiagnosticLog } from './persistDiagnosticLog';
 import { startProfileCleanup } from './profileCleanup';
 import { createProfileStore, type ProfileStore } from './profileStore';
@@ -54,7 +55,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const diagnosticLog = createDiagnosticLogStore();
   const notices = createNoticeStore({ diagnosticLog });
   const prompts = createPromptStore();
-  const device = createDeviceStore(adapters.deviceEvents);
+  const device = createDeviceStore(adapters);
 
   const secrets = new SecretStore(adapters.keychain);
   const passwords = new PasswordStore(secrets);
@@ -72,10 +73,11 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const keyDerivations = new KeyDerivationQueue();
   const keys = createKeyStore({ adapters, records, secrets, prompts, keyDerivations });
   const monitorSettings = createMonitorSettingsStore({ records, secrets, profiles });
+  const notifications = createNotificationStore({ adapters, records, settings, profiles, device });
   const alertRules = createAlertRuleStore({ records });
-  const alerts = createAlertStore({ records, alertRules });
+  const alerts = createAlertStore({ records, alertRules, notifications });
   const gpuSnapshots = createGpuSnapshotStore({ records });
-  const jobs = createJobStore({ records, profiles, notices });
+  const jobs = createJobStore({ records, profiles, notices, notifications });
   const rejectedLogins = createRejectedLoginStore({ records, profiles });
   const statusReadings = createStatusReadingStore({ adapters, records, profiles });
   const terminalSize = createTerminalSizeStore();
@@ -109,6 +111,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     profiles,
     appLock,
     monitorSettings,
+    notifications,
     alertRules,
     alerts,
     gpuSnapshots,

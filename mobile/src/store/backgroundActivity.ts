@@ -18,7 +18,7 @@ export type BackgroundActivityReporter = ReturnType<typeof createBackgroundActiv
 
 /** Runs the background service while a session is connected or is being retried. */
 export function createBackgroundActivity({
-  adapters: { backgroundService },
+  adapters: { backgroundService, localNotifications },
   device,
   appLock,
 }: Dependencies) {
@@ -49,17 +49,19 @@ export function createBackgroundActivity({
 
   function reportActivity(): void {
     const activity = describeActivity();
+    if (activity && !hasRequestedPermission && device.store.getState().isForeground)
+      void requestPermission();
     if (activity?.title === reportedActivity?.title && activity?.text === reportedActivity?.text)
       return;
     reportedActivity = activity;
     // Android refuses to start a service from the background. The next foreground retries.
     backgroundService.setActivity(activity).catch(() => (reportedActivity = null));
-    if (activity && !hasRequestedPermission) void requestPermission();
   }
 
+  /** The first connection is when notifications become useful: its alerts start with it. */
   async function requestPermission(): Promise<void> {
     hasRequestedPermission = true;
-    await appLock.runWithoutLocking(backgroundService.requestPermission);
+    await appLock.runWithoutLocking(localNotifications.requestPermission);
     // A notification that was posted without the permission stays hidden until it is posted again.
     if (reportedActivity) await backgroundService.setActivity(reportedActivity).catch(() => {});
   }

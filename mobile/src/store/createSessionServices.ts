@@ -28,6 +28,7 @@ import type { GpuSnapshotStore } from './gpuSnapshotStore';
 import type { JobStore } from './jobStore';
 import type { MonitorSettingsStore } from './monitorSettingsStore';
 import type { NoticeStore } from './noticeStore';
+import type { NotificationStore } from './notificationStore';
 import type { ProfileStore } from './profileStore';
 import type { PromptStore } from './promptStore';
 import type { RejectedLoginStore } from './rejectedLoginStore';
@@ -37,6 +38,7 @@ import {
   type ServerTerminalsDependencies,
 } from './session/createServerTerminals';
 import { createServerWeb, type ServerWeb } from './session/createServerWeb';
+import { postSessionNotifications } from './session/postSessionNotifications';
 import { recordStatusReadings } from './session/recordStatusReadings';
 import { watchAlertRules } from './session/watchAlertRules';
 import type { StatusReadingStore } from './statusReadingStore';
@@ -59,6 +61,7 @@ interface Dependencies extends ServerTerminalsDependencies {
   adapters: PlatformAdapters;
   diagnosticLog: DiagnosticLogStore;
   notices: NoticeStore;
+  notifications: NotificationStore;
   prompts: PromptStore;
   device: DeviceStore;
   records: RecordRegistry;
@@ -110,6 +113,9 @@ export function createSessionServices(
     session.addWorkCheck(() =>
       files.transferQueue.store.getState().transfers.some(isTransferActive),
     ),
+  );
+  disposables.add(
+    postSessionNotifications(session, files.transferQueue, dependencies.notifications),
   );
   disposables.add(dependencies.backgroundActivity.watchSession(session, files.transferQueue));
 

@@ -11,9 +11,11 @@ import type { JobDetails, JobRepository } from '../services/jobs/jobRepository';
 import { compareJobs, describeJobEnd } from '../services/jobs/jobStatus';
 import type { Machine } from '../services/jobs/machineProbe';
 import { migrateJobSnapshot } from '../services/jobs/migrateJobSnapshot';
+import { describeEndedJob } from '../services/notifications/describeNotification';
 import { splitByKey } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { NoticeStore } from './noticeStore';
+import type { NotificationStore } from './notificationStore';
 import type { ProfileStore } from './profileStore';
 
 // About 200 KB for a server.
@@ -26,6 +28,7 @@ interface Dependencies {
   records: RecordRegistry;
   profiles: ProfileStore;
   notices: NoticeStore;
+  notifications: NotificationStore;
 }
 
 const getLastTime = ({ endedAt, seenAt }: JobRecord) => endedAt ?? seenAt;
@@ -41,7 +44,7 @@ function pruneJobs(jobs: JobRecord[], maxCount: number): JobRecord[] {
 }
 
 /** The running jobs of every server, and those that ended in the last 30 days. */
-export function createJobStore({ records, profiles, notices }: Dependencies) {
+export function createJobStore({ records, profiles, notices, notifications }: Dependencies) {
   const cache = records.defineProfileCache<JobHistory>({
     key: 'lastVisits',
     schema: jobHistorySchema,
@@ -95,6 +98,10 @@ export function createJobStore({ records, profiles, notices }: Dependencies) {
       );
       newJobs.forEach(saveJob);
       const ownJobs = newJobs.filter(({ isOwn }) => isOwn);
+      for (const job of ownJobs) {
+        const text = describeEndedJob(job);
+        notifications.postEvent({ kind: 'jobEnd', profileId, subjectId: job.id, text });
+      }
       const lines = [
         ...(rebootText === null ? [] : [rebootText]),
         ...ownJobs

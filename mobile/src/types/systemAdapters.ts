@@ -1,3 +1,4 @@
+import type { LocalNotifications } from './notifications';
 import type { Unsubscribe } from './subscription';
 
 /** Held with a shortcut's key: Command on Apple keyboards, Ctrl and Shift elsewhere. */
@@ -79,9 +80,9 @@ export interface BackgroundActivity {
 export interface BackgroundService {
   /** Keeps the app running for as long as the platform allows. Null ends that. */
   setActivity(activity: BackgroundActivity | null): Promise<void>;
-  /** Asks to show the service's notification, where that needs a permission. Never rejects. */
-  requestPermission(): Promise<void>;
   onDisconnectRequest(listener: () => void): Unsubscribe;
+  /** The user removed the last window from Android's Recents, and the service runs on. */
+  onAppClose(listener: () => void): Unsubscribe;
 }
 
 export interface SystemAdapters {
@@ -89,6 +90,7 @@ export interface SystemAdapters {
   windowManager: WindowManager;
   appLinks: AppLinks;
   backgroundService: BackgroundService;
+  localNotifications: LocalNotifications;
   /** Never rejects: widgets and voice actions are optional. */
   publishStatus(snapshot: StatusSnapshot): Promise<void>;
 }

@@ -17,7 +17,7 @@ export function KeepAwakeSettings() {
   return (
     <Section
       title="Keep the screen on"
-      footer="Readings and alerts stop when the screen turns off."
+      footer="When the screen turns off, the app is in the background."
     >
       <SegmentedControl
         label="Keep the screen on"

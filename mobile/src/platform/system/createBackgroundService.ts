@@ -1,12 +1,10 @@
-import { AppRegistry, AppState, PermissionsAndroid, Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 
 import type { BackgroundService } from '../../types/systemAdapters';
-import { runOptionalFeature } from './runOptionalFeature';
 import { subscribeToSystemEvent, type SystemModule } from './systemModule';
 
 /** ConnectionService.kt starts this task. Android runs timers only while a task is pending. */
 const TASK_NAME = 'keepConnections';
-const MIN_API_LEVEL_WITH_NOTIFICATION_PERMISSION = 33;
 
 export function createBackgroundService(systemModule: SystemModule | null): BackgroundService {
   let isRunning = false;
@@ -24,15 +22,8 @@ export function createBackgroundService(systemModule: SystemModule | null): Back
       finishTask?.();
       await systemModule?.stopBackgroundActivity();
     },
-    async requestPermission() {
-      const needsPermission =
-        Platform.OS === 'android' && Platform.Version >= MIN_API_LEVEL_WITH_NOTIFICATION_PERMISSION;
-      if (!needsPermission || AppState.currentState !== 'active') return;
-      await runOptionalFeature('notificationPermission', () =>
-        PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS'),
-      );
-    },
     onDisconnectRequest: (listener) =>
       subscribeToSystemEvent(systemModule, 'onDisconnectRequest', listener),
+    onAppClose: (listener) => subscribeToSystemEvent(systemModule, 'onAppClose', listener),
   };
 }

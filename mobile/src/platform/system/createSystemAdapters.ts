@@ -3,6 +3,7 @@ import { Dimensions, Platform } from 'react-native';
 import type { HardwareKeyboard, SystemAdapters, WindowManager } from '../../types/systemAdapters';
 import { createAppLinks } from './createAppLinks';
 import { createBackgroundService } from './createBackgroundService';
+import { createLocalNotifications } from './createLocalNotifications';
 import { createStatusPublisher } from './createStatusPublisher';
 import { runOptionalFeature } from './runOptionalFeature';
 import { findSystemModule, subscribeToSystemEvent, type SystemModule } from './systemModule';
@@ -55,6 +56,7 @@ export function createSystemAdapters(systemModule = findSystemModule()): SystemA
     windowManager: createWindowManager(systemModule),
     appLinks: createAppLinks(systemModule),
     backgroundService: createBackgroundService(systemModule),
+    localNotifications: createLocalNotifications(),
     publishStatus: createStatusPublisher(),
   };
 }

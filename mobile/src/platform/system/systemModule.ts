@@ -9,6 +9,8 @@ type SystemEvents = {
   onWindowEvent(event: WindowEvent): void;
   /** Android only. */
   onDisconnectRequest(): void;
+  /** Android only. */
+  onAppClose(): void;
 };
 
 /** Implemented in modules/system. */

@@ -38,11 +38,10 @@ export function watchRule(
         evaluator.restartDurations();
         return;
       }
-      const transition = evaluator.addSample(getObservations(value), updatedAt);
-      if (transition) onTransition(transition);
+      onTransition(evaluator.addSample(getObservations(value), updatedAt));
     });
     disposables.addSubscription(unsubscribe);
-    disposables.addSubscription(poller.retain(intervalMs));
+    disposables.addSubscription(poller.retainWithBackground(intervalMs));
   }
 
   const watchGpus = (selectValue: (gpu: Gpu) => number | null) =>
@@ -66,7 +65,7 @@ export function watchRule(
       ]);
       break;
     case 'disk':
-      disposables.addSubscription(telemetry.networkDisks.retain());
+      disposables.addSubscription(telemetry.networkDisks.retainWithBackground());
       watchPoller(telemetry.disks, (localDisks) => {
         const { value: networkDisks, error } = telemetry.networkDisks.store.getState();
         return [

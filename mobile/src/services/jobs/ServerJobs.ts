@@ -33,7 +33,7 @@ export class ServerJobs {
       intervalMs: SAMPLE_INTERVAL_MS,
       read: (context, previous) => this.readJobs(context, previous),
     });
-    this.dispose = this.poller.retain();
+    this.dispose = this.poller.retainWithBackground();
   }
 
   /** Reads outputs more often until the result is called. For jobs that are on screen. */
@@ -85,13 +85,17 @@ export class ServerJobs {
     return this.poller.store.getState().value ?? this.telemetry.engine.runProbe(machineProbe);
   }
 
-  /** `previous` is null on a new connection and after time in the background. */
-  private async readJobs({ runner }: ProbeContext, previous: Machine | null): Promise<Machine> {
+  /** `previous` is null on a new connection and after a suspension. */
+  private async readJobs(
+    { runner, isBackground }: ProbeContext,
+    previous: Machine | null,
+  ): Promise<Machine> {
     const machine = previous ?? (await runner.runProbe(machineProbe));
     const reading = await this.telemetry.gpuJobs.readRecentValue().catch(() => null);
     const usualIntervalMs =
       this.viewerCount > 0 ? VISIBLE_OUTPUT_INTERVAL_MS : HIDDEN_OUTPUT_INTERVAL_MS;
-    const intervalMs = previous === null || this.isRefreshRequested ? 0 : usualIntervalMs;
+    const intervalMs =
+      previous === null || isBackground || this.isRefreshRequested ? 0 : usualIntervalMs;
     this.isRefreshRequested = false;
     await this.tracker.updateJobs(runner, machine, reading?.jobs ?? null, intervalMs);
     return machine;

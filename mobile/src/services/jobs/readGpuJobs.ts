@@ -25,9 +25,10 @@ interface JobSources {
 }
 
 async function readJobContext(
-  { runner }: ProbeContext,
+  { runner, isBackground }: ProbeContext,
   sources: JobSources,
   gpuProcessesByPid: Map<number, ProcessDetails>,
+  previous: JobContext | null | undefined,
 ): Promise<JobContext> {
   const context = await runner.runProbe(createJobContextProbe([...gpuProcessesByPid.keys()]));
   const { ancestorPids, containerIdsByPid } = context;
@@ -37,10 +38,11 @@ async function readJobContext(
   const panes = await runner
     .runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()]))
     .catch(() => []);
-  const containerList =
-    containerIdsByPid.size > 0
-      ? await sources.containers.readRecentValue().catch(() => null)
-      : null;
+  // The list of a large host is hundreds of kilobytes, too much to repeat in the background.
+  const knownIds = new Set(isBackground ? previous?.containerIdsByPid.values() : []);
+  const containerList = [...containerIdsByPid.values()].some((id) => !knownIds.has(id))
+    ? await sources.containers.readRecentValue().catch(() => null)
+    : null;
   return {
     ...context,
     gpuProcessesByPid,
@@ -50,7 +52,8 @@ async function readJobContext(
     ]),
     panes,
     containersById: new Map(
-      containerList?.containers.map((container) => [container.id, container]),
+      containerList?.containers.map((container) => [container.id, container]) ??
+        previous?.containersById,
     ),
   };
 }
@@ -67,6 +70,6 @@ export async function readGpuJobs(
   const context =
     previous?.context?.gpuProcessesByPid === byPid
       ? previous.context
-      : await readJobContext(probeContext, sources, byPid);
+      : await readJobContext(probeContext, sources, byPid, previous?.context);
   return { jobs: groupJobs(report, context), context };
 }

@@ -16,7 +16,12 @@ export async function scanJobs(
   repository: JobRepository,
 ): Promise<void> {
   const machine = await runner.runProbe(machineProbe);
-  const context = { connection, runner, host: await runner.runProbe(hostProbe) };
+  const context = {
+    connection,
+    runner,
+    host: await runner.runProbe(hostProbe),
+    isBackground: false,
+  };
   const reading =
     report &&
     (await readGpuJobs(

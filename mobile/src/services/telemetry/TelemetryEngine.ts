@@ -13,22 +13,25 @@ import { hostProbe, type HostInfo } from './system/hostProbe';
 // Keeps the login shells of the probes from delaying the terminal's first prompt.
 const START_DELAY_MS = 1000;
 const HOST_INTERVAL_MS = 120_000;
+const HOST_BACKGROUND_INTERVAL_MS = 900_000;
 
 interface Link {
   connection: SshConnection;
   runner: ProbeRunner;
 }
 
+type ActiveLink = Link & { isBackground: boolean };
+
 export interface ForegroundSource {
-  getState(): { isForeground: boolean };
+  getState(): { isForeground: boolean; isClosed: boolean };
   subscribe(listener: () => void): Unsubscribe;
 }
 
 /** The probe channels of one session, and the schedule of everything that is polled on them. */
 export class TelemetryEngine {
-  /** `isPolling` is true while a Linux server is connected and the app is in the foreground. */
+  /** `isPolling` is true while a Linux server is connected and the app has not been closed. */
   readonly store = createStore(() => ({ isPolling: false }));
-  readonly host: Poller<HostInfo, Link>;
+  readonly host: Poller<HostInfo, ActiveLink>;
   private readonly pollers: { scheduleRead(): void }[] = [];
   private readonly cleanups: Unsubscribe[];
   private link: Link | null = null;
@@ -41,11 +44,12 @@ export class TelemetryEngine {
   ) {
     this.host = new Poller(() => this.getActiveLink(), {
       intervalMs: HOST_INTERVAL_MS,
+      backgroundIntervalMs: HOST_BACKGROUND_INTERVAL_MS,
       read: ({ runner }) => runner.runProbe(hostProbe),
       isPermanentError: (error) => getErrorCode(error) === 'shellUnavailable',
     });
     this.cleanups = [
-      this.host.retain(),
+      this.host.retainWithBackground(),
       this.host.store.subscribe(({ error }) => {
         this.hasReadHost ||= error === null;
         this.updateSchedule();
@@ -89,8 +93,10 @@ export class TelemetryEngine {
     };
   }
 
-  private getActiveLink(): Link | null {
-    return this.hasStartDelayPassed && this.device.getState().isForeground ? this.link : null;
+  private getActiveLink(): ActiveLink | null {
+    const { isForeground, isClosed } = this.device.getState();
+    if (!this.link || !this.hasStartDelayPassed || isClosed) return null;
+    return { ...this.link, isBackground: !isForeground };
   }
 
   private getContext(): ProbeContext | null {

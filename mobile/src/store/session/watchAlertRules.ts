@@ -1,6 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 
-import { ALERT_METRICS, type AlertMetric, type AlertRule } from '../../services/alerts/alertRules';
+import {
+  ALERT_METRICS,
+  METRIC_DEFINITIONS,
+  type AlertMetric,
+  type AlertRule,
+} from '../../services/alerts/alertRules';
+import type { Violation } from '../../services/alerts/RuleEvaluator';
 import { watchRule } from '../../services/alerts/watchRule';
 import { DisposableStore, type Disposable } from '../../services/DisposableStore';
 import type { ServerTelemetry } from '../../services/telemetry/createServerTelemetry';
@@ -10,6 +16,14 @@ import type { AlertStore } from '../alertStore';
 interface Dependencies {
   alertRules: AlertRuleStore;
   alerts: AlertStore;
+}
+
+function summarizeViolations(metric: AlertMetric, violations: Violation[]) {
+  const selectWorst = METRIC_DEFINITIONS[metric].firesBelowThreshold ? Math.min : Math.max;
+  return {
+    subjects: violations.map(({ subject }) => subject),
+    value: selectWorst(...violations.map(({ value }) => value)),
+  };
 }
 
 /** Evaluates a server's rules. An edited rule restarts its duration. */
@@ -22,24 +36,38 @@ export function watchAlertRules(
 
   function startRule(rule: AlertRule): Disposable {
     const ruleMetric = rule.metric;
-    const clearAlert = () =>
-      alerts.clearEvents(profileId, (event) => event.ruleMetric === ruleMetric);
+    const violationsByEventId = new Map<string, Violation[]>();
+
+    function clearSubjects(subjects: string[]): void {
+      for (const [id, violations] of violationsByEventId) {
+        const recovered = violations.filter(({ subject }) => subjects.includes(subject));
+        const remaining = violations.filter(({ subject }) => !subjects.includes(subject));
+        if (remaining.length === 0) {
+          violationsByEventId.delete(id);
+          alerts.clearEvents(profileId, (event) => event.id === id);
+        } else if (recovered.length > 0) {
+          violationsByEventId.set(id, remaining);
+          alerts.splitEvent(profileId, id, {
+            active: summarizeViolations(ruleMetric, remaining),
+            cleared: { id: createUuid(), ...summarizeViolations(ruleMetric, recovered) },
+          });
+        }
+      }
+    }
+
     const disposables = new DisposableStore();
-    disposables.add({ dispose: clearAlert });
+    disposables.addSubscription(() =>
+      alerts.clearEvents(profileId, (event) => event.ruleMetric === ruleMetric),
+    );
     disposables.add(
-      watchRule(telemetry, rule, (transition) => {
-        if (transition.kind === 'cleared') return clearAlert();
-        const { subjects, value } = transition;
+      watchRule(telemetry, rule, ({ violations, isAnnounced, recoveredSubjects }) => {
+        clearSubjects(recoveredSubjects);
+        if (violations.length === 0) return;
         const id = createUuid();
-        alerts.addEvent({
-          id,
-          profileId,
-          ruleMetric,
-          subjects,
-          value,
-          at: Date.now(),
-          cleared: false,
-        });
+        violationsByEventId.set(id, violations);
+        const summary = summarizeViolations(ruleMetric, violations);
+        const event = { id, profileId, ruleMetric, ...summary, at: Date.now(), cleared: false };
+        alerts.addEvent(event, isAnnounced);
       }),
     );
     return disposables;

@@ -5,6 +5,9 @@ import { CodedError } from '../../../types/errors';
 import type { ProbeRunner } from './ProbeRunner';
 
 export const SAMPLE_INTERVAL_MS = 2000;
+export const BACKGROUND_INTERVAL_MS = 30_000;
+/** Longer than two background samples. A longer silence means that samples are missing. */
+export const MAX_SAMPLE_SPACING_MS = 75_000;
 
 const RETRY_DELAY_MS = 5000;
 // A rate over a longer pause would be an average, not a current value.
@@ -20,18 +23,25 @@ export interface Reading<Value> {
 
 export interface PollerOptions<Value, Context> {
   intervalMs: number;
+  /** Default: `BACKGROUND_INTERVAL_MS`. */
+  backgroundIntervalMs?: number;
   /** `previous` is the last value if it is recent and from the same connection. */
   read(context: Context, previous: Value | null): Promise<Value>;
   /** True for an error that only `refresh` retries, such as a refused login. */
   isPermanentError?(error: unknown): boolean;
 }
 
+interface Retainer {
+  intervalMs: number;
+  includesBackground: boolean;
+}
+
 export const EMPTY_READING: Reading<never> = { value: null, updatedAt: null, error: null };
 
 /** Reads a value repeatedly while it is retained and has a context. Reads never overlap. */
-export class Poller<Value, Context extends { runner: ProbeRunner }> {
+export class Poller<Value, Context extends { runner: ProbeRunner; isBackground: boolean }> {
   readonly store = createStore<Reading<Value>>(() => EMPTY_READING);
-  private readonly retainers = new Set<{ intervalMs: number }>();
+  private readonly retainers = new Set<Retainer>();
   private pendingRead: Promise<void> | null = null;
   private lastRead: { runner: ProbeRunner; startedAt: number; endedAt: number } | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -41,15 +51,14 @@ export class Poller<Value, Context extends { runner: ProbeRunner }> {
     private readonly options: PollerOptions<Value, Context>,
   ) {}
 
-  /** Polls until the result is called. The shortest interval of all retainers applies. */
+  /** Polls in the foreground until the result is called. The shortest interval applies. */
   retain(intervalMs = this.options.intervalMs): Unsubscribe {
-    const retainer = { intervalMs };
-    this.retainers.add(retainer);
-    this.scheduleRead();
-    return () => {
-      this.retainers.delete(retainer);
-      this.scheduleRead();
-    };
+    return this.addRetainer({ intervalMs, includesBackground: false });
+  }
+
+  /** Like `retain`, and goes on in the background. Only for alerts and job tracking. */
+  retainWithBackground(intervalMs = this.options.intervalMs): Unsubscribe {
+    return this.addRetainer({ intervalMs, includesBackground: true });
   }
 
   /** Starts a new read, after any that is under way. Never rejects: the result is in `store`. */
@@ -67,7 +76,9 @@ export class Poller<Value, Context extends { runner: ProbeRunner }> {
 
   /** The value of a read within the default interval, made now if there was none. */
   async readRecentValue(): Promise<Value> {
-    if (this.getDelayMs(this.options.intervalMs) <= 0) await this.startRead();
+    // Half, so that a caller on the same background schedule never gets the previous round's value.
+    const maxAgeMs = Math.max(this.options.intervalMs, this.getMinIntervalMs() / 2);
+    if (this.getDelayMs(maxAgeMs) <= 0) await this.startRead();
     const { value, error } = this.store.getState();
     if (value !== null && error === null) return value;
     throw error ?? new CodedError('connectionLost', 'Poller has no context');
@@ -76,10 +87,28 @@ export class Poller<Value, Context extends { runner: ProbeRunner }> {
   /** Call when the result of `getContext` has changed. */
   scheduleRead(): void {
     clearTimeout(this.timer);
-    if (this.pendingRead || this.retainers.size === 0 || !this.getContext()) return;
-    const intervalMs = Math.min(...[...this.retainers].map((retainer) => retainer.intervalMs));
-    const delayMs = this.getDelayMs(intervalMs);
+    const context = this.getContext();
+    if (this.pendingRead || !context) return;
+    const intervals = [...this.retainers]
+      .filter(({ includesBackground }) => includesBackground || !context.isBackground)
+      .map(({ intervalMs }) => intervalMs);
+    if (intervals.length === 0) return;
+    const delayMs = this.getDelayMs(Math.max(Math.min(...intervals), this.getMinIntervalMs()));
     if (delayMs !== Infinity) this.timer = setTimeout(() => void this.startRead(), delayMs);
+  }
+
+  private addRetainer(retainer: Retainer): Unsubscribe {
+    this.retainers.add(retainer);
+    this.scheduleRead();
+    return () => {
+      this.retainers.delete(retainer);
+      this.scheduleRead();
+    };
+  }
+
+  private getMinIntervalMs(): number {
+    if (!this.getContext()?.isBackground) return 0;
+    return this.options.backgroundIntervalMs ?? BACKGROUND_INTERVAL_MS;
   }
 
   private getDelayMs(intervalMs: number): number {
@@ -89,7 +118,10 @@ export class Poller<Value, Context extends { runner: ProbeRunner }> {
     const [since, waitMs] =
       error === null
         ? [this.lastRead.startedAt, intervalMs]
-        : [this.lastRead.endedAt, RETRY_DELAY_MS];
+        : [
+            this.lastRead.endedAt,
+            this.getContext()?.isBackground ? BACKGROUND_INTERVAL_MS : RETRY_DELAY_MS,
+          ];
     // The upper bound holds when the device clock is set back.
     return Math.max(0, Math.min(waitMs, since + waitMs - Date.now()));
   }
@@ -112,7 +144,8 @@ export class Poller<Value, Context extends { runner: ProbeRunner }> {
     const isContinuous =
       error === null &&
       this.lastRead?.runner === runner &&
-      startedAt - (updatedAt ?? 0) < this.options.intervalMs + MAX_PAUSE_MS;
+      startedAt - (updatedAt ?? 0) <
+        Math.max(this.options.intervalMs, this.getMinIntervalMs()) + MAX_PAUSE_MS;
 
     let reading: Partial<Reading<Value>>;
     try {

@@ -8,6 +8,8 @@ export interface ProbeContext {
   connection: SshConnection;
   runner: ProbeRunner;
   host: HostInfo;
+  /** Read as little as possible then. */
+  isBackground: boolean;
 }
 
 export type ServerPoller<Value> = Poller<Value, ProbeContext>;

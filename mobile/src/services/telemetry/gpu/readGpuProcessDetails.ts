@@ -5,6 +5,7 @@ import { createProcessDetailsProbe, type ProcessDetails } from '../processes/pro
 import type { GpuReport } from './gpu';
 
 const MAX_AGE_MS = 60_000;
+const BACKGROUND_MAX_AGE_MS = 600_000;
 
 export interface GpuProcessDetails {
   /** Only PIDs that are known to be the GPU's process, and so are safe to signal. */
@@ -23,9 +24,9 @@ function createOpenDeviceProbe(pids: number[]): Probe<number[]> {
   };
 }
 
-/** Contacts the server only when the report has a new PID, or once a minute. */
+/** Contacts the server only when the report has a new PID, or when the details are old. */
 export async function readGpuProcessDetails(
-  { runner, host }: ProbeContext,
+  { runner, host, isBackground }: ProbeContext,
   report: GpuReport,
   previous: GpuProcessDetails | null,
 ): Promise<GpuProcessDetails> {
@@ -35,7 +36,7 @@ export async function readGpuProcessDetails(
   ].filter((pid) => pid !== null);
   const isCurrent =
     previous &&
-    Date.now() - previous.inspectedAt < MAX_AGE_MS &&
+    Date.now() - previous.inspectedAt < (isBackground ? BACKGROUND_MAX_AGE_MS : MAX_AGE_MS) &&
     pids.every((pid) => previous.inspectedPids.includes(pid));
   if (isCurrent) return previous;
 

@@ -1,3 +1,4 @@
+import { MAX_SAMPLE_SPACING_MS } from '../engine/Poller';
 import type { ServerPoller } from '../engine/probeContext';
 import type { GpuReport } from '../gpu/gpu';
 import type { Disk } from '../system/diskProbe';
@@ -5,8 +6,8 @@ import type { SystemSample } from '../system/systemProbe';
 import type { TelemetryEngine } from '../TelemetryEngine';
 import type { GpuSample, MetricHistory } from './MetricHistory';
 
-// Longer than a slow GPU tool takes, so that its line is unbroken.
-const MAX_READING_AGE_MS = 15_000;
+// Longer than a slow GPU tool takes in the background, so that its line is unbroken.
+const MAX_READING_AGE_MS = 45_000;
 
 function getCurrentValue<Value>(poller: ServerPoller<Value>): Value | null {
   const { value, error, updatedAt } = poller.store.getState();
@@ -38,7 +39,9 @@ export function recordHistory(
   pollers.gpus.store.subscribe(({ value, error }) => {
     if (error === null && !isAfterGap) history.fillLatestGpus(createGpuSamples(value));
   });
-  pollers.system.store.subscribe(({ value, error }) => {
+  pollers.system.store.subscribe(({ value, error }, previous) => {
+    // The app was suspended.
+    if (Date.now() - (previous.updatedAt ?? 0) > MAX_SAMPLE_SPACING_MS) isAfterGap = true;
     if (value === null || error !== null) {
       isAfterGap = true;
       return;

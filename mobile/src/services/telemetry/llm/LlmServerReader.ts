@@ -2,7 +2,11 @@ import { getErrorCode } from '../../../types/errors';
 import type { ContainerListing } from '../containers/containerListProbe';
 import type { Probe } from '../engine/probe';
 import type { ProbeContext, ServerPoller } from '../engine/probeContext';
-import { getConnectAddress, type ListeningSocket } from '../network/listenerProbe';
+import {
+  createPortSocketProbe,
+  getConnectAddress,
+  type ListeningSocket,
+} from '../network/listenerProbe';
 import { splitLines } from '../parseValues';
 import { createProcessDetailsProbe, type ProcessDetails } from '../processes/processDetailsProbe';
 import { findLlmEndpoints } from './findLlmEndpoints';
@@ -16,6 +20,12 @@ export interface LlmSources {
   containers: ServerPoller<ContainerListing>;
   getAddedPorts(): number[];
   readApiKey(port: number): Promise<string | null>;
+}
+
+interface Discovery {
+  sockets: ListeningSocket[];
+  listing: ContainerListing | null;
+  endpoints: LlmEndpoint[];
 }
 
 const candidateProbe: Probe<number[]> = {
@@ -32,21 +42,14 @@ const candidateProbe: Probe<number[]> = {
 export class LlmServerReader {
   private readonly discoveredEndpoints = new Map<number, LlmEndpoint>();
   private processCache: { socketKey: string; processes: ProcessDetails[] } | null = null;
+  private discovery: Discovery | null = null;
 
   constructor(private readonly sources: LlmSources) {}
 
   async readServers(context: ProbeContext, previous: LlmServer[] | null): Promise<LlmServer[]> {
-    const sockets = await this.sources.listeners.readRecentValue();
-    const listing = await this.sources.containers.readRecentValue().catch((error: unknown) =>
-      // Any other failure leaves the state of the containers unknown.
-      getErrorCode(error) === 'engineStopped' ? { containers: [], failures: [] } : null,
-    );
-    const processes = await this.readProcesses(context, sockets);
-    const endpoints = findLlmEndpoints(processes, sockets, listing?.containers ?? []);
-    for (const endpoint of endpoints) this.discoveredEndpoints.set(endpoint.port, endpoint);
-
+    const { sockets, listing, endpoints } =
+      (await this.findValidDiscovery(context)) ?? (await this.discoverServers(context));
     const addedPorts = this.sources.getAddedPorts();
-    const ports = [...new Set([...this.discoveredEndpoints.keys(), ...addedPorts])];
     const readServer = async (port: number) => {
       const foundEndpoint = endpoints.find((endpoint) => endpoint.port === port);
       const knownEndpoint = this.discoveredEndpoints.get(port);
@@ -62,13 +65,45 @@ export class LlmServerReader {
         foundEndpoint ?? { kind: null, host, port, metricsPort: port, containerName: null },
         isAdded ? await this.sources.readApiKey(port) : null,
         previous?.find((server) => server.port === port),
+        { isHealthOnly: context.isBackground },
       );
     };
-    return Promise.all(ports.sort((first, second) => first - second).map(readServer));
+    return Promise.all(this.listPorts().map(readServer));
   }
 
   clearServerState(port: number): void {
     this.discoveredEndpoints.delete(port);
+  }
+
+  private listPorts(): number[] {
+    const ports = new Set([...this.discoveredEndpoints.keys(), ...this.sources.getAddedPorts()]);
+    return [...ports].sort((first, second) => first - second);
+  }
+
+  private async discoverServers(context: ProbeContext): Promise<Discovery> {
+    const sockets = await this.sources.listeners.readRecentValue();
+    const listing = await this.sources.containers.readRecentValue().catch((error: unknown) =>
+      // Any other failure leaves the state of the containers unknown.
+      getErrorCode(error) === 'engineStopped' ? { containers: [], failures: [] } : null,
+    );
+    const processes = await this.readProcesses(context, sockets);
+    const endpoints = findLlmEndpoints(processes, sockets, listing?.containers ?? []);
+    for (const endpoint of endpoints) this.discoveredEndpoints.set(endpoint.port, endpoint);
+    this.discovery = { sockets, listing, endpoints };
+    return this.discovery;
+  }
+
+  /** In the background, the last discovery holds until a new socket listens on a known port. */
+  private async findValidDiscovery({
+    runner,
+    isBackground,
+  }: ProbeContext): Promise<Discovery | null> {
+    const { discovery } = this;
+    if (!isBackground || !discovery) return null;
+    const ports = this.listPorts();
+    const sockets = ports.length > 0 ? await runner.runProbe(createPortSocketProbe(ports)) : [];
+    const knownInodes = new Set(discovery.sockets.map(({ inode }) => inode));
+    return sockets.every(({ inode }) => knownInodes.has(inode)) ? discovery : null;
   }
 
   /** Command lines are searched again only when the set of listening sockets has changed. */

@@ -36,6 +36,12 @@ function getHealth({ status }: HttpResponse): LlmHealth {
   return status === 401 || status === 403 ? 'unauthorized' : 'notReady';
 }
 
+/** The route with the shortest answer that shows the server's health. */
+function getHealthPath(kind: LlmKind | null): string {
+  if (kind === 'ollama') return '/';
+  return (kind && LLM_KINDS[kind].healthPath) ?? (kind === 'tgi' ? '/info' : '/v1/models');
+}
+
 /** For a port that the user added. Null while the server refuses to say. */
 async function identifyServer(readPath: PathReader): Promise<LlmKind | null> {
   const response = await readPath('/v1/models');
@@ -74,6 +80,7 @@ export async function readLlmServer(
   endpoint: LlmEndpoint,
   apiKey: string | null,
   previous: LlmServer | undefined,
+  { isHealthOnly = false } = {},
 ): Promise<LlmServer> {
   const readPath: PathReader = (path, port = endpoint.port) =>
     sendHttpGet(connection, {
@@ -87,6 +94,10 @@ export async function readLlmServer(
   let kind = endpoint.kind ?? (previous?.health === 'healthy' ? previous.kind : null);
   try {
     kind ??= await identifyServer(readPath);
+    if (isHealthOnly) {
+      const health = getHealth(await readPath(getHealthPath(kind)));
+      return { ...createLlmServer(endpoint, health), kind, models: previous?.models ?? [] };
+    }
     const { health, models } = await readModels(readPath, kind);
     const hasMetrics = health !== 'notReady' && kind !== 'ollama' && endpoint.metricsPort !== null;
     const response = hasMetrics

@@ -57,6 +57,16 @@ const socketProbe: Probe<ListeningSocket[]> = {
   parse: ({ output }) => parseListeningSockets(output),
 };
 
+/** The sockets on `ports` only, without their owners. */
+export function createPortSocketProbe(ports: number[]): Probe<ListeningSocket[]> {
+  const pattern = ports.map((port) => port.toString(16).toUpperCase().padStart(4, '0')).join('|');
+  return {
+    ...socketProbe,
+    name: 'portListeners',
+    commands: [`exec grep -hsE ':(${pattern}) [0-9A-F:]+ 0A ' /proc/net/tcp /proc/net/tcp6`],
+  };
+}
+
 /** The lowest PID that holds each inode, which is the parent among forked workers. */
 function createOwnerProbe(inodes: number[]): Probe<Map<number, number>> {
   return {
