@@ -23,6 +23,12 @@ import { WorkspaceGuideScreen } from '../screens/WorkspaceGuideScreen';
 import type { RootStackParams } from '../types/navigation';
 import { ServerRoute } from './ServerRoute';
 
+/**
+ * For routes with horizontal drags of their own: iOS 26 goes back on a swipe from anywhere.
+ * `fullScreenGestureEnabled: false` would disable the edge swipe too.
+ */
+const EDGE_SWIPE_OPTIONS = { gestureResponseDistance: { end: 24 } };
+
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 /** No route is a native modal: one would cover the portal that holds dialogs and the app lock. */
@@ -31,20 +37,20 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Sessions" component={SessionsScreen} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-      <Stack.Screen name="Server" component={ServerRoute} />
+      <Stack.Screen name="Server" component={ServerRoute} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
-      <Stack.Screen name="FileViewer" component={FileViewerScreen} />
-      <Stack.Screen name="LogViewer" component={LogViewerScreen} />
+      <Stack.Screen name="FileViewer" component={FileViewerScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="LogViewer" component={LogViewerScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="FreeGpus" component={FreeGpusScreen} />
       <Stack.Screen name="Jobs" component={JobsScreen} />
-      <Stack.Screen name="Job" component={JobScreen} />
+      <Stack.Screen name="Job" component={JobScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="Snippets" component={SnippetsScreen} />
       <Stack.Screen name="Keys" component={KeysScreen} />
       <Stack.Screen name="KeyDetails" component={KeyDetailsScreen} />
       <Stack.Screen name="SshConfigImport" component={SshConfigImportScreen} />
       <Stack.Screen name="TrustedHosts" component={TrustedHostsScreen} />
       <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
-      <Stack.Screen name="WebBrowser" component={WebBrowserScreen} />
+      <Stack.Screen name="WebBrowser" component={WebBrowserScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="DiagnosticLog" component={DiagnosticLogScreen} />
