@@ -79,7 +79,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const gpuSnapshots = createGpuSnapshotStore({ records });
   const jobs = createJobStore({ records, profiles, notices, notifications });
   const rejectedLogins = createRejectedLoginStore({ records, profiles });
-  const statusReadings = createStatusReadingStore({ adapters, records, profiles });
+  const statusReadings = createStatusReadingStore({ adapters, records, profiles, device });
   const terminalSize = createTerminalSizeStore();
   const savedPanes = createSavedPaneStore({ records });
   const fileSettings = createFileSettingsStore({ records });

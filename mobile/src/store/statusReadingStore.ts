@@ -5,18 +5,23 @@ import { statusReadingSchema, type StatusReading } from '../services/status/stat
 import { splitByKey } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { PlatformAdapters } from '../types/adapters';
+import type { DeviceStore } from './deviceStore';
 import type { ProfileStore } from './profileStore';
+
+/** For the readings of all sessions together: both platforms ration widget updates. */
+const PUBLISH_INTERVAL_MS = 60_000;
 
 interface Dependencies {
   adapters: PlatformAdapters;
   records: RecordRegistry;
   profiles: ProfileStore;
+  device: DeviceStore;
 }
 
 export type StatusReadingStore = ReturnType<typeof createStatusReadingStore>;
 
 /** Keeps the snapshot of widgets and voice actions in step with the profiles and their readings. */
-export function createStatusReadingStore({ adapters, records, profiles }: Dependencies) {
+export function createStatusReadingStore({ adapters, records, profiles, device }: Dependencies) {
   const cache = records.defineProfileCache<StatusReading>({
     key: 'statusReadings',
     schema: statusReadingSchema,
@@ -27,12 +32,26 @@ export function createStatusReadingStore({ adapters, records, profiles }: Depend
   // In order, so that an older snapshot never replaces a newer one.
   const publishQueue = new PQueue({ concurrency: 1 });
 
+  let publishTimer: ReturnType<typeof setTimeout> | undefined;
+  let nextPublishTime = 0;
+
   function publishSnapshot(): void {
     void publishQueue.add(() =>
       adapters.publishStatus(
         createStatusSnapshot(profiles.store.getState(), cache.store.getState()),
       ),
     );
+  }
+
+  function publishReadings(): void {
+    clearTimeout(publishTimer);
+    publishTimer = undefined;
+    nextPublishTime = Date.now() + PUBLISH_INTERVAL_MS;
+    publishSnapshot();
+  }
+
+  function scheduleReadings(): void {
+    publishTimer ??= setTimeout(publishReadings, Math.max(0, nextPublishTime - Date.now()));
   }
 
   function saveReading(profileId: string, reading: StatusReading): void {
@@ -43,7 +62,11 @@ export function createStatusReadingStore({ adapters, records, profiles }: Depend
   records.onReady(() => {
     publishSnapshot();
     profiles.store.subscribe(publishSnapshot);
-    cache.store.subscribe(publishSnapshot);
+    cache.store.subscribe(scheduleReadings);
+    device.store.subscribe(({ isForeground }, previous) => {
+      // The app may be suspended before the timer fires. The sessions save their readings first.
+      if (previous.isForeground && !isForeground) queueMicrotask(publishReadings);
+    });
   });
 
   return { store: cache.store, saveReading };

@@ -5,6 +5,7 @@ import {
   createFakeRuntime,
 } from '../../../test/fakes/createFakeRuntime';
 import { FAKE_PASSWORD } from '../../../test/fakes/FakeSshTransport';
+import { createStatusReading } from '../services/status/statusReading';
 import { createGpu } from '../services/telemetry/gpu/gpu';
 
 let runtime;
@@ -123,6 +124,18 @@ describe('status snapshot', () => {
       updatedAt: 1000,
       spokenSummary: 'CPU 12%, memory 25%, GPU 45%, 1 of 2 GPUs free',
     });
+  });
+
+  it('is published once a minute for the readings of 20 servers', async () => {
+    const profiles = [];
+    for (let index = 0; index < 20; index += 1) profiles.push(await addProfile(runtime));
+    const publishStatus = jest.spyOn(runtime.adapters, 'publishStatus');
+    for (const { id } of [...profiles, ...profiles, ...profiles]) {
+      const reading = createStatusReading({ cpuPct: 1, memUsed: 1, memTotal: 4 }, [], Date.now());
+      runtime.statusReadings.saveReading(id, reading);
+      await jest.advanceTimersByTimeAsync(2900);
+    }
+    expect(publishStatus).toHaveBeenCalledTimes(3);
   });
 
   it('holds no address, login, password or null', async () => {
