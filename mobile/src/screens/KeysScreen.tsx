@@ -6,8 +6,8 @@ import { KeyCard } from '../components/keys/KeyCard';
 import { Button } from '../components/ui/Button';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../components/ui/FloatingButton';
 import { IconButton } from '../components/ui/IconButton';
-import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
-import { Column } from '../components/ui/Stack';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
+import { ScreenList } from '../components/ui/ScreenList';
 import { StateView } from '../components/ui/StateView';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useKeyStore } from '../hooks/useStores';
@@ -42,13 +42,11 @@ export function KeysScreen() {
         </StateView>
       ) : (
         <>
-          <ScreenScrollView bottomPadding={FLOATING_BUTTON_CLEARANCE}>
-            <Column gap="md">
-              {keys.map((key) => (
-                <KeyCard key={key.id} sshKey={key} onPress={() => showKey(key)} />
-              ))}
-            </Column>
-          </ScreenScrollView>
+          <ScreenList
+            items={keys}
+            bottomPadding={FLOATING_BUTTON_CLEARANCE}
+            renderItem={(key) => <KeyCard sshKey={key} onPress={() => showKey(key)} />}
+          />
           <FloatingButton icon="plus" label="Create key" onPress={() => setSheet('create')} />
         </>
       )}

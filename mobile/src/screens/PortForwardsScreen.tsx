@@ -5,9 +5,10 @@ import { ForwardCard } from '../components/forwards/ForwardCard';
 import { ForwardSheet } from '../components/forwards/ForwardSheet';
 import { Button } from '../components/ui/Button';
 import { Callout } from '../components/ui/Callout';
-import { Section } from '../components/ui/ListSection';
+import { SectionTitle } from '../components/ui/ListSection';
 import { MenuSheet } from '../components/ui/MenuSheet';
-import { ScreenScrollView } from '../components/ui/Screen';
+import { ScreenList } from '../components/ui/ScreenList';
+import { Column } from '../components/ui/Stack';
 import { StateView } from '../components/ui/StateView';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSessionServices } from '../hooks/useSession';
@@ -54,24 +55,28 @@ export function PortForwardsScreen({ profileId }: ServerToolProps) {
           {addButton}
         </StateView>
       ) : (
-        <ScreenScrollView>
-          <Section title="Port forwards">
-            {savedForwards.map((forward) => (
-              <ForwardCard
-                key={forward.id}
-                forward={forward}
-                startedForwards={startedForwards}
-                onShowMenu={() => setSheet({ type: 'menu', forward })}
+        <ScreenList
+          items={savedForwards}
+          header={<SectionTitle>Port forwards</SectionTitle>}
+          renderItem={(forward) => (
+            <ForwardCard
+              key={forward.id}
+              forward={forward}
+              startedForwards={startedForwards}
+              onShowMenu={() => setSheet({ type: 'menu', forward })}
+            />
+          )}
+          footer={
+            <Column gap="xxl">
+              {addButton}
+              <Callout
+                icon="shield"
+                title="Who can reach these"
+                message="Any app on this device can use a running local or SOCKS5 forward, even while Tensorside is locked or in the background. Any user of the server can use a remote forward. Other machines cannot."
               />
-            ))}
-            {addButton}
-          </Section>
-          <Callout
-            icon="shield"
-            title="Who can reach these"
-            message="Any app on this device can use a running local or SOCKS5 forward, even while Tensorside is locked or in the background. Any user of the server can use a remote forward. Other machines cannot."
-          />
-        </ScreenScrollView>
+            </Column>
+          }
+        />
       )}
       {sheet?.type === 'editor' && (
         <ForwardSheet

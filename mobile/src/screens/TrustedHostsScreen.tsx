@@ -2,8 +2,9 @@ import { AppText } from '../components/ui/AppText';
 import { Card } from '../components/ui/Card';
 import { CodeBlock } from '../components/ui/CodeBlock';
 import { IconButton } from '../components/ui/IconButton';
-import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { Column, Row } from '../components/ui/Stack';
+import { ScreenList } from '../components/ui/ScreenList';
 import { StateView } from '../components/ui/StateView';
 import { useRuntime } from '../hooks/useRuntime';
 import { useTrustedHostStore } from '../hooks/useStores';
@@ -68,13 +69,10 @@ export function TrustedHostsScreen() {
           message="When you first connect to a server and trust its fingerprint, it is listed here."
         />
       ) : (
-        <ScreenScrollView>
-          <Column gap="md">
-            {trustedHosts.map((trustedHost) => (
-              <TrustedHostCard key={trustedHost.id} trustedHost={trustedHost} />
-            ))}
-          </Column>
-        </ScreenScrollView>
+        <ScreenList
+          items={trustedHosts}
+          renderItem={(trustedHost) => <TrustedHostCard trustedHost={trustedHost} />}
+        />
       )}
     </Screen>
   );

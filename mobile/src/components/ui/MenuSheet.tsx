@@ -1,11 +1,13 @@
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import { radius } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { BottomSheet } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Column } from './Stack';
+
+/** Fills the tallest sheet. The list is a FlatList, because FlashList cannot take the height of its content. */
+const INITIAL_ITEM_COUNT = 25;
 
 export interface MenuItem {
   label: string;
@@ -31,31 +33,34 @@ interface MenuSheetProps {
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
   const styles = useStyles();
   return (
-    <BottomSheet {...sheetProps}>
-      <Column gap="xs">
-        {items.map(
-          (item, index) =>
-            item && (
-              <View key={index} style={styles.item}>
-                <ListRow
-                  title={item.label}
-                  subtitle={item.description}
-                  icon={item.icon}
-                  tone={item.isDestructive ? 'error' : undefined}
-                  accessory={item.isSelected ? <Icon name="check" tone="primary" /> : null}
-                  onPress={() => {
-                    if (!item.preventsDismiss) sheetProps.onDismiss();
-                    item.onPress();
-                  }}
-                />
-              </View>
-            ),
+    <BottomSheet {...sheetProps} isScrollable={false}>
+      <FlatList
+        data={items.filter((item) => item !== false)}
+        keyExtractor={(_, index) => String(index)}
+        initialNumToRender={INITIAL_ITEM_COUNT}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ListRow
+              title={item.label}
+              subtitle={item.description}
+              icon={item.icon}
+              tone={item.isDestructive ? 'error' : undefined}
+              accessory={item.isSelected ? <Icon name="check" tone="primary" /> : null}
+              onPress={() => {
+                if (!item.preventsDismiss) sheetProps.onDismiss();
+                item.onPress();
+              }}
+            />
+          </View>
         )}
-      </Column>
+      />
     </BottomSheet>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  list: { gap: space.xs },
   item: { borderRadius: radius.card, backgroundColor: colors.raised },
 }));
