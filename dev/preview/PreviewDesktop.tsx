@@ -15,7 +15,7 @@ function focusWindowOfActiveElement(): void {
 
 /** Stands in for the operating system: windows side by side, and an external display above them. */
 export function PreviewDesktop({ adapters }: { adapters: PlatformAdapters }) {
-  const { windowIds, hasExternalDisplay } = useStore(desktopStore);
+  const { windowIds, hasExternalDisplay, softKeyboardHeight } = useStore(desktopStore);
   useEffect(() => {
     const handleMessage = ({ data }: MessageEvent) => {
       if (data === '{"type":"touched"}') setTimeout(focusWindowOfActiveElement);
@@ -31,7 +31,7 @@ export function PreviewDesktop({ adapters }: { adapters: PlatformAdapters }) {
           <ExternalDisplayApp adapters={adapters} />
         </section>
       )}
-      <div style={styles.windows}>
+      <div style={{ ...styles.windows, borderBottom: `${softKeyboardHeight}px solid #2b2d31` }}>
         {windowIds.map((windowId, index) => (
           <section
             key={windowId}

@@ -10,6 +10,7 @@ export const desktopStore = createStore(() => ({
   windowIds: [MAIN_WINDOW_ID],
   focusedWindowId: MAIN_WINDOW_ID,
   hasExternalDisplay: new URLSearchParams(location.search).has('display'),
+  softKeyboardHeight: 0,
 }));
 
 export function reportWindowEvent(event: WindowEvent): void {
@@ -22,12 +23,23 @@ export function reportWindowEvent(event: WindowEvent): void {
   dispatchStandInEvent('window', event);
 }
 
-/** Driven by the events `stand-in:display` and `stand-in:keyboard` (booleans) and `stand-in:link`. */
+/**
+ * Driven by the events `stand-in:display` and `stand-in:keyboard` (booleans),
+ * `stand-in:softKeyboard` (a height) and `stand-in:link`.
+ */
 export function createSystemStandIns(): SystemAdapters {
   subscribeToStandInEvent('display', (hasExternalDisplay: boolean) =>
     desktopStore.setState({ hasExternalDisplay }),
   );
+  subscribeToStandInEvent('softKeyboard', (softKeyboardHeight: number) =>
+    desktopStore.setState({ softKeyboardHeight }),
+  );
   return {
+    softKeyboard: {
+      onVisibilityChange: (listener) =>
+        subscribeToStandInEvent('softKeyboard', (height: number) => listener(height > 0)),
+      show: () => {},
+    },
     hardwareKeyboard: {
       modifier: 'ctrlShift',
       setKeyBindings: () => {},

@@ -12,6 +12,7 @@ import { ShortcutHost } from './components/keyboard/ShortcutHost';
 import { AppLockGate } from './components/appLock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
 import { PromptHost } from './components/prompts/PromptHost';
+import { AttentionNotices } from './components/terminal/AttentionNotices';
 import { WebServiceNotices } from './components/web/WebServiceNotices';
 import { RuntimeContext } from './hooks/useRuntime';
 import { useRecordStore } from './hooks/useStores';
@@ -33,6 +34,7 @@ function ActiveWindowHosts() {
       <AlertBannerHost />
       <NoticeHost />
       <WebServiceNotices />
+      <AttentionNotices />
       <ConflictHost />
       <PromptHost />
     </>

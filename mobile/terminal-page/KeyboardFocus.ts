@@ -1,6 +1,7 @@
 import type { Terminal } from '@xterm/xterm';
 
 import type { SoftKeyboardRequest } from '../src/types/terminalPage';
+import { postToHost } from './hostBridge';
 
 export const IS_ANDROID = navigator.userAgent.includes('Android');
 
@@ -37,6 +38,10 @@ export class KeyboardFocus {
     if (needsNewFocus) this.terminal.blur();
     this.textarea.inputMode = inputMode;
     this.terminal.focus();
+    // Chromium opens no keyboard in a page without a user gesture, so the app does. The input
+    // method learns of the focus with the next frame.
+    if (IS_ANDROID && showsKeyboard && !this.isKeyboardVisible)
+      requestAnimationFrame(() => setTimeout(() => postToHost({ type: 'keyboardRequest' })));
   }
 
   handleTap(): void {

@@ -1,14 +1,12 @@
 import type { Terminal } from '@xterm/xterm';
 
 import { encodeSpecialKey } from '../src/services/terminal/encodeKeys';
+import { removeControlCharacters } from '../src/services/terminal/pastedText';
 import type { KeyModifiers, SpecialKey } from '../src/types/terminalPage';
 import { postToHost } from './hostBridge';
 import type { OutputWriter } from './OutputWriter';
 import type { PredictionOverlay } from './PredictionOverlay';
 import { SoftKeyboardReader } from './SoftKeyboardReader';
-
-// An ESC in pasted text could end the bracketed paste early and run the remainder.
-const UNSAFE_PASTE_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]/g;
 
 /** Sends keystrokes, key bar presses, pastes and the terminal's own reports to the host. */
 export class KeyboardInput {
@@ -64,8 +62,8 @@ export class KeyboardInput {
     this.sendText(text, 'keystroke');
   }
 
-  pasteText(text: string, options: { isConfirmed?: boolean; pressesEnter?: boolean }): void {
-    const safeText = text.replace(UNSAFE_PASTE_CHARACTERS, '');
+  pasteText(text: string, options: { isConfirmed?: boolean }): void {
+    const safeText = removeControlCharacters(text);
     if (safeText === '') return;
     const runsCommands = /[\r\n]/.test(safeText) && !this.terminal.modes.bracketedPasteMode;
     if (runsCommands && !options.isConfirmed)
@@ -73,7 +71,8 @@ export class KeyboardInput {
     this.softKeyboard.resetField();
     this.dataSource = 'command';
     this.terminal.paste(safeText);
-    if (options.pressesEnter) this.sendText('\r', 'command');
+    // xterm.js empties the textarea after a paste.
+    this.softKeyboard.resetField();
   }
 
   private sendText(text: string, source: 'keystroke' | 'command'): void {

@@ -6,8 +6,8 @@ import type { HostMessage, OutputMessage } from '../src/types/terminalPage';
 import { decodeBase64, postToHost } from './hostBridge';
 import type { TerminalFitter } from './TerminalFitter';
 
-// CAN ends an unfinished sequence, and RIS resets. Three bytes need no padding, so more can follow.
-const RESET_BASE64 = btoa('\x18\x1bc');
+// CAN ends an unfinished sequence, and RIS resets. In base64, three bytes need no padding.
+const RESET = '\x18\x1bc';
 
 /** Feeds output to the terminal in order, and acknowledges what it has parsed. */
 export class OutputWriter {
@@ -30,8 +30,8 @@ export class OutputWriter {
   }: Extract<HostMessage, { type: 'restore' }>): void {
     this.runTask(() => {
       // One write with the reset, so that no frame shows an empty screen.
-      if (captureBase64) this.replayData(decodeBase64(RESET_BASE64 + captureBase64), size);
-      this.replayData(snapshot, size);
+      if (captureBase64) this.replayData(decodeBase64(btoa(RESET) + captureBase64), size);
+      this.replayData(captureBase64 ? snapshot : RESET + snapshot, size);
     });
   }
 
@@ -53,6 +53,10 @@ export class OutputWriter {
         postToHost({ type: 'snapshot', snapshot: this.serializer.serialize(), size });
       }),
     );
+  }
+
+  waitUntilParsed(): Promise<void> {
+    return new Promise((resolve) => this.terminal.write('', resolve));
   }
 
   /** Keeps the text still under a finger. Backpressure bounds what accumulates. */

@@ -2,14 +2,31 @@ import { SearchAddon } from '@xterm/addon-search';
 import type { Terminal } from '@xterm/xterm';
 
 import { postToHost } from './hostBridge';
+import type { TouchSelection } from './TouchSelection';
 
 // Each highlight is a decoration that xterm.js updates on every scroll.
 const HIGHLIGHT_LIMIT = 1000;
 
-export class ScrollbackSearch {
-  private readonly addon = new SearchAddon({ highlightLimit: HIGHLIGHT_LIMIT });
+/** After new output the addon calls its own `findPrevious`, which replaces the selection. */
+class PausableSearchAddon extends SearchAddon {
+  constructor(private readonly isPaused: () => boolean) {
+    super({ highlightLimit: HIGHLIGHT_LIMIT });
+  }
 
-  constructor(terminal: Terminal) {
+  override findPrevious(...parameters: Parameters<SearchAddon['findPrevious']>): boolean {
+    return !this.isPaused() && super.findPrevious(...parameters);
+  }
+}
+
+export class ScrollbackSearch {
+  private readonly addon = new PausableSearchAddon(() => this.hasUserSelection);
+  private hasMouseSelection = false;
+
+  constructor(
+    terminal: Terminal,
+    private readonly selection: TouchSelection,
+  ) {
+    terminal.element!.addEventListener('mousedown', () => (this.hasMouseSelection = true));
     terminal.loadAddon(this.addon);
     this.addon.onDidChangeResults(({ resultIndex, resultCount }) =>
       postToHost({
@@ -23,8 +40,15 @@ export class ScrollbackSearch {
     );
   }
 
+  private get hasUserSelection(): boolean {
+    return this.selection.isActive || this.hasMouseSelection;
+  }
+
   /** An empty `query` removes the highlights. */
   findMatch(query: string, direction: 'next' | 'previous'): void {
+    if (query === '' && this.hasUserSelection) return this.addon.clearDecorations();
+    if (this.selection.isActive) this.selection.clearSelection();
+    this.hasMouseSelection = false;
     const style = document.documentElement.style;
     const [match, accent] = [
       style.getPropertyValue('--searchMatch'),

@@ -8,6 +8,13 @@ const IME_KEY_CODE = 229;
 // An input event this soon after an identical key event is the same key press.
 const DUPLICATE_INTERVAL_MS = 250;
 
+// iOS repeats a held Backspace only while the field has text and the keydown is not cancelled.
+const PLACEHOLDER = IS_ANDROID ? '' : '\u200b';
+
+function isPlainBackspace({ key, ctrlKey, altKey, metaKey }: KeyboardEvent): boolean {
+  return key === 'Backspace' && !ctrlKey && !altKey && !metaKey;
+}
+
 /** The keystrokes that turn `previousText` into `nextText`, with the cursor at the end. */
 function getEditKeystrokes(previousText: string, nextText: string): string {
   const [previous, next] = [Array.from(previousText), Array.from(nextText)];
@@ -17,6 +24,7 @@ function getEditKeystrokes(previousText: string, nextText: string): string {
   const insertedText = next
     .slice(prefixLength)
     .join('')
+    .replaceAll(PLACEHOLDER, '')
     .replace(/\n/g, '\r')
     .replace(/\u00a0/g, ' ');
   return BACKSPACE.repeat(previous.length - prefixLength) + insertedText;
@@ -46,6 +54,7 @@ export class SoftKeyboardReader {
     terminal.onKey(({ key, domEvent }) => {
       domEvent.preventDefault();
       this.handledKey = { text: key, time: performance.now() };
+      this.restorePlaceholder();
     });
 
     const handlers = {
@@ -63,21 +72,30 @@ export class SoftKeyboardReader {
       container.addEventListener(type, interceptEvent, true);
     }
     container.addEventListener('keydown', (event) => this.handleKeyDown(event), true);
+    container.addEventListener('focus', () => this.restorePlaceholder(), true);
     container.addEventListener('blur', () => this.commitComposition(), true);
   }
 
   /** Call when the line changes by other means, so that the keyboard cannot revise stale text. */
   resetField(): void {
     this.commitComposition();
-    this.textarea.value = '';
-    this.sentValue = '';
+    this.textarea.value = PLACEHOLDER;
+    this.sentValue = PLACEHOLDER;
+  }
+
+  private restorePlaceholder(): void {
+    if (PLACEHOLDER !== '' && this.textarea.value === '') this.resetField();
   }
 
   private handleKeyDown(event: KeyboardEvent): void {
     this.handledKey = null;
     if (event.keyCode === IME_KEY_CODE || (event.isComposing && !IS_ANDROID))
-      event.stopPropagation();
-    else this.commitComposition();
+      return event.stopPropagation();
+    this.commitComposition();
+    if (PLACEHOLDER === '' || !isPlainBackspace(event)) return;
+    // The key deletes the placeholder, and that edit is sent.
+    event.stopPropagation();
+    if (this.textarea.value !== PLACEHOLDER) this.resetField();
   }
 
   private handleBeforeInput({ inputType }: InputEvent): void {
@@ -109,6 +127,7 @@ export class SoftKeyboardReader {
     this.compositionView.textContent = '';
     this.emitText(keystrokes);
     if (keystrokes.endsWith('\r')) this.resetField();
+    else this.restorePlaceholder();
   }
 
   private emitText(text: string): void {

@@ -1,6 +1,7 @@
 import type { Terminal } from '@xterm/xterm';
 
 import { getScreenElement, measureGrid, type Point } from './cells';
+import { postToHost } from './hostBridge';
 
 // vim scrolls three lines for each wheel report, and tmux five.
 const ROWS_PER_WHEEL_REPORT = 3;
@@ -63,6 +64,12 @@ export class TouchScroller {
     continueFling();
   }
 
+  private scrollBuffer(rowCount: number): void {
+    this.terminal.scrollLines(rowCount);
+    const { viewportY, baseY } = this.terminal.buffer.active;
+    if (rowCount > 0 && viewportY === baseY) postToHost({ type: 'scrolledToEnd' });
+  }
+
   private scrollByDistance(distance: number, { clientX, clientY }: Point): void {
     const { terminal } = this;
     const isMouseMode = terminal.modes.mouseTrackingMode !== 'none';
@@ -70,7 +77,7 @@ export class TouchScroller {
     this.pendingDistance += distance;
     const stepCount = Math.trunc(this.pendingDistance / stepHeight);
     this.pendingDistance -= stepCount * stepHeight;
-    if (this.scrollsLocally) return terminal.scrollLines(stepCount);
+    if (this.scrollsLocally) return this.scrollBuffer(stepCount);
 
     // xterm.js turns each wheel event into a mouse report, or into an arrow key without mouse mode.
     const wheelStep = { deltaY: Math.sign(stepCount), deltaMode: WheelEvent.DOM_DELTA_LINE };

@@ -1,5 +1,6 @@
 import type { Terminal } from '@xterm/xterm';
 
+import { parsePrintedPath } from '../src/services/terminal/parsePrintedPath';
 import { findAtCell, getCellIndex, measureGrid, type CellRange, type Point } from './cells';
 import { postToHost } from './hostBridge';
 
@@ -11,6 +12,8 @@ export class TouchSelection {
   private readonly handles = { start: this.createHandle('start'), end: this.createHandle('end') };
   /** The cells that stay selected during a drag. */
   private anchor: CellRange = { start: 0, end: 0 };
+  /** The long-pressed word, while it is the whole selection. */
+  private word: string | undefined;
   private isOpen = false;
 
   constructor(private readonly terminal: Terminal) {
@@ -31,6 +34,7 @@ export class TouchSelection {
     const word = findAtCell(this.terminal, cellIndex, WORD_PATTERN);
     this.anchor = word ?? { start: cellIndex, end: cellIndex };
     this.selectRange(this.anchor);
+    this.word = word?.text;
   }
 
   /** Selects from the anchor to `point`, and scrolls when `point` is past an edge. */
@@ -48,10 +52,14 @@ export class TouchSelection {
   showMenu(point: Point): void {
     this.isOpen = true;
     const edge = point.clientY < window.innerHeight / 2 ? 'bottom' : 'top';
-    postToHost({ type: 'selectionMenu', menu: { hasText: this.terminal.hasSelection(), edge } });
+    const text = this.terminal.getSelection();
+    // Only the word knows which of tmux's rows are one wrapped line.
+    const path = parsePrintedPath(this.word ?? text);
+    postToHost({ type: 'selectionMenu', menu: { hasText: text !== '', path, edge } });
   }
 
   selectAll(): void {
+    this.word = undefined;
     this.terminal.selectAll();
     this.showMenu({ clientX: 0, clientY: 0 });
   }
@@ -77,6 +85,7 @@ export class TouchSelection {
 
   private selectRange({ start, end }: CellRange): void {
     const { cols } = this.terminal;
+    this.word = undefined;
     this.terminal.select(start % cols, Math.floor(start / cols), end - start);
     this.isOpen = true;
     this.positionHandles();

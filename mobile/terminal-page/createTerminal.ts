@@ -7,6 +7,8 @@ import type { TerminalColors, TerminalOptions } from '../src/types/terminalPage'
 
 const SCROLLBACK_LINE_COUNT = 10_000;
 const SCROLLBAR_WIDTH = 6;
+// Each edge of an element snaps to a device pixel.
+const MAX_ROUNDING_PIXELS = 2;
 
 // prettier-ignore
 const ANSI_COLOR_NAMES = [
@@ -43,12 +45,29 @@ export async function applyOptions(terminal: Terminal, options: TerminalOptions)
   };
 }
 
+/**
+ * The WebGL addon sizes its canvas from `devicePixelContentBoxSize` and draws for
+ * `devicePixelRatio`, so it shows nothing where they disagree. WebKit lacks the first.
+ */
+function onPixelRatioMismatch(element: HTMLElement, listener: () => void): void {
+  const observer = new ResizeObserver(([entry]) => {
+    const deviceWidth = entry?.devicePixelContentBoxSize?.[0]?.inlineSize;
+    if (!deviceWidth) return;
+    const expectedWidth = entry.contentRect.width * devicePixelRatio;
+    if (Math.abs(deviceWidth - expectedWidth) <= MAX_ROUNDING_PIXELS) return;
+    observer.disconnect();
+    listener();
+  });
+  observer.observe(element);
+}
+
 /** Without the addon, xterm.js draws with its DOM renderer. */
-function enableWebgl(terminal: Terminal): void {
+function enableWebgl(terminal: Terminal, container: HTMLElement): void {
   try {
     const addon = new WebglAddon();
     addon.onContextLoss(() => addon.dispose());
     terminal.loadAddon(addon);
+    onPixelRatioMismatch(container, () => addon.dispose());
   } catch {
     // The WebView has no WebGL 2.
   }
@@ -70,7 +89,7 @@ export async function createTerminal(
   terminal.unicode.activeVersion = '11';
   await applyOptions(terminal, options);
   terminal.open(container);
-  enableWebgl(terminal);
+  enableWebgl(terminal, container);
   // xterm.js draws no cursor before its first focus or buffer switch. A page on an external display
   // is never focused, so this selects the normal buffer, which is already active.
   terminal.write('\x1b[?47l');

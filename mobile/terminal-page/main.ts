@@ -12,6 +12,7 @@ import { PredictionOverlay } from './PredictionOverlay';
 import { ScrollbackSearch } from './ScrollbackSearch';
 import { installServerClipboard } from './serverClipboard';
 import { TerminalFitter } from './TerminalFitter';
+import { TmuxWheel } from './TmuxWheel';
 import { installTouchGestures } from './touchGestures';
 import { TouchSelection } from './TouchSelection';
 
@@ -26,7 +27,8 @@ async function startPage(initialOptions: TerminalOptions): Promise<MessageHandle
   const input = new KeyboardInput(terminal, container, output, prediction);
   const focus = new KeyboardFocus(terminal);
   const selection = new TouchSelection(terminal);
-  const search = new ScrollbackSearch(terminal);
+  const search = new ScrollbackSearch(terminal, selection);
+  const tmuxWheel = new TmuxWheel(terminal);
   installTouchGestures({ terminal, container, output, focus, selection });
   installHardwareKeys(terminal, input);
   installLinks(terminal);
@@ -67,7 +69,14 @@ async function startPage(initialOptions: TerminalOptions): Promise<MessageHandle
         selection.clearSelection();
         return input.pasteText(message.text, message);
       case 'search':
-        return search.findMatch(message.query, message.direction);
+        return output
+          .waitUntilParsed()
+          .then(() => search.findMatch(message.query, message.direction));
+      case 'setInTmux':
+        tmuxWheel.isInTmux = message.isInTmux;
+        return;
+      case 'scrollRows':
+        return output.waitUntilParsed().then(() => terminal.scrollLines(message.rowCount));
       case 'selectAll':
         return selection.selectAll();
       case 'copySelection':

@@ -52,6 +52,7 @@ main {
 
 .xterm {
   padding: 6px 2px 2px 8px;
+  transform-origin: left center;
 }
 
 .xterm .xterm-viewport {

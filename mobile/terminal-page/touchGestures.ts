@@ -5,12 +5,15 @@ import { postToHost } from './hostBridge';
 import type { KeyboardFocus } from './KeyboardFocus';
 import { URL_PATTERN } from './links';
 import type { OutputWriter } from './OutputWriter';
+import { PinchZoom } from './PinchZoom';
 import { TouchScroller } from './TouchScroller';
 import type { TouchSelection } from './TouchSelection';
 
 const LONG_PRESS_DELAY_MS = 450;
 // A finger moves this far without meaning to.
 const TOUCH_SLOP = 8;
+
+type Gesture = 'none' | 'pressing' | 'scrolling' | 'wordSelected' | 'selecting' | 'pinching';
 
 interface GestureTargets {
   terminal: Terminal;
@@ -20,7 +23,7 @@ interface GestureTargets {
   selection: TouchSelection;
 }
 
-/** Recognises tap, drag and long-press. The app handles a pinch, so a second finger cancels. */
+/** Recognises tap, drag, long-press and pinch. */
 export function installTouchGestures({
   terminal,
   container,
@@ -29,7 +32,8 @@ export function installTouchGestures({
   selection,
 }: GestureTargets): void {
   const scroller = new TouchScroller(terminal);
-  let gesture: 'none' | 'pressing' | 'scrolling' | 'wordSelected' | 'selecting' = 'none';
+  const pinch = new PinchZoom(terminal);
+  let gesture: Gesture = 'none';
   let startPoint: Point = { clientX: 0, clientY: 0 };
   let longPressTimer: number | undefined;
 
@@ -57,6 +61,7 @@ export function installTouchGestures({
   function endGesture(): void {
     gesture = 'none';
     clearTimeout(longPressTimer);
+    pinch.endPinch();
     output.resumeOutput();
   }
 
@@ -64,15 +69,21 @@ export function installTouchGestures({
     // Suppresses the emulated click, which would open the keyboard after a short drag.
     event.preventDefault();
     const [touch, secondTouch] = event.touches;
-    if (!touch || secondTouch) return endGesture();
+    if (!touch) return;
+    if (secondTouch) {
+      endGesture();
+      gesture = 'pinching';
+      return pinch.startPinch(touch, secondTouch);
+    }
     startPoint = { clientX: touch.clientX, clientY: touch.clientY };
     if (scroller.scrollsLocally) output.suspendOutput();
     gesture = scroller.startDrag(touch, event.timeStamp) ? 'scrolling' : 'pressing';
     if (gesture === 'pressing') longPressTimer = setTimeout(handleLongPress, LONG_PRESS_DELAY_MS);
   }
 
-  function handleTouchMove({ changedTouches: [touch], timeStamp }: TouchEvent): void {
+  function handleTouchMove({ touches: [touch, secondTouch], timeStamp }: TouchEvent): void {
     if (!touch) return;
+    if (gesture === 'pinching' && secondTouch) return pinch.continuePinch(touch, secondTouch);
     if (
       Math.hypot(touch.clientX - startPoint.clientX, touch.clientY - startPoint.clientY) >
       TOUCH_SLOP

@@ -22,6 +22,8 @@ export function createFakeSystemAdapters() {
   const system = {
     shortcuts: createEmitter<{ shortcutId: string; windowId: string }>(),
     keyboardAttachment: createEmitter<boolean>(),
+    softKeyboardVisibility: createEmitter<boolean>(),
+    keyboardRequestCount: 0,
     windowEvents: createEmitter<WindowEvent>(),
     links: createEmitter<string>(),
     disconnectRequests: createEmitter<void>(),
@@ -43,6 +45,10 @@ export function createFakeSystemAdapters() {
       setKeyBindings: () => {},
       onShortcut: system.shortcuts.subscribe,
       onAttachmentChange: system.keyboardAttachment.subscribe,
+    },
+    softKeyboard: {
+      onVisibilityChange: system.softKeyboardVisibility.subscribe,
+      show: () => void (system.keyboardRequestCount += 1),
     },
     windowManager: {
       canOpenWindow: true,

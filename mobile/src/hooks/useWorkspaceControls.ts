@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import {
+  isToolVisible,
   MIN_WIDE_WIDTH,
   showTool,
   toggleTool,
@@ -8,6 +9,7 @@ import {
   type PanelTool,
   type WorkspaceLayout,
 } from '../services/workspace/workspaceLayout';
+import type { ServerTool } from '../types/navigation';
 import { useWindowWidth } from './useBreakpoint';
 import { useRuntime } from './useRuntime';
 import { useWindowId } from './useWindowId';
@@ -21,6 +23,7 @@ export function useWorkspaceControls() {
   return useMemo(() => {
     const store = windows.getWindowStateStore(windowId);
     const saveLayout = () => windows.saveLayout(windowId);
+    const selectTool = (tool: ServerTool) => store.setState({ tool });
     function updateLayout(getNextLayout: (layout: WorkspaceLayout) => WorkspaceLayout) {
       store.setState(({ layout }) => ({ layout: getNextLayout(layout) }));
       saveLayout();
@@ -30,7 +33,12 @@ export function useWorkspaceControls() {
       isWide,
       saveLayout,
       showTool: (tool: PanelTool) => updateLayout((layout) => showTool(layout, tool)),
-      toggleTool: (tool: PanelTool) => updateLayout((layout) => toggleTool(layout, tool, isWide)),
+      hideTools: () => updateLayout((layout) => ({ ...layout, openTools: [] })),
+      selectTool,
+      toggleTool(tool: PanelTool) {
+        updateLayout((layout) => toggleTool(layout, tool, isWide));
+        selectTool(isToolVisible(store.getState().layout, tool, isWide) ? tool : 'Terminal');
+      },
       /** Call `saveLayout` when the drag ends. */
       resizePanel: (sizeName: PanelSizeName, size: number) =>
         store.setState(({ layout }) => ({ layout: { ...layout, [sizeName]: size } })),

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ScreenWithNotices } from '../components/prompts/NoticeSlot';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { AppSettingsScreen } from '../screens/AppSettingsScreen';
 import { DiagnosticLogScreen } from '../screens/DiagnosticLogScreen';
@@ -34,7 +35,10 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 /** No route is a native modal: one would cover the portal that holds dialogs and the app lock. */
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={({ children }) => <ScreenWithNotices>{children}</ScreenWithNotices>}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Sessions" component={SessionsScreen} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="Server" component={ServerRoute} options={EDGE_SWIPE_OPTIONS} />

@@ -1,23 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, useEffect, useEffectEvent, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Fragment } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { NoticeSlot } from '../components/prompts/NoticeSlot';
 import { ServerContent } from '../components/sessions/ServerContent';
 import { ServerHeader } from '../components/sessions/ServerHeader';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { PanelDivider } from '../components/workspace/PanelDivider';
+import { ServerTabBar } from '../components/workspace/ServerTabBar';
 import { SessionsColumn } from '../components/workspace/SessionsColumn';
 import { ToolPanel } from '../components/workspace/ToolPanel';
-import { RAIL_WIDTH, WorkspaceRail } from '../components/workspace/WorkspaceRail';
+import { WorkspaceRail } from '../components/workspace/WorkspaceRail';
 import { useBackButton } from '../hooks/useBackButton';
-import { useWindowWidth } from '../hooks/useBreakpoint';
-import { useSessionState } from '../hooks/useSession';
-import { useWorkspaceControls } from '../hooks/useWorkspaceControls';
+import { useIsSoftKeyboardVisible } from '../hooks/useIsHeightCompact';
+import { useServerLayout } from '../hooks/useServerLayout';
 import { SERVER_TOOLS } from './serverTools';
-import { computeWorkspaceFrames } from '../services/workspace/workspaceLayout';
 import { SCRIM_COLOR } from '../theme/themes';
 import type { RootStackParams } from '../types/navigation';
 import type { ServerProfile } from '../types/profile';
@@ -37,34 +37,32 @@ interface ServerWorkspaceProps {
   routeParams: RootStackParams['Server'];
 }
 
-/** Panels are positioned as siblings, so that a change of layout never remounts a terminal. */
+/**
+ * A server's screen: tabs on a phone, and docked panels from 700 points. Both are one tree of
+ * siblings, so that no change of layout remounts a terminal or a form.
+ */
 export function ServerWorkspace({ profile, routeParams }: ServerWorkspaceProps) {
-  const controls = useWorkspaceControls();
-  const layout = useStore(controls.store, (state) => state.layout);
-  const isDrawerOpen = useStore(controls.store, (state) => state.isDrawerOpen) && !controls.isWide;
-  const hasConnected = useSessionState(profile.id, (state) => state.hasConnected);
+  const {
+    controls,
+    isExpanded,
+    hasConnected,
+    tool: selectedTool,
+    frames,
+    height,
+    setSize,
+    setContentTop,
+  } = useServerLayout(routeParams);
+  const isDrawerOpen =
+    useStore(controls.store, (state) => state.isDrawerOpen) && isExpanded && !controls.isWide;
   const isFocused = useIsFocused();
+  const isKeyboardVisible = useIsSoftKeyboardVisible();
+  const isTerminalCovered = !isExpanded && selectedTool !== 'Terminal';
   const { bottom } = useSafeAreaInsets();
-  const [size, setSize] = useState({
-    width: useWindowWidth() - RAIL_WIDTH,
-    height: useWindowDimensions().height,
-  });
-  const frames = computeWorkspaceFrames(
-    hasConnected ? layout : { ...layout, openTools: [] },
-    size,
-    controls.isWide,
-  );
-
-  const handleNavigation = useEffectEvent(({ screen: tool }: RootStackParams['Server']) => {
-    controls.closeDrawer();
-    if (tool && tool !== 'Terminal') controls.showTool(tool);
-  });
-  useEffect(() => handleNavigation(routeParams), [routeParams]);
   useBackButton(isDrawerOpen && isFocused, controls.closeDrawer);
 
   return (
     <Screen>
-      <View style={[styles.workspace, { marginBottom: bottom }]}>
+      <View style={[styles.workspace, isExpanded && { marginBottom: bottom }]}>
         <View
           style={styles.panels}
           onLayout={({ nativeEvent: { layout: bounds } }) => {
@@ -76,17 +74,30 @@ export function ServerWorkspace({ profile, routeParams }: ServerWorkspaceProps) 
             <View style={[styles.terminal, frames.terminal]}>
               <ServerHeader
                 profile={profile}
-                hasAlertBell={false}
+                hasAlertBell={!isExpanded}
+                isAboveTerminal={!isTerminalCovered}
                 leading={
-                  <IconButton
-                    icon="sidebar"
-                    label={frames.sessions ? 'Hide sessions' : 'Show sessions'}
-                    onPress={controls.toggleSessions}
-                  />
+                  isExpanded ? (
+                    <IconButton
+                      icon="sidebar"
+                      label={frames.sessions ? 'Hide sessions' : 'Show sessions'}
+                      onPress={controls.toggleSessions}
+                    />
+                  ) : undefined
                 }
               />
               <ServerContent profile={profile}>
-                <TerminalPanesScreen profileId={profile.id} isVisible={isFocused} />
+                <View
+                  aria-hidden={isTerminalCovered}
+                  onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}
+                  onTouchStart={() => controls.selectTool('Terminal')}
+                  style={[styles.content, isTerminalCovered && styles.covered]}
+                >
+                  <TerminalPanesScreen
+                    profileId={profile.id}
+                    isVisible={isFocused && !isTerminalCovered}
+                  />
+                </View>
               </ServerContent>
             </View>
             {SERVER_TOOLS.map(
@@ -97,7 +108,9 @@ export function ServerWorkspace({ profile, routeParams }: ServerWorkspaceProps) 
                     tool={tool}
                     profileId={profile.id}
                     frame={frames.tools[tool.name]}
+                    isDocked={isExpanded}
                     isScreenFocused={isFocused}
+                    onTouch={() => controls.selectTool(tool.name)}
                   />
                 ),
             )}
@@ -126,18 +139,31 @@ export function ServerWorkspace({ profile, routeParams }: ServerWorkspaceProps) 
               />
               <SessionsColumn
                 profileId={profile.id}
-                frame={{ left: 0, top: 0, width: DRAWER_WIDTH, height: size.height }}
+                frame={{ left: 0, top: 0, width: DRAWER_WIDTH, height }}
               />
             </>
           )}
         </View>
-        <WorkspaceRail
-          tools={SERVER_TOOLS}
-          profileId={profile.id}
-          toolFrames={frames.tools}
-          hasConnected={hasConnected}
-        />
+        {isExpanded && (
+          <WorkspaceRail
+            tools={SERVER_TOOLS}
+            profileId={profile.id}
+            toolFrames={frames.tools}
+            hasConnected={hasConnected}
+          />
+        )}
       </View>
+      {!isExpanded && hasConnected && !isKeyboardVisible && (
+        <>
+          {isTerminalCovered && isFocused && <NoticeSlot kind="content" />}
+          <ServerTabBar
+            profileId={profile.id}
+            tools={SERVER_TOOLS}
+            selectedTool={selectedTool}
+            onSelect={controls.selectTool}
+          />
+        </>
+      )}
     </Screen>
   );
 }
@@ -146,5 +172,7 @@ const styles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: 'row' },
   panels: { flex: 1, overflow: 'hidden' },
   terminal: { position: 'absolute' },
+  content: { flex: 1 },
+  covered: { opacity: 0, pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: SCRIM_COLOR },
 });

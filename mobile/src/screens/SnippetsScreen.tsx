@@ -4,8 +4,7 @@ import { SnippetEditor } from '../components/snippets/SnippetEditor';
 import { SnippetList } from '../components/snippets/SnippetList';
 import { Button } from '../components/ui/Button';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../components/ui/FloatingButton';
-import { Section } from '../components/ui/ListSection';
-import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
 import { useSnippetStore } from '../hooks/useStores';
 import { sortSnippets } from '../services/snippets/snippetOrder';
@@ -29,11 +28,11 @@ export function SnippetsScreen() {
         </StateView>
       ) : (
         <>
-          <ScreenScrollView bottomPadding={FLOATING_BUTTON_CLEARANCE}>
-            <Section footer="Drag a handle to change the order in the terminal.">
-              <SnippetList snippets={snippets} onEdit={(snippet) => setEditor({ snippet })} />
-            </Section>
-          </ScreenScrollView>
+          <SnippetList
+            snippets={snippets}
+            bottomPadding={FLOATING_BUTTON_CLEARANCE}
+            onEdit={(snippet) => setEditor({ snippet })}
+          />
           <FloatingButton icon="plus" label="Add snippet" onPress={addSnippet} />
         </>
       )}

@@ -1,14 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { ComposeBox } from '../components/terminal/ComposeBox';
 import { KeyBar } from '../components/terminal/KeyBar';
 import { PaneGrid } from '../components/terminal/PaneGrid';
 import { TerminalSheets } from '../components/terminal/TerminalSheets';
 import { Button } from '../components/ui/Button';
 import { StateView } from '../components/ui/StateView';
 import { ServiceChips } from '../components/web/ServiceChips';
+import { useIsHeightCompact } from '../hooks/useIsHeightCompact';
 import { useSessionServices } from '../hooks/useSession';
 import { useWindowId } from '../hooks/useWindowId';
 import type { PaneGroup } from '../services/terminal/PaneGroup';
@@ -24,11 +27,20 @@ function GroupPanes({
   group,
 }: ServerPanesProps & { group: PaneGroup }) {
   const pane = useStore(group.store, () => group.getFocusedPane());
+  const isComposing = useStore(
+    group.store,
+    (state) => state.isComposing && state.accessory !== 'search',
+  );
+  // A sheet stays open when a rotation puts another tool in front, since it may hold typed text.
+  const isScreenFocused = useIsFocused();
   return (
     <>
       {pane ? (
         <>
-          <PaneGrid group={group} isVisible={isVisible} />
+          <PaneGrid profileId={profileId} group={group} isVisible={isVisible} />
+          {isComposing && (
+            <ComposeBox profileId={profileId} group={group} pane={pane} isVisible={isVisible} />
+          )}
           <KeyBar group={group} pane={pane} tmux={server.tmux} />
         </>
       ) : (
@@ -45,7 +57,7 @@ function GroupPanes({
           />
         </StateView>
       )}
-      {isVisible && (
+      {isScreenFocused && (
         <TerminalSheets profileId={profileId} group={group} pane={pane} tmux={server.tmux} />
       )}
     </>
@@ -63,6 +75,7 @@ function WindowPanes(props: ServerPanesProps) {
 /** Only a view: the shells belong to the session and keep running while this is unmounted. */
 export function TerminalPanesScreen({ profileId, isVisible }: ServerToolProps) {
   const server = useSessionServices(profileId)?.terminals;
+  const isCompact = useIsHeightCompact();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -70,7 +83,7 @@ export function TerminalPanesScreen({ profileId, isVisible }: ServerToolProps) {
       enabled={isVisible}
       style={styles.screen}
     >
-      <ServiceChips profileId={profileId} />
+      {!isCompact && <ServiceChips profileId={profileId} />}
       {server && <WindowPanes profileId={profileId} isVisible={isVisible} server={server} />}
     </KeyboardAvoidingView>
   );

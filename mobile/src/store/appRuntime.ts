@@ -14,6 +14,7 @@ import { createAppLockStore } from './appLockStore';
 import { createAppSettingsStore } from './appSettingsStore';
 import { createBackgroundActivity } from './backgroundActivity';
 import { createSessionServices } from './createSessionServices';
+import { createAttentionStore } from './attentionStore';
 import { createDeviceStore } from './deviceStore';
 import { createDiagnosticLogStore } from './diagnosticLogStore';
 import { createFileConflictStore } from './fileConflictStore';
@@ -81,6 +82,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const rejectedLogins = createRejectedLoginStore({ records, profiles });
   const statusReadings = createStatusReadingStore({ adapters, records, profiles, device });
   const terminalSize = createTerminalSizeStore();
+  const attention = createAttentionStore();
   const savedPanes = createSavedPaneStore({ records });
   const fileSettings = createFileSettingsStore({ records });
   const fileConflicts = createFileConflictStore();
@@ -119,6 +121,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     rejectedLogins,
     statusReadings,
     terminalSize,
+    attention,
     savedPanes,
     fileSettings,
     fileConflicts,

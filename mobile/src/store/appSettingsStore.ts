@@ -1,13 +1,8 @@
 import { z } from 'zod';
 
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
-import {
-  appSettingsSchema,
-  DEFAULT_APP_SETTINGS,
-  MAX_FONT_SIZE,
-  MIN_FONT_SIZE,
-  type AppSettings,
-} from '../types/settings';
+import { appSettingsSchema, DEFAULT_APP_SETTINGS, type AppSettings } from '../types/settings';
+import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../types/fontSize';
 
 export type AppSettingsStore = ReturnType<typeof createAppSettingsStore>;
 

@@ -13,6 +13,7 @@ import {
   createServerTelemetry,
   type ServerTelemetry,
 } from '../services/telemetry/createServerTelemetry';
+import type { AttachmentUploader } from '../services/terminal/AttachmentUploader';
 import type { ServerTerminals } from '../services/terminal/ServerTerminals';
 import { isTransferActive } from '../services/transfers/transferTypes';
 import type { PlatformAdapters } from '../types/adapters';
@@ -32,6 +33,7 @@ import type { NotificationStore } from './notificationStore';
 import type { ProfileStore } from './profileStore';
 import type { PromptStore } from './promptStore';
 import type { RejectedLoginStore } from './rejectedLoginStore';
+import { createAttachmentUploader } from './session/createAttachmentUploader';
 import { createFileWorkspace, type FileWorkspace } from './session/createFileWorkspace';
 import {
   createServerTerminals,
@@ -52,6 +54,7 @@ export interface SessionServices extends Disposable {
   telemetry: ServerTelemetry;
   jobs: ServerJobs;
   files: FileWorkspace;
+  attachments: AttachmentUploader;
   forwards: StartedForwards;
   web: ServerWeb;
   diagnostics: SessionDiagnostics;
@@ -118,6 +121,7 @@ export function createSessionServices(
     postSessionNotifications(session, files.transferQueue, dependencies.notifications),
   );
   disposables.add(dependencies.backgroundActivity.watchSession(session, files.transferQueue));
+  const attachments = createAttachmentUploader(session, files, dependencies, disposables);
 
   const forwards = disposables.add(
     new StartedForwards(session, {
@@ -144,6 +148,7 @@ export function createSessionServices(
     telemetry,
     jobs,
     files,
+    attachments,
     forwards,
     web,
     diagnostics,

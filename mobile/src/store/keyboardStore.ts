@@ -24,12 +24,12 @@ interface Dependencies {
 }
 
 export function createKeyboardStore({
-  adapters: { hardwareKeyboard },
+  adapters: { hardwareKeyboard, softKeyboard },
   prompts,
   appLock,
   windows,
 }: Dependencies) {
-  const store = createStore(() => ({ isKeyBarHidden: false }));
+  const store = createStore(() => ({ isKeyBarHidden: false, isSoftKeyboardVisible: false }));
   const handlers = new Map<string, (shortcutId: ShortcutId) => void>();
   let lastPress: (ShortcutPress & { time: number }) | undefined;
 
@@ -64,6 +64,9 @@ export function createKeyboardStore({
   hardwareKeyboard.onShortcut((event) => dispatchShortcut({ ...event, source: 'system' }));
   hardwareKeyboard.onAttachmentChange((isAttached) =>
     store.setState({ isKeyBarHidden: isAttached }),
+  );
+  softKeyboard.onVisibilityChange((isSoftKeyboardVisible) =>
+    store.setState({ isSoftKeyboardVisible }),
   );
 
   return { store, dispatchShortcut, onShortcut, toggleKeyBar };

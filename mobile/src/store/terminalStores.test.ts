@@ -93,12 +93,16 @@ test('gives the space of a closed pane to its sibling', async () => {
   group.splitPane('row');
   group.resizeSplit(group.store.getState().layout.id, 0.01);
   await group.closePane();
-  const { paneFrames } = computeFrames(group.store.getState().layout, {
-    left: 0,
-    top: 0,
-    width: 100,
-    height: 100,
-  });
+  const { paneFrames } = computeFrames(
+    group.store.getState().layout,
+    {
+      left: 0,
+      top: 0,
+      width: 100,
+      height: 100,
+    },
+    { width: 0, height: 0 },
+  );
   expect([...paneFrames.values()]).toEqual([
     { left: 0, top: 0, width: 100, height: 20 },
     { left: 0, top: 20, width: 100, height: 80 },

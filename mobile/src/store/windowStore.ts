@@ -16,6 +16,8 @@ import type { SessionStore } from './sessionStore';
 export interface WindowState {
   /** The server that the window shows. */
   profileId: string | null;
+  /** The phone's tab. In the Workspace, the panel that was shown or touched last. */
+  tool: ServerTool;
   layout: WorkspaceLayout;
   /** The sessions column of a Workspace that is too narrow to dock it. */
   isDrawerOpen: boolean;
@@ -72,6 +74,7 @@ export function createWindowStore({
       windowStores.get(windowId) ??
       createStore<WindowState>(() => ({
         profileId: null,
+        tool: 'Terminal',
         layout: savedLayout.getValue(),
         isDrawerOpen: false,
         sheet: null,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { timestampSchema } from './profile';
+import { MAX_FONT_SIZE, MIN_FONT_SIZE } from './fontSize';
 
-export const MIN_FONT_SIZE = 8;
-export const MAX_FONT_SIZE = 28;
+import { timestampSchema } from './profile';
 
 export const appSettingsSchema = z.object({
   theme: z.enum(['slate', 'dracula', 'nord', 'tokyoNight', 'solarizedLight']),

@@ -85,8 +85,15 @@ export interface BackgroundService {
   onAppClose(listener: () => void): Unsubscribe;
 }
 
+interface SoftKeyboard {
+  onVisibilityChange(listener: (isVisible: boolean) => void): Unsubscribe;
+  /** Opens the keyboard for the focused view. Android only. */
+  show(): void;
+}
+
 export interface SystemAdapters {
   hardwareKeyboard: HardwareKeyboard;
+  softKeyboard: SoftKeyboard;
   windowManager: WindowManager;
   appLinks: AppLinks;
   backgroundService: BackgroundService;

@@ -49,6 +49,8 @@ export interface SearchResult {
 
 export interface SelectionMenuState {
   hasText: boolean;
+  /** The file path that the selection names, as it was printed. */
+  path: string | null;
   /** The edge of the pane that is clear of the selection. */
   edge: 'top' | 'bottom';
 }
@@ -80,7 +82,10 @@ export type HostMessage =
   | { type: 'blur' }
   | { type: 'pressKey'; key: SpecialKey; modifiers: KeyModifiers }
   | { type: 'typeText'; text: string }
-  | { type: 'paste'; text: string; isConfirmed?: boolean; pressesEnter?: boolean }
+  | { type: 'paste'; text: string; isConfirmed?: boolean }
+  /** In the user's tmux, the page reports scrolling instead of sending arrow keys. */
+  | { type: 'setInTmux'; isInTmux: boolean }
+  | { type: 'scrollRows'; rowCount: number }
   | { type: 'search'; query: string; direction: 'next' | 'previous' }
   | { type: 'selectAll' }
   | { type: 'copySelection' };
@@ -102,6 +107,13 @@ export type PageMessage =
   | { type: 'confirmPaste'; text: string }
   | { type: 'copy'; text: string; isFromServer: boolean }
   | { type: 'touched' }
+  /** The textarea has the focus, and the soft keyboard should open. */
+  | { type: 'keyboardRequest' }
+  | { type: 'pinch'; fontSize: number }
+  /** A negative `rowCount` scrolls towards older output. */
+  | { type: 'tmuxScroll'; rowCount: number }
+  /** A drag has reached the last row of the scrollback. */
+  | { type: 'scrolledToEnd' }
   | { type: 'shortcut'; shortcutId: string }
   | { type: 'title'; title: string }
   | { type: 'link'; url: string }

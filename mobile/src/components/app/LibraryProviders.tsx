@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
+import { createNoticeSlotStore, NoticeSlotContext } from '../../hooks/useNoticeSlot';
 import { createNavigationTheme, createPaperTheme } from '../../theme/libraryThemes';
 import { useTheme } from '../../theme/useTheme';
 
@@ -10,9 +11,12 @@ export function LibraryProviders({ children }: { children: ReactNode }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const [noticeSlots] = useState(createNoticeSlotStore);
   return (
     <NavigationContainer theme={navigationTheme}>
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <NoticeSlotContext value={noticeSlots}>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </NoticeSlotContext>
     </NavigationContainer>
   );
 }

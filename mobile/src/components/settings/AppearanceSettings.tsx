@@ -5,12 +5,8 @@ import { useSetFontSize } from '../../hooks/useSetFontSize';
 import { useAppSettingsStore } from '../../hooks/useStores';
 import { TYPEFACE_NAMES } from '../../services/terminal/typefaces';
 import { space } from '../../theme/tokens';
-import {
-  appSettingsSchema,
-  MAX_FONT_SIZE,
-  MIN_FONT_SIZE,
-  type AppSettings,
-} from '../../types/settings';
+import { appSettingsSchema, type AppSettings } from '../../types/settings';
+import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../types/fontSize';
 import { TerminalPage, type PageHandle } from '../terminal/TerminalPage';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';

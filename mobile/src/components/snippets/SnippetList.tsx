@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { createContext, useContext } from 'react';
+import { FlatList, View, type CellRendererProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -6,15 +7,22 @@ import Animated, {
   withSpring,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useRuntime } from '../../hooks/useRuntime';
-import { MIN_TOUCH_SIZE, radius, space, SPRING_CONFIG } from '../../theme/tokens';
+import {
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  radius,
+  space,
+  SPRING_CONFIG,
+} from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { Snippet } from '../../types/snippet';
 import { Icon } from '../ui/Icon';
-import { Column } from '../ui/Stack';
+import { SectionNote } from '../ui/ListSection';
 import { SnippetSummary } from './SnippetSummary';
 
 interface Drag {
@@ -22,6 +30,8 @@ interface Drag {
   targetIndex: number;
   distance: number;
 }
+
+const DragContext = createContext<SharedValue<Drag | null> | null>(null);
 
 interface SnippetRowProps {
   snippet: Snippet;
@@ -63,13 +73,13 @@ function SnippetRow({ snippet, index, rowCount, drag, onEdit }: SnippetRowProps)
 
   const dragStyle = useAnimatedStyle(() => {
     const currentDrag = drag.get();
-    if (!currentDrag) return { zIndex: 0, transform: [{ translateY: 0 }] };
+    if (!currentDrag) return { transform: [{ translateY: 0 }] };
     const { sourceIndex, targetIndex, distance } = currentDrag;
-    if (sourceIndex === index) return { zIndex: 1, transform: [{ translateY: distance }] };
+    if (sourceIndex === index) return { transform: [{ translateY: distance }] };
     const isDisplaced =
       index >= Math.min(sourceIndex, targetIndex) && index <= Math.max(sourceIndex, targetIndex);
     const offset = isDisplaced ? Math.sign(sourceIndex - index) * rowPitch.get() : 0;
-    return { zIndex: 0, transform: [{ translateY: withSpring(offset, SPRING_CONFIG) }] };
+    return { transform: [{ translateY: withSpring(offset, SPRING_CONFIG) }] };
   });
 
   return (
@@ -101,33 +111,66 @@ function SnippetRow({ snippet, index, rowCount, drag, onEdit }: SnippetRowProps)
   );
 }
 
-/** Sorted snippets, each with a handle that drags it to another position. */
-export function SnippetList({
-  snippets,
-  onEdit,
-}: {
+/** Raises the dragged row above its neighbours, which only the list's own cell can do. */
+function SnippetCell({ index, style, onLayout, children }: CellRendererProps<Snippet>) {
+  const drag = useContext(DragContext);
+  const orderStyle = useAnimatedStyle(() => ({
+    zIndex: drag?.get()?.sourceIndex === index ? 1 : 0,
+  }));
+  return (
+    <Animated.View onLayout={onLayout} style={[style, orderStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+interface SnippetListProps {
   snippets: Snippet[];
+  bottomPadding: number;
   onEdit(snippet: Snippet): void;
-}) {
+}
+
+/** Sorted snippets, each with a handle that drags it to another position. */
+export function SnippetList({ snippets, bottomPadding, onEdit }: SnippetListProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const drag = useSharedValue<Drag | null>(null);
   return (
-    <Column gap="sm">
-      {snippets.map((snippet, index) => (
-        <SnippetRow
-          key={snippet.id}
-          snippet={snippet}
-          index={index}
-          rowCount={snippets.length}
-          drag={drag}
-          onEdit={onEdit}
-        />
-      ))}
-    </Column>
+    <DragContext value={drag}>
+      <FlatList
+        data={snippets}
+        keyExtractor={({ id }) => id}
+        windowSize={5}
+        removeClippedSubviews={false}
+        CellRendererComponent={SnippetCell}
+        renderItem={({ item, index }) => (
+          <SnippetRow
+            snippet={item}
+            index={index}
+            rowCount={snippets.length}
+            drag={drag}
+            onEdit={onEdit}
+          />
+        )}
+        ListFooterComponent={
+          <SectionNote>Drag a handle to change the order in the terminal.</SectionNote>
+        }
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + bottomPadding }]}
+      />
+    </DragContext>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
   row: {
+    marginBottom: space.sm,
     flexDirection: 'row',
     borderWidth: 1,
     borderColor: colors.border,

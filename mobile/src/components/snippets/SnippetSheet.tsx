@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useProfile, useSnippetStore } from '../../hooks/useStores';
 import { findSnippets } from '../../services/snippets/snippetLists';
-import { radius } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
-import { Column } from '../ui/Stack';
 import { SnippetEditor } from './SnippetEditor';
 import { SnippetSummary } from './SnippetSummary';
 
@@ -41,6 +40,7 @@ export function SnippetSheet({ profileId, onInsert, onRun, onDismiss }: SnippetS
     <BottomSheet
       title="Snippets"
       subtitle={profile?.name}
+      isScrollable={false}
       onDismiss={onDismiss}
       footer={
         <Button
@@ -63,9 +63,13 @@ export function SnippetSheet({ profileId, onInsert, onRun, onDismiss }: SnippetS
       {hasSnippets && matches.length === 0 && (
         <Callout icon="search" message="No snippet matches. Try another word." />
       )}
-      <Column gap="xs">
-        {matches.map((snippet) => (
-          <View key={snippet.id} style={styles.row}>
+      <FlatList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: snippet }) => (
+          <View style={styles.row}>
             <SnippetSummary
               snippet={snippet}
               label={`Insert ${snippet.title}`}
@@ -78,14 +82,15 @@ export function SnippetSheet({ profileId, onInsert, onRun, onDismiss }: SnippetS
               onPress={() => applySnippet(onRun, snippet.command)}
             />
           </View>
-        ))}
-      </Column>
+        )}
+      />
     </BottomSheet>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
+    marginBottom: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 4,

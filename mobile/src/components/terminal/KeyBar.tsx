@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsHeightCompact } from '../../hooks/useIsHeightCompact';
 import { useKeyboardStore } from '../../hooks/useStores';
+import { arrangeKeys } from '../../services/terminal/arrangeKeys';
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import type { TmuxController } from '../../services/terminal/TmuxController';
@@ -46,6 +48,8 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
   const styles = useStyles();
   const modifiers = useStore(group.store, (state) => state.modifiers);
   const accessory = useStore(group.store, (state) => state.accessory);
+  const isComposing = useStore(group.store, (state) => state.isComposing);
+  const isCompact = useIsHeightCompact();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const isHidden = useKeyboardStore((state) => state.isKeyBarHidden);
   if (isHidden && accessory !== 'search') return null;
@@ -79,27 +83,31 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
     isRepeating: true,
   }));
 
-  const columnCount = Math.floor((width - 2 * space.xs) / MIN_TOUCH_SIZE);
-  // The narrowest phones fit seven keys in a row, so the tool keys move behind Fn.
-  const hasToolColumns = columnCount >= typingKeys.length;
   const keys: KeyDefinition[] = [
     ...typingKeys,
+    ...arrowKeys,
     {
       label: 'tmux',
       isSelected: accessory === 'tmux',
       onPress: () => group.toggleAccessory('tmux'),
     },
-    ...(hasToolColumns ? toolKeys : []),
+    ...toolKeys,
+    {
+      label: 'Compose',
+      icon: 'edit-3',
+      isSelected: isComposing,
+      onPress: () => group.toggleComposing(),
+    },
     {
       label: 'More keys',
-      caption: 'Fn',
+      icon: 'more-horizontal',
       isSelected: accessory === 'functionKeys',
       onPress: () => group.toggleAccessory('functionKeys'),
     },
-    ...arrowKeys,
   ];
+  const columnCount = Math.floor((width - 2 * space.xs) / MIN_TOUCH_SIZE);
+  const { rows, overflowKeys } = arrangeKeys(keys, columnCount, isCompact ? 1 : 2);
   const extraKeys: KeyDefinition[] = [
-    ...(hasToolColumns ? [] : toolKeys),
     { label: 'Paste', icon: 'clipboard', onPress: () => pane.pasteClipboard() },
     createKey('Home'),
     createKey('End'),
@@ -108,22 +116,23 @@ export function KeyBar({ group, pane, tmux }: KeyBarProps) {
     { ...createKey('Delete', 'Delete', 'Del'), isRepeating: true },
     createKey('BackTab', 'Shift-Tab', '⇧Tab'),
   ];
-  const rows =
-    columnCount >= keys.length
-      ? [keys]
-      : [keys.slice(0, keys.length / 2), keys.slice(keys.length / 2)];
+  const functionKeys = FUNCTION_KEYS.map((key) => createKey(key));
+  const accessoryRows = isCompact
+    ? [[...extraKeys, ...functionKeys], overflowKeys]
+    : [functionKeys, [...overflowKeys, ...extraKeys]];
 
   return (
     <View
-      style={styles.bar}
+      style={[styles.bar, isComposing && styles.underComposeBox]}
       onLayout={({ nativeEvent }) =>
         nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
       }
     >
       {accessory === 'functionKeys' && (
         <View style={styles.accessory}>
-          <KeyRow keys={FUNCTION_KEYS.map((key) => createKey(key))} hasWideKeys />
-          <KeyRow keys={extraKeys} hasWideKeys />
+          {accessoryRows.map((rowKeys, index) => (
+            <KeyRow key={index} keys={rowKeys} hasWideKeys />
+          ))}
         </View>
       )}
       {accessory === 'tmux' && (
@@ -147,6 +156,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  underComposeBox: { borderTopWidth: 0, paddingTop: 0 },
   accessory: {
     marginBottom: space.xs,
     paddingBottom: space.xs,

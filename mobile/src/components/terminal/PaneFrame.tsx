@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,14 +11,19 @@ import { applyOpacity } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { PaneHeader } from './PaneHeader';
 import { PaneKeyboard } from './PaneKeyboard';
+import { PaneOverlays } from './PaneOverlays';
 import { PaneStatusBar } from './PaneStatusBar';
 import { PaneTerminal } from './PaneTerminal';
-import { SelectionMenu } from './SelectionMenu';
+
+// A notice fits a pane of this size, clear of its header, its status bar and a divider.
+const MIN_NOTICE_FRAME = { width: 280, height: 200 };
 
 interface PaneFrameProps {
+  profileId: string;
   group: PaneGroup;
   pane: TerminalPane;
   frame: Frame;
+  hasHeader: boolean;
   isFocused: boolean;
   /** True while another pane is maximised. */
   isCovered: boolean;
@@ -26,9 +32,11 @@ interface PaneFrameProps {
 }
 
 export function PaneFrame({
+  profileId,
   group,
   pane,
   frame,
+  hasHeader,
   isFocused,
   isCovered,
   isScreenVisible,
@@ -45,18 +53,33 @@ export function PaneFrame({
   const isShown = isScreenVisible && !isCovered && isForeground && !isLocked;
   const hasKeys = acceptsKeys && isShown;
   const isExternal = useHasExternalTerminal() && isFocused;
+  const isWatched = isShown && isFocused;
+  const fitsNotice =
+    frame.width >= MIN_NOTICE_FRAME.width && frame.height >= MIN_NOTICE_FRAME.height;
+  useEffect(() => {
+    if (isWatched) pane.shell.attention.clearRequest();
+  }, [pane, isWatched]);
+
   return (
     <View
       aria-hidden={isCovered}
-      style={[styles.pane, frame, frame.left > 0 && styles.rightPane, isCovered && styles.covered]}
+      style={[
+        styles.pane,
+        frame,
+        frame.left > 0 && styles.rightPane,
+        frame.top > 0 && styles.lowerPane,
+        isCovered && styles.covered,
+      ]}
     >
-      <PaneHeader
-        group={group}
-        pane={pane}
-        paneNumber={paneNumber}
-        width={frame.width}
-        isFocused={isFocused}
-      />
+      {hasHeader && (
+        <PaneHeader
+          group={group}
+          pane={pane}
+          paneNumber={paneNumber}
+          width={frame.width}
+          isFocused={isFocused}
+        />
+      )}
       <View style={styles.content}>
         {isExternal ? (
           <PaneKeyboard pane={pane} hasKeys={hasKeys} />
@@ -69,7 +92,7 @@ export function PaneFrame({
           />
         )}
         {(!isFocused || isStale) && <View style={styles.dimmer} />}
-        <SelectionMenu pane={pane} />
+        <PaneOverlays profileId={profileId} pane={pane} showsNotices={isWatched && fitsNotice} />
       </View>
       <PaneStatusBar shell={pane.shell} />
     </View>
@@ -79,6 +102,7 @@ export function PaneFrame({
 const useStyles = createThemedStyles((colors) => ({
   pane: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.background },
   rightPane: { borderLeftWidth: 1, borderLeftColor: colors.strongBorder },
+  lowerPane: { borderTopWidth: 1, borderTopColor: colors.strongBorder },
   covered: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
   content: { flex: 1 },
   dimmer: {

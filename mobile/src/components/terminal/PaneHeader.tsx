@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { PaneGroup } from '../../services/terminal/PaneGroup';
@@ -10,7 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-const HEADER_HEIGHT = 34;
+export const PANE_HEADER_HEIGHT = MIN_TOUCH_SIZE;
 const MIN_TITLE_WIDTH = 90;
 
 interface PaneHeaderProps {
@@ -39,7 +38,8 @@ export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHe
   const title = usePaneTitle(pane);
   const paneCount = useStore(group.store, (state) => state.panes.length);
   const isMaximized = useStore(group.store, (state) => state.isMaximized);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCrowded = useStore(group.store, (state) => state.isCrowded);
+  const isAlone = isMaximized || isCrowded;
   const isOrdinary = useStore(
     pane.shell.store,
     ({ status, shellId }) => status === 'running' && shellId === null,
@@ -47,27 +47,22 @@ export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHe
   const tone = isFocused ? 'text' : 'muted';
 
   const allActions: (HeaderAction | false)[] = [
-    isFocused &&
-      isKeyboardVisible && {
-        icon: 'chevrons-down',
-        label: 'Hide keyboard',
-        onPress: () => pane.focusInput('hide'),
-      },
     {
       icon: 'columns',
       label: `Split and other actions for pane ${paneNumber}`,
       onPress: () => group.showSheet({ kind: 'paneMenu' }),
     },
-    isMaximized && {
+    isAlone && {
       icon: 'chevron-right',
       label: 'Next pane',
       onPress: () => group.focusAdjacentPane(1),
     },
-    paneCount > 1 && {
-      icon: isMaximized ? 'minimize-2' : 'maximize-2',
-      label: isMaximized ? 'Show all panes' : `Maximise pane ${paneNumber}`,
-      onPress: () => group.toggleMaximized(),
-    },
+    paneCount > 1 &&
+      !isCrowded && {
+        icon: isMaximized ? 'minimize-2' : 'maximize-2',
+        label: isMaximized ? 'Show all panes' : `Maximise pane ${paneNumber}`,
+        onPress: () => group.toggleMaximized(),
+      },
     { icon: 'x', label: `Close pane ${paneNumber}`, onPress: () => void group.closePane(pane.id) },
   ];
   // The pane menu has whatever does not fit. The width is 0 before the first layout.
@@ -95,7 +90,7 @@ export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHe
           numberOfLines={1}
           maxFontSizeMultiplier={1.6}
         >
-          {isMaximized ? `${paneNumber}/${paneCount}` : paneNumber} {title}
+          {isAlone ? `${paneNumber}/${paneCount}` : paneNumber} {title}
         </AppText>
         {isOrdinary && (
           <AppText variant="micro" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1}>
@@ -122,20 +117,12 @@ export function PaneHeader({ group, pane, paneNumber, width, isFocused }: PaneHe
 
 const useStyles = createThemedStyles((colors) => ({
   header: {
-    zIndex: 1,
-    height: HEADER_HEIGHT,
+    height: PANE_HEADER_HEIGHT,
     flexDirection: 'row',
-    borderBottomWidth: 2,
-    borderBottomColor: colors.card,
     backgroundColor: colors.card,
   },
-  focused: { borderBottomColor: colors.primary },
-  // Each target extends over the terminal's top padding, so that the header can stay slim.
-  control: {
-    height: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingBottom: MIN_TOUCH_SIZE - HEADER_HEIGHT,
-  },
+  focused: { boxShadow: `inset 0 -2px 0 ${colors.primary}` },
+  control: { justifyContent: 'center' },
   title: { flex: 1, paddingLeft: space.sm },
   button: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
 }));

@@ -5,7 +5,6 @@ import { relayPageInput } from '../../services/terminal/relayPageInput';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import { createThemedStyles } from '../../theme/useTheme';
 import { StateView } from '../ui/StateView';
-import { PinchZoom } from './PinchZoom';
 import { TerminalPage, type PageHandle } from './TerminalPage';
 import { useKeyboardFocus } from './useKeyboardFocus';
 
@@ -21,13 +20,12 @@ export function PaneKeyboard({ pane, hasKeys }: { pane: TerminalPane; hasKeys: b
 
   return (
     <>
-      <PinchZoom>
-        <TerminalPage
-          accessibilityLabel="Keyboard for the external display"
-          onPageChange={setPage}
-          onMessage={(message) => relayPageInput(pane, message)}
-        />
-      </PinchZoom>
+      <TerminalPage
+        accessibilityLabel="Keyboard for the external display"
+        onPageChange={setPage}
+        onMessage={(message) => relayPageInput(pane, message)}
+      />
+
       <View style={styles.cover}>
         <StateView
           icon="airplay"

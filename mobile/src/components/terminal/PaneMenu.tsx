@@ -14,7 +14,7 @@ interface PaneMenuProps {
 }
 
 export function PaneMenu({ group, pane, onDismiss }: PaneMenuProps) {
-  const { panes, isMaximized } = useStore(group.store);
+  const { panes, isMaximized, isCrowded } = useStore(group.store);
   const title = usePaneTitle(pane);
   const { keyboard } = useRuntime();
   const isKeyBarHidden = useKeyboardStore((state) => state.isKeyBarHidden);
@@ -36,16 +36,27 @@ export function PaneMenu({ group, pane, onDismiss }: PaneMenuProps) {
           onPress: () => group.splitPane('row'),
         },
         panes.length > 1 && {
-          label: isMaximized ? 'Show all panes' : 'Maximise',
-          icon: isMaximized ? 'minimize-2' : 'maximize-2',
-          onPress: () => group.toggleMaximized(),
+          label: 'Next pane',
+          icon: 'chevron-right',
+          onPress: () => group.focusAdjacentPane(1),
         },
+        panes.length > 1 &&
+          !isCrowded && {
+            label: isMaximized ? 'Show all panes' : 'Maximise',
+            icon: isMaximized ? 'minimize-2' : 'maximize-2',
+            onPress: () => group.toggleMaximized(),
+          },
         { label: 'Paste', icon: 'clipboard', onPress: () => pane.pasteClipboard() },
         { label: 'Select all', icon: 'align-left', onPress: () => pane.selectAll() },
         {
           label: 'Shells on this server',
           icon: 'list',
           onPress: () => group.showSheet({ kind: 'persistentShells' }),
+        },
+        isKeyBarHidden && {
+          label: 'Compose',
+          icon: 'edit-3',
+          onPress: () => group.toggleComposing(),
         },
         isKeyBarHidden && {
           label: 'Show key bar',

@@ -1,5 +1,4 @@
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
-import { PinchZoom } from './PinchZoom';
 import { TerminalPage } from './TerminalPage';
 import { useAttachedPage } from './useAttachedPage';
 import { useKeyboardFocus } from './useKeyboardFocus';
@@ -15,9 +14,5 @@ interface PaneTerminalProps {
 export function PaneTerminal({ pane, label, isShown, hasKeys }: PaneTerminalProps) {
   const { page, pageProps } = useAttachedPage(pane, isShown);
   useKeyboardFocus(pane, page, hasKeys);
-  return (
-    <PinchZoom>
-      <TerminalPage {...pageProps} accessibilityLabel={label} />
-    </PinchZoom>
-  );
+  return <TerminalPage {...pageProps} accessibilityLabel={label} />;
 }

@@ -27,10 +27,10 @@ export function SearchBar({ pane, onClose }: { pane: TerminalPane; onClose(): vo
   const result = useStore(pane.store, (state) => (query === '' ? null : state.searchResult));
   useBackButton(true, onClose);
   useEffect(() => {
-    const timer = setTimeout(() => pane.findMatch(query, 'previous'), SEARCH_DELAY_MS);
+    const timer = setTimeout(() => void pane.findMatch(query, 'previous'), SEARCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [pane, query]);
-  useEffect(() => () => pane.findMatch('', 'previous'), [pane]);
+  useEffect(() => () => void pane.findMatch('', 'previous'), [pane]);
 
   const hasMatches = Boolean(result?.matchCount);
   return (
@@ -41,7 +41,7 @@ export function SearchBar({ pane, onClose }: { pane: TerminalPane; onClose(): vo
         submitBehavior="submit"
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={() => pane.findMatch(query, 'previous')}
+        onSubmitEditing={() => void pane.findMatch(query, 'previous')}
       />
       <Row gap="xs">
         <AppText role="status" variant="caption" tone="muted" isMonospace style={styles.count}>
@@ -51,13 +51,13 @@ export function SearchBar({ pane, onClose }: { pane: TerminalPane; onClose(): vo
           icon="chevron-up"
           label="Previous match"
           isDisabled={!hasMatches}
-          onPress={() => pane.findMatch(query, 'previous')}
+          onPress={() => void pane.findMatch(query, 'previous')}
         />
         <IconButton
           icon="chevron-down"
           label="Next match"
           isDisabled={!hasMatches}
-          onPress={() => pane.findMatch(query, 'next')}
+          onPress={() => void pane.findMatch(query, 'next')}
         />
         <Button variant="plain" label="Done" onPress={onClose} />
       </Row>

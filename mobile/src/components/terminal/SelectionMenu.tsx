@@ -1,39 +1,47 @@
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { useOpenRemotePath } from '../../hooks/useOpenRemotePath';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSessionServices } from '../../hooks/useSession';
 import type { TerminalPane } from '../../services/terminal/TerminalPane';
 import { radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import type { SelectionMenuState } from '../../types/terminalPage';
 import { Button } from '../ui/Button';
 
+interface SelectionMenuProps {
+  profileId: string;
+  pane: TerminalPane;
+  menu: SelectionMenuState;
+}
+
 /** Floats over a pane after a long-press. */
-export function SelectionMenu({ pane }: { pane: TerminalPane }) {
+export function SelectionMenu({ profileId, pane, menu: { hasText, path } }: SelectionMenuProps) {
   const styles = useStyles();
-  const menu = useStore(pane.store, (state) => state.selectionMenu);
-  if (!menu) return null;
+  const { notices } = useRuntime();
+  const terminals = useSessionServices(profileId)?.terminals;
+  const openRemotePath = useOpenRemotePath();
+  const openPath = (printedPath: string) =>
+    terminals
+      ?.resolvePath(pane, printedPath)
+      .then((absolutePath) => openRemotePath(profileId, absolutePath))
+      .catch(notices.showError);
+
   return (
-    <View style={[styles.container, { [menu.edge]: space.md }]}>
-      <View role="toolbar" aria-label="Selection" style={styles.menu}>
-        {menu.hasText && (
-          <Button variant="plain" label="Copy" onPress={() => pane.copySelection()} />
-        )}
-        <Button variant="plain" label="Paste" onPress={() => pane.pasteClipboard()} />
-        <Button variant="plain" label="Select all" onPress={() => pane.selectAll()} />
-      </View>
+    <View role="toolbar" aria-label="Selection" style={styles.menu}>
+      {path !== null && <Button variant="plain" label="Open" onPress={() => openPath(path)} />}
+      {hasText && <Button variant="plain" label="Copy" onPress={() => pane.copySelection()} />}
+      <Button variant="plain" label="Paste" onPress={() => pane.pasteClipboard()} />
+      <Button variant="plain" label="Select all" onPress={() => pane.selectAll()} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: {
-    position: 'absolute',
-    left: space.xs,
-    right: space.xs,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   menu: {
-    maxWidth: '100%',
+    alignSelf: 'center',
+    marginHorizontal: space.xs,
+    marginVertical: space.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { TERMINAL_PAGE_HTML } from '../../generated/terminalPage';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSetFontSize } from '../../hooks/useSetFontSize';
 import { useSetting } from '../../hooks/useStores';
 import { useWindowId } from '../../hooks/useWindowId';
 import { getTerminalColors } from '../../theme/terminalColors';
@@ -61,10 +62,11 @@ export function TerminalPage({
   onMessage,
 }: TerminalPageProps) {
   const {
-    adapters: { HtmlView },
+    adapters: { HtmlView, softKeyboard },
     keyboard,
   } = useRuntime();
   const windowId = useWindowId();
+  const setFontSize = useSetFontSize();
   const options = useTerminalOptions(fontScale);
   const htmlViewRef = useRef<HtmlViewHandle>(null);
   const pageRef = useRef<PageHandle | null>(null);
@@ -80,6 +82,8 @@ export function TerminalPage({
         windowId,
         source: 'page',
       });
+    if (message.type === 'pinch') return setFontSize(message.fontSize / fontScale);
+    if (message.type === 'keyboardRequest') return softKeyboard.show();
     if (message.type !== 'ready') return onMessage?.(message);
     pageRef.current = {
       postMessage: (hostMessage) => htmlViewRef.current?.postMessage(JSON.stringify(hostMessage)),

@@ -41,15 +41,11 @@ interface TmuxBarProps {
 
 export function TmuxBar({ group, pane, tmux }: TmuxBarProps) {
   const showTmuxError = useShowTmuxError();
-  // A full-screen program may be an older tmux, or one on a further host.
-  const mayBeInTmux = useStore(
-    pane.shell.store,
-    (state) => state.tmuxSessionName !== null || state.isFullScreen,
-  );
+  const isInTmux = useStore(pane.shell.store, (state) => state.tmuxSession !== null);
   useEffect(() => void tmux.refreshStatus('background'), [tmux]);
   const showSessions = () => group.showSheet({ kind: 'tmuxSessions' });
 
-  if (!mayBeInTmux) {
+  if (!isInTmux) {
     return (
       <Row style={styles.hint}>
         <AppText variant="caption" tone="muted" style={styles.hintText}>

@@ -11,11 +11,21 @@ interface ToolPanelProps {
   profileId: string;
   /** Undefined while the panel is hidden. */
   frame: Frame | undefined;
+  /** True in the Workspace, where the panel borders the terminal. */
+  isDocked: boolean;
   isScreenFocused: boolean;
+  onTouch(): void;
 }
 
 /** Mounts its tool when first shown, and keeps it mounted, so that the tool keeps its state. */
-export function ToolPanel({ tool, profileId, frame, isScreenFocused }: ToolPanelProps) {
+export function ToolPanel({
+  tool,
+  profileId,
+  frame,
+  isDocked,
+  isScreenFocused,
+  onTouch,
+}: ToolPanelProps) {
   const styles = useStyles();
   const [firstFrame, setFirstFrame] = useState(frame);
   if (frame && !firstFrame) setFirstFrame(frame);
@@ -27,10 +37,11 @@ export function ToolPanel({ tool, profileId, frame, isScreenFocused }: ToolPanel
       role="region"
       aria-label={`${tool.name} panel`}
       aria-hidden={!frame}
+      onTouchStart={onTouch}
       style={[
         styles.panel,
         currentFrame,
-        currentFrame.top > 0 ? styles.bottomPanel : styles.sidePanel,
+        isDocked && (currentFrame.top > 0 ? styles.bottomPanel : styles.sidePanel),
         !frame && styles.hidden,
       ]}
     >
@@ -48,5 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   sidePanel: { borderLeftWidth: 1, paddingTop: space.xs },
   bottomPanel: { borderTopWidth: 1 },
-  hidden: { display: 'none' },
+  // `display: 'none'` would remove the native views, with their scroll positions.
+  hidden: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
 }));

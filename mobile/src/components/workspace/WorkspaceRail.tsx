@@ -13,7 +13,7 @@ import { AlertBell } from '../alerts/AlertBell';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
-export const RAIL_WIDTH = MIN_TOUCH_SIZE + 2 * space.xs + 1;
+const RAIL_WIDTH = MIN_TOUCH_SIZE + 2 * space.xs + 1;
 
 interface WorkspaceRailProps {
   profileId: string;

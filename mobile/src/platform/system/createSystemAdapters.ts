@@ -4,6 +4,7 @@ import type { HardwareKeyboard, SystemAdapters, WindowManager } from '../../type
 import { createAppLinks } from './createAppLinks';
 import { createBackgroundService } from './createBackgroundService';
 import { createLocalNotifications } from './createLocalNotifications';
+import { createSoftKeyboard } from './createSoftKeyboard';
 import { createStatusPublisher } from './createStatusPublisher';
 import { runOptionalFeature } from './runOptionalFeature';
 import { findSystemModule, subscribeToSystemEvent, type SystemModule } from './systemModule';
@@ -53,6 +54,7 @@ function createWindowManager(systemModule: SystemModule | null): WindowManager {
 export function createSystemAdapters(systemModule = findSystemModule()): SystemAdapters {
   return {
     hardwareKeyboard: createHardwareKeyboard(systemModule),
+    softKeyboard: createSoftKeyboard(systemModule),
     windowManager: createWindowManager(systemModule),
     appLinks: createAppLinks(systemModule),
     backgroundService: createBackgroundService(systemModule),

@@ -23,6 +23,8 @@ export interface SystemModule extends Pick<
   openWindow(): Promise<void>;
   setWindowPrivacy(isEnabled: boolean): Promise<void>;
   takeLaunchLink(): Promise<string | null>;
+  /** Android only. */
+  showSoftKeyboard(): Promise<void>;
   /** iOS only. */
   excludeFromBackup(directoryUri: string): Promise<void>;
   startBackgroundActivity(activity: BackgroundActivity): Promise<void>;

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Prompter } from '../../types/prompt';
 import type { TerminalSize } from '../../types/ssh';
 import type { KeyModifiers } from '../../types/terminalPage';
+import { ComposeDraft } from './ComposeDraft';
 import { NO_MODIFIERS } from './encodeKeys';
 import { SHELL_LAUNCH, type PaneLaunch } from './paneLaunch';
 import {
@@ -18,11 +19,12 @@ import {
 import type { PaneShell } from './PaneShell';
 import type { SavedGroup } from './savedPanes';
 import { TerminalPane } from './TerminalPane';
+import type { TmuxPaneContent } from './tmuxPaneScripts';
 
 export const MAX_PANE_COUNT = 4;
 
 export type TerminalSheet =
-  | { kind: 'snippets' | 'tmuxSessions' | 'paneMenu' | 'persistentShells' }
+  | { kind: 'snippets' | 'tmuxSessions' | 'paneMenu' | 'persistentShells' | 'attach' }
   | { kind: 'link'; url: string };
 
 /** The row above the keys. */
@@ -34,6 +36,9 @@ export interface PaneGroupState {
   layout: PaneLayout | null;
   focusedPaneId: string | null;
   isMaximized: boolean;
+  /** True while the panes do not all fit at a usable size, so that only the focused one shows. */
+  isCrowded: boolean;
+  isComposing: boolean;
   modifiers: KeyModifiers;
   accessory: TerminalAccessory | null;
   sheet: TerminalSheet | null;
@@ -45,6 +50,8 @@ export interface PaneGroupOwner {
   closeShell(shell: PaneShell): void;
   onResize(size: TerminalSize): void;
   onInput(shell: PaneShell): void;
+  readTmuxPane(shell: PaneShell, includesHistory: boolean): Promise<TmuxPaneContent>;
+  onError(error: unknown): void;
 }
 
 /** The panes of one server in one window. Touch controls and hardware shortcuts both call it. */
@@ -54,10 +61,13 @@ export class PaneGroup {
     layout: null,
     focusedPaneId: null,
     isMaximized: false,
+    isCrowded: false,
+    isComposing: false,
     modifiers: NO_MODIFIERS,
     accessory: null,
     sheet: null,
   }));
+  readonly draft = new ComposeDraft();
 
   constructor(private readonly owner: PaneGroupOwner) {}
 
@@ -200,6 +210,10 @@ export class PaneGroup {
     }));
   }
 
+  toggleComposing(): void {
+    this.store.setState(({ isComposing }) => ({ isComposing: !isComposing, accessory: null }));
+  }
+
   /** Pass null to dismiss. */
   showSheet(sheet: TerminalSheet | null): void {
     this.store.setState({ sheet });
@@ -226,6 +240,8 @@ export class PaneGroup {
       onLink: (url) => this.showSheet({ kind: 'link', url }),
       onResize: owner.onResize,
       onInput: () => owner.onInput(shell),
+      readTmuxPane: (includesHistory) => owner.readTmuxPane(shell, includesHistory),
+      onError: owner.onError,
     });
   }
 

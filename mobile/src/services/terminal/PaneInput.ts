@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { convertToBinaryText, encodeUtf8 } from './binaryText';
 import type { PaneChannel } from './paneChannel';
+import { TypedLine } from './TypedLine';
 
 export interface InputState {
   /** True while keys go straight to the shell. */
@@ -33,7 +34,9 @@ export class PaneInput {
     isEchoed: false,
     warning: null,
   }));
+  readonly line = new TypedLine();
   private channel: PaneChannel | null = null;
+  private deliveryWaiters: { sentCount: number; resolve(isDelivered: boolean): void }[] = [];
   private hasStarted = false;
   private isLinkSilent = false;
   private sentCount = 0;
@@ -51,6 +54,22 @@ export class PaneInput {
         heldText: heldText + text,
         isEchoed: heldText ? isEchoed : this.isLineEchoed,
       });
+  }
+
+  /** Call only while the input is open: a paste is never held. */
+  writePaste(text: string, isBracketed: boolean): void {
+    const body = text.replace(/\r?\n/g, '\r');
+    const keys = isBracketed ? `\x1b[200~${body}\x1b[201~` : body;
+    if (!this.channel?.paste) return this.sendText(keys);
+    this.channel.paste(encodeUtf8(body));
+    this.recordSentText(keys);
+  }
+
+  /** Resolves with false if the channel ends before the server has confirmed all sent keys. */
+  waitForDelivery(): Promise<boolean> {
+    const { sentCount } = this;
+    if (sentCount === this.confirmedCount) return Promise.resolve(true);
+    return new Promise((resolve) => this.deliveryWaiters.push({ sentCount, resolve }));
   }
 
   /** For mouse and focus reports, which mean nothing later and are never held. */
@@ -77,6 +96,7 @@ export class PaneInput {
     // The rest of a password would run as a command, and reach the new shell's history.
     const wasTyping = heldText !== '' || warning !== null || this.hasPartialLine;
     this.resetLine();
+    this.line.resetLine();
     this.updateState({ heldText: '', warning: wasTyping ? 'newShell' : null });
   }
 
@@ -86,6 +106,7 @@ export class PaneInput {
     this.channel = null;
     this.confirmedCount = this.sentCount;
     this.isConfirming = false;
+    this.settleWaiters(false);
     this.updateState(isUncertain ? { warning: 'uncertainKeys' } : {});
   }
 
@@ -93,6 +114,7 @@ export class PaneInput {
   resetInput(): void {
     this.detachChannel();
     this.resetLine();
+    this.line.resetLine();
     this.updateState({ heldText: '', warning: null });
   }
 
@@ -117,15 +139,19 @@ export class PaneInput {
   }
 
   private sendText(text: string): void {
-    const data = encodeUtf8(text);
-    this.channel?.write(data);
+    this.channel?.write(encodeUtf8(text));
+    this.recordSentText(text);
+  }
+
+  private recordSentText(text: string): void {
+    this.line.addKeys(text);
     this.sentCount += 1;
     this.confirmDelivery();
     if (LINE_END.test(text)) this.resetLine();
     this.hasPartialLine ||= !LINE_END.test(text.slice(-1)) && !text.startsWith('\x1b');
     // A prompt that masks its input echoes an asterisk for any key.
     if (this.hasPartialLine && /^[^\0- *\x7f]/.test(text))
-      this.expectedEcho ||= convertToBinaryText(data.subarray(0, 1));
+      this.expectedEcho ||= convertToBinaryText(encodeUtf8(text.slice(0, 2)).subarray(0, 1));
   }
 
   /** Keeps one confirmation in flight, however fast the user types. */
@@ -137,8 +163,16 @@ export class PaneInput {
       if (channel !== this.channel) return;
       this.isConfirming = false;
       this.confirmedCount = sentCount;
+      this.settleWaiters(true);
       this.confirmDelivery();
     });
+  }
+
+  private settleWaiters(isDelivered: boolean): void {
+    const waiters = this.deliveryWaiters;
+    this.deliveryWaiters = waiters.filter(({ sentCount }) => sentCount > this.confirmedCount);
+    for (const { sentCount, resolve } of waiters)
+      if (sentCount <= this.confirmedCount) resolve(isDelivered);
   }
 
   private resetLine(): void {

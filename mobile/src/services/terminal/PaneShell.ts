@@ -4,6 +4,7 @@ import { CodedError, getErrorCode } from '../../types/errors';
 import type { TerminalSize } from '../../types/ssh';
 import { encodeUtf8 } from './binaryText';
 import { OutputStream } from './OutputStream';
+import { PaneAttention } from './PaneAttention';
 import type { ChannelEnd, PaneChannel, PersistentShellInfo } from './paneChannel';
 import { PaneInput } from './PaneInput';
 import { getLaunchScript, SHELL_LAUNCH, type PaneLaunch } from './paneLaunch';
@@ -21,6 +22,7 @@ export class PaneShell {
   readonly store = createStore<ShellState>(() => INITIAL_SHELL_STATE);
   readonly output: OutputStream;
   readonly input = new PaneInput();
+  readonly attention = new PaneAttention();
   /** Marks a persistent shell as this pane's. */
   readonly ownerId: string;
   /** An ordinary shell's reply to XTVERSION, which tmux lists as `client_termtype`. */
@@ -41,7 +43,7 @@ export class PaneShell {
 
   constructor(
     readonly launch: PaneLaunch,
-    private size: TerminalSize,
+    public size: TerminalSize,
     private readonly onTmuxChange: () => void,
   ) {
     const saved = launch.kind === 'attach' ? launch.saved : undefined;
@@ -104,9 +106,14 @@ export class PaneShell {
 
   writeInput(text: string): void {
     if (!isShellLive(this.store.getState())) return;
+    this.noteInput(text);
+    this.input.writeText(text);
+  }
+
+  noteInput(text: string): void {
     this.hasReceivedInput = true;
     this.output.expectEcho();
-    this.input.writeText(text);
+    this.attention.observeInput(text);
   }
 
   /** tmux answers the queries of a persistent shell itself. */
@@ -197,6 +204,7 @@ export class PaneShell {
 
   private handleOutput(binaryText: string): void {
     this.input.observeOutput(binaryText);
+    this.attention.observeOutput(binaryText);
     this.output.appendBinaryText(binaryText);
     this.updateScreenState();
     if (!this.startupCommand) return;
@@ -210,6 +218,7 @@ export class PaneShell {
   private updateScreenState(): void {
     const isFullScreen = isAlternateScreen(this.output.tracker.modes);
     if (isFullScreen === this.store.getState().isFullScreen) return;
+    this.input.line.resetLine();
     // A tmux client leaves the alternate screen only when it detaches or exits.
     this.store.setState(isFullScreen ? { isFullScreen } : { isFullScreen, ...NO_TMUX_SESSION });
     if (isFullScreen && this.nextLaunch.kind.startsWith('tmux')) this.onTmuxChange();

@@ -8,8 +8,10 @@ import { PaneGroup } from './PaneGroup';
 import type { PaneLaunch } from './paneLaunch';
 import { PaneShell } from './PaneShell';
 import { listPersistentShells, terminatePersistentShells } from './persistent/shellDirectory';
+import { resolvePrintedPath } from './resolvePrintedPath';
 import { createSavedGroup, type SavedGroup, type SavedPanes } from './savedPanes';
 import { ShellOpener, type ShellSettings } from './ShellOpener';
+import type { TerminalPane } from './TerminalPane';
 import { TmuxController } from './TmuxController';
 
 // Below this round trip, an echo is too quick for a prediction to help.
@@ -24,6 +26,9 @@ export interface TerminalDependencies extends ShellSettings {
   loadPanes(): SavedPanes | undefined;
   savePanes(panes: Omit<SavedPanes, 'savedAt'>): void;
   onResize(size: TerminalSize): void;
+  /** A program has asked for attention in a pane that is not on screen. */
+  onAttention(paneId: string, message: string): void;
+  onTmuxError(error: unknown): void;
 }
 
 export interface ShellActivity {
@@ -32,11 +37,20 @@ export interface ShellActivity {
   programs: string[] | null;
 }
 
+interface TerminalsState {
+  shells: PaneShell[];
+  groups: Partial<Record<string, PaneGroup>>;
+  /** The number of panes that are marked for attention. */
+  attentionCount: number;
+}
+
 /** Every terminal pane of one session, grouped by window. */
 export class ServerTerminals {
-  readonly store = createStore<{ shells: PaneShell[]; groups: Partial<Record<string, PaneGroup>> }>(
-    () => ({ shells: [], groups: {} }),
-  );
+  readonly store = createStore<TerminalsState>(() => ({
+    shells: [],
+    groups: {},
+    attentionCount: 0,
+  }));
   readonly tmux: TmuxController;
   private opener: ShellOpener | null = null;
   /** Exists before any view, so that its shell opens with the connection. The first window takes it. */
@@ -96,6 +110,23 @@ export class ServerTerminals {
       else this.removeShell(shell).dispose();
     }
     this.savePanes();
+  }
+
+  /** Focuses the pane in whichever window has it. */
+  focusPane(paneId: string): void {
+    this.listGroups()
+      .find(({ store }) => store.getState().panes.some(({ id }) => id === paneId))
+      ?.focusPane(paneId);
+  }
+
+  /** The absolute form of a path that `pane` has printed. Rejects if nothing is there. */
+  async resolvePath({ shell, store }: TerminalPane, path: string): Promise<string> {
+    const location = {
+      tmuxClientTty: this.tmux.findActiveClient(shell)?.tty,
+      shellId: shell.store.getState().shellId,
+      title: store.getState().title,
+    };
+    return resolvePrintedPath(this.session.getConnection(), location, path);
   }
 
   listConnectionBoundShells(): PaneShell[] {
@@ -169,6 +200,8 @@ export class ServerTerminals {
       closeShell: (shell) => void this.endShell(shell),
       onResize: this.dependencies.onResize,
       onInput: (shell) => this.tmux.handleInput(shell),
+      readTmuxPane: (shell, includesHistory) => this.tmux.readPane(shell, includesHistory),
+      onError: this.dependencies.onTmuxError,
     });
     const [savedGroup, ...otherGroups] = this.unopenedGroups;
     if (savedGroup) group.restorePanes(savedGroup);
@@ -182,7 +215,8 @@ export class ServerTerminals {
     const shell = new PaneShell(launch, this.dependencies.getInitialSize(), () =>
       this.tmux.handleClientStart(),
     );
-    // Both subscriptions end with the shell.
+    // These subscriptions end with the shell.
+    shell.attention.store.subscribe(() => this.handleAttention(shell));
     shell.store.subscribe(this.savePanes);
     shell.input.store.subscribe(this.updateTyping);
     this.store.setState(({ shells }) => ({ shells: [...shells, shell] }));
@@ -192,7 +226,21 @@ export class ServerTerminals {
 
   private removeShell(shell: PaneShell): PaneShell {
     this.store.setState(({ shells }) => ({ shells: shells.filter((other) => other !== shell) }));
+    shell.attention.clearRequest();
     return shell;
+  }
+
+  private handleAttention(shell: PaneShell): void {
+    const { shells } = this.store.getState();
+    this.store.setState({
+      attentionCount: shells.filter(({ attention }) => attention.store.getState().request).length,
+    });
+    const { request } = shell.attention.store.getState();
+    const pane = this.listGroups()
+      .flatMap(({ store }) => store.getState().panes)
+      .find((candidate) => candidate.shell === shell);
+    if (request && pane && !pane.isOnScreen)
+      this.dependencies.onAttention(pane.id, request.message);
   }
 
   private async endShell(shell: PaneShell): Promise<void> {

@@ -13,11 +13,12 @@ import type {
 } from '../../types/terminalPage';
 import { encodeUtf8 } from './binaryText';
 import { applyModifiers } from './encodeKeys';
+import { PaneCommands } from './PaneCommands';
 import type { PaneShell } from './PaneShell';
+import { describePaste } from './pastedText';
+import { TmuxHistory, type HistorySource } from './TmuxHistory';
 
 const MAX_TITLE_LENGTH = 200;
-const PASTE_PREVIEW_LINE_COUNT = 6;
-const PASTE_PREVIEW_LENGTH = 400;
 // A mouse or focus report, or the arrow key for a wheel. Any other report answers a query.
 const USER_REPORT = /^\x1b(?:\[[<MIO]|[[O][AB]$)/;
 
@@ -32,7 +33,7 @@ export interface PaneView {
 type InputPage = Pick<PaneView, 'postMessage' | 'requestFocus'>;
 
 /** What a pane needs from the group that contains it. */
-export interface PaneOwner {
+export interface PaneOwner extends HistorySource {
   prompter: Prompter;
   /** Returns the latched modifiers and releases them. */
   consumeModifiers(): KeyModifiers;
@@ -56,6 +57,11 @@ export class TerminalPane {
     searchResult: null,
     selectionMenu: null,
   }));
+  readonly commands: PaneCommands;
+  readonly history: TmuxHistory;
+  /** True while a page shows the pane to the user. */
+  isOnScreen = false;
+  private latestQuery = '';
   private predictionLatencyMs: number | null = null;
   private view: PaneView | null = null;
   private inputPage: InputPage | null = null;
@@ -64,23 +70,37 @@ export class TerminalPane {
     readonly id: string,
     readonly shell: PaneShell,
     private readonly owner: PaneOwner,
-  ) {}
+  ) {
+    this.commands = new PaneCommands(shell, owner.prompter, () => this.handleInput());
+    this.history = new TmuxHistory(shell, owner);
+    // The subscription ends with the shell.
+    shell.store.subscribe(({ tmuxSession, status }, previous) => {
+      if (status === previous.status && !tmuxSession === !previous.tmuxSession) return;
+      this.view?.postMessage({ type: 'setInTmux', isInTmux: this.isInTmux() });
+      this.history.showLiveScreen();
+    });
+  }
 
   /** Call once the page is configured. The pane restores its screen there. */
   attachView(view: PaneView): void {
     this.view = view;
     this.store.setState({ searchResult: null, selectionMenu: null });
     view.postMessage({ type: 'setPrediction', latencyMs: this.predictionLatencyMs });
+    view.postMessage({ type: 'setInTmux', isInTmux: this.isInTmux() });
+    this.history.setPage(view.postMessage);
     this.shell.output.attachPage(view.postMessage);
   }
 
   detachView(view: PaneView): void {
     if (view !== this.view) return;
     this.view = null;
+    this.isOnScreen = false;
+    this.history.setPage(null);
     this.shell.output.detachPage();
   }
 
   setVisible(isVisible: boolean): void {
+    this.isOnScreen = isVisible;
     this.shell.output.setVisible(isVisible);
     this.view?.postMessage({ type: 'setVisible', isVisible });
   }
@@ -124,10 +144,6 @@ export class TerminalPane {
     this.view?.postMessage({ type: 'paste', text });
   }
 
-  runCommand(command: string): void {
-    this.view?.postMessage({ type: 'paste', text: command, isConfirmed: true, pressesEnter: true });
-  }
-
   pasteClipboard(): void {
     this.view?.pasteClipboard();
   }
@@ -140,16 +156,18 @@ export class TerminalPane {
     this.view?.postMessage({ type: 'selectAll' });
   }
 
-  /** An empty `query` ends the search. */
-  findMatch(query: string, direction: 'next' | 'previous'): void {
+  /** An empty `query` ends the search. In the user's tmux, it searches tmux's history. */
+  async findMatch(query: string, direction: 'next' | 'previous'): Promise<void> {
+    this.latestQuery = query;
     if (query === '') this.store.setState({ searchResult: null });
-    this.view?.postMessage({ type: 'search', query, direction });
+    else if (this.isInTmux()) await this.history.showHistory();
+    if (query === this.latestQuery) this.view?.postMessage({ type: 'search', query, direction });
   }
 
   /** Writes to the pty directly, without the page or the latched modifiers. */
   sendInput(text: string): void {
     this.shell.writeInput(text);
-    this.owner.onInput();
+    this.handleInput();
   }
 
   handleMessage(view: PaneView, message: PageMessage): void {
@@ -178,7 +196,12 @@ export class TerminalPane {
       case 'copy':
         return view.copyText(message.text, message.isFromServer);
       case 'touched':
+        shell.attention.clearRequest();
         return owner.onTouched();
+      case 'tmuxScroll':
+        return void this.history.scrollRows(message.rowCount);
+      case 'scrolledToEnd':
+        return this.history.showLiveScreen();
       case 'link':
         return owner.onLink(message.url);
       case 'title':
@@ -198,17 +221,16 @@ export class TerminalPane {
   }
 
   private async confirmPaste(text: string): Promise<void> {
-    const lines = text.trimEnd().split(/\r\n|\r|\n/);
-    const preview = lines
-      .slice(0, PASTE_PREVIEW_LINE_COUNT)
-      .join('\n')
-      .slice(0, PASTE_PREVIEW_LENGTH);
-    const isConfirmed = await this.owner.prompter.requestConfirmation({
-      title: lines.length === 1 ? 'Paste and run this line?' : `Paste ${lines.length} lines?`,
-      message: 'This program treats each line break as Enter, so the text may run at once.',
-      detail: preview.length < lines.join('\n').length ? `${preview}\n…` : preview,
-      confirmLabel: 'Paste',
-    });
+    const isConfirmed = await this.owner.prompter.requestConfirmation(describePaste(text));
     if (isConfirmed) this.view?.postMessage({ type: 'paste', text, isConfirmed });
+  }
+
+  private isInTmux(): boolean {
+    return this.shell.store.getState().tmuxSession !== null;
+  }
+
+  private handleInput(): void {
+    this.history.showLiveScreen();
+    this.owner.onInput();
   }
 }

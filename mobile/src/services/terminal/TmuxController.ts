@@ -9,6 +9,7 @@ import type { PaneGroup } from './PaneGroup';
 import { quoteTmuxArgument } from './paneLaunch';
 import type { PaneShell } from './PaneShell';
 import type { TerminalPane } from './TerminalPane';
+import { formatPaneContentScript, parsePaneContent, type TmuxPaneContent } from './tmuxPaneScripts';
 import {
   encodeTmuxAction,
   parseTmuxStatus,
@@ -25,6 +26,8 @@ const COMMAND_NOT_FOUND = 127;
 const ATTACH_REFRESH_DELAY_MS = 300;
 // Any key can switch or rename the session. Each check costs a channel, so it is infrequent.
 const INPUT_REFRESH_DELAY_MS = 10_000;
+// 10,000 wide lines with colours, on a slow link.
+const HISTORY_LIMITS = { maxOutputBytes: 16 * 1024 * 1024, timeoutMs: 60_000 };
 
 /** Returns why tmux would change or reject `name`, in the user's words. */
 export function validateSessionName(name: string): string | undefined {
@@ -93,14 +96,28 @@ export class TmuxController {
   }
 
   async runAction(pane: TerminalPane, action: TmuxAction): Promise<void> {
-    if (!this.store.getState().status?.sessions.length) await this.refreshStatus();
+    if (!this.findActiveClient(pane.shell)) await this.refreshStatus();
     const { status, error } = this.store.getState();
     if (!status) throw error;
-    const prefix = this.findClient(pane.shell)?.prefix || status.globalPrefix;
+    const prefix = this.getActiveClient(pane.shell).prefix || status.globalPrefix;
     const keystrokes = encodeTmuxAction(status, prefix, action);
     if (!keystrokes)
       throw new CodedError('tmuxKeyUnbound', `No tmux binding: action=${action} prefix=${prefix}`);
     pane.sendInput(keystrokes);
+  }
+
+  async readPane(shell: PaneShell, includesHistory: boolean): Promise<TmuxPaneContent> {
+    const script = formatPaneContentScript(this.getActiveClient(shell).tty, includesHistory);
+    const connection = this.session.getConnection();
+    const { exitCode, stdout } = await runScript(connection, script, HISTORY_LIMITS);
+    if (exitCode !== 0)
+      throw new CodedError('tmuxHistoryUnread', `Pane capture failed: exitCode=${exitCode}`);
+    return parsePaneContent(stdout);
+  }
+
+  /** The client that runs in `shell` now. The status alone may list one that has detached since. */
+  findActiveClient(shell: PaneShell): TmuxClient | undefined {
+    return shell.store.getState().tmuxSession ? this.findClient(shell) : undefined;
   }
 
   /**
@@ -109,7 +126,7 @@ export class TmuxController {
    */
   async openSession(group: PaneGroup, target: TmuxSession | string): Promise<void> {
     const shell = group.getFocusedPane()?.shell;
-    const client = shell?.store.getState().tmuxSession ? this.findClient(shell) : undefined;
+    const client = shell && this.findActiveClient(shell);
     const isName = typeof target === 'string';
     const launch = shell?.launch;
     if (isName && launch?.kind === 'script' && launch.isInheritedByTmux)
@@ -133,6 +150,12 @@ export class TmuxController {
     await this.refreshStatus();
     if (exitCode !== 0)
       throw new CodedError('tmuxCommandFailed', `switch-client failed: stderr=${stderr}`);
+  }
+
+  private getActiveClient(shell: PaneShell): TmuxClient {
+    const client = this.findActiveClient(shell);
+    if (!client) throw new CodedError('notInTmux', 'The pane has no tmux client');
+    return client;
   }
 
   private scheduleRefresh(delayMs: number): void {

@@ -39,6 +39,8 @@ export interface PaneChannel {
   /** Starts delivery. Call it once. */
   listen(listener: PaneChannelListener): void;
   write(data: Uint8Array): void;
+  /** Pastes with brackets if the program asked for them. Absent where the server cannot tell. */
+  paste?(data: Uint8Array): void;
   /** Resolves when all earlier input has reached the server. Stays pending if it may not have. */
   confirmDelivery(): Promise<void>;
   resize(size: TerminalSize): void;

@@ -13,11 +13,14 @@ interface Split {
 /** A pane id, or a split of two layouts. */
 export type PaneLayout = string | Split;
 
-export interface Frame {
-  left: number;
-  top: number;
+export interface Size {
   width: number;
   height: number;
+}
+
+export interface Frame extends Size {
+  left: number;
+  top: number;
 }
 
 /** A split and the frame that it divides. */
@@ -72,22 +75,39 @@ export function resizeSplit(layout: PaneLayout, splitId: string, ratio: number):
   );
 }
 
-/** Divides `frame` among the panes. The map is in reading order. */
+/** The smallest frame in which every pane of `layout` has `minPaneSize`. */
+export function getMinimumSize(layout: PaneLayout, minPaneSize: Size): Size {
+  if (typeof layout === 'string') return minPaneSize;
+  const first = getMinimumSize(layout.first, minPaneSize);
+  const second = getMinimumSize(layout.second, minPaneSize);
+  return layout.direction === 'row'
+    ? { width: first.width + second.width, height: Math.max(first.height, second.height) }
+    : { width: Math.max(first.width, second.width), height: first.height + second.height };
+}
+
+/**
+ * Divides `frame` among the panes, and gives each at least `minPaneSize` if `frame` has room for
+ * that. The map is in reading order.
+ */
 export function computeFrames(
   layout: PaneLayout,
   frame: Frame,
+  minPaneSize: Size,
 ): { paneFrames: Map<string, Frame>; dividers: Divider[] } {
   if (typeof layout === 'string') return { paneFrames: new Map([[layout, frame]]), dividers: [] };
-  const { id, direction, ratio } = layout;
+  const { id, direction } = layout;
   const [position, length] =
     direction === 'row' ? (['left', 'width'] as const) : (['top', 'height'] as const);
-  const firstLength = frame[length] * ratio;
-  const first = computeFrames(layout.first, { ...frame, [length]: firstLength });
-  const second = computeFrames(layout.second, {
-    ...frame,
-    [position]: frame[position] + firstLength,
-    [length]: frame[length] - firstLength,
-  });
+  const minLength = getMinimumSize(layout.first, minPaneSize)[length];
+  const maxLength = frame[length] - getMinimumSize(layout.second, minPaneSize)[length];
+  const firstLength = Math.max(minLength, Math.min(maxLength, frame[length] * layout.ratio));
+  const first = computeFrames(layout.first, { ...frame, [length]: firstLength }, minPaneSize);
+  const second = computeFrames(
+    layout.second,
+    { ...frame, [position]: frame[position] + firstLength, [length]: frame[length] - firstLength },
+    minPaneSize,
+  );
+  const ratio = frame[length] > 0 ? firstLength / frame[length] : layout.ratio;
   return {
     paneFrames: new Map([...first.paneFrames, ...second.paneFrames]),
     dividers: [{ id, direction, ratio, frame }, ...first.dividers, ...second.dividers],

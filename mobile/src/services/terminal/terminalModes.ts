@@ -7,13 +7,15 @@ export interface TerminalModes {
 }
 
 const ALTERNATE_SCREEN = 1049;
+const BRACKETED_PASTE = 2004;
+const APPLICATION_CURSOR_KEYS = 1;
 const [AUTO_WRAP, CURSOR_VISIBLE] = [7, 25];
 // Also application cursor keys, mouse tracking and encodings, focus reports and bracketed paste.
 const TRACKED_MODES = [
   ALTERNATE_SCREEN,
   AUTO_WRAP,
   CURSOR_VISIBLE,
-  1,
+  APPLICATION_CURSOR_KEYS,
   9,
   1000,
   1002,
@@ -21,7 +23,7 @@ const TRACKED_MODES = [
   1004,
   1006,
   1016,
-  2004,
+  BRACKETED_PASTE,
 ];
 
 export const DEFAULT_MODES: TerminalModes = {
@@ -38,6 +40,25 @@ const MAX_PENDING_LENGTH = 64;
 
 export function isAlternateScreen({ enabledModes }: TerminalModes): boolean {
   return enabledModes.includes(ALTERNATE_SCREEN);
+}
+
+export function hasBracketedPaste({ enabledModes }: TerminalModes): boolean {
+  return enabledModes.includes(BRACKETED_PASTE);
+}
+
+export function hasApplicationCursorKeys({ enabledModes }: TerminalModes): boolean {
+  return enabledModes.includes(APPLICATION_CURSOR_KEYS);
+}
+
+/** Makes a terminal that was just reset encode keys as under `modes`, and hides its cursor. */
+export function formatInputModes({ enabledModes }: TerminalModes): string {
+  const inputModes = enabledModes.filter(
+    (mode) => mode === APPLICATION_CURSOR_KEYS || mode === BRACKETED_PASTE,
+  );
+  return formatModeChanges(DEFAULT_MODES, {
+    enabledModes: [AUTO_WRAP, ...inputModes],
+    scrollRegion: '',
+  });
 }
 
 /** The escape sequences that take a terminal from `current` to `target`. */

@@ -42,6 +42,6 @@ it('keeps room for the terminal whatever sizes were dragged', () => {
   };
   expect(computeWorkspaceFrames(layout, WIDE_SIZE, true).terminal).toMatchObject({
     width: 320,
-    height: 220,
+    height: 440,
   });
 });

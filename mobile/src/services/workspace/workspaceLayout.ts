@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Frame } from '../terminal/paneLayout';
+import type { Frame, Size } from '../terminal/paneLayout';
 
 /** Below this width the sessions column is a drawer, and one tool sits beside the terminal. */
 export const MIN_WIDE_WIDTH = 1100;
@@ -9,7 +9,9 @@ const MIN_SESSIONS_WIDTH = 280;
 const MAX_SESSIONS_WIDTH = 420;
 /** Every tool is laid out for the narrowest phone. */
 const MIN_COLUMN_WIDTH = 320;
-const MIN_ROW_HEIGHT = 220;
+const MIN_FILES_HEIGHT = 220;
+/** The headers, a banner, the service chips and two rows of keys leave 8 rows of text. */
+const MIN_TERMINAL_HEIGHT = 440;
 
 export const workspaceLayoutSchema = z.object({
   isSessionsOpen: z.boolean(),
@@ -51,13 +53,16 @@ export function showTool(layout: WorkspaceLayout, tool: PanelTool): WorkspaceLay
   return { ...layout, openTools: [...otherTools, tool] };
 }
 
+export function isToolVisible(layout: WorkspaceLayout, tool: PanelTool, isWide: boolean): boolean {
+  return isWide ? layout.openTools.includes(tool) : getSideTool(layout, false) === tool;
+}
+
 export function toggleTool(
   layout: WorkspaceLayout,
   tool: PanelTool,
   isWide: boolean,
 ): WorkspaceLayout {
-  const isVisible = isWide ? layout.openTools.includes(tool) : getSideTool(layout, false) === tool;
-  if (!isVisible) return showTool(layout, tool);
+  if (!isToolVisible(layout, tool, isWide)) return showTool(layout, tool);
   return { ...layout, openTools: isWide ? layout.openTools.filter((name) => name !== tool) : [] };
 }
 
@@ -66,10 +71,26 @@ function clampSize(size: number, minimum: number, maximum: number): number {
   return Math.round(Math.max(minimum, Math.min(size, maximum)));
 }
 
+/** On a phone the terminal's column fills the screen, and `tool` covers it from `contentTop` down. */
+export function computeTabFrames(
+  tool: PanelTool | 'Terminal',
+  { width, height }: Size,
+  contentTop: number,
+): WorkspaceFrames {
+  const toolFrame = { left: 0, top: contentTop, width, height: height - contentTop };
+  return {
+    sessions: null,
+    terminal: { left: 0, top: 0, width, height },
+    tools: tool === 'Terminal' ? {} : { [tool]: toolFrame },
+    side: null,
+    bottom: null,
+  };
+}
+
 /** Stored sizes are clamped here only, so a window that grows again gets them back. */
 export function computeWorkspaceFrames(
   layout: WorkspaceLayout,
-  { width, height }: { width: number; height: number },
+  { width, height }: Size,
   isWide: boolean,
 ): WorkspaceFrames {
   const sideTool = getSideTool(layout, isWide);
@@ -86,7 +107,7 @@ export function computeWorkspaceFrames(
     : 0;
   const filesHeight =
     isWide && layout.openTools.includes('Files')
-      ? clampSize(layout.filesHeight, MIN_ROW_HEIGHT, height - MIN_ROW_HEIGHT)
+      ? clampSize(layout.filesHeight, MIN_FILES_HEIGHT, height - MIN_TERMINAL_HEIGHT)
       : 0;
 
   const centre = { left: sessionsWidth, width: width - sessionsWidth - sideWidth };

@@ -6,7 +6,9 @@ import { getTerminalColors } from '../../theme/terminalColors';
 import { THEMES } from '../../theme/themes';
 import { usesPersistentShells } from '../../types/profile';
 import type { AppSettingsStore } from '../appSettingsStore';
+import type { AttentionStore } from '../attentionStore';
 import type { DeviceStore } from '../deviceStore';
+import type { NoticeStore } from '../noticeStore';
 import type { ProfileStore } from '../profileStore';
 import type { PromptStore } from '../promptStore';
 import type { SavedPaneStore } from '../savedPaneStore';
@@ -14,6 +16,8 @@ import type { TerminalSizeStore } from '../terminalSizeStore';
 
 export interface ServerTerminalsDependencies {
   prompts: PromptStore;
+  notices: NoticeStore;
+  attention: AttentionStore;
   device: DeviceStore;
   settings: AppSettingsStore;
   profiles: ProfileStore;
@@ -24,10 +28,12 @@ export interface ServerTerminalsDependencies {
 /** `disposables` owns the result and its subscriptions. */
 export function createServerTerminals(
   session: ServerSession,
-  { prompts, device, settings, profiles, savedPanes, terminalSize }: ServerTerminalsDependencies,
+  dependencies: ServerTerminalsDependencies,
   disposables: DisposableStore,
 ): ServerTerminals {
   const { profileId } = session;
+  const { prompts, notices, attention, device, settings, profiles, savedPanes, terminalSize } =
+    dependencies;
   const terminals = disposables.add(
     new ServerTerminals(session, {
       prompter: prompts,
@@ -42,6 +48,8 @@ export function createServerTerminals(
       loadPanes: () => savedPanes.loadPanes(profileId),
       savePanes: (panes) => savedPanes.savePanes(profileId, panes),
       onResize: terminalSize.setSize,
+      onAttention: (paneId, message) => attention.reportAttention({ profileId, paneId, message }),
+      onTmuxError: (error) => notices.showError(error, { feature: 'tmux' }),
     }),
   );
   disposables.addSubscription(settings.store.subscribe(terminals.updateTyping));

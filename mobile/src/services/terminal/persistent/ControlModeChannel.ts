@@ -96,6 +96,14 @@ export class ControlModeChannel implements PaneChannel {
     }
   }
 
+  paste(data: Uint8Array): void {
+    const text = convertToBinaryText(data).replace(
+      /[^\w ]/g,
+      (byte) => `\\${byte.charCodeAt(0).toString(8).padStart(3, '0')}`,
+    );
+    this.sendLine(`set-buffer -b paste -- "${text}" ; paste-buffer -dpr -b paste ${PANE_TARGET}`);
+  }
+
   confirmDelivery(): Promise<void> {
     return new Promise((resolve) => {
       this.deliveryCallbacks.push(resolve);
