@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { PaneGroup } from '../../mobile/src/services/terminal/PaneGroup';
+import { hasBracketedPaste } from '../../mobile/src/services/terminal/terminalModes';
 import type { TerminalPane } from '../../mobile/src/services/terminal/TerminalPane';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
 import { closeSessions } from '../fakes/createFakeRuntime';
@@ -198,4 +199,86 @@ test('keeps the first pane and refuses a third under MaxSessions 2', async () =>
   expect(error).toMatchObject({ code: 'sessionLimit' });
   pane.sendInput('echo alive > marker\r');
   expect(await waitUntil(() => readHomeFile('marker'))).toBe('alive\n');
+});
+
+describe.each([true, false])('with persistentShells=%s', (persistentShells) => {
+  const isBracketed = (pane: TerminalPane) => hasBracketedPaste(pane.shell.output.tracker.modes);
+  async function openAtPrompt() {
+    const terminal = await openTerminal({ persistentShells, shell: 'bash' });
+    await waitUntil(() => isBracketed(terminal.pane));
+    return terminal;
+  }
+
+  test('sends a draft of several lines unchanged', async () => {
+    const { group, pane } = await openAtPrompt();
+    const text = `--gpus "größe" 'x' $HOME \\n #{pane_id} ~ ;\n\t日本語 %1;`;
+    group.draft.setText(`cat > result <<'END'\n${text}\nEND`);
+    await group.draft.sendTo(pane);
+    expect(await waitUntil(() => readHomeFile('result'))).toBe(`${text}\n`);
+  });
+
+  test('runs a snippet apart from a line that history recalled', async () => {
+    const { pane } = await openAtPrompt();
+    pane.sendInput('echo joined\r\x1b[A');
+    await pane.commands.runCommand('echo alone > result');
+    expect(await waitUntil(() => readHomeFile('result'))).toBe('alone\n');
+  });
+
+  test('sends no tmux keys to vim', async () => {
+    const { pane, tmux } = await openAtPrompt();
+    runTmux('new-session', '-d');
+    pane.sendInput(`${findProgram('vim')} -N -u NONE -n -i NONE\r`);
+    await waitUntil(() => getShellState(pane).isFullScreen);
+    await expect(tmux.runAction(pane, 'detach')).rejects.toMatchObject({ code: 'notInTmux' });
+  });
+
+  test('resolves a printed path in the directory of the shell', async () => {
+    const { session, pane } = await openAtPrompt();
+    pane.sendInput('mkdir run; cd run; echo x > a.txt\r');
+    await waitUntil(() => readHomeFile('run/a.txt'));
+    const { terminals } = runtime.sessions.getServices(session.profileId);
+    expect(await terminals.resolvePath(pane, './a.txt')).toBe(getHomePath('run/a.txt'));
+  });
+});
+
+test('scrolls less inside tmux with arrow keys', async () => {
+  const { pane } = await openTerminal({ startupMode: 'tmux' });
+  await waitUntil(() => getShellState(pane).tmuxSession);
+  pane.sendInput('seq 500 | less\r');
+  await waitUntil(() => runTmux('capture-pane', '-p').startsWith('1\n'));
+  await pane.history.scrollRows(5);
+  expect(await waitUntil(() => runTmux('capture-pane', '-p').startsWith('6\n'))).toBe(true);
+});
+
+describe('attachments', () => {
+  const DIRECTORY = '.cache/tensorside/attachments';
+  const getMode = (filePath: string) => statSync(filePath).mode & 0o777;
+
+  function attachFile(profileId: string): Promise<string> {
+    return runtime.sessions.getServices(profileId).attachments.uploadFile({
+      name: 'plot.png',
+      async moveTo(localPath) {
+        const handle = await runtime.adapters.localFiles.createFile(localPath, null);
+        await handle.write(0, Buffer.from('pixels'));
+        await handle.close();
+      },
+    });
+  }
+
+  test('are private to the account', async () => {
+    const filePath = await attachFile((await openTerminal()).session.profileId);
+    expect([getMode(getHomePath(DIRECTORY)), getMode(filePath)]).toEqual([0o700, 0o600]);
+  });
+
+  test('are removed by a later one when over 7 days old', async () => {
+    const { profileId } = (await openTerminal()).session;
+    const filePaths = [];
+    for (const dayCount of [7.1, 6.9]) {
+      const time = Date.now() / 1000 - dayCount * 86_400;
+      filePaths.push(await attachFile(profileId));
+      utimesSync(filePaths.at(-1), time, time);
+    }
+    await attachFile(profileId);
+    expect(filePaths.map(existsSync)).toEqual([false, true]);
+  });
 });

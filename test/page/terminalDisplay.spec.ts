@@ -117,6 +117,19 @@ test.describe('with WebGL', () => {
     await expect(page.locator('.xterm-rows')).toContainText('still here');
   });
 
+  for (const deviceScaleFactor of [1, 2.625, 3]) {
+    test.describe(`at a pixel ratio of ${deviceScaleFactor}`, () => {
+      test.use({ deviceScaleFactor });
+
+      test('draws the first row', async ({ page, host }) => {
+        const captureRow = () => page.screenshot({ clip: { x: 40, y: 6, width: 100, height: 16 } });
+        const emptyRow = await captureRow();
+        await host.writeOutput('W'.repeat(30));
+        await expect.poll(async () => (await captureRow()).equals(emptyRow)).toBe(false);
+      });
+    });
+  }
+
   test('parses output without drawing while hidden', async ({ page, host }) => {
     host.postMessage({ type: 'setVisible', isVisible: false });
     await page.waitForTimeout(STABILIZE_TIMEOUT_MS);

@@ -77,6 +77,11 @@ test.describe('on Android', () => {
     expect(await host.readInput()).toBe('日本');
   });
 
+  test('asks the app to open the keyboard once the textarea has the focus', async ({ host }) => {
+    host.postMessage({ type: 'focus', softKeyboard: 'show' });
+    await expect.poll(() => host.getMessages('keyboardRequest')).toHaveLength(1);
+  });
+
   test('never cancels beforeinput', async ({ page, host }) => {
     await page.evaluate(
       `addEventListener('beforeinput', (event) => (window.lastEvent = event), true)`,
@@ -113,6 +118,15 @@ test('holds Latin marked text until it is committed on iOS', async ({ page, host
   await keyboard.composeText('n', 'ni', 'ni hao');
   await keyboard.commitText('你好');
   expect(await host.readInput()).toBe('你好');
+});
+
+test('repeats a held Backspace on iOS, which needs text to delete', async ({ page, host }) => {
+  await page.keyboard.press('Enter');
+  await page.keyboard.down('Backspace');
+  // Each repeat is an edit without a keydown, and comes only while the field has text.
+  await page.evaluate(`for (let count = 0; count < 3; count += 1)
+    if (terminal.textarea.value) document.execCommand('delete')`);
+  expect(await host.readInput()).toBe('\r\x7f\x7f\x7f\x7f');
 });
 
 test('releases the focus when hidden', async ({ page, host }) => {

@@ -112,3 +112,23 @@ test('reports the whole of a long-pressed URL that wraps', async ({ page, host }
       .toEqual([{ type: 'link', url }]),
   );
 });
+
+test('reports the font size once, at the end of a pinch', async ({ page, host }) => {
+  await (await createFinger(page)).pinchFingers({ x: 195, y: 250 }, 40, 60);
+  await expect.poll(() => host.getMessages('pinch')).toEqual([{ type: 'pinch', fontSize: 18 }]);
+});
+
+test('keeps a selection while output arrives during a search', async ({ page, host }) => {
+  await host.writeOutput('runs/model.pt\r\nloss 1\r\n');
+  host.postMessage({ type: 'search', query: 'loss', direction: 'previous' });
+  await expect.poll(() => page.evaluate('terminal.getSelection()')).toBe('loss');
+  await (
+    await createFinger(page)
+  ).pressUntil(await host.getCellPoint(2, 0), () =>
+    waitUntil(() => page.evaluate(`terminal.getSelection() === 'runs/model.pt'`)),
+  );
+  await host.writeOutput('loss 2\r\n');
+  // The addon searches again 200 ms after output.
+  await page.waitForTimeout(400);
+  expect(await page.evaluate('terminal.getSelection()')).toBe('runs/model.pt');
+});

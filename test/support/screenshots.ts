@@ -9,6 +9,7 @@ export const VIEWPORTS = {
   320: { width: 320, height: 640 },
   390: { width: 390, height: 844 },
   820: { width: 820, height: 1180 },
+  844: { width: 844, height: 390 },
   1366: { width: 1366, height: 1024 },
 };
 type ViewportWidth = keyof typeof VIEWPORTS;

@@ -176,6 +176,58 @@ test('inserts a snippet that was found by its command', async () => {
   expect(getShells()[0].input).toBe('nvidia-smi');
 });
 
+test('opens the keyboard when the page asks for it', async () => {
+  await openTerminal();
+  await sendFromPage({ type: 'keyboardRequest' });
+  expect(runtime.adapters.system.keyboardRequestCount).toBe(1);
+});
+
+test('inserts a draft without Enter', async () => {
+  await openTerminal();
+  await pressControl('Compose');
+  await fillField('Compose text', 'ls --all "x"');
+  await pressControl('Insert without Enter');
+  expect(getShells()[0].input).toBe('ls --all "x"');
+});
+
+describe('Run on a snippet', () => {
+  beforeEach(async () => {
+    await runtime.snippets.saveSnippet({ title: 'List', command: 'ls', scope: 'global' });
+    await openTerminal();
+  });
+  async function runSnippet() {
+    await act(() =>
+      runtime.windows.openPaneGroup(profile.id, 'main').showSheet({ kind: 'snippets' }),
+    );
+    await pressControl('Run List');
+  }
+
+  test('clears typed text after a confirmation', async () => {
+    await sendFromPage({ type: 'keystroke', text: 'rm -r ' });
+    await runSnippet();
+    await pressControl('Clear and run');
+    expect(getShells()[0].input).toBe('rm -r \x05 \x15ls\r');
+  });
+
+  test('refuses to continue an unfinished command', async () => {
+    await sendFromPage({ type: 'keystroke', text: 'rm -r \\\r' });
+    await runSnippet();
+    expect(screen.getByText(/The snippet was not run/)).toBeOnTheScreen();
+  });
+
+  test('says that the shell is disconnected', async () => {
+    await act(() => runtime.sessions.getServices(profile.id).session.disconnect());
+    await runSnippet();
+    expect(screen.getByText(/the shell is not connected/)).toBeOnTheScreen();
+  });
+
+  test('says that no pane is open', async () => {
+    await pressControl('Close pane 1');
+    await runSnippet();
+    expect(screen.getByText(/Open a terminal first/)).toBeOnTheScreen();
+  });
+});
+
 describe('Snippets screen', () => {
   beforeEach(async () => {
     for (const title of ['First', 'Second'])

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { FlatList, View, type CellRendererProps } from 'react-native';
+import { FlatList, View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -112,7 +112,12 @@ function SnippetRow({ snippet, index, rowCount, drag, onEdit }: SnippetRowProps)
 }
 
 /** Raises the dragged row above its neighbours, which only the list's own cell can do. */
-function SnippetCell({ index, style, onLayout, children }: CellRendererProps<Snippet>) {
+function SnippetCell({
+  index,
+  style,
+  onLayout,
+  children,
+}: Pick<ViewProps, 'style' | 'onLayout' | 'children'> & { index: number }) {
   const drag = useContext(DragContext);
   const orderStyle = useAnimatedStyle(() => ({
     zIndex: drag?.get()?.sourceIndex === index ? 1 : 0,

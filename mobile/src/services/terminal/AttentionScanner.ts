@@ -1,5 +1,5 @@
 // An OSC string with its terminator, if that has arrived, or a BEL outside one.
-const OSC_OR_BELL = /\x1b\]([^\x07\x18\x1b]*)(\x07|\x1b\\|\x1b?$)?|\x07|\x1b$/g;
+const OSC_OR_BELL = /\x1b\]([^\x07\x18\x1b]*)(\x07|\x1b\\|\x1b?$)|\x07|\x1b$/g;
 // ConEmu's `9;NUMBER` commands, such as a progress report, are no notifications.
 const NOTIFICATION = /^(?:9;(?!\d+(?:;|$))|777;notify;)([^]*)/;
 const MAX_PENDING_LENGTH = 1024;
@@ -30,7 +30,7 @@ export class AttentionScanner {
       else if (command === undefined) this.pendingText = sequence;
       else if (terminator === '' || terminator === '\x1b')
         this.pendingText = `\x1b]${command.slice(0, MAX_PENDING_LENGTH)}${terminator}`;
-      else if (terminator !== undefined) {
+      else {
         const body = NOTIFICATION.exec(command)?.[1];
         if (body !== undefined) message = decodeMessage(command, body);
       }

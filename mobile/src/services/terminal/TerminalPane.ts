@@ -75,9 +75,9 @@ export class TerminalPane {
     this.history = new TmuxHistory(shell, owner);
     // The subscription ends with the shell.
     shell.store.subscribe(({ tmuxSession, status }, previous) => {
-      if (status === previous.status && !tmuxSession === !previous.tmuxSession) return;
-      this.view?.postMessage({ type: 'setInTmux', isInTmux: this.isInTmux() });
-      this.history.showLiveScreen();
+      const hasTmuxChanged = (tmuxSession === null) !== (previous.tmuxSession === null);
+      if (hasTmuxChanged) this.view?.postMessage({ type: 'setInTmux', isInTmux: this.isInTmux() });
+      if (hasTmuxChanged || status !== previous.status) this.history.showLiveScreen();
     });
   }
 
