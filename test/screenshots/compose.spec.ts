@@ -27,7 +27,7 @@ test('terminal above a keyboard', async ({ page, startServer, openApp }) => {
   await runInTerminal(page, String.raw`tmux new -s train 'seq 200; sleep 3; printf "\a"; cat'`);
   await expect(page.getByText('tmux · train')).toBeVisible();
   await (await createFinger(page)).dragFinger({ x: 100, y: 250 }, { x: 100, y: 550 });
-  await expect(page.getByText('Needs you')).toBeVisible();
+  await expect(page.getByText('Needs you', { exact: true })).toBeVisible();
   await page.evaluate(
     `runtime.notices.showNotice({ text: 'Port 6006 opened', action: { label: 'Open' } })`,
   );

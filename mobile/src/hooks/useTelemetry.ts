@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { useStore, type StoreApi } from 'zustand';
+import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
 import { EMPTY_READING, type Reading } from '../services/telemetry/engine/Poller';
 import { useSessionServices } from './useSession';
 import { useAlertStore } from './useStores';
+import { useVisibleState } from './useVisibleState';
 
 export interface ReadingSource<Value> {
   store: StoreApi<Reading<Value>>;
@@ -20,11 +21,9 @@ export function useTelemetry(profileId: string): ServerTelemetry | undefined {
   return useSessionServices(profileId)?.telemetry;
 }
 
-/** Follows a poller without causing it to poll. */
+/** Follows a poller while the screen is visible, without causing it to poll. */
 export function useReading<Value>(poller: ReadingSource<Value> | undefined): Reading<Value> {
-  return useStore<StoreApi<Reading<Value>>>(
-    poller?.store ?? (emptyStore as StoreApi<Reading<Value>>),
-  );
+  return useVisibleState(poller?.store ?? (emptyStore as StoreApi<Reading<Value>>));
 }
 
 /** Follows a poller, and keeps it polling while the component is mounted. */

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { ScreenWithNotices } from '../components/prompts/NoticeSlot';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { AppSettingsScreen } from '../screens/AppSettingsScreen';
 import { DiagnosticLogScreen } from '../screens/DiagnosticLogScreen';
@@ -22,6 +21,7 @@ import { AboutScreen } from '../screens/AboutScreen';
 import { LicencesScreen } from '../screens/LicencesScreen';
 import { WorkspaceGuideScreen } from '../screens/WorkspaceGuideScreen';
 import type { RootStackParams } from '../types/navigation';
+import { RouteLayout } from './RouteLayout';
 import { ServerRoute } from './ServerRoute';
 
 /**
@@ -36,7 +36,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator() {
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <ScreenWithNotices>{children}</ScreenWithNotices>}
+      screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Sessions" component={SessionsScreen} />

@@ -57,6 +57,7 @@ export function ServerWorkspace({ profile, routeParams }: ServerWorkspaceProps) 
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsSoftKeyboardVisible();
   const isTerminalCovered = !isExpanded && selectedTool !== 'Terminal';
+  const selectTerminal = () => controls.selectTool('Terminal');
   const { bottom } = useSafeAreaInsets();
   useBackButton(isDrawerOpen && isFocused, controls.closeDrawer);
 
@@ -90,7 +91,8 @@ export function ServerWorkspace({ profile, routeParams }: ServerWorkspaceProps) 
                 <View
                   aria-hidden={isTerminalCovered}
                   onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}
-                  onTouchStart={() => controls.selectTool('Terminal')}
+                  onTouchStart={selectTerminal}
+                  onPointerDown={selectTerminal}
                   style={[styles.content, isTerminalCovered && styles.covered]}
                 >
                   <TerminalPanesScreen

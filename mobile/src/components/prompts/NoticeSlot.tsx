@@ -1,9 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsSoftKeyboardVisible } from '../../hooks/useIsHeightCompact';
 import { useNoticeSlot } from '../../hooks/useNoticeSlot';
 import { useNoticeStore } from '../../hooks/useStores';
 import { useIsActiveWindow } from '../../hooks/useWindowState';
@@ -28,20 +24,6 @@ export function NoticeSlot({ kind, bottomInset = 0 }: NoticeSlotProps) {
   );
 }
 
-/** Makes room for notices under a route's screen, unless the keyboard would cover them there. */
-export function ScreenWithNotices({ children }: { children: ReactNode }) {
-  const isFocused = useIsFocused();
-  const isKeyboardVisible = useIsSoftKeyboardVisible();
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <>
-      <View style={styles.screen}>{children}</View>
-      {isFocused && !isKeyboardVisible && <NoticeSlot kind="screen" bottomInset={bottom} />}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   slot: { padding: space.sm, pointerEvents: 'box-none' },
 });

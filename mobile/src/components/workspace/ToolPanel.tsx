@@ -1,6 +1,7 @@
 import { useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 
+import { VisibilityContext } from '../../hooks/useVisibleState';
 import type { Frame } from '../../services/terminal/paneLayout';
 import { space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -31,6 +32,7 @@ export function ToolPanel({
   if (frame && !firstFrame) setFirstFrame(frame);
   const currentFrame = frame ?? firstFrame;
   if (!currentFrame) return null;
+  const isVisible = isScreenFocused && frame !== undefined;
 
   return (
     <View
@@ -38,6 +40,7 @@ export function ToolPanel({
       aria-label={`${tool.name} panel`}
       aria-hidden={!frame}
       onTouchStart={onTouch}
+      onPointerDown={onTouch}
       style={[
         styles.panel,
         currentFrame,
@@ -45,7 +48,9 @@ export function ToolPanel({
         !frame && styles.hidden,
       ]}
     >
-      <tool.ToolScreen profileId={profileId} isVisible={isScreenFocused && frame !== undefined} />
+      <VisibilityContext value={isVisible}>
+        <tool.ToolScreen profileId={profileId} isVisible={isVisible} />
+      </VisibilityContext>
     </View>
   );
 }

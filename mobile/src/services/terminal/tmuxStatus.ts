@@ -113,14 +113,9 @@ export function encodeTmuxAction(
   const boundKeys = bindings
     .filter((binding) => command.test(binding.command))
     .map(({ key }) => key);
-  // Without a server here, the pane's tmux runs on another host. Otherwise the default key may
-  // have a customised command, such as a new-window that asks for a name.
-  const defaultCommand = bindings.find(({ key }) => key === defaultKey)?.command;
-  const isDefaultUsable =
-    bindings.length === 0 ||
-    (defaultCommand !== undefined &&
-      boundKeys.length === 0 &&
-      defaultCommand.includes(COMMAND_NAMES[action]));
+  // The default key may have a customised command, such as a new-window that asks for a name.
+  const defaultCommand = bindings.find(({ key }) => key === defaultKey)?.command ?? '';
+  const isDefaultUsable = boundKeys.length === 0 && defaultCommand.includes(COMMAND_NAMES[action]);
   const keyBytes = (isDefaultUsable ? [defaultKey] : boundKeys).map(encodeTmuxKey).find(Boolean);
   const prefixBytes = encodeTmuxKey(prefix);
   return prefixBytes && keyBytes && prefixBytes + keyBytes;
