@@ -1,7 +1,7 @@
 import { connectToServer, expect, pressButton, test } from '../support/previewTest';
 import { captureScreen } from '../support/screenshots';
 import { PORTRAIT_INSET, setSoftKeyboardHeight } from '../support/softKeyboard';
-import { runInTerminal, waitForPrompt } from '../support/terminalPage';
+import { expectTerminalText, runInTerminal, waitForPrompt } from '../support/terminalPage';
 import { createFinger } from '../support/touchInput';
 
 test('terminal above a keyboard', async ({ page, startServer, openApp }) => {
@@ -33,6 +33,7 @@ test('terminal above a keyboard', async ({ page, startServer, openApp }) => {
   );
   await captureScreen(page, 'terminal-tmux-history');
   await pressButton(page, 'Back to live');
+  await expectTerminalText(page, '[train]');
 
   await page.setViewportSize({ width: 844, height: 390 });
   await captureScreen(page, 'terminal-landscape', [844]);

@@ -144,6 +144,16 @@ export class OutputStream {
     this.updateBackpressure();
   }
 
+  /** Shortens the next restore. Does nothing while the page is behind, or inside a sequence. */
+  requestSnapshot(): void {
+    const { page } = this;
+    const isAtBoundary = page?.sent.offset === this.journal.endOffset && this.tracker.isAtBoundary;
+    if (!isAtBoundary || page.requestedSnapshot) return;
+    this.lastSnapshotTime = Date.now();
+    page.requestedSnapshot = page.sent;
+    page.postMessage({ type: 'requestSnapshot' });
+  }
+
   saveSnapshot(content: string, size: TerminalSize): void {
     if (!this.page?.requestedSnapshot) return;
     this.journal.saveSnapshot({ ...this.page.requestedSnapshot, content, size });
@@ -183,7 +193,7 @@ export class OutputStream {
 
     page.sent = end;
     this.deliveredOffset = Math.max(this.deliveredOffset, end.offset);
-    this.requestSnapshotIfDue(page);
+    this.requestSnapshotIfDue();
     this.frameTimer = setTimeout(() => this.flushOutput(), FRAME_INTERVAL_MS);
   }
 
@@ -198,16 +208,12 @@ export class OutputStream {
     return CANCEL_SEQUENCE + modeChanges + notice;
   }
 
-  private requestSnapshotIfDue(page: AttachedPage): void {
+  private requestSnapshotIfDue(): void {
     const { snapshot, endOffset } = this.journal;
     const isDue =
       endOffset - snapshot.offset >= SNAPSHOT_THRESHOLD_LENGTH &&
       Date.now() - this.lastSnapshotTime >= SNAPSHOT_INTERVAL_MS;
-    const isAtBoundary = page.sent.offset === endOffset && this.tracker.isAtBoundary;
-    if (!isDue || !isAtBoundary || page.requestedSnapshot) return;
-    this.lastSnapshotTime = Date.now();
-    page.requestedSnapshot = page.sent;
-    page.postMessage({ type: 'requestSnapshot' });
+    if (isDue) this.requestSnapshot();
   }
 
   /** One entry per frame at most: a flood brings thousands of packets, and Hermes shifts slowly. */

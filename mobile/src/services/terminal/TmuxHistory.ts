@@ -99,7 +99,11 @@ export class TmuxHistory {
         return content ?? null;
       });
     this.request = request;
-    if (includesHistory) this.store.setState({ status: 'loading' });
+    if (includesHistory) {
+      this.store.setState({ status: 'loading' });
+      // The live screen then returns in one write, without a replay of the journal.
+      this.shell.output.requestSnapshot();
+    }
     return request;
   }
 
