@@ -28,7 +28,7 @@ export function createHostReply({
     '',
     '',
     tools,
-    '/dev/sda1 / ext4 rw 0 0',
+    '2 1 8:1 / / rw - ext4 /dev/sda1 rw',
   ];
 }
 

@@ -1,9 +1,10 @@
 import { describeError } from '../services/describeError';
-import {
-  createContainerActionProbe,
-  type ContainerAction,
-} from '../services/telemetry/containers/containerCommands';
+import { type ContainerAction } from '../services/telemetry/containers/containerCommands';
 import type { Container } from '../services/telemetry/containers/parseContainers';
+import {
+  runContainerAction,
+  type ActionOutcome,
+} from '../services/telemetry/containers/runContainerAction';
 import type { ServerTelemetry } from '../services/telemetry/createServerTelemetry';
 import type { ProcessRef } from '../services/telemetry/processes/processDetailsProbe';
 import {
@@ -11,11 +12,12 @@ import {
   type KillSignal,
   type SignalOutcome,
 } from '../services/telemetry/processes/signalProbe';
-import { CodedError, type ErrorCode } from '../types/errors';
-import type { NoticeStore } from './noticeStore';
+import { CodedError, getErrorCode, type ErrorCode } from '../types/errors';
+import type { Notice, NoticeStore } from './noticeStore';
 import type { PromptStore } from './promptStore';
 
 const MAX_DETAIL_LENGTH = 300;
+const EXIT_CHECK_DELAY_MS = 1000;
 
 const OUTCOME_ERROR_CODES: Record<Exclude<SignalOutcome, 'ended'>, ErrorCode> = {
   stillRunning: 'processStillRunning',
@@ -45,6 +47,12 @@ export const CONTAINER_ACTION_TEXT: Record<
     progress: 'Restarting',
     result: 'Restarted',
   },
+  unpause: {
+    label: 'Unpause',
+    effect: 'Its processes continue where they were.',
+    progress: 'Unpausing',
+    result: 'Unpaused',
+  },
   kill: {
     label: 'Kill',
     effect: 'It ends at once, with no chance to save its work.',
@@ -52,6 +60,41 @@ export const CONTAINER_ACTION_TEXT: Record<
     result: 'Killed',
   },
 };
+
+/** Claims the action's result only if the engine confirmed it and the state agrees. */
+function describeOutcome(
+  name: string,
+  action: ContainerAction,
+  { container, wasInterrupted }: ActionOutcome,
+): Notice {
+  const expectedStates =
+    action === 'stop' || action === 'kill' ? ['exited', 'stopped', 'removed'] : ['running'];
+  const isExpected = expectedStates.includes(container?.state ?? 'removed');
+  if (isExpected && !wasInterrupted)
+    return { tone: 'success', text: `${CONTAINER_ACTION_TEXT[action].result} ${name}.` };
+  const text = container
+    ? `${name} ${container.state === 'exited' ? 'has' : 'is'} ${container.state}. Status: ${container.status}.`
+    : `${name} has exited and was removed.`;
+  return { tone: isExpected ? 'info' : 'error', text };
+}
+
+/** Calls `onExit` when the process has gone, unless the result was called before. */
+function watchProcessExit(telemetry: ServerTelemetry, target: ProcessRef, onExit: () => void) {
+  let isStopped = false;
+  let timer = setTimeout(checkProcess, EXIT_CHECK_DELAY_MS);
+  async function checkProcess() {
+    const outcome = await telemetry.engine
+      .runProbe(createSignalProbe(target, '0'))
+      .catch(() => null);
+    if (isStopped) return;
+    if (outcome === 'ended' || outcome === 'processChanged') onExit();
+    else timer = setTimeout(checkProcess, EXIT_CHECK_DELAY_MS);
+  }
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+  };
+}
 
 interface Dependencies {
   prompts: PromptStore;
@@ -62,7 +105,10 @@ interface Dependencies {
 export function createMonitorActions({ prompts, notices }: Dependencies) {
   function showFailure(error: unknown): void {
     const { title, message, detail } = describeError(error, { feature: 'telemetry' });
-    notices.showNotice({ tone: 'error', text: `${title}. ${detail ?? message}`, cause: error });
+    // A reading is retried, but an action is not.
+    const isUnanswered = ['timeout', 'channelClosed'].includes(getErrorCode(error));
+    const advice = isUnanswered ? 'Check whether the action took effect.' : (detail ?? message);
+    notices.showNotice({ tone: 'error', text: `${title}. ${advice}`, cause: error });
   }
 
   async function signalProcess(
@@ -72,18 +118,28 @@ export function createMonitorActions({ prompts, notices }: Dependencies) {
     onSignal?: () => void,
   ) {
     const isFirstSignal = signal === 'TERM';
-    const isConfirmed = await prompts.requestConfirmation({
-      title: isFirstSignal
-        ? `Kill process ${target.pid}?`
-        : `Process ${target.pid} is still running`,
-      message: isFirstSignal
-        ? `This process of ${target.user} receives SIGTERM, so it can save its work and exit.`
-        : 'It may still be saving its work. SIGKILL ends it at once.',
-      detail: target.command.slice(0, MAX_DETAIL_LENGTH),
-      confirmLabel: isFirstSignal ? 'Kill' : 'Send SIGKILL',
-      cancelLabel: isFirstSignal ? 'Cancel' : 'Let it finish',
-      isDestructive: true,
-    });
+    const exit = new AbortController();
+    const stopWatching = isFirstSignal
+      ? null
+      : watchProcessExit(telemetry, target, () => exit.abort());
+    const isConfirmed = await prompts.requestConfirmation(
+      {
+        title: isFirstSignal
+          ? `Kill process ${target.pid}?`
+          : `Process ${target.pid} is still running`,
+        message: isFirstSignal
+          ? `This process of ${target.user} receives SIGTERM, so it can save its work and exit.`
+          : 'It may still be saving its work. SIGKILL ends it at once.',
+        detail: target.command.slice(0, MAX_DETAIL_LENGTH),
+        confirmLabel: isFirstSignal ? 'Kill' : 'Send SIGKILL',
+        cancelLabel: isFirstSignal ? 'Cancel' : 'Let it finish',
+        isDestructive: true,
+      },
+      exit.signal,
+    );
+    stopWatching?.();
+    if (exit.signal.aborted)
+      notices.showNotice({ tone: 'success', text: 'The process has ended.' });
     if (!isConfirmed) return;
     notices.showNotice({ text: `Sending SIG${signal} to ${target.pid}…` });
     const outcome = await telemetry.engine.runProbe(createSignalProbe(target, signal));
@@ -103,20 +159,30 @@ export function createMonitorActions({ prompts, notices }: Dependencies) {
     container: Container,
     action: ContainerAction,
   ): Promise<void> {
-    const { label, effect, progress, result } = CONTAINER_ACTION_TEXT[action];
+    const { label, effect, progress } = CONTAINER_ACTION_TEXT[action];
     const isConfirmed = await prompts.requestConfirmation({
       title: `${label} ${container.name}?`,
       message: effect,
       detail: container.image,
       confirmLabel: 'Confirm',
-      isDestructive: action !== 'start',
+      isDestructive: action !== 'start' && action !== 'unpause',
     });
     if (!isConfirmed) return;
     const { pendingActions } = telemetry;
+    const pendingAction = pendingActions.getState()[container.id];
+    // Kill is the way out of a slow stop.
+    if (pendingAction && action !== 'kill')
+      return notices.showNotice({
+        text: `${container.name} is still ${pendingAction.toLowerCase()}.`,
+      });
     pendingActions.setState({ [container.id]: progress });
     try {
-      await telemetry.engine.runProbe(createContainerActionProbe(container, action));
-      notices.showNotice({ tone: 'success', text: `${result} ${container.name}.` });
+      const outcome = await runContainerAction(telemetry.engine, container, action, () =>
+        notices.showNotice({
+          text: `No connection. The state of ${container.name} is shown when it is back.`,
+        }),
+      );
+      notices.showNotice(describeOutcome(container.name, action, outcome));
     } catch (error) {
       showFailure(error);
     }

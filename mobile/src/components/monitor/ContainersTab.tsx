@@ -34,6 +34,7 @@ const LIST_INTERVAL_MS = 4000;
 const MAX_SHOWN_PORT_COUNT = 4;
 const ACTION_ICONS = {
   start: 'play',
+  unpause: 'play',
   stop: 'square',
   restart: 'rotate-cw',
   kill: 'x-octagon',

@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useRuntime } from '../../hooks/useRuntime';
+import { useReading } from '../../hooks/useTelemetry';
 import { formatCount } from '../../services/formatValues';
-import { formatMemory, formatQuantity } from '../../services/telemetry/formatReadings';
+import { formatMemory, formatQuantity, joinLabels } from '../../services/telemetry/formatReadings';
 import type { ProcessDetails } from '../../services/telemetry/processes/processDetailsProbe';
 import {
   selectProcessRows,
@@ -16,6 +17,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
 import { CodeBlock } from '../ui/CodeBlock';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -39,7 +41,7 @@ function ProcessItem({ row, onPress }: { row: ProcessRow; onPress(): void }) {
   const memory = formatMemory(row.residentBytes);
   return (
     <Touchable
-      label={`Process ${pid}, ${command.slice(0, 80)}, CPU ${cpu}, ${memory}`}
+      label={`Process ${pid}, ${command.slice(0, 80)}${row.isZombie ? ', zombie' : ''}, CPU ${cpu}, ${memory}`}
       onPress={onPress}
       style={styles.row}
     >
@@ -48,7 +50,7 @@ function ProcessItem({ row, onPress }: { row: ProcessRow; onPress(): void }) {
           {command}
         </AppText>
         <AppText variant="micro" tone="muted" numberOfLines={1}>
-          {user} · PID {pid}
+          {joinLabels(user, `PID ${pid}`, row.isZombie && 'Zombie')}
         </AppText>
       </Column>
       <Column style={styles.metrics}>
@@ -120,6 +122,8 @@ function ProcessList({
 export function ProcessesTab({ profileId, telemetry }: MonitorTabProps) {
   const { monitorActions } = useRuntime();
   const [selected, setSelected] = useState<ProcessDetails | null>(null);
+  const row = useReading(telemetry.processes).value?.rows.get(selected?.pid ?? -1);
+  const hasEnded = row?.details.startTime !== selected?.startTime;
   return (
     <>
       <ReadingView
@@ -136,17 +140,27 @@ export function ProcessesTab({ profileId, telemetry }: MonitorTabProps) {
           dismissLabel="Close"
           onDismiss={() => setSelected(null)}
           footer={
-            <Button
-              label="Kill process"
-              icon="x-octagon"
-              variant="destructive"
-              onPress={() => {
-                setSelected(null);
-                void monitorActions.killProcess(telemetry, selected);
-              }}
-            />
+            !hasEnded &&
+            !row?.isZombie && (
+              <Button
+                label="Kill process"
+                icon="x-octagon"
+                variant="destructive"
+                onPress={() => {
+                  setSelected(null);
+                  void monitorActions.killProcess(telemetry, selected);
+                }}
+              />
+            )
           }
         >
+          {hasEnded && <Callout message="This process has ended." />}
+          {!hasEnded && row?.isZombie && (
+            <Callout
+              title="Zombie"
+              message={`It has already exited and uses no memory. It stays listed until its parent, PID ${row.details.parentPid}, collects it or ends.`}
+            />
+          )}
           <CodeBlock label="Command" text={selected.command} />
         </BottomSheet>
       )}

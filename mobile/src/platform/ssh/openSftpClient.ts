@@ -3,6 +3,7 @@ import type { Client, FileEntryWithStats, SFTPWrapper, Stats } from 'ssh2';
 import { CodedError, getErrorCode } from '../../types/errors';
 import type { FileEntry, FileStatus, SftpClient } from '../../types/files';
 import type { SessionChannel } from '../../types/ssh';
+import { diagnoseLogin } from './diagnoseLogin';
 import type { RequestTracker } from './RequestTracker';
 import { SftpHandles } from './SftpHandles';
 import { SftpRequestSender, type SftpError } from './SftpRequestSender';
@@ -59,12 +60,17 @@ export async function openSftpClient(
   client: Client,
   requests: RequestTracker,
 ): Promise<SftpClient & SessionChannel> {
-  const sftp = await requests.sendRequest<SFTPWrapper>({
-    description: 'SFTP subsystem request',
-    send: (callback) => client.sftp(callback),
-    convertError: convertOpenError,
-    disposeValue: (lateSftp) => lateSftp.end(),
-  });
+  const sftp = await requests
+    .sendRequest<SFTPWrapper>({
+      description: 'SFTP subsystem request',
+      send: (callback) => client.sftp(callback),
+      convertError: convertOpenError,
+      disposeValue: (lateSftp) => lateSftp.end(),
+    })
+    .catch(async (error: unknown) => {
+      const isRefused = ['requestRefused', 'sftpHandshakeCorrupted'].includes(getErrorCode(error));
+      throw (isRefused && (await diagnoseLogin(client, requests))) || error;
+    });
   const sender = new SftpRequestSender(requests.timeoutMs, () => sftp.end());
   const closeClient = () => sender.close(createSshError('connectionLost', 'SFTP channel closed'));
   sftp.on('error', closeClient).on('end', closeClient).on('close', closeClient);

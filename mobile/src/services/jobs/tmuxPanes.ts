@@ -1,7 +1,7 @@
 import { quoteShellArgument } from '../shell/quoteShellArgument';
 import type { PaneLaunch } from '../terminal/paneLaunch';
 import type { Probe } from '../telemetry/engine/probe';
-import { EXTEND_PATH_COMMAND } from '../telemetry/engine/ProbeShell';
+import { EXTEND_PATH_COMMAND } from '../telemetry/engine/toolPath';
 import { splitLines } from '../telemetry/parseValues';
 
 // A tmux that only the login shell's PATH has, as with conda, is found through its running server.

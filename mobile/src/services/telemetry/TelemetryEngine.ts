@@ -46,7 +46,8 @@ export class TelemetryEngine {
       intervalMs: HOST_INTERVAL_MS,
       backgroundIntervalMs: HOST_BACKGROUND_INTERVAL_MS,
       read: ({ runner }) => runner.runProbe(hostProbe),
-      isPermanentError: (error) => getErrorCode(error) === 'shellUnavailable',
+      isPermanentError: (error) =>
+        ['shellUnavailable', 'passwordExpired', 'terminalOnly'].includes(getErrorCode(error)),
     });
     this.cleanups = [
       this.host.retainWithBackground(),

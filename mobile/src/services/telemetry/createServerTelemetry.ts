@@ -85,7 +85,8 @@ export function createServerTelemetry(
       intervalMs: DATABASE_INTERVAL_MS,
       read: ({ runner }, previous) => runner.runProbe(createProbe(getSettings()[kind], previous)),
       // Repeated failed logins fill the database's log and can lock the account.
-      isPermanentError: (error) => getErrorCode(error) === 'databaseDenied',
+      isPermanentError: (error) =>
+        ['databaseDenied', 'databaseNotFound'].includes(getErrorCode(error)),
     });
 
   const history = new MetricHistory();

@@ -62,6 +62,10 @@ export const TELEMETRY_ERROR_TEXTS = {
     message:
       'The app never enters a password. Choose a user who needs none, or save it in ~/.pgpass or ~/.my.cnf on the server.',
   },
+  databaseNotFound: {
+    title: 'Database not found',
+    message: "This user can open no database of that name. Check the name in the card's settings.",
+  },
   databaseUnreachable: {
     title: 'Not running',
     message: 'Start the database, or set its port or container.',
@@ -70,6 +74,21 @@ export const TELEMETRY_ERROR_TEXTS = {
   shellUnavailable: {
     title: 'No shell on the server',
     message: 'The server did not start the POSIX shell (sh) that readings need.',
+  },
+  shellNotStarted: {
+    title: 'A startup file blocks commands',
+    message:
+      'A startup file on the server, such as .bashrc, starts another shell or waits for input. Make it do that only in interactive shells, then reconnect.',
+  },
+  passwordExpired: {
+    title: 'Your password has expired',
+    message:
+      'The server runs nothing else until you change it. Change it in the terminal, then reconnect.',
+  },
+  terminalOnly: {
+    title: 'This address offers only a terminal',
+    message:
+      "It is a gateway that runs no commands and has no file access. Use the provider's direct SSH port instead (on RunPod, SSH over exposed TCP).",
   },
   invalidRequest: {
     title: 'Request not sent',

@@ -1,18 +1,25 @@
 import { quoteShellArgument } from '../../shell/quoteShellArgument';
 import { requireOutput, type Probe } from '../engine/probe';
-import { EXTEND_PATH_COMMAND } from '../engine/ProbeShell';
+import { EXTEND_PATH_COMMAND } from '../engine/toolPath';
 import { ENGINE_ERROR_PATTERNS } from './containerListProbe';
 import type { Container } from './parseContainers';
 
-export type ContainerAction = 'start' | 'stop' | 'restart' | 'kill';
+export type ContainerAction = 'start' | 'stop' | 'restart' | 'kill' | 'unpause';
 
-// An engine waits 10 s after SIGTERM before it kills, and a restart then has to start again.
-const ACTION_TIMEOUT_MS = 30_000;
+// A container sets its own stop timeout. An engine that is killed meanwhile leaves it half stopped.
+const ACTION_TIMEOUT_MS = 86_400_000;
+// Long enough for a command that fails at once to have exited.
+const SETTLE_SECONDS = 2;
 
 export function getContainerActions({ state }: Container): ContainerAction[] {
-  return ['running', 'paused', 'restarting', 'stopping'].includes(state)
+  if (state === 'paused') return ['unpause', 'stop', 'kill'];
+  return ['running', 'restarting', 'stopping'].includes(state)
     ? ['restart', 'stop', 'kill']
     : ['start'];
+}
+
+function buildSettleCommand(action: ContainerAction): string {
+  return action === 'start' || action === 'restart' ? `sleep ${SETTLE_SECONDS}` : ':';
 }
 
 export function createContainerActionProbe(
@@ -22,8 +29,23 @@ export function createContainerActionProbe(
   return {
     name: 'containerAction',
     timeoutMs: ACTION_TIMEOUT_MS,
-    commands: [`exec ${engine} ${action} ${quoteShellArgument(id)}`],
+    // The shell holds the engine's output, so that a closed channel cannot end it with SIGPIPE.
+    commands: [
+      `trap '' HUP; output=$(${engine} ${action} ${quoteShellArgument(id)} 2>&1) || { exit_code=$?; printf '%s\\n' "$output"; exit $exit_code; }; ${buildSettleCommand(action)}`,
+    ],
     parse: (result) => void requireOutput(result, ENGINE_ERROR_PATTERNS),
+  };
+}
+
+/** Ends when an action that was started on an earlier connection has ended. */
+export function createActionWaitProbe({ id }: Container, action: ContainerAction): Probe<void> {
+  // It matches the script of the action, and not the script that holds this pattern.
+  const pattern = quoteShellArgument(`[ ]${action} .${id}. 2>`);
+  return {
+    name: 'containerActionWait',
+    timeoutMs: ACTION_TIMEOUT_MS,
+    commands: [`while grep -qsa ${pattern} /proc/[0-9]*/cmdline; do echo; sleep 1; done`],
+    parse: () => {},
   };
 }
 

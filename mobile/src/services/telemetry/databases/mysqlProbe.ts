@@ -7,7 +7,9 @@ import { wrapClientScript, type DatabaseStatus } from './databaseStatus';
 const STATUS_QUERY = `SHOW GLOBAL STATUS WHERE Variable_name IN ('Uptime','Threads_connected','Threads_running','Questions','Slow_queries'); SHOW GLOBAL VARIABLES WHERE Variable_name IN ('version','max_connections')`;
 
 const ERROR_PATTERNS: ErrorPatterns = [
-  [/ERROR (1044|1045|1049|1130|1698)/, 'databaseDenied'],
+  // A user without global privileges gets 1044 for a database that does not exist.
+  [/ERROR (1044|1049)/, 'databaseNotFound'],
+  [/ERROR (1045|1130|1698)/, 'databaseDenied'],
   [/ERROR (2002|2003|2013)/, 'databaseUnreachable'],
 ];
 

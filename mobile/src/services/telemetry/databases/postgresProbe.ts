@@ -10,6 +10,7 @@ import { wrapClientScript, type DatabaseStatus } from './databaseStatus';
 const STATUS_QUERY = `select json_build_object('version',current_setting('server_version'),'uptime_seconds',extract(epoch from now()-pg_postmaster_start_time())::int,'max_connections',current_setting('max_connections')::int,'in_recovery',pg_is_in_recovery(),'connections',sum(numbackends),'commits',sum(xact_commit),'blocks_hit',sum(blks_hit),'blocks_read',sum(blks_read)) from pg_stat_database`;
 
 const ERROR_PATTERNS: ErrorPatterns = [
+  [/database ".*" does not exist/, 'databaseNotFound'],
   [
     /no password supplied|authentication failed|does not exist|no pg_hba\.conf entry|permission denied for/i,
     'databaseDenied',

@@ -29,6 +29,8 @@ export class ProbeRunner {
   private queue: Job[] = [];
   private readonly runningJobs = new Map<ProbeShell, Job>();
   private readonly timedOutNames = new Set<string>();
+  private loginPath: string | null = null;
+  private hasShellStarted = false;
   private isOpening = false;
   private isDisposed = false;
   private dispatchTimer: ReturnType<typeof setTimeout> | undefined;
@@ -40,7 +42,7 @@ export class ProbeRunner {
 
   async runProbe<Value>(probe: Probe<Value>): Promise<Value> {
     if (this.isDisposed) throw createDisposedError();
-    if (this.timedOutNames.has(probe.name)) throw createTimeoutError(probe);
+    if (this.timedOutNames.has(probe.name)) throw this.createOverdueError(probe);
     const results = await new Promise<CommandResult[]>((resolve, reject) => {
       const timer = setTimeout(() => {
         this.queue = this.queue.filter((job) => job.timer !== timer);
@@ -104,7 +106,10 @@ export class ProbeRunner {
     let shell: ProbeShell | undefined;
     this.isOpening = true;
     try {
-      shell = new ProbeShell(await this.connection.openExec('exec sh', { priority }));
+      shell = new ProbeShell(
+        await this.connection.openExec('exec sh', { priority }),
+        this.loginPath,
+      );
       if (this.isDisposed) shell.close(createDisposedError());
       else this.shells.push(shell);
     } catch (error) {
@@ -123,11 +128,13 @@ export class ProbeRunner {
     job.timer = setTimeout(() => {
       isTimedOut = true;
       this.timedOutNames.add(name);
-      job.reject(createTimeoutError(job.probe));
+      job.reject(this.createOverdueError(job.probe));
     }, timeoutMs + TIMEOUT_GRACE_MS);
 
     const releaseShell = () => {
       clearTimeout(job.timer);
+      this.loginPath ??= shell.getLoginPath();
+      this.hasShellStarted = true;
       if (isTimedOut) this.timedOutNames.delete(name);
       this.runningJobs.delete(shell);
       shell.markIdle();
@@ -135,6 +142,12 @@ export class ProbeRunner {
     };
     this.runningJobs.set(shell, job);
     shell.runCommands(job.probe).finally(releaseShell).then(job.resolve, job.reject);
+  }
+
+  private createOverdueError(probe: Probe<unknown>): CodedError {
+    return this.hasShellStarted || this.shells.some((shell) => shell.getLoginPath() !== null)
+      ? createTimeoutError(probe)
+      : new CodedError('shellNotStarted', `Login shell did not run sh: name=${probe.name}`);
   }
 
   private rejectQueue(error: unknown): void {

@@ -1,14 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 
 import { CodedError } from '../../../types/errors';
+import { findLoginRestriction } from '../../../types/loginRestriction';
 import { SSH_TIMEOUT_MS, type ExecChannel, type PooledChannel } from '../../../types/ssh';
 import { quoteShellArgument } from '../../shell/quoteShellArgument';
 import { DEFAULT_MAX_OUTPUT_BYTES, type CommandResult, type Probe } from './probe';
+import { buildToolPathCommand, parseLoginPath } from './toolPath';
 
-/** Appends the directories that a non-interactive login often lacks. */
-export const EXTEND_PATH_COMMAND =
-  'export PATH="$PATH:/usr/local/bin:/usr/local/sbin:/usr/sbin:/sbin:/opt/rocm/bin:/snap/bin:/usr/lib/wsl/lib:$HOME/.local/bin"';
-
+const MAX_STARTUP_TEXT_LENGTH = 16_384;
 const KILLED_EXIT_CODE = 137;
 
 // run_probe MARKER SECONDS SCRIPT. With 0 seconds, SCRIPT runs in this shell. A SCRIPT that is one
@@ -18,7 +17,6 @@ const KILLED_EXIT_CODE = 137;
 // shell with SIGPIPE once the channel has closed.
 const PRELUDE = `exec 2>&1
 export LC_ALL=C
-${EXTEND_PATH_COMMAND}
 has_timeout=; timeout -s KILL 5 true 2>/dev/null && has_timeout=1
 run_probe() {
   export probe_marker="$1"
@@ -44,20 +42,37 @@ export class ProbeShell {
   isClosed = false;
   private request: PendingRequest | null = null;
   private hasResponded = false;
+  /** The end of what the server printed before the first answer. */
+  private startupText = '';
   /** The script that the shell holds in a variable, by probe name, so that it is sent once. */
   private readonly storedScripts = new Map<string, string>();
 
-  constructor(private readonly channel: PooledChannel<ExecChannel>) {
+  constructor(
+    private readonly channel: PooledChannel<ExecChannel>,
+    loginPath: string | null = null,
+  ) {
     const decoder = new TextDecoder();
     channel.listen({
-      onData: (data) =>
-        this.request?.receiveText(decoder.decode(data, { stream: true }), data.length),
+      onData: (data) => {
+        const text = decoder.decode(data, { stream: true });
+        this.recordStartupText(text);
+        this.request?.receiveText(text, data.length);
+      },
+      onErrorData: (data) => this.recordStartupText(new TextDecoder().decode(data)),
       onClose: (exitCode) => {
-        const code = exitCode === null || this.hasResponded ? 'channelClosed' : 'shellUnavailable';
+        const code = this.hasResponded
+          ? 'channelClosed'
+          : (findLoginRestriction(this.startupText) ??
+            (exitCode === null ? 'channelClosed' : 'shellUnavailable'));
         this.close(new CodedError(code, `Probe shell ended: exitCode=${exitCode}`));
       },
     });
-    this.writeText(PRELUDE);
+    this.writeText(`${PRELUDE}${buildToolPathCommand(loginPath)}\n`);
+  }
+
+  /** The login's PATH, once a shell that was not given one has started. */
+  getLoginPath(): string | null {
+    return parseLoginPath(this.startupText);
   }
 
   /** Settles only when the commands have ended or the channel has closed. */
@@ -106,6 +121,11 @@ export class ProbeShell {
     this.request?.reject(error);
     this.request = null;
     this.channel.close();
+  }
+
+  private recordStartupText(text: string): void {
+    if (this.hasResponded || this.getLoginPath() !== null) return;
+    this.startupText = this.startupText.slice(-MAX_STARTUP_TEXT_LENGTH) + text;
   }
 
   private sendRequest(probe: Probe<unknown>, marker: string): void {

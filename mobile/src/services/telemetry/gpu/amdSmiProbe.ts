@@ -32,7 +32,7 @@ function getField(source: unknown, path: string): unknown {
     );
 }
 
-/** ROCm 6.0 prints bare numbers, and later versions `{ value, unit }`. */
+/** Early ROCm 6 releases print bare numbers, and later versions `{ value, unit }`. */
 function getNumber(source: unknown, path: string): number | null {
   return parseNumber(getField(source, `${path}.value`) ?? getField(source, path));
 }
@@ -43,12 +43,15 @@ function getText(source: unknown, path: string): string | null {
 }
 
 function parseOptionalDevices({ output }: CommandResult): z.infer<typeof deviceListSchema> {
-  try {
-    return parseJson(output, documentSchema);
-  } catch {
-    // Older versions lack the subcommand. The readings are still worth showing.
-    return [];
-  }
+  // With the amd_hsmp module, documents about the CPUs precede the one about the GPUs.
+  return output.split(/^(?=[[{])/m).flatMap((document) => {
+    try {
+      return parseJson(document, documentSchema);
+    } catch {
+      // Also advisory text, and the error of a version that lacks the subcommand.
+      return [];
+    }
+  });
 }
 
 function parseProcesses(device: unknown): GpuProcess[] | null {
@@ -87,14 +90,18 @@ export function createAmdSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
             previousGpu?.powerLimitWatts ??
             getNumber(staticInfo, 'limit.ppt0.socket_power_limit') ??
             getNumber(staticInfo, 'limit.socket_power') ??
-            getNumber(staticInfo, 'limit.max_power'),
-          util: getNumber(metrics, 'usage.gfx_activity'),
+            getNumber(staticInfo, 'limit.max_power') ??
+            getNumber(metrics, 'power.power_limit'),
+          util: getNumber(metrics, 'usage.gfx_activity') ?? getNumber(metrics, 'usage.gfx_usage'),
           // Labelled MB, but counted in MiB.
           memUsed: scaleValue(getNumber(metrics, 'mem_usage.used_vram'), MEBIBYTE),
           memTotal: scaleValue(getNumber(metrics, 'mem_usage.total_vram'), MEBIBYTE),
           tempC:
             getNumber(metrics, 'temperature.edge') ?? getNumber(metrics, 'temperature.hotspot'),
-          powerWatts: getNumber(metrics, 'power.socket_power'),
+          powerWatts:
+            getNumber(metrics, 'power.socket_power') ??
+            getNumber(metrics, 'power.average_socket_power') ??
+            getNumber(metrics, 'power.current_power'),
           throttleReasons:
             getText(metrics, 'power.throttle_status') === 'THROTTLED' ? ['hardware'] : [],
           processes: parseProcesses(processDevices.find(({ gpu }) => gpu === metrics.gpu)),
@@ -105,7 +112,10 @@ export function createAmdSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
         const [hint = ''] = metricResult.output.split(/^[[{]/m, 1);
         throw createToolError({ ...metricResult, output: hint }, AMD_ERROR_PATTERNS);
       }
-      const driverVersion = previous?.driverVersion ?? getText(staticDevices[0], 'driver.version');
+      const driverVersion =
+        previous?.driverVersion ??
+        getText(staticDevices[0], 'driver.version') ??
+        getText(staticDevices[0], 'driver.driver_version');
       return { tool: 'amd-smi', gpus, driverVersion, unassignedProcesses: [] };
     },
   };

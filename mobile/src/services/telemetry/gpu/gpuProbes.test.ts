@@ -49,6 +49,15 @@ describe('nvidia-smi', () => {
     ]);
   });
 
+  test.each([
+    [{ temperature: '[GPU requires reset]' }, 'GPU requires reset'],
+    [{ util: '[GPU is lost]' }, 'GPU is lost'],
+    [{ temperature: '[Unknown Error]' }, 'Unknown Error'],
+    [{ temperature: '[N/A]' }, null],
+  ])('reads the cells %j as the fault %s', async (row, expected) => {
+    expect((await readGpu(row)).fault).toBe(expected);
+  });
+
   test('names a driver mismatch', async () => {
     const result = {
       output: 'Failed to initialize NVML: Driver/library version mismatch',
@@ -94,7 +103,7 @@ describe('amd-smi', () => {
   ];
 
   test.each([
-    ['6.0', createMetrics((value) => value)],
+    ['6 with bare numbers', createMetrics((value) => value)],
     ['7', { gpu_data: createMetrics((value) => ({ value })) }],
   ])('reads the shape of ROCm %s after advisory text', async (_version, document) => {
     const { gpus } = await parseReply(
@@ -106,6 +115,19 @@ describe('amd-smi', () => {
     expect(gpus).toMatchObject([
       { util: 42, memUsed: 100 * MEBIBYTE, tempC: 61, powerWatts: null, processes: null },
     ]);
+  });
+
+  test('reads the keys of ROCm 6.0', async () => {
+    const metrics = '[{"gpu":0,"usage":{"gfx_usage":42},"power":{"current_power":300}}]';
+    const { gpus } = await parseReply(createAmdSmiProbe(null), '', '', metrics);
+    expect(gpus).toMatchObject([{ util: 42, powerWatts: 300 }]);
+  });
+
+  test('skips a document about the CPUs', async () => {
+    const documents = '[{"cpu":0}]\n[{"gpu":0,"bus":{"bdf":"0000:0c:00.0"}}]';
+    const metrics = JSON.stringify(createMetrics((value) => value));
+    const { gpus } = await parseReply(createAmdSmiProbe(null), documents, '', metrics);
+    expect(gpus).toMatchObject([{ busId: '0000:0c:00.0' }]);
   });
 
   test('names missing permissions', async () => {
@@ -130,6 +152,10 @@ test('rocm-smi leaves processes unassigned on a host with two GPUs', async () =>
   });
 });
 
+test('rocm-smi is asked for the power limit and the driver', () => {
+  expect(rocmSmiProbe.commands[0]).toMatch(/--showmaxpower.*--showdriverversion/);
+});
+
 describe('xpu-smi', () => {
   const devices = '{"device_list":[{"device_id":0,"device_name":"Arc B580"}]}';
   const dump =
@@ -139,6 +165,15 @@ describe('xpu-smi', () => {
   test('reads columns by title', async () => {
     expect(await readGpus()).toMatchObject([
       { name: 'Arc B580', powerWatts: 43.72, memTotal: 12_000 * MEBIBYTE },
+    ]);
+  });
+
+  test('reads the columns of version 2', async () => {
+    const processes = 'PID Command Type DeviceID SHR (KiB) MEM (KiB) Cmp%\n7 my job C 0 0 2048 50';
+    const table = 'Timestamp, DeviceId, utilization.gpu (%), temperature.gpu (C)\n10:00, 0, 50, 70';
+    const { gpus } = await parseReply(createXpuSmiProbe(null), devices, processes, table);
+    expect(gpus).toMatchObject([
+      { util: 50, tempC: 70, processes: [{ pid: 7, name: 'my job', memUsed: 2 * MEBIBYTE }] },
     ]);
   });
 

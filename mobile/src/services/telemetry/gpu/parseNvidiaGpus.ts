@@ -44,12 +44,23 @@ function parseThrottleReasons(cell: string): ThrottleReason[] {
   return reasons.length === 0 && bits & HARDWARE_SLOWDOWN_MASK ? ['hardware'] : reasons;
 }
 
+/** A faulted GPU can stay listed, with NVML's error in place of its readings. */
+function findFault(cells: string[], temperatureCell: string): string | null {
+  const faultCell =
+    cells.find((cell) => /GPU (requires reset|is lost)/i.test(cell)) ??
+    // In another cell, such as the fan's, this is the failure of one sensor.
+    /Unknown Error|ERR!/.exec(temperatureCell)?.[0];
+  return faultCell?.replace(/[[\]]/g, '') ?? null;
+}
+
 function parseRow(line: string): NvidiaGpu[] {
   const cells = line.split(',').map((cell) => cell.trim());
   if (cells.length < NVIDIA_GPU_FIELDS.length || !/^\d+$/.test(cells[0] ?? '')) return [];
   const getCell = (field: (typeof NVIDIA_GPU_FIELDS)[number]) =>
     cells[NVIDIA_GPU_FIELDS.indexOf(field)] ?? '';
+  const fault = findFault(cells, getCell('temperature.gpu'));
   const gpu = createGpu(Number(getCell('index')), {
+    fault,
     name: cells.slice(NVIDIA_GPU_FIELDS.length - 1).join(', '),
     uuid: getCell('uuid'),
     busId: getCell('pci.bus_id'),
@@ -65,7 +76,7 @@ function parseRow(line: string): NvidiaGpu[] {
   return [{ ...gpu, driverVersion: getCell('driver_version') }];
 }
 
-/** Reads `--query-gpu` CSV. A GPU that the driver cannot reach has a `fault` and no readings. */
+/** Reads `--query-gpu` CSV. A GPU that the driver cannot reach has a `fault`. */
 export function parseNvidiaGpus(output: string): NvidiaGpu[] {
   // A GPU can be printed twice when the probe also queried each one alone.
   const lines = splitLines(output);

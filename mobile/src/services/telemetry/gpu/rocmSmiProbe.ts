@@ -30,7 +30,7 @@ export const rocmSmiProbe: Probe<GpuReport> = {
   name: 'rocmSmi',
   timeoutMs: GPU_TIMEOUT_MS,
   commands: [
-    'exec rocm-smi --showuse --showtemp --showpower --showmeminfo vram --showproductname --showbus --showpids --json',
+    'exec rocm-smi --showuse --showtemp --showpower --showmaxpower --showdriverversion --showmeminfo vram --showproductname --showbus --showpids --json',
   ],
   parse(result) {
     if (!/"card\d/.test(result.output)) throw createToolError(result, AMD_ERROR_PATTERNS);

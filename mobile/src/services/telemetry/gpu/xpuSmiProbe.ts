@@ -24,12 +24,15 @@ function parseDevices({ output }: CommandResult): Gpu[] {
   );
 }
 
-/** Reads the columns "PID Command DeviceID SHR MEM", with memory in kB. */
+/** Reads the columns "PID Command DeviceID SHR MEM", with memory in KiB. Version 2 adds more. */
 function parseProcesses({ output, exitCode }: CommandResult, index: number): GpuProcess[] | null {
-  if (exitCode !== 0 || !/^PID\s+Command\s+DeviceID\s+SHR\s+MEM/m.test(output)) return null;
+  const header = /^PID\s+Command\s+(Type\s+)?DeviceID\s+SHR.*MEM/m.exec(output);
+  if (exitCode !== 0 || !header) return null;
+  const rowPattern = header[1]
+    ? /^(\d+)\s+(.*?)\s+[^\s\d]+\s+(\d+)\s+\d+\s+(\d+)\b/
+    : /^(\d+)\s+(.*?)\s+(\d+)\s+\d+\s+(\d+)\s*$/;
   return splitLines(output).flatMap((line) => {
-    const [, pid, name = '', deviceId, memory] =
-      /^(\d+)\s+(.*?)\s+(\d+)\s+\d+\s+(\d+)\s*$/.exec(line) ?? [];
+    const [, pid, name = '', deviceId, memory] = rowPattern.exec(line) ?? [];
     if (Number(deviceId) !== index || name === 'xpu-smi') return [];
     return { pid: Number(pid), name, memUsed: Number(memory) * 1024 };
   });
@@ -42,8 +45,8 @@ export function createXpuSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
     commands: [
       previous ? ':' : 'xpu-smi discovery -j',
       'xpu-smi ps',
-      // Without -n it never exits.
-      'exec xpu-smi dump -d -1 -m 0,1,3,5,18 -n 1',
+      // Without a count it never exits. Version 2 has only the long options, and 1 only `-n`.
+      'xpu-smi dump -d -1 --metrics 0,1,3,5,18 --number 1 || exec xpu-smi dump -d -1 -m 0,1,3,5,18 -n 1',
     ],
     parse(discoveryResult, processResult, dumpResult) {
       const devices = previous?.gpus ?? parseDevices(discoveryResult);
@@ -52,13 +55,20 @@ export function createXpuSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
       const gpusByIndex = new Map<number, Gpu>();
 
       for (const cells of rows) {
-        const getNumber = (title: string) =>
-          parseNumber(cells[header.findIndex((cell) => cell.trim().startsWith(title))]);
+        const getNumber = (...titles: string[]) =>
+          parseNumber(
+            cells[
+              header.findIndex((cell) => titles.some((title) => cell.trim().startsWith(title)))
+            ],
+          );
         const index = getNumber('DeviceId');
         if (index === null) continue;
         const device = devices.find((candidate) => candidate.index === index);
-        const usedFraction = scaleValue(getNumber('GPU Memory Utilization'), 0.01);
-        const memUsed = scaleValue(getNumber('GPU Memory Used'), MEBIBYTE);
+        const usedFraction = scaleValue(
+          getNumber('GPU Memory Utilization', 'utilization.memory'),
+          0.01,
+        );
+        const memUsed = scaleValue(getNumber('GPU Memory Used', 'memory.used'), MEBIBYTE);
         // The short device list has no memory size. Below 1 % the quotient is too coarse.
         const memTotal =
           device?.memTotal ??
@@ -69,9 +79,9 @@ export function createXpuSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
           index,
           createGpu(index, {
             name: device?.name ?? 'Intel GPU',
-            util: getNumber('GPU Utilization'),
-            powerWatts: getNumber('GPU Power'),
-            tempC: getNumber('GPU Core Temperature'),
+            util: getNumber('GPU Utilization', 'utilization.gpu'),
+            powerWatts: getNumber('GPU Power', 'power.draw'),
+            tempC: getNumber('GPU Core Temperature', 'temperature.gpu'),
             memUsed: memUsed ?? (memTotal === null ? null : scaleValue(usedFraction, memTotal)),
             memTotal,
             processes: parseProcesses(processResult, index),

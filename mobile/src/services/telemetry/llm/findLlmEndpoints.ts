@@ -28,18 +28,19 @@ function findContainerEndpoint({ name, image, command, state, ports }: Container
   const kind =
     identifyCommand(command) ?? KINDS.find((name) => LLM_KINDS[name].imagePattern.test(image));
   if (!kind || state !== 'running') return [];
-  const { portOption, imagePort, defaultPort } = LLM_KINDS[kind];
+  const { portOption, imagePort, defaultPorts } = LLM_KINDS[kind];
   const findMapping = (port: number) =>
     ports.find(({ containerPort, protocol }) => containerPort === port && protocol === 'tcp');
-  const httpPort = findPortOption(command, portOption) ?? imagePort ?? defaultPort;
-  const mapping = findMapping(httpPort);
+  const httpPort = findPortOption(command, portOption) ?? imagePort;
+  const mapping = (httpPort ? [httpPort] : defaultPorts).map(findMapping).find(Boolean);
   if (!mapping) return [];
   return [
     {
       kind,
       host: getConnectAddress(mapping.hostAddress),
       port: mapping.hostPort,
-      metricsPort: findMapping(getMetricsPort(kind, command, httpPort))?.hostPort ?? null,
+      metricsPort:
+        findMapping(getMetricsPort(kind, command, mapping.containerPort))?.hostPort ?? null,
       containerName: name,
     },
   ];
@@ -51,14 +52,15 @@ function findProcessEndpoint(
 ): LlmEndpoint[] {
   const kind = identifyCommand(command);
   if (!kind) return [];
-  const { portOption, defaultPort, hasSingleListener } = LLM_KINDS[kind];
+  const { portOption, defaultPorts, hasSingleListener } = LLM_KINDS[kind];
   // The PID of another user's socket is unknown, so its owner has to stand in.
   const ownSockets = sockets.filter((socket) =>
     socket.pid === null ? socket.uid === uid : socket.pid === pid || socket.commandLine === command,
   );
-  const httpPort = findPortOption(command, portOption) ?? defaultPort;
+  const httpPort = findPortOption(command, portOption);
+  const findSocket = (port: number) => ownSockets.find((socket) => socket.port === port);
   const socket =
-    ownSockets.find(({ port }) => port === httpPort) ??
+    (httpPort ? [httpPort] : defaultPorts).map(findSocket).find(Boolean) ??
     ownSockets.find((candidate) => hasSingleListener && candidate.pid === pid);
   if (!socket) return [];
   const metricsPort = getMetricsPort(kind, command, socket.port);

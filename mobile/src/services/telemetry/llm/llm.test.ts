@@ -31,6 +31,7 @@ describe('discovery', () => {
   test.each([
     ['/venv/bin/python3 /venv/bin/vllm serve m --port 9000', ['vllm:9000']],
     ['python -u -m sglang.launch_server --port=9000', ['sglang:9000']],
+    ['llama serve -m a.gguf --port 9000', ['llamacpp:9000']],
     ['vllm serve m --headless', []],
     ['python train.py --rollout vllm serve --port 9000', []],
     ['torchrun --rdzv-endpoint localhost:29500 train.py', []],
@@ -42,6 +43,10 @@ describe('discovery', () => {
     expect(findPorts('/usr/local/bin/ollama serve', [29500, 11434], null)).toEqual([
       'ollama:11434',
     ]);
+  });
+
+  test.each([9931, 8080])("finds another user's llama.cpp on its default port %d", (port) => {
+    expect(findPorts('llama-server -m a.gguf', [29500, port], null)).toEqual([`llamacpp:${port}`]);
   });
 
   test('selects only the HTTP mapping of a container', () => {
@@ -65,6 +70,47 @@ describe('discovery', () => {
 });
 
 describe('metrics', () => {
+  /** One sample every 2 s. */
+  function readOutputRates(texts) {
+    let metrics = null;
+    return texts.map((text, index) => {
+      metrics = parseLlmMetrics(text, metrics, 2000 * index);
+      return metrics.outputTokensPerSecond;
+    });
+  }
+
+  test("follows SGLang's live counter, not the one that waits for a request's end", () => {
+    const formatSample = (liveCount, endedCount) =>
+      `sglang:realtime_tokens_total{mode="decode"} ${liveCount}\nsglang:realtime_tokens_total{mode="prefill_compute"} 7\nsglang:generation_tokens_total ${endedCount}`;
+    const texts = [formatSample(800, 0), formatSample(880, 0), formatSample(960, 960)];
+    expect(readOutputRates(texts)).toEqual([null, 40, 40]);
+  });
+
+  test("spreads the tokens that TGI counts at a request's end over its duration", () => {
+    const formatSample = (runningCount, tokenCount) =>
+      `tgi_batch_current_size ${runningCount}\ntgi_request_generated_tokens_sum ${tokenCount}`;
+    const texts = [
+      formatSample(0, 0),
+      formatSample(1, 0),
+      formatSample(1, 160),
+      formatSample(1, 160),
+    ];
+    expect(readOutputRates(texts)).toEqual([null, null, 40, 40]);
+  });
+
+  test.each([
+    ['parts by priority', ['priority=""', 'priority="1"'], 3],
+    ['pipeline ranks', ['pp_rank="0",tp_rank="0"', 'pp_rank="1",tp_rank="0"'], 3],
+    [
+      'two replicas',
+      ['dp_rank="0",tp_rank="0"', 'dp_rank="0",tp_rank="1"', 'dp_rank="1",tp_rank="2"'],
+      6,
+    ],
+  ])('counts each request once with %s', (_name, labelSets, expected) => {
+    const text = labelSets.map((labels) => `sglang:num_running_reqs{${labels}} 3`).join('\n');
+    expect(parseLlmMetrics(text, null, 0).runningCount).toBe(expected);
+  });
+
   const formatCounter = (value) =>
     `vllm:generation_tokens_total{model_name="a b"} ${value}\nvllm:generation_tokens_created 1.7e+09`;
 

@@ -6,7 +6,8 @@ interface LlmKindDefinition {
   commandPattern: RegExp;
   imagePattern: RegExp;
   portOption: string;
-  defaultPort: number;
+  /** Newest release first. */
+  defaultPorts: number[];
   /** The default port in the official image, where it differs. */
   imagePort?: number;
   /** True when the process never listens on anything but its HTTP port. */
@@ -21,7 +22,7 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
     commandPattern: /^ollama serve\b/,
     imagePattern: /(^|\/)ollama\/ollama\b/,
     portOption: '--port',
-    defaultPort: 11434,
+    defaultPorts: [11434],
     hasSingleListener: true,
     healthPath: null,
   },
@@ -30,7 +31,7 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
     commandPattern: /^(vllm serve|vllm\.entrypoints\.openai\.api_server)\b/,
     imagePattern: /(^|\/)vllm-openai\b/,
     portOption: '--port',
-    defaultPort: 8000,
+    defaultPorts: [8000],
     healthPath: '/health',
   },
   sglang: {
@@ -38,7 +39,7 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
     commandPattern: /^(sglang serve|sglang\.launch_server)\b/,
     imagePattern: /(^|\/)lmsysorg\/sglang\b/,
     portOption: '--port',
-    defaultPort: 30000,
+    defaultPorts: [30000],
     healthPath: null,
   },
   tgi: {
@@ -46,16 +47,16 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
     commandPattern: /^text-generation-router\b/,
     imagePattern: /(^|\/)text-generation-inference\b/,
     portOption: '--port',
-    defaultPort: 3000,
+    defaultPorts: [3000],
     imagePort: 80,
     healthPath: null,
   },
   llamacpp: {
     label: 'llama.cpp',
-    commandPattern: /^llama-server\b/,
+    commandPattern: /^llama(-server| serve)\b/,
     imagePattern: /(^|\/)llama\.cpp:server/,
     portOption: '--port',
-    defaultPort: 8080,
+    defaultPorts: [9931, 8080],
     hasSingleListener: true,
     healthPath: '/health',
   },
@@ -64,7 +65,7 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
     commandPattern: /^tritonserver\b/,
     imagePattern: /(^|\/)tritonserver\b/,
     portOption: '--http-port',
-    defaultPort: 8000,
+    defaultPorts: [8000],
     healthPath: '/v2/health/ready',
   },
   openai: {
@@ -72,14 +73,14 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
     commandPattern: /^(llama_cpp\.server|trtllm-serve)\b/,
     imagePattern: /(^|\/)(llama-cpp-python|nvcr\.io\/nim)\b/,
     portOption: '--port',
-    defaultPort: 8000,
+    defaultPorts: [8000],
     healthPath: null,
   },
 };
 
 /** Narrows the processes whose command line is fetched. It must cover every `commandPattern`. */
 export const LLM_PROGRAM_PATTERN =
-  'ollama|vllm|sglang|text-generation-router|llama-server|llama_cpp|tritonserver|trtllm-serve';
+  'ollama|vllm|sglang|text-generation-router|llama.serve|llama_cpp|tritonserver|trtllm-serve';
 
 export interface LlmEndpoint {
   /** Null until a port that the user added has answered. */

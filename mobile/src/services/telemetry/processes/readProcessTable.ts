@@ -14,6 +14,8 @@ export interface ProcessRow {
   cpuPct: number | null;
   cpuTicks: number;
   residentBytes: number;
+  /** It has exited, and its parent has not collected it. No signal affects it. */
+  isZombie: boolean;
 }
 
 export interface ProcessTable {
@@ -58,7 +60,9 @@ export async function readProcessTable(
     const ticksPerSecond = getRate(stat.cpuTicks, previousRow?.cpuTicks, elapsedSeconds);
     const cpuPct = scaleValue(ticksPerSecond, 100 / TICKS_PER_SECOND);
     const residentBytes = stat.residentPages * host.pageSize;
-    return [{ details, cpuPct, cpuTicks: stat.cpuTicks, residentBytes }];
+    return [
+      { details, cpuPct, cpuTicks: stat.cpuTicks, residentBytes, isZombie: stat.state === 'Z' },
+    ];
   };
   const rows = await flatMapInBatches(stats, createRow, ROW_BATCH_SIZE);
   return { uptimeSeconds, rows: new Map(rows.map((row) => [row.details.pid, row])) };

@@ -10,7 +10,8 @@ const OUTCOMES: SignalOutcome[] = ['ended', 'stillRunning', 'processChanged', 'n
 /** Compares the start time, signals and waits up to 3 s for the exit, all in one remote command. */
 export function createSignalProbe(
   { pid, startTime }: ProcessRef,
-  signal: KillSignal,
+  /** '0' sends nothing, and only waits. */
+  signal: KillSignal | '0',
 ): Probe<SignalOutcome> {
   const script = `set -f
 is_same_process() {

@@ -5,6 +5,8 @@ import { splitLines } from '../parseValues';
 
 export interface Disk {
   path: string;
+  /** With the blocks reserved for root, as in df's Size. */
+  sizeBytes: number;
   usedBytes: number;
   /** Used plus available: blocks reserved for root are left out, as in df's percentage. */
   totalBytes: number;
@@ -13,11 +15,18 @@ export interface Disk {
 
 export function parseDisks(output: string): Disk[] {
   return splitLines(output).flatMap((line) => {
-    const [, used, available, path] = /\s\d+\s+(\d+)\s+(\d+)\s+\d+%\s+(\/.*)$/.exec(line) ?? [];
+    const [, size, used, available, path] =
+      /\s(\d+)\s+(\d+)\s+(\d+)\s+\d+%\s+(\/.*)$/.exec(line) ?? [];
     const usedBytes = Number(used) * 1024;
     const totalBytes = usedBytes + Number(available) * 1024;
     if (!path || totalBytes === 0) return [];
-    return { path, usedBytes, totalBytes, usedPct: (100 * usedBytes) / totalBytes };
+    return {
+      path,
+      sizeBytes: Number(size) * 1024,
+      usedBytes,
+      totalBytes,
+      usedPct: (100 * usedBytes) / totalBytes,
+    };
   });
 }
 

@@ -122,7 +122,7 @@ export const hostProbe: Probe<HostInfo> = {
     `grep -sH . /sys/class/hwmon/*/name /sys/class/hwmon/*/temp*_label /sys/class/thermal/thermal_zone*/type
 for path in /sys/class/hwmon/*/temp*_input; do [ -e "$path" ] && echo "$path:"; done`,
     `for tool in ${TOOL_NAMES.join(' ')}; do command -v $tool >/dev/null && echo $tool; done`,
-    "exec grep -Ev ' (tmpfs|squashfs|nsfs|cgroup2?) |^overlay /[^ ]' /proc/self/mounts",
+    "exec grep -Ev ' - (tmpfs|squashfs|nsfs|cgroup2?) |^([^ ]+ ){4}/[^ ].* - overlay ' /proc/self/mountinfo",
   ],
   parse(kernel, osRelease, cores, pageSize, pidNamespace, cgroup, sensors, tools, mounts) {
     const [kernelName = '', kernelRelease = ''] = kernel.output.trim().split(' ');

@@ -12,20 +12,44 @@ const NETWORK_TYPE =
 const SYSTEM_PATH =
   /^\/(proc|sys|dev|etc|snap|run(?!\/media)|var\/lib\/(docker|kubelet|containers))\//;
 
-/** The writable file systems in /proc/self/mounts that hold data, each at its shortest path. */
+const DATA_PATH = /^(\/var)?\/(home|workspace|data\w*|scratch|mnt|media)(\/|$)/;
+const PROGRAM_PATH = /^\/(etc|usr|s?bin|lib\w*|boot|nix|sysroot|ostree)(\/|$)/;
+
+/**
+ * Of the paths of one device, the one with the lowest rank is shown. `root` is the directory of
+ * the file system that is mounted there, which is not "/" for a bind mount or a subvolume.
+ */
+function getPathRank(path: string, root: string): number {
+  // The root of an OSTree system is a deployment of programs. Its data is under /var.
+  if (PROGRAM_PATH.test(path) || (path === '/' && root.includes('/ostree/'))) return 5;
+  if (path === '/') return 0;
+  if (root === '/') return 1;
+  if (DATA_PATH.test(path)) return 2;
+  return path === '/var' ? 3 : 4;
+}
+
+/** The writable file systems in /proc/self/mountinfo, each at the path where its data lives. */
 export function parseMounts(text: string): Mount[] {
-  const mountsByDevice = new Map<string, Mount>();
-  for (const line of splitLines(text)) {
-    const [device = '', escapedPath = '', type = '', options = ''] = line.split(' ');
+  const candidates = splitLines(text).flatMap((line) => {
+    const [mountFields = '', fileSystemFields = ''] = line.split(' - ');
+    const [, , , root = '', escapedPath = '', options = ''] = mountFields.split(' ');
+    const [type = '', device = '', fileSystemOptions = ''] = fileSystemFields.split(' ');
     const path = escapedPath.replace(/\\([0-7]{3})/g, (_match, octal: string) =>
       String.fromCharCode(parseInt(octal, 8)),
     );
     const isNetwork = NETWORK_TYPE.test(type);
     const isDataMount = path === '/' || isNetwork || type === 'zfs' || device.startsWith('/dev/');
-    if (!isDataMount || !options.startsWith('rw') || SYSTEM_PATH.test(path)) continue;
-    const knownPath = mountsByDevice.get(device)?.path;
-    if (path.includes('\n') || (knownPath && knownPath.length <= path.length)) continue;
-    mountsByDevice.set(device, { path, isNetwork });
+    const isWritable = options.startsWith('rw') && fileSystemOptions.startsWith('rw');
+    if (!isDataMount || !isWritable || SYSTEM_PATH.test(path) || path.includes('\n')) return [];
+    return { device, path, isNetwork, rank: getPathRank(path, root) };
+  });
+  candidates.sort(
+    (first, second) => first.rank - second.rank || first.path.length - second.path.length,
+  );
+
+  const mountsByDevice = new Map<string, Mount>();
+  for (const { device, path, isNetwork } of candidates) {
+    if (!mountsByDevice.has(device)) mountsByDevice.set(device, { path, isNetwork });
   }
   const mountsByPath = new Map([...mountsByDevice.values()].map((mount) => [mount.path, mount]));
   return [...mountsByPath.values()]

@@ -25,18 +25,21 @@ export interface SystemSample {
   cgroupCpuSeconds: number | null;
 }
 
+const ARC_STATS_PATH = '/proc/spl/kstat/zfs/arcstats';
+
+// `cacheKeys` are in the order of memory.stat.
 const CGROUP_FILES = {
   1: {
     memoryUsage: 'memory/memory.usage_in_bytes',
     memoryStat: 'memory/memory.stat',
-    inactiveKey: 'total_inactive_file',
+    cacheKeys: ['total_inactive_file', 'total_active_file'],
     cpuUsage: 'cpuacct/cpuacct.usage',
     cpuUnitSeconds: 1e-9,
   },
   2: {
     memoryUsage: 'memory.current',
     memoryStat: 'memory.stat',
-    inactiveKey: 'inactive_file',
+    cacheKeys: ['inactive_file', 'active_file', 'slab_reclaimable'],
     cpuUsage: 'cpu.stat',
     cpuUnitSeconds: 1e-6,
   },
@@ -65,20 +68,21 @@ function buildScript({ cgroup, sensors }: HostInfo): string {
   const files = CGROUP_FILES[cgroup.version];
   const collectLine = (key: string, path: string) =>
     `read -r line <${quoteShellArgument(path)} && set -- "$@" "${key} $line"`;
-  const collectFields = (path: string, keyPattern: string, lastKey: string) =>
-    `while read -r key value _; do case $key in ${keyPattern}) set -- "$@" "$key $value";; esac; [ "$key" = ${lastKey} ] && break; done <${path}`;
+  const collectFields = (path: string, keys: string[]) =>
+    `while read -r key value _; do case $key in ${keys.join('|')}) set -- "$@" "$key $value";; esac; [ "$key" = ${keys.at(-1)} ] && break; done <${path}`;
 
   const lines = [
     collectLine('cpu', '/proc/stat'),
     collectLine('load', '/proc/loadavg'),
     collectLine('uptime', '/proc/uptime'),
-    collectFields('/proc/meminfo', 'Mem*|SwapTotal:|SwapFree:', 'SwapFree:'),
+    collectFields('/proc/meminfo', ['Mem*', 'SwapTotal:', 'SwapFree:']),
+    `[ -r ${ARC_STATS_PATH} ] && while read -r key _ value; do case $key in c_min) set -- "$@" "arcMin $value";; size) set -- "$@" "arcSize $value"; break;; esac; done <${ARC_STATS_PATH}`,
     ...sensors.map(({ path }, index) => collectLine(`t${index}`, path)),
   ];
   if (cgroup.memoryBytes !== null) {
     lines.push(
       collectLine('cgroupMemory', `/sys/fs/cgroup/${files.memoryUsage}`),
-      collectFields(`/sys/fs/cgroup/${files.memoryStat}`, files.inactiveKey, files.inactiveKey),
+      collectFields(`/sys/fs/cgroup/${files.memoryStat}`, files.cacheKeys),
     );
   }
   if (cgroup.coreCount !== null) {
@@ -103,6 +107,9 @@ function parseSample(output: string, host: HostInfo, previous: SystemSample | nu
   const files = CGROUP_FILES[cgroup.version];
   const hostMemory = getNumber('MemTotal:', 1024);
   const isMemoryLimited = (cgroup.memoryBytes ?? Infinity) < (hostMemory ?? Infinity);
+  const cgroupCacheBytes = files.cacheKeys.reduce((sum, key) => sum + (getNumber(key) ?? 0), 0);
+  // MemAvailable leaves out the ZFS cache, which shrinks to its minimum when programs need room.
+  const arcBytes = subtractValues(getNumber('arcSize'), getNumber('arcMin')) ?? 0;
   const cpuTicks = parseCpuTicks(cpuLine);
   const cgroupCpuSeconds = scaleValue(
     parseNumber(fields.get('cgroupCpu')?.replace('usage_usec ', '')),
@@ -128,8 +135,8 @@ function parseSample(output: string, host: HostInfo, previous: SystemSample | nu
     loadAverages: (fields.get('load') ?? '').split(' ', 3).map(parseNumber),
     memTotal: isMemoryLimited ? cgroup.memoryBytes : hostMemory,
     memUsed: isMemoryLimited
-      ? subtractValues(getNumber('cgroupMemory'), getNumber(files.inactiveKey) ?? 0)
-      : subtractValues(hostMemory, getNumber('MemAvailable:', 1024)),
+      ? subtractValues(getNumber('cgroupMemory'), cgroupCacheBytes)
+      : subtractValues(subtractValues(hostMemory, getNumber('MemAvailable:', 1024)), arcBytes),
     isMemoryLimited,
     swapTotal: getNumber('SwapTotal:', 1024),
     swapUsed: subtractValues(getNumber('SwapTotal:', 1024), getNumber('SwapFree:', 1024)),

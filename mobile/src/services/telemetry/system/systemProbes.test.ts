@@ -68,31 +68,91 @@ test('reads package sensors and omits per-core ones', async () => {
   });
 });
 
-test('keeps each data mount once', () => {
-  const text = [
-    '/dev/sda1 / ext4 rw 0 0',
-    '/dev/sda1 /var/bind ext4 rw 0 0',
-    '/dev/loop0 /mnt/image iso9660 ro 0 0',
-    'proc /proc proc rw 0 0',
-  ].join('\n');
-  expect(parseMounts(text)).toEqual([{ path: '/', isNetwork: false }]);
+const formatMount = (root, path, options = 'rw', source = 'ext4 /dev/sda1') =>
+  `2 1 8:1 ${root} ${path} ${options} shared:1 - ${source} rw`;
+
+test.each([
+  [
+    'a bind mount',
+    [
+      ['/', '/'],
+      ['/a', '/var/bind'],
+    ],
+    '/',
+  ],
+  [
+    'a shorter bind mount',
+    [
+      ['/opt', '/opt'],
+      ['/', '/mnt/storage'],
+    ],
+    '/mnt/storage',
+  ],
+  [
+    'a container',
+    [
+      ['/a/hosts', '/etc/hosts'],
+      ['/a/init', '/init'],
+      ['/v', '/workspace'],
+    ],
+    '/workspace',
+  ],
+  [
+    'an OSTree system',
+    [
+      ['/', '/sysroot', 'ro'],
+      ['/ostree/e', '/etc'],
+      ['/ostree/v', '/var'],
+    ],
+    '/var',
+  ],
+  [
+    'a read-only root',
+    [
+      ['/@/1', '/', 'ro'],
+      ['/@/opt', '/opt'],
+      ['/@/home', '/home'],
+    ],
+    '/home',
+  ],
+])('shows one device with %s at the path of its data', (_name, mounts, path) => {
+  const text = mounts.map((fields) => formatMount(...fields)).join('\n');
+  expect(parseMounts(text)).toEqual([{ path, isNetwork: false }]);
+});
+
+test('omits read-only and virtual file systems', () => {
+  const text = `${formatMount('/', '/mnt/image', 'ro')}\n${formatMount('/', '/proc', 'rw', 'proc proc')}`;
+  expect(parseMounts(text)).toEqual([]);
 });
 
 test('marks a network mount', () => {
-  expect(parseMounts('nas:/x /mnt/data nfs4 rw 0 0')).toEqual([
+  expect(parseMounts(formatMount('/', '/mnt/data', 'rw', 'nfs4 nas:/x'))).toEqual([
     { path: '/mnt/data', isNetwork: true },
   ]);
 });
 
 test('decodes an escaped space in a mount path', () => {
-  expect(parseMounts('/dev/sdb1 /mnt/my\\040data ext4 rw 0 0')).toMatchObject([
+  expect(parseMounts(formatMount('/', '/mnt/my\\040data'))).toMatchObject([
     { path: '/mnt/my data' },
   ]);
 });
 
+test('does not count the ZFS cache above its minimum as used', async () => {
+  const sample = await readSample(
+    {},
+    'MemTotal: 128\nMemAvailable: 8\narcMin 4096\narcSize 102400',
+  );
+  expect(sample.memUsed).toBe(24 * 1024);
+});
+
+test("does not count a container's active file cache as used", async () => {
+  const cgroup = parseCgroupLimits('memory.max:9000');
+  expect((await readSample({ cgroup }, 'cgroupMemory 9000\nactive_file 7000')).memUsed).toBe(2000);
+});
+
 test('reads a df row whose path has a space', () => {
   expect(parseDisks('/dev/sdb 110 75 25 75% /mnt/my data')).toMatchObject([
-    { path: '/mnt/my data', usedPct: 75 },
+    { path: '/mnt/my data', usedPct: 75, sizeBytes: 110 * 1024 },
   ]);
 });
 
