@@ -8,6 +8,8 @@ interface MemoryNode {
   data: Uint8Array<ArrayBuffer>;
   size: number;
   modifiedAt: number;
+  /** Holds a copy of the data until it is revoked. */
+  uri?: string;
 }
 
 /** Resolves `.` and `..` as a server does. The home directory is the root. */
@@ -44,7 +46,7 @@ export class MemoryFileSystem implements LocalFileSystem {
   }
 
   getUri(path: string): string {
-    return URL.createObjectURL(new Blob([this.readBytes(path)]));
+    return (this.getNode(path).uri ??= URL.createObjectURL(new Blob([this.readBytes(path)])));
   }
 
   async getRealPath(path: string): Promise<string> {
@@ -92,7 +94,9 @@ export class MemoryFileSystem implements LocalFileSystem {
   }
 
   async removeFile(path: string): Promise<void> {
-    this.nodes.delete(this.getNode(path).path.toLowerCase());
+    const node = this.getNode(path);
+    if (node.uri) URL.revokeObjectURL(node.uri);
+    this.nodes.delete(node.path.toLowerCase());
   }
 
   removeDirectory(path: string): Promise<void> {

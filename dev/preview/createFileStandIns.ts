@@ -1,6 +1,12 @@
+import { getEntryName } from '../../mobile/src/services/files/paths';
 import type { FileAdapters, PickedFile } from '../../mobile/src/types/files';
 import { createPortableSha256 } from '../createPortableSha256';
 import { MemoryFileSystem } from '../MemoryFileSystem';
+import { BrowserImageView } from './BrowserImageView';
+
+function saveInBrowser(uri: string, name = ''): void {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
 
 function chooseBrowserFiles(accept = ''): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
@@ -39,7 +45,11 @@ export function createFileStandIns(): FileAdapters {
         createPickedFile,
       );
     },
-    shareFile: async (uri) =>
-      Object.assign(document.createElement('a'), { href: uri, download: '' }).click(),
+    shareFile: async (uri) => saveInBrowser(uri),
+    directoryExporter: {
+      pickDirectory: async () => async (paths) =>
+        paths.forEach((path) => saveInBrowser(localFiles.getUri(path), getEntryName(path))),
+    },
+    ImageView: BrowserImageView,
   };
 }

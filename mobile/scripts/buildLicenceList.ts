@@ -14,7 +14,7 @@ interface Manifest {
 
 const MOBILE_DIRECTORY = path.join(__dirname, '..');
 /** Development dependencies that esbuild bundles into the WebView pages. */
-const PAGE_PACKAGE = /^@(xterm|fontsource)\//;
+const PAGE_PACKAGE = /^@(xterm|fontsource|codemirror|lezer)\//;
 /** Dependencies that run only at build time, with everything that they depend on. */
 const BUILD_PACKAGE =
   /babel|metro|codegen|jest|hermes-|^flow-(parser|estree)|^@tensorside|^@types|^@expo\/(?!ui)|-cli-|^yargs|^expo-(dev-|build|modules-autolinking)|gradle/;

@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
+import { buildEditorPage } from './buildEditorPage';
 import { buildKeyDerivationPage } from './buildKeyDerivationPage';
 import { buildLicenceList } from './buildLicenceList';
 import { buildTerminalPage } from './buildTerminalPage';
@@ -10,7 +11,11 @@ async function main(): Promise<void> {
   const outputDirectory = path.join(__dirname, '../src/generated');
   await mkdir(outputDirectory, { recursive: true });
   buildLicenceList(outputDirectory);
-  await Promise.all([buildTerminalPage(outputDirectory), buildKeyDerivationPage(outputDirectory)]);
+  await Promise.all([
+    buildEditorPage(outputDirectory),
+    buildTerminalPage(outputDirectory),
+    buildKeyDerivationPage(outputDirectory),
+  ]);
 }
 
 void main();

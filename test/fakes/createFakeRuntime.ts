@@ -52,6 +52,8 @@ function createFakeAdapters() {
     pickFiles: async () => [],
     pickPhotos: async () => [],
     shareFile: async () => {},
+    directoryExporter: null,
+    ImageView: () => null,
     buildSettings: { version: '1.0.0' },
     createSyncStore: () => UNREACHABLE_SYNC_STORE,
     HtmlView: () => null,

@@ -1,18 +1,17 @@
 import { describeError } from '../services/describeError';
-import { DirectoryCache } from '../services/files/DirectoryCache';
-import { deleteEntries } from '../services/files/fileOperations';
+import { deletePanelEntries } from '../services/files/deletePanelEntries';
+import { describeDeletion, describeEntries } from '../services/files/describeDeletion';
 import type { PanelEntry } from '../services/files/FilePanel';
 import { moveEntries } from '../services/files/moveEntries';
 import { getEntryName, joinPath } from '../services/files/paths';
-import { formatCount } from '../services/formatValues';
 import { ConflictResolver } from '../services/transfers/ConflictResolver';
 import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { FileSide } from '../types/files';
 import { useAppNavigation } from './useAppNavigation';
+import { useFileExchange } from './useFileExchange';
+import { useFileLocationActions } from './useFileLocationActions';
 import { useOpenRemotePath } from './useOpenRemotePath';
 import { useRuntime } from './useRuntime';
-
-const MAX_LISTED_NAME_COUNT = 6;
 
 export type FileActions = ReturnType<typeof useFileActions>;
 
@@ -20,18 +19,16 @@ export function getOppositeSide(side: FileSide): FileSide {
   return side === 'remote' ? 'local' : 'remote';
 }
 
-function describeEntries(entries: PanelEntry[]): string {
-  return entries.length === 1 && entries[0] ? entries[0].name : formatCount(entries.length, 'item');
-}
-
 /** What the user can do in a panel. Each action reports its own failure. */
 export function useFileActions(
   profileId: string,
   { panels, stagingAreas, transferQueue }: FileWorkspace,
 ) {
-  const { prompts, notices, adapters, appLock, fileConflicts } = useRuntime();
+  const { prompts, notices, fileConflicts } = useRuntime();
   const navigation = useAppNavigation();
   const openRemotePath = useOpenRemotePath();
+  const exchangeActions = useFileExchange(panels.local);
+  const locationActions = useFileLocationActions(profileId);
   const getDirectory = (side: FileSide) => panels[side].getDirectory();
 
   function reportError(error: unknown): void {
@@ -70,6 +67,9 @@ export function useFileActions(
   }
 
   return {
+    ...exchangeActions,
+    ...locationActions,
+
     async openEntry(side: FileSide, entry: PanelEntry): Promise<void> {
       const path = joinPath(getDirectory(side), entry.name);
       const status =
@@ -133,25 +133,12 @@ export function useFileActions(
     async deleteEntries(side: FileSide, entries: PanelEntry[]): Promise<void> {
       const directory = getDirectory(side);
       const names = entries.map(({ name }) => name);
-      const hiddenNameCount = names.length - MAX_LISTED_NAME_COUNT;
-      const hasDirectory = entries.some(({ kind, isLink }) => kind === 'directory' && !isLink);
-      const isConfirmed = await prompts.requestConfirmation({
-        title: `Delete ${describeEntries(entries)} from ${side === 'remote' ? 'the server' : 'this device'}?`,
-        message: `${hasDirectory ? 'Folders are deleted with everything in them. ' : ''}This cannot be undone.`,
-        detail:
-          names.slice(0, MAX_LISTED_NAME_COUNT).join('\n') +
-          (hiddenNameCount > 0 ? `\nand ${hiddenNameCount} more` : ''),
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
+      if (!(await prompts.requestConfirmation(describeDeletion(side, entries)))) return;
       const panel = panels[side];
       panel.setSelection([]);
       await changeDirectory(side, () =>
         panel.trackDeletion((onDeleted) =>
-          stagingAreas[side].runFenced(directory, (fencedDirectory) =>
-            deleteEntries(panel.fileSystem, fencedDirectory, new Set(names), onDeleted),
-          ),
+          deletePanelEntries(stagingAreas[side], directory, names, onDeleted),
         ),
       );
     },
@@ -182,28 +169,6 @@ export function useFileActions(
       )?.values[0]?.trim();
       if (typedPath)
         await openRemotePath(profileId, typedPath, { baseDirectory: getDirectory(side) });
-    },
-
-    addLocalFiles: () =>
-      changeDirectory('local', async () => {
-        const { localFiles } = adapters;
-        const directory = getDirectory('local');
-        for (const { name, moveTo } of await appLock.runWithoutLocking(adapters.pickFiles)) {
-          const isNameUsed = (await localFiles.getStatus(joinPath(directory, name))) !== null;
-          await moveTo(
-            joinPath(
-              directory,
-              isNameUsed
-                ? await new DirectoryCache(localFiles).reserveUnusedName(directory, name, false)
-                : name,
-            ),
-          );
-        }
-      }),
-
-    shareLocalFile({ name }: PanelEntry): Promise<void> {
-      const uri = adapters.localFiles.getUri(joinPath(getDirectory('local'), name));
-      return appLock.runWithoutLocking(() => adapters.shareFile(uri)).catch(reportError);
     },
   };
 }

@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 
-import { getEntryName, getParentPath } from '../services/files/paths';
 import { resolvePath } from '../services/files/resolvePath';
 import { useAppNavigation, useOpenServer } from './useAppNavigation';
 import { useRuntime } from './useRuntime';
@@ -8,8 +7,6 @@ import { useRuntime } from './useRuntime';
 interface OpenPathOptions {
   /** What a relative path starts from. The default is the home directory. */
   baseDirectory?: string;
-  /** Shows a file selected in Files, instead of in the viewer. */
-  isRevealed?: boolean;
 }
 
 /**
@@ -25,15 +22,14 @@ export function useOpenRemotePath(): (
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
   return useCallback(
-    async (profileId, text, { baseDirectory, isRevealed = false } = {}) => {
+    async (profileId, text, { baseDirectory } = {}) => {
       const panel = sessions.getServices(profileId)?.files.panels.remote;
       if (!panel) return;
       try {
         const { path, isDirectory } = await resolvePath(panel.fileSystem, text, baseDirectory);
-        if (!isDirectory && !isRevealed)
+        if (!isDirectory)
           return navigation.navigate('FileViewer', { profileId, side: 'remote', path });
-        void panel.openDirectory(isDirectory ? path : getParentPath(path));
-        if (!isDirectory) panel.setSelection([getEntryName(path)]);
+        void panel.openDirectory(path);
         openServer(profileId, 'Files');
       } catch (error) {
         notices.showError(error, { feature: 'files' });

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { AppSettingsScreen } from '../screens/AppSettingsScreen';
 import { DiagnosticLogScreen } from '../screens/DiagnosticLogScreen';
+import { DiskUsageScreen } from '../screens/DiskUsageScreen';
 import { FileViewerScreen } from '../screens/FileViewerScreen';
 import { FreeGpusScreen } from '../screens/FreeGpusScreen';
 import { JobScreen } from '../screens/JobScreen';
@@ -45,6 +46,7 @@ export function RootNavigator() {
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="FileViewer" component={FileViewerScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="LogViewer" component={LogViewerScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="DiskUsage" component={DiskUsageScreen} />
       <Stack.Screen name="FreeGpus" component={FreeGpusScreen} />
       <Stack.Screen name="Jobs" component={JobsScreen} />
       <Stack.Screen name="Job" component={JobScreen} options={EDGE_SWIPE_OPTIONS} />

@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
 
 import { ClosedSessionCallout } from '../components/files/ClosedSessionCallout';
+import { ImageViewer } from '../components/files/ImageViewer';
 import { TextEditor } from '../components/files/TextEditor';
 import { TextPreview } from '../components/files/TextPreview';
 import { FileLogViewer } from '../components/logs/FileLogViewer';
@@ -16,14 +16,25 @@ import { LoadingView, StateView } from '../components/ui/StateView';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useFileActions } from '../hooks/useFileActions';
 import { useFilePreview } from '../hooks/useFilePreview';
+import { useReconnectEffect } from '../hooks/useReconnectEffect';
+import { useRuntime } from '../hooks/useRuntime';
 import { useSessionServices } from '../hooks/useSession';
 import { describeError } from '../services/describeError';
-import { getEntryName } from '../services/files/paths';
-import type { TextFile } from '../services/files/textFiles';
+import { getEntryName, getParentPath } from '../services/files/paths';
+import type { ImageFile } from '../services/files/ImageCache';
+import { MAX_TEXT_BYTES, type TextFile } from '../services/files/textFiles';
 import { formatDate } from '../services/formatDates';
 import { formatBytes } from '../services/formatValues';
 import type { FileWorkspace } from '../store/session/createFileWorkspace';
 import type { RootStackParams } from '../types/navigation';
+
+const READ_ONLY_TEXTS = {
+  encoding:
+    'This file is not UTF-8 text, and saving would change its other characters. Edit it in the terminal.',
+  lineEnds:
+    'This file mixes kinds of line ends, and saving would change them. Edit it in the terminal.',
+  size: `Only files up to ${formatBytes(MAX_TEXT_BYTES)} can be edited here. Edit this one in the terminal.`,
+};
 
 function FileViewer({
   workspace,
@@ -33,19 +44,35 @@ function FileViewer({
   path,
 }: RootStackParams['FileViewer'] & { workspace: FileWorkspace; isSessionOpen: boolean }) {
   const navigation = useAppNavigation();
+  const { notices } = useRuntime();
   const actions = useFileActions(profileId, workspace);
   const staging = workspace.stagingAreas[side];
-  const { preview, reloadPreview } = useFilePreview(staging.fileSystem, path);
+  const { preview, reloadPreview } = useFilePreview(workspace.panels[side], path);
+  useReconnectEffect(profileId, () => preview.kind === 'error' && reloadPreview());
   const [editedFile, setEditedFile] = useState<TextFile | null>(null);
-  const [hasImageError, setHasImageError] = useState(false);
   const name = getEntryName(path);
-  const entry = 'status' in preview ? { name, ...preview.status } : null;
+  const entry = 'status' in preview ? { path, ...preview.status } : null;
 
-  function exportFile() {
-    if (!entry) return;
-    if (side === 'local') return void actions.shareLocalFile(entry);
-    actions.transferEntries(side, [entry]);
-    navigation.goBack();
+  function exportFile({ path: filePath, size, modifiedAt }: ImageFile) {
+    if (side === 'local') return void actions.shareLocalFile(filePath);
+    void workspace.transferQueue.startTransfer({
+      direction: 'download',
+      sourceDirectory: getParentPath(filePath),
+      entries: [{ name: getEntryName(filePath), kind: 'file', size, modifiedAt, mode: null }],
+      destinationDirectory: workspace.panels.local.getDirectory(),
+    });
+    notices.showNotice({
+      text: `Downloading ${getEntryName(filePath)}. Files shows its progress.`,
+    });
+  }
+
+  function startEditing() {
+    if (preview.kind !== 'text')
+      return notices.showNotice({ text: READ_ONLY_TEXTS.size, tone: 'error' });
+    const { readOnlyReason } = preview.file;
+    if (readOnlyReason)
+      notices.showNotice({ text: READ_ONLY_TEXTS[readOnlyReason], tone: 'error' });
+    else setEditedFile(preview.file);
   }
 
   function finishEditing() {
@@ -93,11 +120,35 @@ function FileViewer({
       ? ({ label: 'Share', icon: 'share' } as const)
       : ({ label: 'Download', icon: 'download' } as const);
 
+  const editButton = <IconButton icon="edit-2" label="Edit" onPress={startEditing} />;
+  const renderExportButton = (file: ImageFile) => (
+    <IconButton {...exportAction} onPress={() => exportFile(file)} />
+  );
+  const exportButton = entry?.kind === 'file' && renderExportButton(entry);
+
+  if (preview.kind === 'image') {
+    return (
+      <ImageViewer
+        profileId={profileId}
+        source={workspace.imageSources[side]}
+        images={preview.images}
+        initialPath={path}
+        banner={connectionBanner}
+        renderActions={renderExportButton}
+      />
+    );
+  }
+
   if (preview.kind === 'log') {
     return (
       <FileLogViewer
         {...{ profileId, side, path }}
-        headerActions={<IconButton {...exportAction} onPress={exportFile} />}
+        headerActions={
+          <>
+            {editButton}
+            {exportButton}
+          </>
+        }
         banner={connectionBanner}
       />
     );
@@ -123,31 +174,20 @@ function FileViewer({
             }
           />
         )}
-        {preview.kind === 'text' && preview.file.isEditable && (
-          <IconButton icon="edit-2" label="Edit" onPress={() => setEditedFile(preview.file)} />
-        )}
-        {entry && <IconButton {...exportAction} onPress={exportFile} />}
+        {preview.kind === 'text' && editButton}
+        {exportButton}
       </ScreenHeader>
       {connectionBanner}
       {preview.kind === 'loading' && <LoadingView label="Opening the file" />}
-      {preview.kind === 'text' && <TextPreview file={preview.file} />}
-      {preview.kind === 'image' && !hasImageError && (
-        <Image
-          alt={name}
-          source={{ uri: preview.uri }}
-          resizeMode="contain"
-          onError={() => setHasImageError(true)}
-          style={styles.image}
-        />
-      )}
-      {(preview.kind === 'none' || hasImageError) && (
+      {preview.kind === 'text' && <TextPreview path={path} file={preview.file} />}
+      {preview.kind === 'none' && (
         <StateView
           icon="file"
           tone="muted"
           title="No preview"
-          message="Text files and images up to 25 MB can be shown here."
+          message="This is neither text nor an image, so it cannot be shown or edited here."
         >
-          <Button {...exportAction} onPress={exportFile} />
+          {entry?.kind === 'file' && <Button {...exportAction} onPress={() => exportFile(entry)} />}
         </StateView>
       )}
       {preview.kind === 'error' && (
@@ -173,6 +213,7 @@ export function FileViewerScreen({ route }: NativeStackScreenProps<RootStackPara
     <Screen>
       {lastWorkspace && (
         <FileViewer
+          key={route.params.path}
           workspace={lastWorkspace}
           isSessionOpen={workspace !== undefined}
           {...route.params}
@@ -181,7 +222,3 @@ export function FileViewerScreen({ route }: NativeStackScreenProps<RootStackPara
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  image: { flex: 1 },
-});

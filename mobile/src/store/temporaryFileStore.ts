@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { clearCache } from '../services/files/cacheRemoteImage';
+import { deleteEntries } from '../services/files/fileOperations';
 import { StagingArea } from '../services/files/StagingArea';
 import type { TemporaryFile, TemporaryFileJournal } from '../services/files/TemporaryFiles';
 import { DEVICE_ID, splitByField } from '../services/storage/profileRows';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import type { PlatformAdapters } from '../types/adapters';
+import type { FileSystem } from '../types/files';
 
 interface Dependencies {
   adapters: PlatformAdapters;
@@ -20,6 +21,11 @@ function addFileKind(files: unknown): unknown {
     .array(z.looseObject({}))
     .parse(files)
     .map((file) => ({ ...file, kind: 'file' }));
+}
+
+async function clearCache(cache: FileSystem): Promise<void> {
+  const entries = await cache.listDirectory('/');
+  await deleteEntries(cache, '/', new Set(entries.map(({ name }) => name)));
 }
 
 /** The partial files on each server and on this device, which must not be left behind. */

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type FileErrorCode =
   | 'notFound'
   | 'permissionDenied'
@@ -90,6 +92,22 @@ export interface PhotoOptions {
   isMetadataRemoved: boolean;
 }
 
+export interface DirectoryExporter {
+  /**
+   * Asks for a directory outside the app. Resolves with a function that copies paths of
+   * `localFiles` there and never overwrites, or with null when the user cancels.
+   */
+  pickDirectory(): Promise<((paths: string[]) => Promise<void>) | null>;
+}
+
+/** Fills its parent, and decodes the image no larger than that. */
+export interface ImageViewProps {
+  uri: string;
+  fit: 'cover' | 'contain';
+  accessibilityLabel: string;
+  onError(): void;
+}
+
 export interface IncrementalHash {
   addBytes(data: Uint8Array): void;
   getHexDigest(): string;
@@ -105,4 +123,7 @@ export interface FileAdapters {
   /** Shows the system's photo picker, which needs no permission. Empty when it is cancelled. */
   pickPhotos(options: PhotoOptions): Promise<PickedFile[]>;
   shareFile(uri: string): Promise<void>;
+  /** Null on iOS, where `localFiles` is a folder in the Files app. */
+  directoryExporter: DirectoryExporter | null;
+  ImageView: ComponentType<ImageViewProps>;
 }

@@ -10,6 +10,7 @@ export type RootStackParams = {
   Server: { profileId: string; screen?: ServerTool };
   Alerts: { profileId: string };
   FileViewer: { profileId: string; side: FileSide; path: string };
+  DiskUsage: { profileId: string; path: string };
   LogViewer: LogViewerParams;
   FreeGpus: undefined;
   Jobs: undefined;

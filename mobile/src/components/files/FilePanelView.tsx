@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef, useState, type ComponentRef, type Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { FileActions } from '../../hooks/useFileActions';
@@ -8,12 +7,14 @@ import type { DropTarget, PanelHitTester } from '../../hooks/useFileDrag';
 import { useFileSettingsStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
 import { filterEntries, type FilePanel } from '../../services/files/FilePanel';
+import type { ImageSource } from '../../services/files/ImageCache';
+import { isImageEntry } from '../../services/files/listSiblingImages';
 import { isTemporaryName } from '../../services/files/TemporaryFiles';
 import { applyOpacity } from '../../theme/tokens';
-import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { createThemedStyles } from '../../theme/useTheme';
 import { LoadingView } from '../ui/StateView';
+import { EntryList, type EntryListHandle } from './EntryList';
 import { FilePanelHeader } from './FilePanelHeader';
-import { FileRow, useFileRowHeight } from './FileRow';
 import { PanelMessage } from './PanelMessage';
 
 const NARROW_WIDTH = 280;
@@ -22,54 +23,55 @@ interface FilePanelViewProps {
   ref: Ref<PanelHitTester>;
   panel: FilePanel;
   actions: FileActions;
+  imageSource: ImageSource;
   isStale: boolean;
+  isCollapsed: boolean;
   canStack: boolean;
   isDragging: boolean;
   dropTarget: DropTarget | null;
   /** Called before the panel's selection changes. */
   onSelect(): void;
+  onToggleCollapsed(): void;
 }
 
 export function FilePanelView({
   ref,
   panel,
   actions,
+  imageSource,
   isStale,
+  isCollapsed,
   canStack,
   isDragging,
   dropTarget,
   onSelect,
+  onToggleCollapsed,
 }: FilePanelViewProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { path, entries, status, error, selectedNames, filter } = useStore(panel.store);
-  const { isHiddenShown, sortOrder } = useFileSettingsStore();
+  const { path, entries, status, error, filter, isGridPreferred } = useStore(panel.store);
+  const { isHiddenShown } = useFileSettingsStore();
   const visibleEntries = useMemo(
     () => filterEntries(entries, filter, isHiddenShown),
     [entries, filter, isHiddenShown],
   );
-  const rowHeight = useFileRowHeight();
-  const [isNarrow, setIsNarrow] = useState(false);
+  const hasImages = useMemo(() => entries.some(isImageEntry), [entries]);
+  const isGrid = hasImages && isGridPreferred;
+  const [width, setWidth] = useState(NARROW_WIDTH);
   const targetName = dropTarget?.side === panel.side ? dropTarget.directoryName : undefined;
 
+  const panelRef = useRef<ComponentRef<typeof View>>(null);
+  const listRef = useRef<EntryListHandle>(null);
   const listFrameRef = useRef<ComponentRef<typeof View>>(null);
   const frame = useRef({ x: 0, y: 0, width: 0, height: 0 });
-  const scroll = useRef({ path, offset: 0 });
   useImperativeHandle(ref, () => ({
     measureFrame: () =>
-      listFrameRef.current?.measureInWindow(
+      (isCollapsed ? panelRef : listFrameRef).current?.measureInWindow(
         (x, y, width, height) => (frame.current = { x, y, width, height }),
       ),
     findEntry(windowX, windowY) {
       const [x, y] = [windowX - frame.current.x, windowY - frame.current.y];
       if (x < 0 || y < 0 || x > frame.current.width || y > frame.current.height) return undefined;
-      const scrollOffset = scroll.current.path === path ? scroll.current.offset : 0;
-      return {
-        entry:
-          status === 'error'
-            ? undefined
-            : visibleEntries[Math.floor((y + scrollOffset) / rowHeight)],
-      };
+      return { entry: listRef.current?.findEntry(x, y) };
     },
   }));
 
@@ -106,65 +108,50 @@ export function FilePanelView({
       );
     }
     return (
-      <FlashList
-        key={path}
-        data={visibleEntries}
-        keyExtractor={({ name }) => name}
-        scrollEnabled={!isDragging}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={({ nativeEvent }) =>
-          (scroll.current = { path, offset: nativeEvent.contentOffset.y })
-        }
-        onLoad={() => (scroll.current = { path, offset: 0 })}
-        refreshControl={
-          <RefreshControl
-            refreshing={status === 'refreshing'}
-            tintColor={colors.muted}
-            onRefresh={() => void panel.refreshEntries()}
-          />
-        }
-        renderItem={({ item }) => (
-          <FileRow
-            entry={item}
-            height={rowHeight}
-            detail={isNarrow ? 'none' : sortOrder.field === 'date' ? 'date' : 'size'}
-            isSelected={selectedNames.has(item.name)}
-            isDropTarget={targetName === item.name}
-            onOpen={(entry) => actions.openEntry(panel.side, entry)}
-            onToggle={(name) => {
-              onSelect();
-              panel.toggleSelection(name);
-            }}
-          />
-        )}
+      <EntryList
+        key={`${path} ${isGrid} ${filter ?? ''}`}
+        ref={listRef}
+        panel={panel}
+        entries={visibleEntries}
+        gridWidth={isGrid ? width : null}
+        imageSource={isStale ? null : imageSource}
+        isScrollEnabled={!isDragging}
+        dropTargetName={targetName}
+        onOpen={(entry) => actions.openEntry(panel.side, entry)}
+        onToggle={(name) => {
+          onSelect();
+          panel.toggleSelection(name);
+        }}
       />
     );
   }
 
   return (
     <View
+      ref={panelRef}
       testID={`${panel.side}-panel`}
-      style={styles.panel}
-      onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < NARROW_WIDTH)}
+      collapsable={false}
+      style={!isCollapsed && styles.panel}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       <FilePanelHeader
-        panel={panel}
-        actions={actions}
-        isNarrow={isNarrow}
-        canStack={canStack}
+        {...{ panel, actions, canStack, isCollapsed, hasImages, onToggleCollapsed }}
+        isNarrow={width < NARROW_WIDTH}
+        isDropTarget={isCollapsed && targetName === null}
         onSelectAll={() => {
           onSelect();
           panel.setSelection(visibleEntries.map(({ name }) => name));
         }}
       />
-      <View
-        ref={listFrameRef}
-        collapsable={false}
-        style={[styles.panel, isStale && styles.stale, targetName === null && styles.dropTarget]}
-      >
-        {renderContent()}
-      </View>
+      {!isCollapsed && (
+        <View
+          ref={listFrameRef}
+          collapsable={false}
+          style={[styles.panel, isStale && styles.stale, targetName === null && styles.dropTarget]}
+        >
+          {renderContent()}
+        </View>
+      )}
     </View>
   );
 }

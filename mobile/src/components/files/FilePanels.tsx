@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { getOppositeSide, type FileActions } from '../../hooks/useFileActions';
 import { useFileDrag, type PanelHitTester } from '../../hooks/useFileDrag';
@@ -23,7 +24,13 @@ export function FilePanels({ workspace, actions, isConnected }: FilePanelsProps)
   const styles = useStyles();
   const settings = useFileSettingsStore();
   const [canStack, setCanStack] = useState(true);
-  const isSideBySide = !canStack || settings.isSideBySide;
+  const { panels, layoutStore, imageSources } = workspace;
+  const isDeviceEmpty = useStore(
+    panels.local.store,
+    ({ path, entries }) => entries.length === 0 && (path ?? '/') === '/',
+  );
+  const { collapsedSide = isDeviceEmpty ? 'local' : null } = useStore(layoutStore);
+  const isSideBySide = collapsedSide === null && (!canStack || settings.isSideBySide);
   const remoteRef = useRef<PanelHitTester>(null);
   const localRef = useRef<PanelHitTester>(null);
   const { gesture, drag, pointer } = useFileDrag(workspace, actions, {
@@ -32,13 +39,19 @@ export function FilePanels({ workspace, actions, isConnected }: FilePanelsProps)
   });
 
   const getPanelProps = (side: FileSide) => ({
-    panel: workspace.panels[side],
+    panel: panels[side],
+    imageSource: imageSources[side],
+    isCollapsed: collapsedSide === side,
     actions,
     canStack,
     isDragging: drag !== null,
     dropTarget: drag?.target ?? null,
     // Only one panel has a selection, so the selection bar is never ambiguous.
-    onSelect: () => workspace.panels[getOppositeSide(side)].setSelection([]),
+    onSelect: () => panels[getOppositeSide(side)].setSelection([]),
+    onToggleCollapsed() {
+      panels[side].setSelection([]);
+      layoutStore.setState({ collapsedSide: collapsedSide === side ? null : side });
+    },
   });
 
   return (

@@ -1,14 +1,16 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useHourCycle } from '../../hooks/useHourCycle';
 import type { PanelEntry } from '../../services/files/FilePanel';
 import { getFileCategory, type FileCategory } from '../../services/files/getFileCategory';
-import { formatDate } from '../../services/formatDates';
+import { formatRelativeDate } from '../../services/formatDates';
 import { formatBytes } from '../../services/formatValues';
 import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 const CATEGORY_ICONS: Record<FileCategory, IconName> = {
@@ -21,38 +23,38 @@ const CATEGORY_ICONS: Record<FileCategory, IconName> = {
 
 /** Rows have one height, so that a drag can find the row under a point by division. */
 export function useFileRowHeight(): number {
-  return Math.round(48 * Math.max(1, Math.min(useWindowDimensions().fontScale, 2) * 0.75));
+  return Math.round(48 * Math.max(1, Math.min(useWindowDimensions().fontScale, 2) * 0.82));
 }
 
-interface FileRowProps {
+export interface EntryViewProps {
   entry: PanelEntry;
   height: number;
-  detail: 'size' | 'date' | 'none';
   isSelected: boolean;
   isDropTarget: boolean;
   onOpen(entry: PanelEntry): void;
   onToggle(name: string): void;
 }
 
-function getDetailText(
-  { kind, size, modifiedAt }: PanelEntry,
-  detail: FileRowProps['detail'],
-): string {
-  if (detail === 'none') return '';
-  if (detail === 'size' && kind === 'file') return formatBytes(size);
-  return modifiedAt > 0 ? formatDate(modifiedAt) : '';
+export function EntryIcon({ entry, size }: { entry: PanelEntry; size: number }) {
+  if (entry.kind === 'directory') return <Icon name="folder" size={size} tone="warning" />;
+  return <Icon name={CATEGORY_ICONS[getFileCategory(entry.name)]} size={size} tone="muted" />;
 }
 
 export const FileRow = memo(function FileRow({
   entry,
   height,
-  detail,
+  now,
   isSelected,
   isDropTarget,
   onOpen,
   onToggle,
-}: FileRowProps) {
+}: EntryViewProps & { now: number }) {
   const styles = useStyles();
+  const hourCycle = useHourCycle();
+  const details = [
+    entry.kind === 'file' && formatBytes(entry.size),
+    entry.modifiedAt > 0 && formatRelativeDate(entry.modifiedAt, hourCycle, now),
+  ].filter(Boolean);
   const isDirectory = entry.kind === 'directory';
   return (
     <View
@@ -82,25 +84,18 @@ export const FileRow = memo(function FileRow({
         onPress={() => onOpen(entry)}
         style={styles.content}
       >
-        <Icon
-          name={isDirectory ? 'folder' : CATEGORY_ICONS[getFileCategory(entry.name)]}
-          size={18}
-          tone={isDirectory ? 'warning' : 'muted'}
-        />
-        <AppText
-          variant={detail === 'none' ? 'caption' : 'body'}
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          style={styles.name}
-        >
-          {entry.name.replace(/[\r\n]/g, '↵')}
-        </AppText>
-        {entry.isLink && <Icon name="link" size={12} tone="muted" />}
-        {detail !== 'none' && (
-          <AppText variant="micro" tone="muted" isMonospace maxFontSizeMultiplier={1.3}>
-            {getDetailText(entry, detail)}
+        <EntryIcon entry={entry} size={18} />
+        <Column isFlexible>
+          <AppText numberOfLines={1} ellipsizeMode="middle">
+            {entry.name.replace(/[\r\n]/g, '↵')}
           </AppText>
-        )}
+          {details.length > 0 && (
+            <AppText variant="micro" tone="muted" numberOfLines={1}>
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </Column>
+        {entry.isLink && <Icon name="link" size={12} tone="muted" />}
       </Touchable>
     </View>
   );
@@ -118,5 +113,4 @@ const useStyles = createThemedStyles((colors) => ({
     gap: space.sm + 2,
     paddingRight: space.md,
   },
-  name: { flex: 1 },
 }));

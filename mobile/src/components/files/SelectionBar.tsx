@@ -1,15 +1,19 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useBackButton } from '../../hooks/useBackButton';
-import { useWindowWidth } from '../../hooks/useBreakpoint';
 import type { FileActions } from '../../hooks/useFileActions';
+import { describeEntries } from '../../services/files/describeDeletion';
 import type { FilePanel } from '../../services/files/FilePanel';
+import { joinPath } from '../../services/files/paths';
 import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { Row } from '../ui/Stack';
+import { listLocationItems } from './listLocationItems';
 
 interface SelectionBarProps {
   panel: FilePanel;
@@ -18,19 +22,50 @@ interface SelectionBarProps {
   isVisible: boolean;
 }
 
-// Below this, the buttons for a single entry leave room only for the count.
-const MIN_WIDTH_FOR_FULL_LABEL = 380;
+// Below this, the buttons leave room only for the count.
+const MIN_WIDTH_FOR_FULL_LABEL = 370;
+
+function listMenuItems(panel: FilePanel, actions: FileActions): MenuItem[] {
+  const { side } = panel;
+  const { saveToDirectory } = actions;
+  const entries = panel.getSelectedEntries();
+  const paths = entries.map(({ name }) => joinPath(panel.getDirectory(), name));
+  const [[entry], [path]] = [entries, paths];
+  const items: MenuItem[] = [];
+  if (entry && path && entries.length === 1) {
+    items.push({
+      label: 'Rename',
+      icon: 'edit-2',
+      onPress: () => actions.renameEntry(side, entry),
+    });
+    if (side === 'remote')
+      items.push(...listLocationItems(actions, path, entry.kind === 'directory'));
+    else if (entry.kind === 'file')
+      items.push({ label: 'Share', icon: 'share', onPress: () => actions.shareLocalFile(path) });
+  } else if (side === 'remote') {
+    items.push({ label: 'Copy paths', icon: 'copy', onPress: () => actions.copyPaths(paths) });
+  }
+  if (side === 'local' && saveToDirectory)
+    items.push({ label: 'Save to a folder', icon: 'save', onPress: () => saveToDirectory(paths) });
+  return items;
+}
 
 export function SelectionBar({ panel, actions, isVisible }: SelectionBarProps) {
   const selectedNames = useStore(panel.store, (state) => state.selectedNames);
   useBackButton(isVisible && selectedNames.size > 0, () => panel.setSelection([]));
-  const isNarrow = useWindowWidth() < MIN_WIDTH_FOR_FULL_LABEL;
+  const [isNarrow, setIsNarrow] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (selectedNames.size === 0) return null;
   const { side } = panel;
-  const [onlyEntry] = selectedNames.size === 1 ? panel.getSelectedEntries() : [];
+  const menuItems = listMenuItems(panel, actions);
 
   return (
-    <Row style={styles.bar}>
+    <Row
+      style={styles.bar}
+      onLayout={({ nativeEvent }) =>
+        setIsNarrow(nativeEvent.layout.width < MIN_WIDTH_FOR_FULL_LABEL)
+      }
+    >
       <IconButton
         icon="x"
         label="Clear selection"
@@ -39,16 +74,13 @@ export function SelectionBar({ panel, actions, isVisible }: SelectionBarProps) {
         onPress={() => panel.setSelection([])}
       />
       <AppText isBold numberOfLines={1} style={styles.count}>
-        {onlyEntry && isNarrow ? '1' : `${selectedNames.size} selected`}
+        {isNarrow ? selectedNames.size : `${selectedNames.size} selected`}
       </AppText>
-      {side === 'local' && onlyEntry?.kind === 'file' && (
-        <IconButton icon="share" label="Share" onPress={() => actions.shareLocalFile(onlyEntry)} />
-      )}
-      {onlyEntry && (
+      {menuItems.length > 0 && (
         <IconButton
-          icon="edit-2"
-          label="Rename"
-          onPress={() => actions.renameEntry(side, onlyEntry)}
+          icon="more-horizontal"
+          label="More actions"
+          onPress={() => setIsMenuOpen(true)}
         />
       )}
       <IconButton
@@ -62,11 +94,27 @@ export function SelectionBar({ panel, actions, isVisible }: SelectionBarProps) {
         icon={side === 'remote' ? 'download' : 'upload'}
         onPress={() => actions.transferEntries(side, panel.getSelectedEntries())}
       />
+      {isMenuOpen && (
+        <MenuSheet
+          title={describeEntries(panel.getSelectedEntries())}
+          subtitle={side === 'remote' ? panel.getDirectory() : undefined}
+          items={menuItems}
+          onDismiss={() => setIsMenuOpen(false)}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 0, paddingRight: space.sm, paddingVertical: space.sm },
+  // It shares a line with the transfer where both fit.
+  bar: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 320,
+    gap: 0,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
   count: { flex: 1 },
 });

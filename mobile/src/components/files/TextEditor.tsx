@@ -1,20 +1,34 @@
-import { type ReactNode, useState } from 'react';
-import { TextInput } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRuntime } from '../../hooks/useRuntime';
 import { describeError } from '../../services/describeError';
+import { getEditorLanguage } from '../../services/files/getEditorLanguage';
 import { getEntryName } from '../../services/files/paths';
 import type { StagingArea } from '../../services/files/StagingArea';
-import { convertToEditor, saveTextFile } from '../../services/files/textFiles';
-import { MONOSPACE_FONT, space, textVariants } from '../../theme/tokens';
-import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import {
+  checkWriteAccess,
+  convertFromEditor,
+  convertToEditor,
+  saveTextFile,
+} from '../../services/files/textFiles';
+import { space } from '../../theme/tokens';
+import type { EditorStatus } from '../../types/editorPage';
 import { getErrorCode } from '../../types/errors';
 import { Button } from '../ui/Button';
-import { LITERAL_INPUT_PROPS } from '../ui/literalInput';
+import { Callout } from '../ui/Callout';
 import { ScreenHeader } from '../ui/Screen';
+import { EditorPage, type EditorHandle } from './EditorPage';
+import { EditorToolbar } from './EditorToolbar';
+
+const INITIAL_STATUS: EditorStatus = {
+  canUndo: false,
+  canRedo: false,
+  matchCount: 0,
+  matchNumber: 0,
+};
 
 const SAVE_CONFLICT_TEXTS = {
   fileChanged: {
@@ -39,22 +53,44 @@ interface TextEditorProps {
 }
 
 export function TextEditor({ staging, path, originalContent, banner, onSaved }: TextEditorProps) {
-  const styles = useStyles();
-  const { isDark } = useTheme();
-  const { bottom } = useSafeAreaInsets();
   const { prompts, notices } = useRuntime();
-  const [initialText] = useState(() => convertToEditor(originalContent));
-  const [text, setText] = useState(initialText);
+  const [savedContent, setSavedContent] = useState(originalContent);
+  const [text, setText] = useState(() => convertToEditor(originalContent));
+  const latestText = useRef(text);
   const [isSaving, setIsSaving] = useState(false);
+  const [isWriteDenied, setIsWriteDenied] = useState(false);
+  const [status, setStatus] = useState(INITIAL_STATUS);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const editorRef = useRef<EditorHandle>(null);
   const name = getEntryName(path);
-  useDiscardGuard(text !== initialText);
+  const hasChanges = text !== convertToEditor(savedContent);
+  useDiscardGuard(hasChanges);
+
+  useEffect(() => {
+    checkWriteAccess(staging.fileSystem, path).catch((error) =>
+      setIsWriteDenied(getErrorCode(error) === 'permissionDenied'),
+    );
+  }, [staging, path]);
+
+  function changeText(nextText: string): void {
+    latestText.current = nextText;
+    setText(nextText);
+  }
 
   async function saveText(isForced: boolean): Promise<void> {
     setIsSaving(true);
+    const savedText = latestText.current;
     try {
-      await saveTextFile(staging, path, { text, originalContent, isForced });
+      await saveTextFile(staging, path, {
+        text: savedText,
+        originalContent: savedContent,
+        isForced,
+      });
       notices.showNotice({ text: `Saved ${name}`, tone: 'success' });
-      onSaved();
+      if (latestText.current === savedText) return onSaved();
+      // An edit was still on its way from the page, so the editor stays open with it.
+      setSavedContent(convertFromEditor(savedText, savedContent));
+      setIsSaving(false);
     } catch (error) {
       setIsSaving(false);
       const code = getErrorCode(error);
@@ -79,36 +115,41 @@ export function TextEditor({ staging, path, originalContent, banner, onSaved }: 
           label="Save"
           variant="plain"
           isBusy={isSaving}
-          isDisabled={text === initialText}
+          isDisabled={!hasChanges}
           onPress={() => saveText(false)}
         />
       </ScreenHeader>
       {banner}
+      {isWriteDenied && (
+        <View style={styles.callout}>
+          <Callout
+            tone="warning"
+            message="Your account may not write this file, so changes cannot be saved."
+          />
+        </View>
+      )}
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
-        <TextInput
-          aria-label="File contents"
-          multiline
-          defaultValue={initialText}
-          onChangeText={setText}
-          editable={!isSaving}
-          {...LITERAL_INPUT_PROPS}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          style={[styles.input, { paddingBottom: bottom + space.lg }]}
+        <EditorPage
+          ref={editorRef}
+          text={text}
+          language={getEditorLanguage(path, originalContent)}
+          isReadOnly={isSaving}
+          searchText={searchText ?? ''}
+          onChange={changeText}
+          onStatus={setStatus}
+        />
+        <EditorToolbar
+          status={status}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          onCommand={(command) => editorRef.current?.runCommand(command)}
         />
       </KeyboardAvoidingView>
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
-  input: {
-    ...textVariants.caption,
-    flex: 1,
-    padding: space.lg,
-    fontFamily: MONOSPACE_FONT,
-    color: colors.text,
-    backgroundColor: colors.card,
-    textAlignVertical: 'top',
-  },
-}));
+  callout: { padding: space.sm },
+});

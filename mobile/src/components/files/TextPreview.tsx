@@ -2,16 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TextFile } from '../../services/files/textFiles';
+import { getEditorLanguage } from '../../services/files/getEditorLanguage';
+import { convertToEditor, type TextFile } from '../../services/files/textFiles';
 import { splitPlainLines } from '../../services/logs/parseLogText';
 import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { StateView } from '../ui/StateView';
+import { EditorPage } from './EditorPage';
 
 // Selection works within one Text, so lines are grouped.
 const LINES_PER_BLOCK = 40;
 
-export function TextPreview({ file }: { file: TextFile }) {
+function PlainText({ file }: { file: TextFile }) {
   const { bottom } = useSafeAreaInsets();
   const blocks = useMemo(() => {
     const lines = splitPlainLines(file.content);
@@ -20,7 +22,6 @@ export function TextPreview({ file }: { file: TextFile }) {
     );
   }, [file.content]);
 
-  if (file.content === '') return <StateView icon="file" tone="muted" title="This file is empty" />;
   return (
     <FlashList
       data={blocks}
@@ -31,6 +32,20 @@ export function TextPreview({ file }: { file: TextFile }) {
           {item}
         </AppText>
       )}
+    />
+  );
+}
+
+export function TextPreview({ path, file }: { path: string; file: TextFile }) {
+  const language = getEditorLanguage(path, file.content);
+  if (file.content === '') return <StateView icon="file" tone="muted" title="This file is empty" />;
+  if (!language) return <PlainText file={file} />;
+  return (
+    <EditorPage
+      key={file.content}
+      text={convertToEditor(file.content)}
+      language={language}
+      isReadOnly
     />
   );
 }

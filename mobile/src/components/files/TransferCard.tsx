@@ -10,13 +10,14 @@ import {
 import type { TransferQueue } from '../../services/transfers/TransferQueue';
 import { isTransferActive, type TransferProgress } from '../../services/transfers/transferTypes';
 import type { Tone } from '../../theme/themes';
-import { space } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
 
 const STATUS_APPEARANCE: Record<TransferProgress['status'], { icon?: IconName; tone: Tone }> = {
   running: { tone: 'primary' },
@@ -91,7 +92,53 @@ export function TransferCard({ progress, queue, accessory, children }: TransferC
   );
 }
 
+/** One line, for where a card would leave no room for the list. */
+export function TransferSummary({
+  progress,
+  onPress,
+}: {
+  progress: TransferProgress;
+  onPress(): void;
+}) {
+  const { status, title, byteCount, copiedByteCount } = progress;
+  const { tone } = STATUS_APPEARANCE[status];
+  return (
+    <Touchable
+      label="Show transfers"
+      accessibilityHint={describeTransferStatus(progress)}
+      onPress={onPress}
+      style={styles.summary}
+    >
+      <Column isFlexible gap="xs">
+        <AppText
+          variant="caption"
+          tone={status === 'failed' ? 'error' : 'text'}
+          isBold
+          numberOfLines={1}
+        >
+          {describeTransferStatus(progress)}
+        </AppText>
+        {isTransferActive(progress) && (
+          <ProgressBar
+            label={`Progress of ${title}`}
+            tone={tone}
+            fraction={byteCount > 0 ? copiedByteCount / byteCount : null}
+          />
+        )}
+      </Column>
+      <Icon name="list" size={18} tone="muted" />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: space.sm,
+  },
   card: { gap: 0, padding: 0 },
   header: { gap: 0, minHeight: 52, paddingLeft: space.md },
   titles: { paddingLeft: space.sm + 2, paddingVertical: space.sm },

@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { TransferCard } from './TransferCard';
+import { TransferCard, TransferSummary } from './TransferCard';
 
 const MAX_LISTED_FAILURE_COUNT = 20;
 
@@ -37,7 +37,7 @@ function FailureList({ failures }: Pick<TransferProgress, 'failures'>) {
 }
 
 /** The current transfer under the panels, and the sheet with the whole queue. */
-export function TransferPanel({ queue }: { queue: TransferQueue }) {
+export function TransferPanel({ queue, isCompact }: { queue: TransferQueue; isCompact: boolean }) {
   const transfers = useStore(queue.store, (state) => state.transfers);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeTransfers = transfers.filter(isTransferActive);
@@ -58,32 +58,36 @@ export function TransferPanel({ queue }: { queue: TransferQueue }) {
   }
 
   return (
-    <View style={styles.container}>
-      <TransferCard
-        progress={current}
-        queue={queue}
-        accessory={
-          <>
-            <IconButton
-              icon="list"
-              label="Show transfers"
-              size={18}
-              tone="muted"
-              badgeCount={openCount > 1 ? openCount : 0}
-              onPress={() => setIsSheetOpen(true)}
-            />
-            {current.status === 'done' && (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {isCompact ? (
+        <TransferSummary progress={current} onPress={() => setIsSheetOpen(true)} />
+      ) : (
+        <TransferCard
+          progress={current}
+          queue={queue}
+          accessory={
+            <>
               <IconButton
-                icon="x"
-                label="Clear finished transfers"
+                icon="list"
+                label="Show transfers"
                 size={18}
                 tone="muted"
-                onPress={clearFinishedTransfers}
+                badgeCount={openCount > 1 ? openCount : 0}
+                onPress={() => setIsSheetOpen(true)}
               />
-            )}
-          </>
-        }
-      />
+              {current.status === 'done' && (
+                <IconButton
+                  icon="x"
+                  label="Clear finished transfers"
+                  size={18}
+                  tone="muted"
+                  onPress={clearFinishedTransfers}
+                />
+              )}
+            </>
+          }
+        />
+      )}
       {isSheetOpen && (
         <BottomSheet title="Transfers" dismissLabel="Close" onDismiss={() => setIsSheetOpen(false)}>
           {[...transfers].reverse().map((progress) => (
@@ -112,5 +116,11 @@ export function TransferPanel({ queue }: { queue: TransferQueue }) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  container: {
+    flexGrow: 1,
+    flexBasis: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  compact: { flexBasis: 180, paddingVertical: 0 },
 });

@@ -11,15 +11,19 @@ const ERROR_PATTERNS: [RegExp, FileErrorCode][] = [
   [/EACCES|permission/i, 'permissionDenied'],
 ];
 
+export function convertFileError(path: string, error: unknown): CodedError {
+  const code = ERROR_PATTERNS.find(([pattern]) => pattern.test(String(error)))?.[1];
+  return new CodedError(
+    code ?? 'fileOperationFailed',
+    `Local file operation failed: path=${path} cause=${error}`,
+  );
+}
+
 async function runOperation<Result>(path: string, operation: () => Result): Promise<Result> {
   try {
     return operation();
   } catch (error) {
-    const code = ERROR_PATTERNS.find(([pattern]) => pattern.test(String(error)))?.[1];
-    throw new CodedError(
-      code ?? 'fileOperationFailed',
-      `Local file operation failed: path=${path} cause=${error}`,
-    );
+    throw convertFileError(path, error);
   }
 }
 

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -6,6 +7,7 @@ import { Platform } from 'react-native';
 import { createFileAdapters } from './createFileAdapters';
 
 const mockMoveFile = jest.fn();
+const mockCopyFile = jest.fn();
 const mockDeleteFile = jest.fn();
 const mockExcludeFromBackup = jest.fn();
 
@@ -23,13 +25,18 @@ jest.mock('expo-image-manipulator', () => {
   const context = { renderAsync: async () => ({ saveAsync, release() {} }), release() {} };
   return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
 });
+jest.mock('./NativeImageView', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
+    static pickDirectoryAsync = jest.fn();
     create() {}
+    async copy(destination, options) {
+      return mockCopyFile(this.uri, destination.uri, options);
+    }
     delete() {
       mockDeleteFile(this.uri);
     }
@@ -40,7 +47,11 @@ jest.mock('expo-file-system', () => {
   return {
     Directory: Entry,
     File: Entry,
-    Paths: { document: new Entry('file:///documents'), cache: new Entry('file:///cache') },
+    Paths: {
+      info: () => ({ isDirectory: false }),
+      document: new Entry('file:///documents'),
+      cache: new Entry('file:///cache'),
+    },
   };
 });
 
@@ -119,5 +130,38 @@ describe('pickPhotos', () => {
   test('returns no photos when the picker is cancelled', async () => {
     launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
     expect(await createFileAdapters().pickPhotos({ isMetadataRemoved: true })).toEqual([]);
+  });
+});
+
+describe('directoryExporter on Android', () => {
+  function pickDirectory() {
+    Platform.OS = 'android';
+    return createFileAdapters().directoryExporter.pickDirectory();
+  }
+  beforeEach(() => Directory.pickDirectoryAsync.mockResolvedValue({ uri: 'content://tree/7' }));
+
+  test('copies into the picked directory without overwriting', async () => {
+    await (
+      await pickDirectory()
+    )(['/a.txt']);
+    expect(mockCopyFile).toHaveBeenCalledWith(
+      'file:///documents/files/a.txt',
+      'content://tree/7',
+      undefined,
+    );
+  });
+
+  test('reports an existing name', async () => {
+    mockCopyFile.mockRejectedValueOnce(new Error('Destination already exists'));
+    await expect((await pickDirectory())(['/a.txt'])).rejects.toMatchObject({
+      code: 'alreadyExists',
+    });
+  });
+
+  test('returns null when the picker is cancelled', async () => {
+    Directory.pickDirectoryAsync.mockRejectedValue(
+      new Error('The file picker was cancelled by the user'),
+    );
+    expect(await pickDirectory()).toBeNull();
   });
 });

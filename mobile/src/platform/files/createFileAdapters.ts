@@ -8,7 +8,9 @@ import { Platform } from 'react-native';
 import type { FileAdapters, PickedFile } from '../../types/files';
 import { runOptionalFeature } from '../system/runOptionalFeature';
 import { findSystemModule } from '../system/systemModule';
+import { createDirectoryExporter } from './createDirectoryExporter';
 import { createExpoFileSystem } from './createExpoFileSystem';
+import { NativeImageView } from './NativeImageView';
 import { pickPhotos } from './pickPhotos';
 
 export function createFileAdapters(): FileAdapters {
@@ -40,5 +42,7 @@ export function createFileAdapters(): FileAdapters {
     },
     pickPhotos: async (options) => (await pickPhotos(options)).map(createPickedFile),
     shareFile: (uri) => shareAsync(uri),
+    directoryExporter: Platform.OS === 'android' ? createDirectoryExporter(localFiles) : null,
+    ImageView: NativeImageView,
   };
 }

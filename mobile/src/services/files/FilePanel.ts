@@ -17,6 +17,8 @@ interface FilePanelState {
   selectedNames: ReadonlySet<string>;
   /** Null while the filter field is hidden. */
   filter: string | null;
+  /** Applies in a directory that has images. */
+  isGridPreferred: boolean;
   /** The entries removed so far. Null unless a delete is taking a noticeable time. */
   deletedCount: number | null;
 }
@@ -35,6 +37,7 @@ export class FilePanel {
     error: null,
     selectedNames: new Set(),
     filter: null,
+    isGridPreferred: false,
     deletedCount: null,
   }));
   private requestCount = 0;
@@ -96,8 +99,7 @@ export class FilePanel {
     const requestId = this.requestCount;
     try {
       if (!this.isHomePathKnown) await this.findHomePath();
-      const listing = await this.listEntries(this.getDirectory());
-      const entries = await sortEntries(listing, this.getSortOrder());
+      const entries = await this.listSortedEntries(this.getDirectory());
       if (requestId !== this.requestCount) return;
       const { selectedNames } = this.store.getState();
       const remainingNames = entries
@@ -134,6 +136,10 @@ export class FilePanel {
     this.store.setState({ filter });
   }
 
+  setGridPreferred(isGridPreferred: boolean): void {
+    this.store.setState({ isGridPreferred });
+  }
+
   getSelectedEntries(): PanelEntry[] {
     const { entries, selectedNames } = this.store.getState();
     return entries.filter(({ name }) => selectedNames.has(name));
@@ -153,7 +159,7 @@ export class FilePanel {
     this.isHomePathKnown = true;
   }
 
-  private async listEntries(path: string): Promise<PanelEntry[]> {
+  async listSortedEntries(path: string): Promise<PanelEntry[]> {
     const entries: PanelEntry[] = (await this.fileSystem.listDirectory(path)).filter(({ name }) =>
       isValidEntryName(name),
     );
@@ -168,7 +174,7 @@ export class FilePanel {
         Object.assign(link, targetStatus, { isLink: true });
       }),
     );
-    return entries;
+    return sortEntries(entries, this.getSortOrder());
   }
 }
 

@@ -22,7 +22,7 @@ test.each([
   ['Latin-1 text', [0x63, 0x61, 0x66, 0xe9]],
   ['mixed line ends', 'a\r\nb\n'],
 ])('does not allow editing %s', async (_name, content) => {
-  expect((await readTextFile(createFileSystem(content), '/file')).isEditable).toBe(false);
+  expect((await readTextFile(createFileSystem(content), '/file')).readOnlyReason).not.toBeNull();
 });
 
 test('keeps the byte order mark and CRLF line ends on save', async () => {

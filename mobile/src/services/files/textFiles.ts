@@ -11,8 +11,13 @@ export const MAX_TEXT_BYTES = 128_000;
 export interface TextFile {
   /** Exactly as stored. */
   content: string;
-  /** False when saving could not reproduce the bytes that were not edited. */
-  isEditable: boolean;
+  /** Why saving could not reproduce the bytes that were not edited. Null for an editable file. */
+  readOnlyReason: 'encoding' | 'lineEnds' | null;
+}
+
+function findReadOnlyReason(content: string): TextFile['readOnlyReason'] {
+  if (content.includes('\uFFFD')) return 'encoding';
+  return convertFromEditor(convertToEditor(content), content) === content ? null : 'lineEnds';
 }
 
 /** Returns null for a binary file, and for one above `MAX_TEXT_BYTES`. */
@@ -27,22 +32,22 @@ export async function readTextFile(fileSystem: FileSystem, path: string): Promis
   );
   if (data.length > MAX_TEXT_BYTES || data.includes(0)) return null;
   const content = new TextDecoder('utf-8', { ignoreBOM: true }).decode(data);
-  return {
-    content,
-    isEditable:
-      !content.includes('\uFFFD') &&
-      convertFromEditor(convertToEditor(content), content) === content,
-  };
+  return { content, readOnlyReason: findReadOnlyReason(content) };
 }
 
-/** A text field keeps neither carriage returns nor a byte order mark. */
+/** The editor keeps neither carriage returns nor a byte order mark. */
 export function convertToEditor(content: string): string {
   return content.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
 }
 
-function convertFromEditor(text: string, originalContent: string): string {
+export function convertFromEditor(text: string, originalContent: string): string {
   const byteOrderMark = originalContent.startsWith('\uFEFF') ? '\uFEFF' : '';
   return byteOrderMark + (originalContent.includes('\r\n') ? text.replace(/\r?\n/g, '\r\n') : text);
+}
+
+/** Rejects with `permissionDenied` for a file that the account may not write. */
+export async function checkWriteAccess(fileSystem: FileSystem, path: string): Promise<void> {
+  await (await fileSystem.openFile(path, 'write')).close();
 }
 
 /** Unless `isForced`, rejects with `fileChanged` or `fileDeleted` when `originalContent` is gone. */
@@ -58,7 +63,7 @@ export async function saveTextFile(
   const status = await fileSystem.getStatus(targetPath);
   if (!status && !isForced) throw new CodedError('fileDeleted', `File was deleted: path=${path}`);
   // A rename would succeed even for a read-only file.
-  if (status?.kind === 'file') await (await fileSystem.openFile(targetPath, 'write')).close();
+  if (status?.kind === 'file') await checkWriteAccess(fileSystem, targetPath);
 
   const stagedFile = new StagedFile(staging, targetPath, status !== null);
   try {

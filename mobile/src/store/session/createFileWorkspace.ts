@@ -1,6 +1,13 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { DisposableStore, type Disposable } from '../../services/DisposableStore';
 import { createRemoteFileSystem } from '../../services/files/createRemoteFileSystem';
 import { FilePanel } from '../../services/files/FilePanel';
+import {
+  createLocalImageSource,
+  ImageCache,
+  type ImageSource,
+} from '../../services/files/ImageCache';
 import { RemoteStagingArea } from '../../services/files/RemoteStagingArea';
 import type { StagingArea } from '../../services/files/StagingArea';
 import type { ServerSession } from '../../services/sessions/ServerSession';
@@ -16,8 +23,11 @@ import type { TemporaryFileStore } from '../temporaryFileStore';
 
 export interface FileWorkspace extends Disposable {
   panels: Record<FileSide, FilePanel>;
-  stagingAreas: Record<FileSide, StagingArea>;
+  stagingAreas: { local: StagingArea; remote: RemoteStagingArea };
   transferQueue: TransferQueue;
+  imageSources: Record<FileSide, ImageSource>;
+  /** `collapsedSide` is undefined until the user collapses or expands a panel. */
+  layoutStore: StoreApi<{ collapsedSide?: FileSide | null }>;
 }
 
 interface Dependencies {
@@ -89,5 +99,15 @@ export function createFileWorkspace(
         Object.values(panels).forEach((panel) => void panel.applySortOrder());
     }),
   );
-  return { panels, stagingAreas, transferQueue, dispose: disposables.dispose };
+  return {
+    panels,
+    stagingAreas,
+    transferQueue,
+    imageSources: {
+      local: createLocalImageSource(adapters.localFiles),
+      remote: disposables.add(new ImageCache(remoteFiles, adapters.cacheFiles)),
+    },
+    layoutStore: createStore(() => ({})),
+    dispose: disposables.dispose,
+  };
 }

@@ -31,7 +31,11 @@ export const FILE_ERROR_TEXTS = {
   },
   nameNotUtf8: {
     title: 'Name is not UTF-8',
-    message: 'A name is not UTF-8, so Files cannot reach it. Rename or delete it in the terminal.',
+    message: 'A name is not UTF-8, so Files cannot reach it. Rename it in the terminal.',
+  },
+  diskUsageUnavailable: {
+    title: 'Cannot measure',
+    message: 'This needs the du command of a Linux server, and it did not run here.',
   },
   fileDeleted: { title: 'File deleted', message: 'The file was deleted after you opened it.' },
   fileOperationFailed: {
