@@ -1,7 +1,24 @@
 import { mkdir, readFile, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { createSampleImage } from './createSampleImage';
+
 const STEP_COUNT = 6000;
+const SAMPLE_COUNT = 18;
+const CHECKPOINT_STEPS = [3000, 6000, 9000, 12_000];
+
+const TRAINING_CONFIG = `# Supervised fine-tuning
+model: decoder-7b
+precision: bf16
+batch_size: 256
+learning_rate: 1.1e-4
+max_steps: 20000
+data:
+  shuffle: true
+  system_prompt: "You are a careful assistant. Answer briefly, and say so when you do not know."
+  sources:
+    - /data/sft/train.jsonl
+`;
 
 function getLoss(step: number): string {
   return (1.8 + 2.4 * Math.exp(-step / 900) + 0.02 * Math.sin(step)).toFixed(3);
@@ -11,8 +28,18 @@ function getLoss(step: number): string {
 export async function createDemoFiles(homeDirectory: string): Promise<void> {
   const steps = Array.from({ length: STEP_COUNT }, (_, index) => index + 1);
   const files: Record<string, string | Buffer> = {
-    'llm/configs/7b.yaml':
-      'model: decoder-7b\nprecision: bf16\nbatch_size: 256\nlearning_rate: 1.1e-4\nmax_steps: 20000\n',
+    'llm/configs/7b.yaml': TRAINING_CONFIG,
+    ...Object.fromEntries(
+      CHECKPOINT_STEPS.map((step) => [
+        `llm/ckpt/step-${step}/model.safetensors`,
+        Buffer.alloc(100 * step, 'weights'),
+      ]),
+    ),
+    ...Object.fromEntries(
+      steps
+        .slice(0, SAMPLE_COUNT)
+        .map((index) => [`llm/samples/step-${500 * index}.png`, createSampleImage(index)]),
+    ),
     'llm/runs/metrics.csv': `step,loss\n${steps.map((step) => `${step},${getLoss(step)}\n`).join('')}`,
     'llm/runs/train.log': steps
       .map((step) => `step ${step} loss ${getLoss(step)} lr 1.1e-4\n`)

@@ -43,11 +43,11 @@ test('a double tap on Replace answers only one conflict', async ({ page }) => {
   await expect(page.getByText('Downloaded 1 file, skipped 1').first()).toBeVisible();
 });
 
-test('dragging a file to the other panel downloads it', async ({ page }) => {
+test('dragging a file to the other panel’s collapsed header downloads it', async ({ page }) => {
   await page.getByText('metrics.csv').hover();
   await page.mouse.down();
   await expect(page.getByText('metrics.csv')).toHaveCount(2);
-  await page.getByTestId('local-panel').hover({ position: { x: 100, y: 70 } });
+  await page.getByTestId('local-panel').hover({ position: { x: 200, y: 20 } });
   await page.mouse.up();
   await expect.poll(() => listLocalPaths(page)).toEqual(['/metrics.csv']);
 });

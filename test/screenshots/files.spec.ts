@@ -69,6 +69,9 @@ test('previews', async ({ page }) => {
   await pressButton(page, '7b.yaml');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'file-editor');
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill('data');
+  await captureScreen(page, 'file-editor-search');
 });
 
 test('the editor of a closed session', async ({ page }) => {
@@ -77,4 +80,25 @@ test('the editor of a closed session', async ({ page }) => {
   await page.evaluate('runtime.sessions.closeSession(runtime.sessions.getSessions()[0].profileId)');
   await expect(page.getByText(/Reconnect to save/)).toBeVisible();
   await captureScreen(page, 'file-editor-disconnected');
+});
+
+test('disk usage', async ({ page }) => {
+  await pressButton(page, 'Go to llm');
+  await selectEntries(page, ['ckpt']);
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'files-entry-menu');
+  await pressButton(page, 'What uses space');
+  await expect(page.getByRole('button', { name: /^step-3000, \d/ })).toBeVisible();
+  await selectEntries(page, ['step-9000', 'step-6000']);
+  await captureScreen(page, 'disk-usage');
+});
+
+test('image grid and pager', async ({ page }) => {
+  await pressButton(page, 'Go to llm');
+  await pressButton(page, 'samples');
+  await pressButton(page, 'Show as grid');
+  await selectEntries(page, ['step-1000.png']);
+  await captureScreen(page, 'files-grid');
+  await pressButton(page, 'step-1500.png');
+  await captureScreen(page, 'image-pager');
 });

@@ -1,5 +1,5 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, View } from 'react-native';
 
 import { MemoryFileSystem } from '../../../dev/MemoryFileSystem';
 import {
@@ -10,11 +10,23 @@ import {
 } from '../../../test/fakes/createFakeRuntime';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
 
+const HtmlView = ({ accessibilityLabel, onMessage }) => (
+  <View {...{ accessibilityLabel, onMessage }} />
+);
+
+async function editText(text) {
+  await fireEvent(
+    await screen.findByLabelText('Editor'),
+    'message',
+    JSON.stringify({ type: 'change', text }),
+  );
+}
+
 let runtime;
 let remoteFiles;
 
 beforeEach(async () => {
-  runtime = await createFakeRuntime();
+  runtime = await createFakeRuntime({ HtmlView });
   remoteFiles = runtime.adapters.sshTransport.sftpClient = new MemoryFileSystem();
   for (const path of ['/notes.txt', '/.hidden', '/runs/log.txt'])
     remoteFiles.writeBytes(path, new TextEncoder().encode('old'));
@@ -58,6 +70,7 @@ test('deletes a directory only after confirmation', async () => {
 test('asks again when a new name is taken', async () => {
   await openFiles();
   await pressControl('Select notes.txt', 'checkbox');
+  await pressControl('More actions');
   await pressControl('Rename');
   await fillField('Name', 'runs');
   await pressControl('Save');
@@ -68,7 +81,7 @@ test('saves an edited text file', async () => {
   await openFiles();
   await pressControl('notes.txt');
   await pressControl('Edit');
-  await fillField('File contents', 'new');
+  await editText('new');
   await pressControl('Save');
   await screen.findByText('Saved notes.txt');
   expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('new');
@@ -77,6 +90,7 @@ test('saves an edited text file', async () => {
 test('keeps a trailing space in a new name', async () => {
   await openFiles();
   await pressControl('Select notes.txt', 'checkbox');
+  await pressControl('More actions');
   await pressControl('Rename');
   await fillField('Name', 'notes ');
   await pressControl('Save');
@@ -87,7 +101,7 @@ test('creates a file again that was deleted during the edit', async () => {
   await openFiles();
   await pressControl('notes.txt');
   await pressControl('Edit');
-  await fillField('File contents', 'new');
+  await editText('new');
   await remoteFiles.removeFile('/notes.txt');
   await pressControl('Save');
   await pressControl('Create again');
@@ -164,7 +178,7 @@ test('reconnects from the editor without losing typed text', async () => {
   await openFiles();
   await pressControl('notes.txt');
   await pressControl('Edit');
-  await fillField('File contents', 'new');
+  await editText('new');
   await act(() => runtime.sessions.getSessions()[0].disconnect());
   await pressControl('Reconnect');
   await pressControl('Save');
@@ -184,7 +198,7 @@ test('saves edited text after its session was closed elsewhere and reconnected',
   await openFiles();
   await pressControl('notes.txt');
   await pressControl('Edit');
-  await fillField('File contents', 'new');
+  await editText('new');
   await act(() => closeSessions(runtime));
   await pressControl('Reconnect');
   await screen.findByText('Reconnected');
@@ -200,4 +214,43 @@ test('returns to Sessions from the viewer of a closed session', async () => {
   await act(() => closeSessions(runtime));
   await pressControl('Back');
   expect(await screen.findByRole('heading', { name: 'Sessions' })).toBeOnTheScreen();
+});
+
+test.each([
+  [Uint8Array.of(0xe9), /is not UTF-8 text/],
+  [new TextEncoder().encode('a\r\nb\n'), /mixes kinds of line ends/],
+])('says why the content %j cannot be edited', async (content, expectedText) => {
+  remoteFiles.writeBytes('/notes.txt', content);
+  await openFiles();
+  await pressControl('notes.txt');
+  await pressControl('Edit');
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('loads a file that was opened offline after the reconnect', async () => {
+  await openFiles();
+  await screen.findByText('notes.txt');
+  const [session] = runtime.sessions.getSessions();
+  await act(() => session.disconnect());
+  await pressControl('notes.txt');
+  await screen.findByText('Could not open the file');
+  await act(() => session.connect());
+  expect(await screen.findByText('old')).toBeOnTheScreen();
+});
+
+test('keeps the editor open with an edit that arrives during a save', async () => {
+  await openFiles();
+  await pressControl('notes.txt');
+  await pressControl('Edit');
+  await editText('new');
+  const { promise, resolve } = Promise.withResolvers();
+  remoteFiles.getRealPath = (path) => promise.then(() => path);
+  await pressControl('Save');
+  await editText('newer');
+  await act(() => resolve());
+  await screen.findByText('Saved notes.txt');
+  await pressControl('Save');
+  await waitFor(() =>
+    expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('newer'),
+  );
 });
