@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.tensorside';
+const MAX_SHARED_FILE_COUNT = 100;
 const BACKGROUND_COLOR = '#0F172A';
 
 /** The delegates are in modules/system/ios. */
@@ -124,6 +125,22 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       { photosPermission: false, cameraPermission: false, microphonePermission: false },
+    ],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          extensionBundleIdentifier: `${APPLICATION_ID}.share`,
+          appGroupId: `group.${APPLICATION_ID}`,
+          activationRule: {
+            supportsFileWithMaxCount: MAX_SHARED_FILE_COUNT,
+            supportsImageWithMaxCount: MAX_SHARED_FILE_COUNT,
+            supportsMovieWithMaxCount: MAX_SHARED_FILE_COUNT,
+          },
+        },
+        android: { enabled: true, singleShareMimeTypes: ['*/*'], multipleShareMimeTypes: ['*/*'] },
+      },
     ],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [

@@ -61,7 +61,13 @@ export async function simulateWebServices(host: DemoHost): Promise<() => Promise
   await mkdir(runtimeDirectory, { recursive: true });
   await writeFile(
     path.join(runtimeDirectory, `jpserver-${jupyter.child.pid}.json`),
-    JSON.stringify({ port: jupyter.port, token, base_url: '/', secure: false }),
+    JSON.stringify({
+      port: jupyter.port,
+      token,
+      base_url: '/',
+      secure: false,
+      root_dir: path.join(host.homeDirectory, 'llm'),
+    }),
   );
   return async () => [jupyter, tensorBoard].forEach(({ child }) => child.kill());
 }

@@ -3,7 +3,13 @@ header{padding:12px 16px;font-size:17px;border-bottom:1px solid #ddd}header smal
 nav{padding:8px 16px;color:#555;border-bottom:1px solid #ddd;white-space:pre;overflow:hidden}
 section{margin:14px 16px}h2{font-size:14px;margin:0 0 6px}
 pre{margin:0;padding:8px;font-size:12px;overflow:auto}.input{background:#f5f5f5;border:1px solid #e0e0e0}
+aside{flex:0 0 220px;padding:14px 16px;border-right:1px solid #ddd}main{flex:1;display:flex;flex-wrap:wrap}main section{width:380px}
 .prompt{font:12px monospace;color:#307fc1}svg{width:100%;border:1px solid #e0e0e0}`;
+
+/** The preview's iframe hides downloads from the app, so the link reports itself. */
+function createDownloadLink(href: string, label: string): string {
+  return `<section><a href="${href}" download onclick="if (parent !== self) { event.preventDefault(); parent.postMessage({ downloadUrl: this.href }, '*'); }">${label}</a></section>`;
+}
 
 function createPage(title: string, body: string): string {
   return `<!doctype html><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><style>${STYLE}</style>${body}`;
@@ -31,7 +37,7 @@ export function createJupyterPage(): string {
   );
   return createPage(
     'JupyterLab',
-    `<header><b style="color:#e46e2e">jupyter</b> analysis.ipynb<small>Simulated</small></header><nav>File   Edit   View   Run   Kernel   Settings</nav>${cells.join('')}`,
+    `<header><b style="color:#e46e2e">jupyter</b> analysis.ipynb<small>Simulated</small></header><nav>File   Edit   View   Run   Kernel   Settings</nav>${cells.join('')}${createDownloadLink('/files/runs/metrics.csv', 'Download metrics.csv')}`,
   );
 }
 
@@ -46,6 +52,6 @@ export function createTensorBoardPage(): string {
   );
   return createPage(
     'TensorBoard',
-    `<header style="background:#f57c00">TensorBoard<small>Simulated</small></header><nav>TIME SERIES   SCALARS   HPARAMS</nav>${charts.join('')}`,
+    `<header style="background:#f57c00">TensorBoard<small>Simulated</small></header><nav>TIME SERIES   SCALARS   HPARAMS</nav><div style="display:flex"><aside><h2>Runs</h2>sft-7b${createDownloadLink('/data/scalars.csv', 'Download CSV')}</aside><main>${charts.join('')}</main></div>`,
   );
 }

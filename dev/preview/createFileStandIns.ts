@@ -3,6 +3,7 @@ import type { FileAdapters, PickedFile } from '../../mobile/src/types/files';
 import { createPortableSha256 } from '../createPortableSha256';
 import { MemoryFileSystem } from '../MemoryFileSystem';
 import { BrowserImageView } from './BrowserImageView';
+import { dispatchStandInEvent, subscribeToStandInEvent } from './standInEvents';
 
 function saveInBrowser(uri: string, name = ''): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
@@ -28,15 +29,35 @@ async function convertToJpeg(photo: File): Promise<File> {
   return new File([jpeg], `${photo.name.replace(/\.[^.]*$/, '')}.jpg`);
 }
 
+function createFileMover(destination: MemoryFileSystem) {
+  return (file: File): PickedFile => ({
+    name: file.name,
+    moveTo: async (path) => destination.writeBytes(path, new Uint8Array(await file.arrayBuffer())),
+  });
+}
+
+/** Dropping files on the page shares them to the app, as does `stand-in:share` with a `File[]`. */
 export function createFileStandIns(): FileAdapters {
   const localFiles = new MemoryFileSystem();
-  const createPickedFile = (file: File): PickedFile => ({
-    name: file.name,
-    moveTo: async (path) => localFiles.writeBytes(path, new Uint8Array(await file.arrayBuffer())),
+  const createPickedFile = createFileMover(localFiles);
+  const cacheFiles = new MemoryFileSystem();
+  const sharedFiles: File[] = [];
+  subscribeToStandInEvent('share', (files: File[]) => {
+    sharedFiles.push(...files);
+    dispatchStandInEvent('link', 'tensorside://expo-sharing');
+  });
+  window.addEventListener('dragover', (event) => event.preventDefault());
+  window.addEventListener('drop', (event) => {
+    event.preventDefault();
+    dispatchStandInEvent('share', [...(event.dataTransfer?.files ?? [])]);
   });
   return {
     localFiles,
-    cacheFiles: new MemoryFileSystem(),
+    cacheFiles,
+    async receiveSharedFiles(storeFiles) {
+      if (sharedFiles.length > 0)
+        await storeFiles(sharedFiles.splice(0).map(createFileMover(cacheFiles)));
+    },
     createSha256: createPortableSha256,
     pickFiles: async () => (await chooseBrowserFiles()).map(createPickedFile),
     async pickPhotos({ isMetadataRemoved }) {

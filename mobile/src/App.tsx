@@ -8,6 +8,7 @@ import { AppRoot } from './components/app/AppRoot';
 import { KeepAwakeHost } from './components/app/KeepAwakeHost';
 import { LibraryProviders } from './components/app/LibraryProviders';
 import { ConflictHost } from './components/files/ConflictHost';
+import { IncomingShareHost } from './components/files/IncomingShareHost';
 import { ShortcutHost } from './components/keyboard/ShortcutHost';
 import { AppLockGate } from './components/appLock/AppLockGate';
 import { NoticeHost } from './components/prompts/NoticeHost';
@@ -35,6 +36,7 @@ function ActiveWindowHosts() {
       <NoticeHost />
       <WebServiceNotices />
       <AttentionNotices />
+      <IncomingShareHost />
       <ConflictHost />
       <PromptHost />
     </>

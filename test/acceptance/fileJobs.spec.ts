@@ -41,6 +41,22 @@ test('What uses space drills down, and says what a delete frees', async ({ page 
   expect(existsSync(path.join(projectDirectory, 'ckpt/step-9000'))).toBe(false);
 });
 
+test('What uses space opens from a disk alert', async ({ page }) => {
+  const event = { ruleMetric: 'disk', value: 94, subjects: [projectDirectory], cleared: false };
+  await page.evaluate(`runtime.alerts.addEvent({ ...${JSON.stringify(event)}, id: crypto.randomUUID(),
+    profileId: runtime.sessions.getSessions()[0].profileId, at: Date.now() })`);
+  await pressButton(page, /^Disk nearly full/);
+  await pressButton(page, `What uses space on ${projectDirectory}`);
+  await expect(page.getByRole('button', { name: /^ckpt, \d/ })).toBeVisible();
+});
+
+test('What uses space opens from a disk in Monitor', async ({ page }) => {
+  await selectTab(page, 'Monitor');
+  await selectTab(page, 'System');
+  await pressButton(page, /^What uses space on /);
+  await expect(page.getByRole('progressbar', { name: 'Disk space used' })).toBeVisible();
+});
+
 test('Copy path puts an absolute path on the clipboard', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await chooseEntryAction(page, 'runs', 'Copy path');

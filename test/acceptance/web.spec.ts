@@ -3,7 +3,10 @@ import { writeFileSync } from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
+
 import { findFreePort, listenOnLoopback } from '../../dev/network';
+import { createViewportScript } from '../../mobile/src/platform/forwards/createViewportScript';
 import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
 import { expectTerminalText, runInTerminal } from '../support/terminalPage';
 import { longPressLink } from '../support/longPressLink';
@@ -64,4 +67,54 @@ test('a terminal link opens through a forward', async ({ page, openApp, startSer
   await pressButton(page, 'Open via forward');
   await expect(page.frameLocator(PAGE_FRAME).getByText('train/loss')).toBeVisible();
   await expect(page.locator(PAGE_FRAME)).toHaveAttribute('src', /127\.0\.0\.1:\d+\/a\?run=1$/);
+});
+
+test('a Jupyter download link opens the file', async ({ page, openApp, startServer }) => {
+  await openApp([(await startServer()).login]);
+  await connectToServer(page);
+  await pressButton(page, /^Open Jupyter/);
+  await page.frameLocator(PAGE_FRAME).getByText('Download metrics.csv').click();
+  await expect(page.getByText(/^step,loss/)).toBeVisible();
+});
+
+test.describe('TensorBoard', () => {
+  const getLayoutWidth = (page: Page) =>
+    page
+      .frameLocator(PAGE_FRAME)
+      .locator('html')
+      .evaluate((element) => element.clientWidth);
+
+  test.beforeEach(async ({ page, openApp, startServer }) => {
+    await openApp([(await startServer()).login]);
+    await connectToServer(page);
+    await pressButton(page, /^Open TensorBoard/);
+  });
+
+  test('says that its download was not saved', async ({ page }) => {
+    await page.frameLocator(PAGE_FRAME).getByText('Download CSV').dispatchEvent('click');
+    await expect(page.getByText(/download was not saved/)).toBeVisible();
+  });
+
+  test('starts in the desktop layout, and remembers the switch', async ({ page }) => {
+    await expect.poll(() => getLayoutWidth(page)).toBeGreaterThan(1000);
+    await pressButton(page, 'Page layout');
+    await page.getByRole('switch', { name: 'Desktop layout' }).first().click();
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Close page');
+    await pressButton(page, /^Open TensorBoard/);
+    await expect(page.frameLocator(PAGE_FRAME).getByText('train/loss')).toBeAttached();
+    expect(await getLayoutWidth(page)).toBeLessThan(400);
+  });
+});
+
+test('the viewport script widens a mobile page and restores it', async ({ browser }) => {
+  const page = await browser.newPage({ viewport: { width: 390, height: 800 }, isMobile: true });
+  await page.setContent('<meta name="viewport" content="width=device-width"><p>Chart</p>');
+  const layoutWidths = [];
+  for (const isDesktopLayout of [true, false]) {
+    await page.evaluate(createViewportScript(isDesktopLayout, 390));
+    layoutWidths.push(await page.evaluate('document.documentElement.clientWidth'));
+  }
+  await page.close();
+  expect(layoutWidths).toEqual([1100, 390]);
 });

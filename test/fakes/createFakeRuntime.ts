@@ -51,6 +51,7 @@ function createFakeAdapters() {
     cacheFiles: new MemoryFileSystem(),
     pickFiles: async () => [],
     pickPhotos: async () => [],
+    receiveSharedFiles: async () => {},
     shareFile: async () => {},
     directoryExporter: null,
     ImageView: () => null,

@@ -7,6 +7,8 @@ import { startFileFixture } from '../support/startFileFixture';
 import { waitUntil } from '../support/waitUntil';
 
 const MEBIBYTE = 1024 * 1024;
+// Without its capabilities, root obeys permission bits too.
+const COMMAND_PREFIX = process.getuid() === 0 ? 'setpriv --inh-caps=-all --bounding-set=-all ' : '';
 
 let fixture;
 let directory;
@@ -14,6 +16,9 @@ let browser;
 
 beforeEach(async () => {
   fixture = await startFileFixture();
+  const connection = fixture.session.getConnection();
+  const { openExec } = connection;
+  connection.openExec = (command, options) => openExec(COMMAND_PREFIX + command, options);
   directory = fixture.getRemotePath('data');
   await fixture.staging.fileSystem.createDirectory(directory);
   browser = new DiskUsageBrowser(fixture.session, fixture.staging, directory);
@@ -99,7 +104,7 @@ describe('with a du that stalls after one entry', () => {
 printf '%s\n' '#!/bin/sh' 'echo $$ >../du.pid' 'printf "8\t./first\n"' 'exec sleep 60' >../bin/du; chmod +x ../bin/du`);
     const connection = fixture.session.getConnection();
     const openExec = (command, options) =>
-      connection.openExec(`PATH='${fixture.getRemotePath('bin')}':$PATH ${command}`, options);
+      connection.openExec(`env PATH='${fixture.getRemotePath('bin')}':$PATH ${command}`, options);
     browser = new DiskUsageBrowser(
       { getConnection: () => ({ openExec }) },
       fixture.staging,

@@ -8,6 +8,7 @@ import {
 } from '../../mobile/src/services/transfers/ConflictResolver';
 import { startFileFixture } from '../support/startFileFixture';
 import { transferNames } from '../support/transfers';
+import { waitUntil } from '../support/waitUntil';
 
 const IS_ROOT = os.userInfo().uid === 0;
 // Only root can give a file away.
@@ -154,4 +155,24 @@ test.each([
   expect(Object.fromEntries(names.map((name) => [name, readRemoteText(`runs/${name}`)]))).toEqual(
     expectedFiles,
   );
+});
+
+test('an in-place save completes when the connection is cut during its write', async () => {
+  const configPath = await startWithConfig();
+  fs.linkSync(configPath, fixture.getRemotePath('link'));
+  const { fileSystem } = fixture.staging;
+  const { runScript } = fileSystem;
+  // Holds the command after it has truncated the target, until the connection is gone.
+  const gatedCat = `cat() {
+if [ "$1" = "$claimed" ]; then until [ -e '${fixture.getRemotePath('gate')}' ]; do sleep 0.05; done; fi
+command cat "$@"; }`;
+  fileSystem.runScript = (script) => runScript(`${gatedCat}\n${script}`);
+
+  const save = fixture.saveText('config', 'old', 'new').catch((error) => error);
+  await waitUntil(() => fixture.readRemoteText('config') === '');
+  fixture.proxy.cutConnections();
+  expect(await save).toMatchObject({ code: 'connectionLost' });
+  fs.writeFileSync(fixture.getRemotePath('gate'), '');
+  await waitUntil(() => fixture.readRemoteText('config') !== '');
+  expect(fixture.readRemoteText('link')).toBe('new');
 });

@@ -47,8 +47,9 @@ beforeAll(() => {
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 describe('iOS project', () => {
-  it('has the app and a widget extension as targets', () => {
+  it('has the app, a widget extension and a share extension as targets', () => {
     expect(listMatches(readProjectFile(XCODE_PROJECT), /productType = "(.+)"/g).sort()).toEqual([
+      'com.apple.product-type.app-extension',
       'com.apple.product-type.app-extension',
       'com.apple.product-type.application',
     ]);
@@ -205,6 +206,17 @@ describe('Android project', () => {
       'tensorside://connect{?server}',
       'tensorside://status{?server}',
     ]);
+  });
+
+  it('is a share target for one file and for several', () => {
+    expect(listMatches(readProjectFile(MANIFEST), /intent\.action\.(SEND\w*)/g)).toEqual([
+      'SEND',
+      'SEND_MULTIPLE',
+    ]);
+  });
+
+  it('builds the patched expo-sharing from its source', () => {
+    expect(runAutolinking('resolve').configuration.buildFromSource).toContain('expo-sharing');
   });
 
   it('registers the widget', () => {

@@ -1,4 +1,4 @@
-import { openDemoRuns, selectEntries } from '../support/filesPage';
+import { openDemoRuns, selectEntries, shareFileToApp } from '../support/filesPage';
 import { connectToServer, expect, pressButton, test } from '../support/previewTest';
 import { captureScreen } from '../support/screenshots';
 
@@ -101,4 +101,11 @@ test('image grid and pager', async ({ page }) => {
   await captureScreen(page, 'files-grid');
   await pressButton(page, 'step-1500.png');
   await captureScreen(page, 'image-pager');
+});
+
+test('a share from another app', async ({ page }) => {
+  await shareFileToApp(page, 'prompts.jsonl', '{}');
+  await captureScreen(page, 'share-server');
+  await pressButton(page, 'train-01');
+  await captureScreen(page, 'share-directory');
 });

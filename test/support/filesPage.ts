@@ -20,3 +20,8 @@ export async function selectEntries(page: Page, names: string[]): Promise<void> 
 export function listLocalPaths(page: Page): Promise<string[]> {
   return page.evaluate('runtime.adapters.localFiles.listPaths()');
 }
+
+export async function shareFileToApp(page: Page, name: string, content: string): Promise<void> {
+  const file = `new File([${JSON.stringify(content)}], ${JSON.stringify(name)})`;
+  await page.evaluate(`dispatchEvent(new CustomEvent('stand-in:share', { detail: [${file}] }))`);
+}

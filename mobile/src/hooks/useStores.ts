@@ -34,6 +34,8 @@ export const useKeyboardStore = createStoreHook(({ keyboard }) => keyboard);
 export const useKeyDerivationStore = createStoreHook(({ keyDerivations }) => keyDerivations);
 export const useKeyStore = createStoreHook(({ keys }) => keys);
 export const useNoticeStore = createStoreHook(({ notices }) => notices);
+export const useDesktopLayoutStore = createStoreHook(({ desktopLayouts }) => desktopLayouts);
+export const useIncomingShareStore = createStoreHook(({ incomingShares }) => incomingShares);
 export const useProfileStore = createStoreHook(({ profiles }) => profiles);
 export const usePromptStore = createStoreHook(({ prompts }) => prompts);
 export const useRecordStore = createStoreHook(({ records }) => records);

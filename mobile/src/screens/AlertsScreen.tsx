@@ -11,6 +11,7 @@ import { ListRow } from '../components/ui/ListRow';
 import { ListSection } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 import { useHourCycle } from '../hooks/useHourCycle';
+import { useOpenDiskUsage } from '../hooks/useOpenDiskUsage';
 import { useRuntime } from '../hooks/useRuntime';
 import { useIsConnected } from '../hooks/useSession';
 import { useAlertRuleStore, useAlertStore, useProfile } from '../hooks/useStores';
@@ -38,13 +39,25 @@ const METRIC_ICONS: Record<AlertMetric, IconName> = {
 
 function AlertEventRow({ event }: { event: AlertEvent }) {
   const hourCycle = useHourCycle();
+  const openDiskUsage = useOpenDiskUsage();
+  const fullDisks = event.ruleMetric === 'disk' && !event.cleared ? event.subjects : [];
   return (
-    <StatusRow
-      name={METRIC_DEFINITIONS[event.ruleMetric].alertTitle}
-      status={event.cleared ? 'Cleared' : 'Active'}
-      tone={event.cleared ? 'muted' : 'warning'}
-      lines={[describeEvent(event), formatDateTime(event.at, hourCycle, 'second')]}
-    />
+    <>
+      <StatusRow
+        name={METRIC_DEFINITIONS[event.ruleMetric].alertTitle}
+        status={event.cleared ? 'Cleared' : 'Active'}
+        tone={event.cleared ? 'muted' : 'warning'}
+        lines={[describeEvent(event), formatDateTime(event.at, hourCycle, 'second')]}
+      />
+      {fullDisks.map((path) => (
+        <ListRow
+          key={path}
+          icon="pie-chart"
+          title={`What uses space on ${path}`}
+          onPress={() => openDiskUsage(event.profileId, path)}
+        />
+      ))}
+    </>
   );
 }
 

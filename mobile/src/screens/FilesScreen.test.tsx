@@ -243,11 +243,12 @@ test('keeps the editor open with an edit that arrives during a save', async () =
   await pressControl('notes.txt');
   await pressControl('Edit');
   await editText('new');
-  const { promise, resolve } = Promise.withResolvers();
+  let resumeSave;
+  const promise = new Promise((resolve) => (resumeSave = resolve));
   remoteFiles.getRealPath = (path) => promise.then(() => path);
   await pressControl('Save');
   await editText('newer');
-  await act(() => resolve());
+  await act(() => resumeSave());
   await screen.findByText('Saved notes.txt');
   await pressControl('Save');
   await waitFor(() =>

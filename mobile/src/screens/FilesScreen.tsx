@@ -38,7 +38,12 @@ function FileBrowser({
         setIsShort(nativeEvent.layout.height < MIN_HEIGHT_FOR_TRANSFER_CARD)
       }
     >
-      <FilePanels workspace={workspace} actions={actions} isConnected={isConnected} />
+      <FilePanels
+        workspace={workspace}
+        actions={actions}
+        isConnected={isConnected}
+        isShort={isShort}
+      />
       <DeletionCard panel={remote} />
       <DeletionCard panel={local} />
       <Row isWrapping style={styles.footer}>

@@ -3,16 +3,20 @@ import { useCallback, useLayoutEffect, useState } from 'react';
 
 import { ConnectionBanner } from '../components/sessions/ConnectionBanner';
 import { SessionEndedView } from '../components/sessions/SessionEndedView';
+import { BottomSheet } from '../components/ui/BottomSheet';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
+import { SwitchRow } from '../components/ui/ListRow';
+import { ListSection } from '../components/ui/ListSection';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { StateView } from '../components/ui/StateView';
 import { BrowserPage } from '../components/web/BrowserPage';
 import { useRuntime } from '../hooks/useRuntime';
-import { useProfile, useWebStore } from '../hooks/useStores';
+import { useDesktopLayoutStore, useProfile, useWebStore } from '../hooks/useStores';
 import { useReading } from '../hooks/useTelemetry';
 import { useServerWeb } from '../hooks/useWebServices';
 import { getServiceName } from '../services/discovery/serviceKinds';
+import { hasDesktopLayout } from '../store/desktopLayoutStore';
 import type { RootStackParams } from '../types/navigation';
 
 export function WebBrowserScreen({
@@ -20,11 +24,13 @@ export function WebBrowserScreen({
   navigation,
 }: NativeStackScreenProps<RootStackParams, 'WebBrowser'>) {
   const { profileId, requestId } = route.params;
-  const { web, adapters, notices, profiles } = useRuntime();
+  const { web, adapters, notices, profiles, desktopLayouts } = useRuntime();
   const profile = useProfile(profileId);
   const serverWeb = useServerWeb(profileId);
   const ports = useReading(serverWeb?.discovery.ports).value;
   const [attemptCount, setAttemptCount] = useState(0);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const layoutChoices = useDesktopLayoutStore((choices) => choices[profileId]);
 
   const isActive = useWebStore(({ activeRequestId }) => activeRequestId === requestId);
   const activatePage = useCallback(
@@ -46,6 +52,8 @@ export function WebBrowserScreen({
 
   const { host, port } = request;
   const kind = (host === null && ports?.find((entry) => entry.port === port)?.kind) || null;
+  const service = { host, port, kind };
+  const isDesktopLayout = hasDesktopLayout(layoutChoices, service);
   const isPinned = profile.pinnedServicePorts.includes(port);
   return (
     <Screen>
@@ -54,6 +62,12 @@ export function WebBrowserScreen({
         subtitle={`${profile.name} · through SSH`}
         leading={closeButton}
       >
+        <IconButton
+          icon="monitor"
+          label="Page layout"
+          isSelected={isDesktopLayout}
+          onPress={() => setIsSheetOpen(true)}
+        />
         {host === null && (
           <IconButton
             icon="bookmark"
@@ -72,6 +86,7 @@ export function WebBrowserScreen({
           profileId={profileId}
           serverWeb={serverWeb}
           request={request}
+          isDesktopLayout={isDesktopLayout}
           onRestart={() => setAttemptCount(attemptCount + 1)}
         />
       ) : (
@@ -83,6 +98,26 @@ export function WebBrowserScreen({
         >
           <Button label="Show this page" onPress={activatePage} />
         </StateView>
+      )}
+      {isSheetOpen && (
+        <BottomSheet
+          title="Page layout"
+          dismissLabel="Done"
+          onDismiss={() => setIsSheetOpen(false)}
+        >
+          <ListSection footer="Remembered for this service on this server.">
+            <SwitchRow
+              title="Desktop layout"
+              subtitle="Shows the page as wide as on a computer. Pinch to zoom."
+              value={isDesktopLayout}
+              onChange={(isEnabled) =>
+                desktopLayouts
+                  .setDesktopLayout(profileId, service, isEnabled)
+                  .catch(notices.showError)
+              }
+            />
+          </ListSection>
+        </BottomSheet>
       )}
     </Screen>
   );

@@ -13,7 +13,7 @@ import { FakeWebHost } from '../../../test/fakes/FakeWebHost';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
 import { createForwardAdapters } from '../platform/forwards/createForwardAdapters';
 
-const mockWebView = { goBack: jest.fn(), props: {} };
+const mockWebView = { goBack: jest.fn(), injectJavaScript: jest.fn(), props: {} };
 jest.mock('react-native-webview', () => ({
   WebView({ ref, ...props }) {
     mockWebView.props = props;
@@ -65,6 +65,32 @@ describe('Web services', () => {
     expect(host.connectedPorts).toEqual([]);
   });
 
+  test('dismisses the notice of a new service when its session closes', async () => {
+    await showScannedTab('Web');
+    host.setListeners([JUPYTER, { port: 6006, command: 'tensorboard' }]);
+    await act(() => runtime.sessions.getServices(profileId).web.discovery.ports.refresh());
+    await screen.findByText(/^TensorBoard started/);
+    await act(() => closeSessions(runtime));
+    expect(screen.queryByText(/^TensorBoard started/)).toBeNull();
+  });
+
+  test('leaves out the port of the app’s own remote forward', async () => {
+    await showScannedTab('Web');
+    const { forwards, web } = runtime.sessions.getServices(profileId);
+    runtime.sessions.getSessions()[0].getConnection().listenRemote = () => new Promise(() => {});
+    await act(async () => {
+      forwards.startForward({
+        id: 'forward',
+        kind: 'remote',
+        bindPort: 29_500,
+        targetHost: 'localhost',
+        targetPort: 80,
+      });
+      await web.discovery.ports.refresh();
+    });
+    expect(web.discovery.ports.store.getState().value.map(({ port }) => port)).toEqual([8888]);
+  });
+
   test('pins a service', async () => {
     await showScannedTab('Web');
     await pressControl('Pin port 8888');
@@ -94,6 +120,11 @@ describe('browser', () => {
     const url = 'https://example.com/login';
     await act(() => onNavigationChange({ url, canGoBack: true, canGoForward: false }));
     expect(screen.queryByTestId('browser', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('keeps the page when it navigates to a generated file', async () => {
+    const { url, onNavigationRequest } = await openJupyter();
+    expect(await act(() => onNavigationRequest(`blob:${url}1`, true))).toBe(false);
   });
 
   test('covers the blank view until the first paint', async () => {
@@ -193,6 +224,12 @@ describe('NativeBrowserView', () => {
     const onError = jest.fn();
     (await renderView({ onError })).onRenderProcessGone();
     expect(onError).toHaveBeenCalledWith(expect.stringContaining('free memory'));
+  });
+
+  test('reports a download', async () => {
+    const onDownload = jest.fn();
+    (await renderView({ onDownload })).onFileDownload({ nativeEvent: { downloadUrl: 'blob:1' } });
+    expect(onDownload).toHaveBeenCalledWith('blob:1');
   });
 
   test('passes goBack to the web view', async () => {

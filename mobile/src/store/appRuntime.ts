@@ -15,6 +15,7 @@ import { createAppSettingsStore } from './appSettingsStore';
 import { createBackgroundActivity } from './backgroundActivity';
 import { createSessionServices } from './createSessionServices';
 import { createAttentionStore } from './attentionStore';
+import { createDesktopLayoutStore } from './desktopLayoutStore';
 import { createDeviceStore } from './deviceStore';
 import { createDiagnosticLogStore } from './diagnosticLogStore';
 import { createFileConflictStore } from './fileConflictStore';
@@ -22,6 +23,7 @@ import { createFileSettingsStore } from './fileSettingsStore';
 import { createForwardStore } from './forwardStore';
 import { createFreeGpuStore } from './freeGpuStore';
 import { createGpuSnapshotStore } from './gpuSnapshotStore';
+import { createIncomingShareStore } from './incomingShareStore';
 import { createJobStore } from './jobStore';
 import { createKeyboardStore } from './keyboardStore';
 import { createKeyProvider } from './keyProvider';
@@ -137,6 +139,8 @@ function createAppRuntime(adapters: PlatformAdapters) {
   });
 
   const forwards = createForwardStore({ records, sessions });
+  const desktopLayouts = createDesktopLayoutStore({ records });
+  const incomingShares = createIncomingShareStore({ adapters, records, device, appLock, notices });
   const freeGpus = createFreeGpuStore({
     profiles,
     sessions,
@@ -194,6 +198,8 @@ function createAppRuntime(adapters: PlatformAdapters) {
     keyDerivations,
     sessions,
     forwards,
+    desktopLayouts,
+    incomingShares,
     freeGpus,
     windows,
     keyboard,

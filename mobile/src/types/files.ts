@@ -83,7 +83,7 @@ export interface LocalFileSystem extends FileSystem {
 
 export interface PickedFile {
   name: string;
-  /** Moves the picker's copy to `path` in `localFiles`. */
+  /** Moves the copy to `path`: in `localFiles` if it was picked, in `cacheFiles` if it was shared. */
   moveTo(path: string): Promise<void>;
 }
 
@@ -122,6 +122,8 @@ export interface FileAdapters {
   pickFiles(): Promise<PickedFile[]>;
   /** Shows the system's photo picker, which needs no permission. Empty when it is cancelled. */
   pickPhotos(options: PhotoOptions): Promise<PickedFile[]>;
+  /** Passes the files that another app has shared to `storeFiles`, once. Does nothing without any. */
+  receiveSharedFiles(storeFiles: (files: PickedFile[]) => Promise<void>): Promise<void>;
   shareFile(uri: string): Promise<void>;
   /** Null on iOS, where `localFiles` is a folder in the Files app. */
   directoryExporter: DirectoryExporter | null;

@@ -4,6 +4,9 @@ import type { ByteStream } from './stream';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
+/** The width in CSS pixels at which a page is laid out under "Desktop layout". */
+export const DESKTOP_LAYOUT_WIDTH = 1100;
+
 export interface TcpListener {
   port: number;
   /** Stops accepting. Open connections continue. */
@@ -33,6 +36,9 @@ export interface BrowserNavigation {
 export interface BrowserViewProps {
   ref?: Ref<BrowserViewHandle>;
   url: string;
+  isDesktopLayout: boolean;
+  /** The page started a download. The view has saved nothing. */
+  onDownload(url: string): void;
   /** Returns false to cancel the navigation. */
   onNavigationRequest(url: string, isTopFrame: boolean): boolean;
   onNavigationChange(navigation: BrowserNavigation): void;

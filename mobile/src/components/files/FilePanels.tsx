@@ -18,9 +18,11 @@ interface FilePanelsProps {
   workspace: FileWorkspace;
   actions: FileActions;
   isConnected: boolean;
+  /** Two stacked panels would show only a row or two each. */
+  isShort: boolean;
 }
 
-export function FilePanels({ workspace, actions, isConnected }: FilePanelsProps) {
+export function FilePanels({ workspace, actions, isConnected, isShort }: FilePanelsProps) {
   const styles = useStyles();
   const settings = useFileSettingsStore();
   const [canStack, setCanStack] = useState(true);
@@ -29,8 +31,11 @@ export function FilePanels({ workspace, actions, isConnected }: FilePanelsProps)
     panels.local.store,
     ({ path, entries }) => entries.length === 0 && (path ?? '/') === '/',
   );
-  const { collapsedSide = isDeviceEmpty ? 'local' : null } = useStore(layoutStore);
-  const isSideBySide = collapsedSide === null && (!canStack || settings.isSideBySide);
+  const isStacked = canStack && !settings.isSideBySide;
+  const hasOneOpenPanel = isShort && isStacked;
+  const defaultSide = (isDeviceEmpty && !settings.isSideBySide) || hasOneOpenPanel ? 'local' : null;
+  const { collapsedSide = defaultSide } = useStore(layoutStore);
+  const isSideBySide = collapsedSide === null && !isStacked;
   const remoteRef = useRef<PanelHitTester>(null);
   const localRef = useRef<PanelHitTester>(null);
   const { gesture, drag, pointer } = useFileDrag(workspace, actions, {
@@ -49,8 +54,10 @@ export function FilePanels({ workspace, actions, isConnected }: FilePanelsProps)
     // Only one panel has a selection, so the selection bar is never ambiguous.
     onSelect: () => panels[getOppositeSide(side)].setSelection([]),
     onToggleCollapsed() {
-      panels[side].setSelection([]);
-      layoutStore.setState({ collapsedSide: collapsedSide === side ? null : side });
+      const otherSide = hasOneOpenPanel ? getOppositeSide(side) : null;
+      const nextSide = collapsedSide === side ? otherSide : side;
+      if (nextSide) panels[nextSide].setSelection([]);
+      layoutStore.setState({ collapsedSide: nextSide });
     },
   });
 

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   bar: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 320,
+    flexBasis: 300,
     gap: 0,
     paddingRight: space.sm,
     paddingVertical: space.xs,

@@ -111,10 +111,10 @@ export function TransferSummary({
     >
       <Column isFlexible gap="xs">
         <AppText
-          variant="caption"
+          variant="micro"
           tone={status === 'failed' ? 'error' : 'text'}
           isBold
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {describeTransferStatus(progress)}
         </AppText>
@@ -126,7 +126,7 @@ export function TransferSummary({
           />
         )}
       </Column>
-      <Icon name="list" size={18} tone="muted" />
+      <Icon name="chevron-up" size={16} tone="muted" />
     </Touchable>
   );
 }
@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.xs,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: space.sm,
   },

@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
-  compact: { flexBasis: 180, paddingVertical: 0 },
+  compact: { flexBasis: 130, paddingVertical: 0 },
 });

@@ -30,7 +30,7 @@ export function SystemTab({ profileId, telemetry }: MonitorTabProps) {
         >
           <CpuCard telemetry={telemetry} sample={sample} />
           <MemoryCard sample={sample} />
-          <DisksCard telemetry={telemetry} />
+          <DisksCard profileId={profileId} telemetry={telemetry} />
           <NetworkCard telemetry={telemetry} />
           <SensorsCard sample={sample} />
           <UsersCard telemetry={telemetry} />

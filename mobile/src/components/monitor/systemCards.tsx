@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useOpenDiskUsage } from '../../hooks/useOpenDiskUsage';
 import { usePolledReading, useReading } from '../../hooks/useTelemetry';
 import { describeError } from '../../services/describeError';
 import { formatBytes, formatCount, formatDuration } from '../../services/formatValues';
@@ -13,10 +14,13 @@ import {
 } from '../../services/telemetry/formatReadings';
 import { getPercent } from '../../services/telemetry/parseValues';
 import type { SystemSample } from '../../services/telemetry/system/systemProbe';
+import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
 import { PropertyRow, Gauge, TitleRow, UsageRow } from './metricViews';
 
 interface TelemetryProps {
@@ -100,7 +104,9 @@ export function MemoryCard({ sample }: SampleProps) {
   );
 }
 
-export function DisksCard({ telemetry }: TelemetryProps) {
+export function DisksCard({ profileId, telemetry }: TelemetryProps & { profileId: string }) {
+  const styles = useStyles();
+  const openDiskUsage = useOpenDiskUsage();
   const local = useReading(telemetry.disks);
   const network = usePolledReading(telemetry.networkDisks);
   const disks = [local, network].flatMap(({ value, error }) =>
@@ -110,16 +116,26 @@ export function DisksCard({ telemetry }: TelemetryProps) {
     <Card>
       <TitleRow title="Disks" />
       {disks.map(({ path, usedBytes, totalBytes, usedPct, isKnown }) => (
-        <UsageRow
+        <Touchable
           key={path}
-          label={path}
-          percent={isKnown ? usedPct : null}
-          value={
-            isKnown
-              ? `${formatBytes(totalBytes - usedBytes)} free · ${formatPercent(usedPct)}`
-              : UNKNOWN_TEXT
-          }
-        />
+          label={`What uses space on ${path}`}
+          accessibilityHint={isKnown ? `${formatPercent(usedPct)} used` : undefined}
+          onPress={() => openDiskUsage(profileId, path)}
+          style={styles.disk}
+        >
+          <Column isFlexible>
+            <UsageRow
+              label={path}
+              percent={isKnown ? usedPct : null}
+              value={
+                isKnown
+                  ? `${formatBytes(totalBytes - usedBytes)} free · ${formatPercent(usedPct)}`
+                  : UNKNOWN_TEXT
+              }
+            />
+          </Column>
+          <Icon name="chevron-right" size={18} tone="muted" />
+        </Touchable>
       ))}
       {local.value !== null && disks.length === 0 && <Note text="No writable disk is mounted." />}
       <ReadingCaption reading={local} subject="Local disks" />
@@ -180,6 +196,7 @@ export function UsersCard({ telemetry }: TelemetryProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  disk: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: MIN_TOUCH_SIZE },
   cores: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   core: {
     flexGrow: 1,

@@ -4,11 +4,16 @@ import { Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useOpenRemotePath } from '../../hooks/useOpenRemotePath';
 import { usePageAddress } from '../../hooks/usePageAddress';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useIsConnected } from '../../hooks/useSession';
 import { describeError } from '../../services/describeError';
-import { getNavigationPolicy, parseWebLink } from '../../services/discovery/links';
+import {
+  findDownloadPath,
+  getNavigationPolicy,
+  parseWebLink,
+} from '../../services/discovery/links';
 import { formatHostAndPort } from '../../services/profiles/formatAddress';
 import type { ServerWeb } from '../../store/session/createServerWeb';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -23,19 +28,32 @@ import { BrowserToolbar } from './BrowserToolbar';
 const MIN_PROGRESS = 0.08;
 // A web view is blank white until its first paint, which comes before the load completes.
 const FIRST_PAINT_PROGRESS = 0.5;
+const DOWNLOAD_REFUSED_TEXT =
+  'This page’s download was not saved. If the file is on the server, download it in Files.';
 
 interface BrowserPageProps {
   profileId: string;
   serverWeb: ServerWeb;
   request: PageRequest;
+  isDesktopLayout: boolean;
   /** Remounts this component, which forwards the port and signs in again. */
   onRestart(): void;
 }
 
 /** One attempt to show a page, with its progress, error state and toolbar. */
-export function BrowserPage({ profileId, serverWeb, request, onRestart }: BrowserPageProps) {
+export function BrowserPage({
+  profileId,
+  serverWeb,
+  request,
+  isDesktopLayout,
+  onRestart,
+}: BrowserPageProps) {
   const styles = useStyles();
-  const { BrowserView } = useRuntime().adapters;
+  const {
+    adapters: { BrowserView },
+    notices,
+  } = useRuntime();
+  const openRemotePath = useOpenRemotePath();
   const isConnected = useIsConnected(profileId);
   const { address, error } = usePageAddress(serverWeb, request);
   const viewRef = useRef<BrowserViewHandle>(null);
@@ -50,7 +68,20 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
   const navigation = isPageShown ? lastNavigation : null;
   useBackButton(useIsFocused() && Boolean(navigation?.canGoBack), () => viewRef.current?.goBack());
 
+  const findServerPath = (url: string) => findDownloadPath(url, address?.fileRoot ?? null);
+
+  function handleDownload(url: string): void {
+    const serverPath = findServerPath(url);
+    if (serverPath !== null) void openRemotePath(profileId, serverPath);
+    else notices.showNotice({ text: DOWNLOAD_REFUSED_TEXT, tone: 'error' });
+  }
+
   function filterNavigation(url: string, isTopFrame: boolean): boolean {
+    // iOS reports a download link as a navigation, and would show the file in place of the page.
+    if (isTopFrame && (findServerPath(url) !== null || /^(blob|data):/.test(url))) {
+      handleDownload(url);
+      return false;
+    }
     const policy = getNavigationPolicy(url, address?.origin ?? '', isTopFrame);
     if (policy === 'ask') setExternalUrl(url);
     return policy === 'allow';
@@ -77,6 +108,8 @@ export function BrowserPage({ profileId, serverWeb, request, onRestart }: Browse
           key={address.origin}
           ref={viewRef}
           url={address.url}
+          isDesktopLayout={isDesktopLayout}
+          onDownload={handleDownload}
           onNavigationRequest={filterNavigation}
           onNavigationChange={checkNavigation}
           onProgress={updateProgress}

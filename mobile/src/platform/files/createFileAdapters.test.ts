@@ -1,7 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { shareAsync } from 'expo-sharing';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+  shareAsync,
+} from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { createFileAdapters } from './createFileAdapters';
@@ -26,7 +31,12 @@ jest.mock('expo-image-manipulator', () => {
   return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
 });
 jest.mock('./NativeImageView', () => ({}));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  clearSharedPayloads: jest.fn(),
+}));
 jest.mock('expo-file-system', () => {
   class Entry {
     constructor(...parts) {
@@ -163,5 +173,32 @@ describe('directoryExporter on Android', () => {
       new Error('The file picker was cancelled by the user'),
     );
     expect(await pickDirectory()).toBeNull();
+  });
+});
+
+describe('receiveSharedFiles on Android', () => {
+  function receiveShare(payload) {
+    Platform.OS = 'android';
+    getSharedPayloads.mockReturnValue([payload]);
+    getResolvedSharedPayloadsAsync.mockResolvedValue([
+      { contentUri: 'file:///cache/7', originalName: 'a.txt' },
+    ]);
+    return createFileAdapters().receiveSharedFiles(([file]) => file.moveTo(`/${file.name}`));
+  }
+
+  test('moves a file into the cache before it clears the share', async () => {
+    await receiveShare({ shareType: 'text', value: 'content://documents/7' });
+    expect(mockMoveFile).toHaveBeenCalledWith('file:///cache/7', 'file:///cache/previews/a.txt');
+    expect(clearSharedPayloads.mock.invocationCallOrder[0]).toBeGreaterThan(
+      mockMoveFile.mock.invocationCallOrder[0],
+    );
+  });
+
+  test.each([
+    { shareType: 'url', value: 'https://example.org' },
+    { shareType: 'file', value: 'file:///data/app.tensorside/keys/1' },
+  ])('does not resolve $value', async (payload) => {
+    await expect(receiveShare(payload)).rejects.toMatchObject({ code: 'shareUnsupported' });
+    expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
   });
 });

@@ -12,12 +12,14 @@ import { createDirectoryExporter } from './createDirectoryExporter';
 import { createExpoFileSystem } from './createExpoFileSystem';
 import { NativeImageView } from './NativeImageView';
 import { pickPhotos } from './pickPhotos';
+import { receiveSharedFiles } from './receiveSharedFiles';
 
 export function createFileAdapters(): FileAdapters {
   // iOS shows the whole document directory in the Files app. On Android it also holds private data.
   const localFiles = createExpoFileSystem(
     Platform.OS === 'ios' ? Paths.document : new Directory(Paths.document, 'files'),
   );
+  const cacheFiles = createExpoFileSystem(new Directory(Paths.cache, 'previews'));
   // Downloads must not reach iCloud. On Android the manifest turns backups off.
   if (Platform.OS === 'ios')
     void runOptionalFeature('backupExclusion', () =>
@@ -31,7 +33,7 @@ export function createFileAdapters(): FileAdapters {
 
   return {
     localFiles,
-    cacheFiles: createExpoFileSystem(new Directory(Paths.cache, 'previews')),
+    cacheFiles,
     createSha256() {
       const hash = createHash('sha256');
       return { addBytes: (data) => void hash.update(data), getHexDigest: () => hash.digest('hex') };
@@ -41,6 +43,7 @@ export function createFileAdapters(): FileAdapters {
       return (assets ?? []).map(createPickedFile);
     },
     pickPhotos: async (options) => (await pickPhotos(options)).map(createPickedFile),
+    receiveSharedFiles: (storeFiles) => receiveSharedFiles(cacheFiles, storeFiles),
     shareFile: (uri) => shareAsync(uri),
     directoryExporter: Platform.OS === 'android' ? createDirectoryExporter(localFiles) : null,
     ImageView: NativeImageView,

@@ -1,12 +1,15 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { BrowserViewProps } from '../../types/forwardAdapters';
+import { createViewportScript } from './createViewportScript';
 
 /** Without `onMessage`, the library injects no bridge into the page. */
 export function NativeBrowserView({
   ref,
   url,
+  isDesktopLayout,
+  onDownload,
   onNavigationRequest,
   onNavigationChange,
   onProgress,
@@ -22,6 +25,9 @@ export function NativeBrowserView({
     }),
     [],
   );
+  const [width, setWidth] = useState(0);
+  const viewportScript = createViewportScript(isDesktopLayout, width);
+  useEffect(() => webViewRef.current?.injectJavaScript(viewportScript), [viewportScript]);
   const handleProcessEnd = () => onError('The system closed the page to free memory.');
 
   return (
@@ -39,6 +45,10 @@ export function NativeBrowserView({
       // A link to a new window then loads in this view, and so passes the filter.
       setSupportMultipleWindows={false}
       onNavigationStateChange={onNavigationChange}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLoad={() => webViewRef.current?.injectJavaScript(viewportScript)}
+      // Android reports it through the app's patch, in place of a save to the Downloads folder.
+      onFileDownload={({ nativeEvent }) => onDownload(nativeEvent.downloadUrl)}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={({ nativeEvent }) => onError(nativeEvent.description)}
       onRenderProcessGone={handleProcessEnd}

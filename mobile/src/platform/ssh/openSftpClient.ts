@@ -100,7 +100,9 @@ export async function openSftpClient(
           Array.from({ length: batchSize }, () => readEntries(path, id)),
         );
         for (const page of pages) entries.push(...(page ?? []));
-        if (pages.includes(null)) return entries;
+        // readdir can return an entry more than once.
+        if (pages.includes(null))
+          return [...new Map(entries.map((entry) => [entry.name, entry])).values()];
       }
       throw new CodedError(
         'directoryTooLarge',

@@ -5,6 +5,7 @@ import { LOOPBACK_ADDRESS } from '../../types/forwardAdapters';
 import type { PageRequest } from '../../types/webBrowser';
 import type { ServiceTunnels } from '../forwards/ServiceTunnels';
 import type { TelemetryEngine } from '../telemetry/TelemetryEngine';
+import type { FileRoot } from './links';
 import { createJupyterServerProbe, type JupyterServer } from './serverProbes';
 import type { ServiceDiscovery } from './ServiceDiscovery';
 
@@ -13,6 +14,8 @@ export interface PageAddress {
   origin: string;
   /** Can contain a token: never store or display it. */
   url: string;
+  /** Null unless the page is a Jupyter whose root directory is known. */
+  fileRoot: FileRoot | null;
 }
 
 function addToken(url: URL, token: string): void {
@@ -58,7 +61,10 @@ export class ServerPages {
     const origin = `${scheme}://${LOOPBACK_ADDRESS}:${localPort}`;
     const url = new URL(origin + (request.path ?? jupyter?.base_url ?? '/'));
     if (jupyter) addToken(url, jupyter.token);
-    return { localPort, origin, url: url.href };
+    const directory = jupyter?.root_dir ?? jupyter?.notebook_dir;
+    const fileRoot =
+      jupyter && directory ? { url: `${origin}${jupyter.base_url}files/`, directory } : null;
+    return { localPort, origin, url: url.href, fileRoot };
   }
 
   /** Null for any other service, and for a Jupyter whose runtime file the user cannot read. */

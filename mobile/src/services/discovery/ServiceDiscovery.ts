@@ -32,6 +32,8 @@ export class ServiceDiscovery {
   constructor(
     private readonly telemetry: ServerTelemetry,
     private readonly onPortsOpened: (ports: DiscoveredPort[]) => void,
+    /** True for a remote forward of the app, which is no service of the server. */
+    private readonly isOwnPort: (port: number) => boolean,
   ) {
     this.ports = telemetry.engine.createPoller({
       intervalMs: DISCOVERY_INTERVAL_MS,
@@ -57,7 +59,9 @@ export class ServiceDiscovery {
     await Promise.all([listeners.refresh(), this.refreshContainers()]);
     const sockets = await listeners.readRecentValue();
     const listing = containers.store.getState().value;
-    const entries = identifyPorts(sockets, listing?.containers ?? []);
+    const entries = identifyPorts(sockets, listing?.containers ?? []).filter(
+      ({ port }) => !this.isOwnPort(port),
+    );
 
     // A result lasts as long as its socket, so each listener is probed once.
     const inodesByPort = new Map(sockets.map(({ port, inode }) => [port, inode]));

@@ -50,3 +50,22 @@ export function getNavigationPolicy(
   const isEmbeddable = link ? !isServerHost(link.host, []) : /^(data|blob):/.test(url);
   return isEmbeddable ? 'allow' : 'block';
 }
+
+/** The URL under which a service offers the files of a directory on the server. */
+export interface FileRoot {
+  url: string;
+  directory: string;
+}
+
+/** The path on the server that `url` downloads. Null for any other URL, and outside the root. */
+export function findDownloadPath(url: string, fileRoot: FileRoot | null): string | null {
+  if (!fileRoot || !url.startsWith(fileRoot.url)) return null;
+  let relativePath;
+  try {
+    relativePath = decodeURIComponent(url.slice(fileRoot.url.length).replace(/[?#].*/, ''));
+  } catch {
+    return null;
+  }
+  const isInsideRoot = !relativePath.split('/').includes('..') && !relativePath.includes('\0');
+  return isInsideRoot ? `${fileRoot.directory}/${relativePath}` : null;
+}

@@ -9,6 +9,9 @@ const jupyterServerSchema = z.object({
   token: z.string(),
   base_url: z.string().startsWith('/'),
   secure: z.boolean(),
+  root_dir: z.string().optional(),
+  /** The name of `root_dir` up to Notebook 6. */
+  notebook_dir: z.string().optional(),
 });
 
 export type JupyterServer = z.infer<typeof jupyterServerSchema>;

@@ -6,6 +6,8 @@ export interface ServiceDefinition {
   argumentPattern?: RegExp;
   imagePattern: RegExp;
   defaultPorts: number[];
+  /** Its fixed columns leave no room for the content at a phone's width. */
+  needsDesktopLayout?: boolean;
   /** The one request that recognises the service on a default port. */
   probe?: { path: string; bodyPattern: RegExp };
 }
@@ -25,6 +27,7 @@ const DEFINITIONS = {
     programPattern: /^tensorboard(\.main)?( |$)/,
     imagePattern: /tensorboard/,
     defaultPorts: [6006],
+    needsDesktopLayout: true,
     probe: { path: '/data/environment', bodyPattern: /"data_location"/ },
   },
   mlflow: {
@@ -33,6 +36,7 @@ const DEFINITIONS = {
     argumentPattern: / mlflow\.server[\w.]*:\w/,
     imagePattern: /mlflow/,
     defaultPorts: [5000],
+    needsDesktopLayout: true,
     probe: { path: '/', bodyPattern: /<title>MLflow/ },
   },
   ray: {

@@ -42,7 +42,10 @@ export class StartedForwards {
   /** True for a port that the app itself has opened on the server. */
   hasRemotePort(port: number): boolean {
     return [...this.startedForwards.values()].some(
-      ({ forward }) => forward.kind === 'remote' && forward.bindPort === port,
+      ({ forward }) =>
+        forward.kind === 'remote' &&
+        forward.bindPort === port &&
+        this.store.getState()[forward.id]?.store.getState().status !== 'error',
     );
   }
 

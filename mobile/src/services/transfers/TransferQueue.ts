@@ -46,7 +46,7 @@ export class TransferQueue {
 
     this.transferCount += 1;
     const transfer = new Transfer(this.transferCount, request, {
-      source: source.fileSystem,
+      source: request.source ?? source.fileSystem,
       staging,
       localFileQueue: local.openFileQueue,
       createSha256,

@@ -1,9 +1,11 @@
-import type { FileEntry, FileStatus } from '../../types/files';
+import type { FileEntry, FileStatus, FileSystem } from '../../types/files';
 
 export type TransferDirection = 'download' | 'upload';
 
 export interface TransferRequest {
   direction: TransferDirection;
+  /** For an upload of files that are not in the device's panel. */
+  source?: FileSystem;
   sourceDirectory: string;
   entries: FileEntry[];
   destinationDirectory: string;

@@ -52,10 +52,9 @@ export function createServerWeb(
 
   function showPortNotice(ports: ServerPort[]): void {
     const profile = profiles.findProfile(profileId);
-    const newPorts = ports.filter(({ port }) => !forwards.hasRemotePort(port));
-    if (!profile || newPorts.length === 0 || !isAppActive()) return;
+    if (!profile || !isAppActive()) return;
     web.store.setState({
-      portNotice: { profileId, ...describeOpenedPorts(newPorts, profile.name) },
+      portNotice: { profileId, ...describeOpenedPorts(ports, profile.name) },
     });
   }
 
@@ -65,7 +64,9 @@ export function createServerWeb(
     session.onConnected(() => void (routeKey ||= getRouteKey(profiles.findChain(profileId) ?? []))),
   );
 
-  const discovery = disposables.add(new ServiceDiscovery(telemetry, showPortNotice));
+  const discovery = disposables.add(
+    new ServiceDiscovery(telemetry, showPortNotice, (port) => forwards.hasRemotePort(port)),
+  );
   const tunnels = disposables.add(
     new ServiceTunnels(session, {
       isAppActive,

@@ -37,6 +37,10 @@ export const FILE_ERROR_TEXTS = {
     title: 'Cannot measure',
     message: 'This needs the du command of a Linux server, and it did not run here.',
   },
+  shareUnsupported: {
+    title: 'Not a file',
+    message: 'Only files and photos can be shared to Tensorside.',
+  },
   fileDeleted: { title: 'File deleted', message: 'The file was deleted after you opened it.' },
   fileOperationFailed: {
     title: 'Operation refused',
