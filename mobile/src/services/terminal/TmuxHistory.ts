@@ -17,7 +17,7 @@ export interface HistorySource {
 
 /**
  * Shows a copy of the history of the user's tmux in a pane's page, in place of its live output.
- * The page then scrolls and searches it as any scrollback, and tmux never enters copy mode.
+ * The page then scrolls and searches it like its own scrollback, and tmux never enters copy mode.
  */
 export class TmuxHistory {
   readonly store = createStore<{ status: 'live' | 'loading' | 'shown' }>(() => ({
