@@ -4,6 +4,8 @@ import { captureScreen } from '../support/screenshots';
 test('settings, sync and About', async ({ page, openApp }) => {
   await openApp();
   await pressButton(page, 'Settings');
+  await page.getByText(/^iOS stops the app/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-notifications', [320, 390]);
   await page.getByText('General').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-general', [320, 390, 820, 1366]);
   await pressButton(page, 'Sync, Off');

@@ -203,3 +203,13 @@ test('a tap on the notification of an alert opens Alerts', async () => {
   );
   expect(screen.getByText('No alerts yet')).toBeOnTheScreen();
 });
+
+test('labels a zombie and offers no Kill', async () => {
+  const stat = '77 Z 1 0 0 500 0 worker';
+  server.replies.processList = ['7200', stat];
+  server.replies.processDetails = [stat, '77 1000 ml', ''];
+  await openMonitor('Processes');
+  await pressControl(/^Process 77, .*zombie/);
+  expect(screen.getByText(/^It has already exited/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Kill process' })).toBeNull();
+});

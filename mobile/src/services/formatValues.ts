@@ -1,7 +1,7 @@
 const BYTE_UNITS = ['B', 'KiB', 'MiB', 'GiB', 'TiB', 'PiB'];
 
 /** Sizes and rates, in the binary units of `df -h`, `du -h` and `free -h`. */
-export function formatBytes(byteCount: number): string {
+export function formatBytes(byteCount: number, round = Math.round): string {
   let value = byteCount;
   let unitIndex = 0;
   while (value >= 999.5 && unitIndex < BYTE_UNITS.length - 1) {
@@ -9,7 +9,8 @@ export function formatBytes(byteCount: number): string {
     unitIndex += 1;
   }
   const digitCount = unitIndex > 0 && value < 9.95 ? 1 : 0;
-  return `${value.toFixed(digitCount)} ${BYTE_UNITS[unitIndex]}`;
+  const scale = 10 ** digitCount;
+  return `${(round(value * scale) / scale).toFixed(digitCount)} ${BYTE_UNITS[unitIndex]}`;
 }
 
 /** "45 s", "12 min", "6 h 12 min" or "3 d 4 h". */

@@ -165,6 +165,14 @@ function createAppRuntime(adapters: PlatformAdapters) {
     trustedHosts,
   });
 
+  attention.onAttention(({ profileId, paneId }) =>
+    notifications.postEvent({
+      kind: 'attention',
+      profileId,
+      subjectId: paneId,
+      text: 'A terminal needs you',
+    }),
+  );
   persistDiagnosticLog({ records, diagnosticLog });
   subscribeToFailures(sync.store, (error) => diagnosticLog.logError('sync', error));
   startProfileCleanup({ records, secrets, profiles, sessions, snippets, notices });

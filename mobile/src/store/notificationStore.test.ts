@@ -83,6 +83,17 @@ test.each([
   expect(system.notifications.map(({ body }) => body)).toEqual(expected);
 });
 
+test("posts a terminal's request for attention without its text", () => {
+  runtime.attention.reportAttention({ profileId, paneId: 'pane', message: 'token=abc' });
+  expect(system.notifications).toEqual([
+    {
+      title: 'train-01',
+      body: 'A terminal needs you',
+      target: { kind: 'attention', profileId, subjectId: 'pane' },
+    },
+  ]);
+});
+
 test('posts nothing for a connection that comes back', async () => {
   runtime.adapters.sshTransport.dropConnections();
   await advanceSeconds(60);

@@ -1,3 +1,6 @@
+import { formatBytes } from '../formatValues';
+import type { Disk } from './system/diskProbe';
+
 /** Shown for a value that the server did not report. */
 export const UNKNOWN_TEXT = '–';
 
@@ -40,6 +43,12 @@ export function formatMemory(byteCount: number | null): string {
 export function formatMemoryUsage(usedBytes: number | null, totalBytes: number | null): string {
   if (totalBytes === null) return formatMemory(usedBytes);
   return `${formatInUnit(usedBytes, selectMemoryUnit(totalBytes)[1])} / ${formatMemory(totalBytes)}`;
+}
+
+/** "70 GiB free of 98 GiB · 25%". Each figure is rounded up, as `df -h` does. */
+export function formatDiskSpace({ sizeBytes, totalBytes, usedBytes, usedPct }: Disk): string {
+  const freeText = formatBytes(totalBytes - usedBytes, Math.ceil);
+  return `${freeText} free of ${formatBytes(sizeBytes, Math.ceil)} · ${Math.ceil(usedPct)}%`;
 }
 
 /** Joins the values that are present with " · ". */

@@ -1,4 +1,5 @@
 import { createHostReply, parseReply } from '../../../../../test/fakes/FakeProbeServer';
+import { formatDiskSpace } from '../formatReadings';
 import { parseListeningSockets } from '../network/listenerProbe';
 import { parseDisks } from './diskProbe';
 import { hostProbe, parseCgroupLimits, parseDistribution, parseSensors } from './hostProbe';
@@ -148,6 +149,11 @@ test('does not count the ZFS cache above its minimum as used', async () => {
 test("does not count a container's active file cache as used", async () => {
   const cgroup = parseCgroupLimits('memory.max:9000');
   expect((await readSample({ cgroup }, 'cgroupMemory 9000\nactive_file 7000')).memUsed).toBe(2000);
+});
+
+test('shows the figures that df -h prints for a disk', () => {
+  const [disk] = parseDisks('/dev/sda1 102000000 24000000 72600000 25% /');
+  expect(formatDiskSpace(disk)).toBe('70 GiB free of 98 GiB · 25%');
 });
 
 test('reads a df row whose path has a space', () => {
