@@ -36,5 +36,7 @@ test('terminal above a keyboard', async ({ page, startServer, openApp }) => {
   await expectTerminalText(page, '[train]');
 
   await page.setViewportSize({ width: 844, height: 390 });
+  // tmux has drawn its status line at the new width, in the last row.
+  await expectTerminalText(page, /\[train\].{90,}\d\d-\w+-\d\d$/);
   await captureScreen(page, 'terminal-landscape', [844]);
 });
