@@ -1,35 +1,18 @@
-import { createReadStream } from 'node:fs';
-import http from 'node:http';
-import path from 'node:path';
-
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { startBridge } from '../../dev/bridge/startBridge';
 import {
   startDemoServer,
   type DemoServer,
   type DemoServerOptions,
 } from '../../dev/demo-server/startDemoServer';
-import { listenOnLoopback, LOOPBACK_ADDRESS } from '../../dev/network';
-import { encodePreviewParameters, type DemoLogin } from '../../dev/previewParameters';
-
-const PREVIEW_DIRECTORY = path.join(__dirname, '../../dev/preview/dist');
+import type { DemoLogin } from '../../dev/previewParameters';
+import { servePreview } from './previewBuild';
 
 interface PreviewFixtures {
   /** Starts a demo server that stops with the test. */
   startServer(options?: DemoServerOptions): Promise<DemoServer>;
   /** Opens a fresh installation that has `logins` as its profiles, in `targetPage` or the test's page. */
   openApp(logins?: DemoLogin[], targetPage?: Page): Promise<void>;
-}
-
-function createPreviewServer(): http.Server {
-  return http.createServer((request, response) => {
-    const { pathname } = new URL(request.url ?? '/', 'http://localhost');
-    if (pathname === '/') response.setHeader('Content-Type', 'text/html');
-    createReadStream(path.join(PREVIEW_DIRECTORY, pathname === '/' ? 'index.html' : pathname))
-      .on('error', () => response.writeHead(404).end())
-      .pipe(response);
-  });
 }
 
 export const test = baseTest.extend<PreviewFixtures>({
@@ -45,21 +28,16 @@ export const test = baseTest.extend<PreviewFixtures>({
   },
 
   async openApp({ page }, provide) {
-    const previewServer = createPreviewServer();
-    const origin = `http://${LOOPBACK_ADDRESS}:${await listenOnLoopback(previewServer)}`;
-    const bridge = await startBridge(origin);
+    const preview = await servePreview();
     const pageErrors: Error[] = [];
     await provide(async (logins = [], targetPage = page) => {
       targetPage.on('pageerror', (error) => pageErrors.push(error));
-      await targetPage.goto(
-        `${origin}/${encodePreviewParameters({ bridgeUrl: bridge.url, logins })}`,
-      );
+      await targetPage.goto(preview.getUrl(logins));
       await expect(targetPage.getByRole('heading', { name: 'Sessions' })).toBeVisible();
     });
     // Checked before the teardown below breaks the page's connections.
     const uncaughtErrors = [...pageErrors];
-    bridge.stop();
-    previewServer.close();
+    preview.stop();
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
-import type { StoreApi } from 'zustand';
+import { useContext, useEffect, useMemo } from 'react';
 
 import type { GpuJob } from '../services/jobs/groupJobs';
 import type { JobRecord } from '../services/jobs/jobRecord';
@@ -9,22 +7,13 @@ import { listVisibleJobs, type ServerJob } from '../services/jobs/listVisibleJob
 import { useRuntime } from './useRuntime';
 import { useSessionServices } from './useSession';
 import { useProfileStore, useSessionStore } from './useStores';
+import { useVisibleState, VisibilityContext } from './useVisibleState';
 
 const TREND_INTERVAL_MS = 60_000;
 
-/** Follows `store` only while the screen is in front. */
-function useFocusedStore<State>(store: StoreApi<State>): State {
-  const isFocused = useIsFocused();
-  const subscribe = useCallback(
-    (listener: () => void) => (isFocused ? store.subscribe(listener) : () => {}),
-    [store, isFocused],
-  );
-  return useSyncExternalStore(subscribe, store.getState);
-}
-
 /** The jobs of every server that may be shown, running ones first. */
 export function useJobs(): ServerJob[] {
-  const histories = useFocusedStore(useRuntime().jobs.store);
+  const histories = useVisibleState(useRuntime().jobs.store);
   const profiles = useProfileStore();
   const connectedIds = useSessionStore(({ connectedProfileIds }) => connectedProfileIds);
   return useMemo(
@@ -34,13 +23,13 @@ export function useJobs(): ServerJob[] {
 }
 
 export function useJobDetails(profileId: string, jobId: string): JobDetails {
-  return useFocusedStore(useRuntime().jobs.details)[profileId]?.[jobId] ?? {};
+  return useVisibleState(useRuntime().jobs.details)[profileId]?.[jobId] ?? {};
 }
 
 /** Keeps the output and the loss trend of a running job fresh while the screen is in front. */
 export function useFrequentJobReads(profileId: string, { id, isOwn, endedAt }: JobRecord): void {
   const jobs = useSessionServices(profileId)?.jobs;
-  const isNeeded = useIsFocused() && isOwn && endedAt === null;
+  const isNeeded = useContext(VisibilityContext) && isOwn && endedAt === null;
   useEffect(() => {
     if (!jobs || !isNeeded) return;
     const releases = [

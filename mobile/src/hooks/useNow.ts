@@ -1,11 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 
-/** The current time in milliseconds, updated every `intervalMs`. */
+import { VisibilityContext } from './useVisibleState';
+
+/** The current time in milliseconds, updated every `intervalMs` while the screen is visible. */
 export function useNow(intervalMs: number): number {
   const [now, setNow] = useState(Date.now);
+  const isVisible = useContext(VisibilityContext);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), intervalMs);
-    return () => clearInterval(timer);
-  }, [intervalMs]);
+    if (!isVisible) return;
+    const delayMs = Math.min(intervalMs, now + intervalMs - Date.now());
+    const timer = setTimeout(() => setNow(Date.now()), delayMs);
+    return () => clearTimeout(timer);
+  }, [now, intervalMs, isVisible]);
   return now;
 }

@@ -4,6 +4,7 @@ import type { AppRuntime } from '../store/appRuntime';
 import type { ServerProfile } from '../types/profile';
 import type { AppSettings } from '../types/settings';
 import { useRuntime } from './useRuntime';
+import { useVisibleState } from './useVisibleState';
 
 /** Subscribes to a domain's state, or to the part that `selector` returns. */
 interface StoreHook<State> {
@@ -11,11 +12,17 @@ interface StoreHook<State> {
   <Selection>(selector: (state: State) => Selection): Selection;
 }
 
+type SelectionHook = <State>(
+  store: StoreApi<State>,
+  selector: (state: State) => unknown,
+) => unknown;
+
 function createStoreHook<State>(
   getDomain: (runtime: AppRuntime) => { store: StoreApi<State> },
+  useSelection: SelectionHook = useStore,
 ): StoreHook<State> {
   return function useDomainStore(selector: (state: State) => unknown = (state) => state) {
-    return useStore(getDomain(useRuntime()).store, selector);
+    return useSelection(getDomain(useRuntime()).store, selector);
   } as StoreHook<State>;
 }
 
@@ -29,7 +36,10 @@ export const useFileConflictStore = createStoreHook(({ fileConflicts }) => fileC
 export const useFileSettingsStore = createStoreHook(({ fileSettings }) => fileSettings);
 export const useForwardStore = createStoreHook(({ forwards }) => forwards);
 export const useFreeGpuStore = createStoreHook(({ freeGpus }) => freeGpus);
-export const useGpuSnapshotStore = createStoreHook(({ gpuSnapshots }) => gpuSnapshots);
+export const useGpuSnapshotStore = createStoreHook(
+  ({ gpuSnapshots }) => gpuSnapshots,
+  useVisibleState,
+);
 export const useKeyboardStore = createStoreHook(({ keyboard }) => keyboard);
 export const useKeyDerivationStore = createStoreHook(({ keyDerivations }) => keyDerivations);
 export const useKeyStore = createStoreHook(({ keys }) => keys);

@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/useGpuServers';
 import { useHourCycle } from '../../hooks/useHourCycle';
 import { useFrequentJobReads, useJobDetails } from '../../hooks/useJobs';
@@ -17,14 +14,8 @@ import type { JobDetails } from '../../services/jobs/jobRepository';
 import { getFinishTime, isReadingStale } from '../../services/jobs/jobStatus';
 import type { ServerJob } from '../../services/jobs/listVisibleJobs';
 import { formatMemory, joinLabels } from '../../services/telemetry/formatReadings';
-import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Column, Row } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
 import { getJobAppearance } from './jobAppearance';
-import { LossSparkline } from './LossSparkline';
+import { JobRowView } from './JobRowView';
 
 interface JobRowProps {
   serverJob: ServerJob;
@@ -60,7 +51,6 @@ function describeProgress({ job }: ServerJob, { error, lastLines }: JobDetails):
 
 export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
   const { job, profile, isConnected } = serverJob;
-  const navigation = useAppNavigation();
   const hourCycle = useHourCycle();
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const details = useJobDetails(profile.id, job.id);
@@ -85,60 +75,21 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
   const progressText =
     (isInServerList && !warning && formatLoss(job.progress)) ||
     describeProgress(serverJob, details);
-  const { fraction } = job.progress;
 
   return (
-    <Touchable
-      label={`Job ${job.name}, ${label}`}
-      accessibilityHint={joinLabels(subtitle, progressText, status)}
-      onPress={() => navigation.navigate('Job', { profileId: profile.id, jobId: job.id })}
-      style={styles.row}
-    >
-      <Row gap="md">
-        <Icon name={icon} size={18} tone={isStale ? 'muted' : tone} />
-        <Column isFlexible>
-          <AppText isBold numberOfLines={1}>
-            {job.name}
-          </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        </Column>
-        {job.lossTrend.length > 1 ? (
-          <LossSparkline losses={job.lossTrend} />
-        ) : (
-          <Icon name="chevron-right" size={18} tone="muted" />
-        )}
-      </Row>
-      {isActive(job) && fraction !== null && tone !== 'warning' && (
-        <ProgressBar label="Job progress" fraction={fraction} tone={isStale ? 'muted' : tone} />
-      )}
-      {(progressText !== '' || status !== '') && (
-        <Row>
-          <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.progress}>
-            {progressText}
-          </AppText>
-          <AppText
-            variant="caption"
-            isBold
-            tone={isActive(job) && !warning ? 'text' : tone}
-            style={styles.status}
-          >
-            {status}
-          </AppText>
-        </Row>
-      )}
-    </Touchable>
+    <JobRowView
+      profileId={profile.id}
+      jobId={job.id}
+      name={job.name}
+      stateLabel={label}
+      icon={icon}
+      tone={isStale ? 'muted' : tone}
+      subtitle={subtitle}
+      lossTrend={job.lossTrend}
+      fraction={isActive(job) && tone !== 'warning' ? job.progress.fraction : null}
+      progressText={progressText}
+      status={status}
+      statusTone={isActive(job) && !warning ? 'text' : tone}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    gap: 6,
-    paddingHorizontal: space.md + 2,
-    paddingVertical: space.sm + 2,
-  },
-  progress: { flex: 1 },
-  status: { maxWidth: '65%', textAlign: 'right' },
-});

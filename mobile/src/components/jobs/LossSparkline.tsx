@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { createCurveScale } from '../../services/jobs/curves/curveScale';
@@ -7,7 +8,7 @@ const WIDTH = 72;
 const HEIGHT = 28;
 const INSET = 2;
 
-export function LossSparkline({ losses }: { losses: number[] }) {
+export const LossSparkline = memo(function LossSparkline({ losses }: { losses: number[] }) {
   const { colors } = useTheme();
   const { getLevel } = createCurveScale(losses, false);
   const points = losses.map((loss, index) => {
@@ -26,4 +27,4 @@ export function LossSparkline({ losses }: { losses: number[] }) {
       />
     </Svg>
   );
-}
+});

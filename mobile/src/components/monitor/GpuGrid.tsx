@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAlertRuleStore } from '../../hooks/useStores';
 import { findRule } from '../../services/alerts/alertRules';
@@ -28,10 +28,11 @@ interface GpuCellProps {
   gpu: Gpu;
   isHot: boolean;
   isWide: boolean;
-  onPress(): void;
+  width: number;
+  onSelect(gpuIndex: number): void;
 }
 
-function GpuCell({ gpu, isHot, isWide, onPress }: GpuCellProps) {
+const GpuCell = memo(function GpuCell({ gpu, isHot, isWide, width, onSelect }: GpuCellProps) {
   const styles = useStyles();
   const { index, util, memUsed, memTotal, fault } = gpu;
   const isFree = isGpuFree(gpu);
@@ -47,8 +48,8 @@ function GpuCell({ gpu, isHot, isWide, onPress }: GpuCellProps) {
     <Touchable
       label={`GPU ${index}, ${state}${isFree ? ', free' : ''}`}
       accessibilityHint="Shows its details and chart"
-      onPress={onPress}
-      style={[styles.cell, isFree && styles.free, fault !== null && styles.faulty]}
+      onPress={() => onSelect(index)}
+      style={[styles.cell, { width }, isFree && styles.free, fault !== null && styles.faulty]}
     >
       <Row style={styles.heading}>
         <AppText variant="micro" tone="muted" numberOfLines={1}>
@@ -72,12 +73,11 @@ function GpuCell({ gpu, isHot, isWide, onPress }: GpuCellProps) {
         fraction={vramPercent && vramPercent / 100}
       />
       <AppText variant="micro" tone="muted" numberOfLines={1}>
-        {formatGibibytes(memUsed)}/{formatGibibytes(memTotal)}
-        {isWide ? ' GiB' : ' G'}
+        {`${formatGibibytes(memUsed)}/${formatGibibytes(memTotal)} ${isWide ? 'GiB' : 'G'}`}
       </AppText>
     </Touchable>
   );
-}
+});
 
 interface GpuGridProps {
   profileId: string;
@@ -101,14 +101,14 @@ export function GpuGrid({ profileId, gpus, onSelect }: GpuGridProps) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {gpus.map((gpu) => (
-        <View key={gpu.index} style={{ width: cellWidth }}>
-          <GpuCell
-            gpu={gpu}
-            isHot={(gpu.tempC ?? 0) > threshold}
-            isWide={cellWidth >= MIN_WIDE_CELL_WIDTH * fontScale}
-            onPress={() => onSelect(gpu.index)}
-          />
-        </View>
+        <GpuCell
+          key={gpu.index}
+          gpu={gpu}
+          isHot={(gpu.tempC ?? 0) > threshold}
+          isWide={cellWidth >= MIN_WIDE_CELL_WIDTH * fontScale}
+          width={cellWidth}
+          onSelect={onSelect}
+        />
       ))}
     </Row>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useJobs } from '../../hooks/useJobs';
@@ -11,7 +12,13 @@ import { ListSection } from '../ui/ListSection';
 import { Column } from '../ui/Stack';
 
 /** The user's own jobs come first. A process of no known job shows what the tool said. */
-export function GpuJobList({ profileId, report }: { profileId: string; report: GpuReport }) {
+export const GpuJobList = memo(function GpuJobList({
+  profileId,
+  report,
+}: {
+  profileId: string;
+  report: GpuReport;
+}) {
   const jobs = useJobs()
     .filter(({ job, profile }) => profile.id === profileId && isActive(job))
     .sort((first, second) => Number(second.job.isOwn) - Number(first.job.isOwn));
@@ -43,7 +50,7 @@ export function GpuJobList({ profileId, report }: { profileId: string; report: G
       ))}
     </ListSection>
   );
-}
+});
 
 const styles = StyleSheet.create({
   process: { paddingHorizontal: space.md + 2, paddingVertical: space.sm + 2 },

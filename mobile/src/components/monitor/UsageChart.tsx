@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -25,6 +25,39 @@ const RANGES = [
   { label: '1 h', durationMs: HISTORY_DURATION_MS },
 ] as const;
 
+const RangePicker = memo(function RangePicker({
+  rangeMs,
+  onChange,
+}: {
+  rangeMs: number;
+  onChange(rangeMs: number): void;
+}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label="Time range" style={styles.ranges}>
+      {RANGES.map((range) => {
+        const isSelected = range.durationMs === rangeMs;
+        return (
+          <Touchable
+            key={range.label}
+            role="radio"
+            label={range.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(range.durationMs)}
+            style={styles.rangeButton}
+          >
+            <View style={[styles.range, isSelected && styles.selectedRange]}>
+              <AppText variant="caption" tone={isSelected ? 'text' : 'muted'}>
+                {range.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+});
+
 interface UsageChartProps {
   label: string;
   history: MetricHistory;
@@ -33,7 +66,7 @@ interface UsageChartProps {
 }
 
 /** While a finger rests on the plot, the legend shows the sample under it. */
-export function UsageChart({ label, history, series }: UsageChartProps) {
+export const UsageChart = memo(function UsageChart({ label, history, series }: UsageChartProps) {
   const styles = useStyles();
   const hourCycle = useHourCycle();
   const latest = useStore(history.store, (state) => state.latest);
@@ -78,27 +111,7 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
             </Row>
           ))}
         </Row>
-        <View role="radiogroup" aria-label="Time range" style={styles.ranges}>
-          {RANGES.map((range) => {
-            const isSelected = range.durationMs === rangeMs;
-            return (
-              <Touchable
-                key={range.label}
-                role="radio"
-                label={range.label}
-                aria-checked={isSelected}
-                onPress={() => setRangeMs(range.durationMs)}
-                style={styles.rangeButton}
-              >
-                <View style={[styles.range, isSelected && styles.selectedRange]}>
-                  <AppText variant="caption" tone={isSelected ? 'text' : 'muted'}>
-                    {range.label}
-                  </AppText>
-                </View>
-              </Touchable>
-            );
-          })}
-        </View>
+        <RangePicker rangeMs={rangeMs} onChange={setRangeMs} />
       </Row>
       <Row style={styles.body}>
         <Column isFlexible gap="xs">
@@ -135,14 +148,14 @@ export function UsageChart({ label, history, series }: UsageChartProps) {
         <View aria-hidden style={styles.axis}>
           {[100, 50, 0].map((percent) => (
             <AppText key={percent} variant="micro" tone="muted" maxFontSizeMultiplier={1.3}>
-              {percent}%
+              {`${percent}%`}
             </AppText>
           ))}
         </View>
       </Row>
     </Card>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.sm + 2 },

@@ -1,9 +1,8 @@
-import { useStore } from 'zustand';
-
 import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/useGpuServers';
 import { useNow } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useGpuSnapshotStore } from '../../hooks/useStores';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import { formatAge } from '../../services/formatValues';
 import { AppText } from '../ui/AppText';
 
@@ -12,7 +11,10 @@ export function LastSeenLabel({ profileId }: { profileId: string }) {
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const seenAt = Math.max(
     useGpuSnapshotStore((snapshots) => snapshots[profileId]?.seenAt ?? 0),
-    useStore(useRuntime().statusReadings.store, (readings) => readings[profileId]?.updatedAt ?? 0),
+    useVisibleState(
+      useRuntime().statusReadings.store,
+      (readings) => readings[profileId]?.updatedAt ?? 0,
+    ),
   );
   if (seenAt === 0) return null;
   return (

@@ -1,5 +1,5 @@
 import { useNow } from '../../hooks/useNow';
-import { useSessionState } from '../../hooks/useSession';
+import { useLatencyMs, useSessionState } from '../../hooks/useSession';
 import { formatDuration } from '../../services/formatValues';
 import type { SessionStatus } from '../../services/sessions/ServerSession';
 import type { Tone } from '../../theme/themes';
@@ -22,7 +22,7 @@ function getLatencyTone(latencyMs: number): Tone {
 
 export function StatusPill({ profileId }: { profileId: string }) {
   const status = useSessionState(profileId, (state) => state.status);
-  const latencyMs = useSessionState(profileId, (state) => state.latencyMs);
+  const latencyMs = useLatencyMs(profileId);
   const silentSince = useSessionState(profileId, (state) => state.silentSince);
   if (silentSince !== null) return <SilencePill silentSince={silentSince} />;
   const appearance =

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Tone } from '../../theme/themes';
@@ -11,7 +12,7 @@ interface AppTextProps extends TextProps {
   isBold?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'text',
   isMonospace,
@@ -33,7 +34,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   monospace: { fontFamily: MONOSPACE_FONT },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather';
 
 import type { Tone } from '../../theme/themes';
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessibility label. */
-export function Icon({ name, size = 20, tone = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <Feather name={name} size={size} color={colors[tone]} aria-hidden />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../../theme/themes';
@@ -11,7 +12,11 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
-export function ProgressBar({ label, fraction, tone = 'primary' }: ProgressBarProps) {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  fraction,
+  tone = 'primary',
+}: ProgressBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.min(100, Math.max(0, (fraction ?? 0) * 100));
@@ -28,7 +33,7 @@ export function ProgressBar({ label, fraction, tone = 'primary' }: ProgressBarPr
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   track: { height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
