@@ -24,6 +24,11 @@ test('monitor tabs', async ({ page, startServer, openApp }) => {
   await pressButton(page, 'Back');
   await selectTab(page, 'System');
   await captureWhenShown(page, /B\/s/, 'system');
+  await page
+    .getByText(/ free of /)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'monitor-disks');
   await selectTab(page, 'LLM');
   await captureWhenShown(page, 'llama3.1:8b', 'llm');
   await selectTab(page, 'Containers');

@@ -7,6 +7,7 @@ import { formatBytes, formatCount, formatDuration } from '../../services/formatV
 import type { ServerTelemetry } from '../../services/telemetry/createServerTelemetry';
 import type { Reading } from '../../services/telemetry/engine/Poller';
 import {
+  formatDiskSpace,
   formatMemoryUsage,
   formatPercent,
   formatQuantity,
@@ -110,29 +111,30 @@ export function DisksCard({ profileId, telemetry }: TelemetryProps & { profileId
   const local = useReading(telemetry.disks);
   const network = usePolledReading(telemetry.networkDisks);
   const disks = [local, network].flatMap(({ value, error }) =>
-    (value ?? []).map((disk) => ({ ...disk, isKnown: error === null })),
+    (value ?? []).map((disk) => ({ disk, isKnown: error === null })),
   );
   return (
     <Card>
       <TitleRow title="Disks" />
-      {disks.map(({ path, usedBytes, totalBytes, usedPct, isKnown }) => (
+      {disks.map(({ disk, isKnown }) => (
         <Touchable
-          key={path}
-          label={`What uses space on ${path}`}
-          accessibilityHint={isKnown ? `${formatPercent(usedPct)} used` : undefined}
-          onPress={() => openDiskUsage(profileId, path)}
+          key={disk.path}
+          label={`What uses space on ${disk.path}`}
+          accessibilityHint={isKnown ? formatDiskSpace(disk) : undefined}
+          onPress={() => openDiskUsage(profileId, disk.path)}
           style={styles.disk}
         >
-          <Column isFlexible>
+          <Column isFlexible gap="xs">
             <UsageRow
-              label={path}
-              percent={isKnown ? usedPct : null}
-              value={
-                isKnown
-                  ? `${formatBytes(totalBytes - usedBytes)} free · ${formatPercent(usedPct)}`
-                  : UNKNOWN_TEXT
-              }
+              label={disk.path}
+              percent={isKnown ? disk.usedPct : null}
+              value={isKnown ? formatPercent(Math.ceil(disk.usedPct)) : UNKNOWN_TEXT}
             />
+            {isKnown && (
+              <AppText variant="micro" tone="muted">
+                {formatDiskSpace(disk)}
+              </AppText>
+            )}
           </Column>
           <Icon name="chevron-right" size={18} tone="muted" />
         </Touchable>

@@ -45,10 +45,10 @@ export function formatMemoryUsage(usedBytes: number | null, totalBytes: number |
   return `${formatInUnit(usedBytes, selectMemoryUnit(totalBytes)[1])} / ${formatMemory(totalBytes)}`;
 }
 
-/** "70 GiB free of 98 GiB · 25%". Each figure is rounded up, as `df -h` does. */
-export function formatDiskSpace({ sizeBytes, totalBytes, usedBytes, usedPct }: Disk): string {
+/** "70 GiB free of 98 GiB". Each figure is rounded up, as `df -h` does. */
+export function formatDiskSpace({ sizeBytes, totalBytes, usedBytes }: Disk): string {
   const freeText = formatBytes(totalBytes - usedBytes, Math.ceil);
-  return `${freeText} free of ${formatBytes(sizeBytes, Math.ceil)} · ${Math.ceil(usedPct)}%`;
+  return `${freeText} free of ${formatBytes(sizeBytes, Math.ceil)}`;
 }
 
 /** Joins the values that are present with " · ". */

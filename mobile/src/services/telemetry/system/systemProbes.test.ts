@@ -153,7 +153,7 @@ test("does not count a container's active file cache as used", async () => {
 
 test('shows the figures that df -h prints for a disk', () => {
   const [disk] = parseDisks('/dev/sda1 102000000 24000000 72600000 25% /');
-  expect(formatDiskSpace(disk)).toBe('70 GiB free of 98 GiB · 25%');
+  expect(formatDiskSpace(disk)).toBe('70 GiB free of 98 GiB');
 });
 
 test('reads a df row whose path has a space', () => {
