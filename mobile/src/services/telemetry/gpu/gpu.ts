@@ -68,11 +68,11 @@ export type GpuStatus = Pick<Gpu, 'index' | 'name' | 'fault' | 'util' | 'memUsed
   processes: unknown[] | null;
 };
 
-/** A GPU with unknown readings or any compute process is not free. */
-export function isGpuFree({ util, memUsed, memTotal, processes }: GpuStatus): boolean {
+/** A GPU with a fault, unknown readings or any compute process is not free. */
+export function isGpuFree({ fault, util, memUsed, memTotal, processes }: GpuStatus): boolean {
   if (util === null || memUsed === null || memTotal === null || processes?.length !== 0)
     return false;
-  return util < FREE_MAX_UTILISATION && memUsed < memTotal * FREE_MAX_MEMORY_FRACTION;
+  return !fault && util < FREE_MAX_UTILISATION && memUsed < memTotal * FREE_MAX_MEMORY_FRACTION;
 }
 
 /** "NVIDIA H100 80GB HBM3" becomes "H100". */

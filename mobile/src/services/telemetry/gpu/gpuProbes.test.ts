@@ -58,6 +58,11 @@ describe('nvidia-smi', () => {
     expect((await readGpu(row)).fault).toBe(expected);
   });
 
+  test('does not list a faulted GPU as free', async () => {
+    const gpu = await readGpu({ util: 0, memory: '4, 81920', temperature: '[GPU requires reset]' });
+    expect(isGpuFree(gpu)).toBe(false);
+  });
+
   test('names a driver mismatch', async () => {
     const result = {
       output: 'Failed to initialize NVML: Driver/library version mismatch',
