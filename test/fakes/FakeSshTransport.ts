@@ -187,6 +187,7 @@ export class FakeSshTransport implements SshTransport {
         await this.runAuthentication(authenticator);
         listener.onLatency(24);
       },
+      forwardAgent: () => {},
       openShell: (size, command) => openChannel(new FakeChannel('shell', command, size)),
       openExec: (command) => openChannel(new FakeChannel('exec', command)),
       openTerminalExec: async (command) => {

@@ -84,7 +84,20 @@ test('a closed session leaves no subscriber on the device store', async () => {
   expect(subscriberCount).toBe(0);
 });
 
-test.each(['connecting', 'hostCheck', 'authenticating', 'connected'])(
+test('a connection reset during the host key prompt leaks no resource', async () => {
+  initialResources = listResources();
+  const profile = await addProfile(runtime, { ...login, persistentShells: false }, daemon.password);
+  const session = runtime.sessions.openSession(profile.id);
+  const connecting = session.connect();
+  const prompt = await waitUntil(() => runtime.prompts.store.getState().prompts[0]);
+  proxy.cutConnections();
+  prompt.respond(true);
+  await connecting;
+  expect(session.store.getState().status).toBe('connected');
+  expect(await closeAndFindLeaks()).toEqual(NO_LEAKS);
+});
+
+test.each(['connecting', 'authenticating', 'connected'])(
   'a connection reset while %s leaks no resource',
   async (status) => {
     initialResources = listResources();
@@ -98,15 +111,12 @@ test.each(['connecting', 'hostCheck', 'authenticating', 'connected'])(
     if (status === 'connecting') proxy.cutAfterBytes(100);
     const connecting = session.connect();
     if (status !== 'connecting') {
-      const hostKeyPrompt = await waitForPrompt('hostKey');
-      if (status !== 'hostCheck') {
-        hostKeyPrompt.respond(true);
-        const passwordPrompt = await waitForPrompt('input');
-        if (status === 'connected') {
-          passwordPrompt.respond({ values: [daemon.password], isOptionChecked: false });
-          await connecting;
-          await openEveryChannelKind(session);
-        }
+      (await waitForPrompt('hostKey')).respond(true);
+      const passwordPrompt = await waitForPrompt('input');
+      if (status === 'connected') {
+        passwordPrompt.respond({ values: [daemon.password], isOptionChecked: false });
+        await connecting;
+        await openEveryChannelKind(session);
       }
       proxy.cutConnections();
     }

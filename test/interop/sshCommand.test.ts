@@ -25,6 +25,11 @@ const options = fc.array(
     '-R 9000:localhost:9001',
     '-D 1080',
     '-N',
+    '-A',
+    '-a',
+    '-o ForwardAgent=yes',
+    '-o ForwardAgent=no',
+    '-o CertificateFile=/keys/a-cert.pub',
     '-o "IdentityFile=/keys/a.pem"',
     `-o 'IdentityFile "/keys/my key.pem"'`,
   ),
@@ -52,6 +57,8 @@ function resolveWithSsh(argumentText: string) {
     port: Number(getValues('port')[0]),
     username: getValues('user')[0],
     identityFiles: getValues('identityfile').filter((file) => !file.startsWith('~/.ssh/id_')),
+    certificateFiles: getValues('certificatefile'),
+    forwardsAgent: getValues('forwardagent')[0] === 'yes',
     proxyJump: getValues('proxyjump')[0] ?? '',
     forwards: getValues('(?:local|remote|dynamic)forward').sort(),
   };
@@ -65,6 +72,8 @@ test('resolves generated commands as ssh -G does', () => {
       port: entry.port,
       username: entry.username || os.userInfo().username,
       identityFiles: entry.identityFiles,
+      certificateFiles: entry.certificateFiles,
+      forwardsAgent: entry.forwardsAgent,
       proxyJump: getHops(entry)
         .slice(0, -1)
         .map((hop) => `${hop.username}@${hop.host}:${hop.port}`)

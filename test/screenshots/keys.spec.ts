@@ -17,6 +17,8 @@ Host homelab
   HostName 192.168.1.20
   LocalForward 8888 localhost:8888
   RemoteCommand tmux new -A -s main
+  ForwardAgent yes
+  CertificateFile ~/.ssh/homelab-cert.pub
 Host cloud
   ProxyCommand cloudflared access ssh --hostname %h
 `;
@@ -64,7 +66,7 @@ test('keys', async ({ page, startServer, openApp }) => {
   await pressButton(page, 'Import pasted key');
   await page.getByLabel('Passphrase', { exact: true }).fill('wrong');
   await pressButton(page, 'Unlock');
-  await captureAt(page, 'did not unlock', 'keys-passphrase');
+  await captureAt(page, 'Wrong passphrase', 'keys-passphrase');
   await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
   await pressButton(page, 'Unlock');
   await expect(page.getByText(keyPair.public)).toBeVisible();

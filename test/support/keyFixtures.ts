@@ -3,6 +3,11 @@ import { generateKeyPairSync } from 'node:crypto';
 import { utils } from 'ssh2';
 
 import { deriveKey } from '../../mobile/key-derivation-page/deriveKey';
+import {
+  decodeKeyBlob,
+  encodeString,
+  encodeUint32,
+} from '../../mobile/src/services/keys/wireFormat';
 import type { AppRuntime } from '../../mobile/src/store/appRuntime';
 import type { InputRequest } from '../../mobile/src/types/prompt';
 import type { SshKey } from '../../mobile/src/types/sshKey';
@@ -29,6 +34,24 @@ export function generatePemKey(
 
 export function addKey(runtime: AppRuntime, name = 'phone'): Promise<SshKey> {
   return runtime.keys.createKey({ name, type: 'ed25519', bits: 256, comment: 'me@phone' });
+}
+
+/** A user certificate of an Ed25519 key, which the app reads and no server accepts. */
+export function createUnsignedCertificate(
+  { publicKey }: SshKey,
+  expirySeconds = 0xffffffff,
+): string {
+  const type = 'ssh-ed25519-cert-v01@openssh.com';
+  const fields = [
+    encodeString(type),
+    encodeString('nonce'),
+    encodeString(decodeKeyBlob(publicKey).subarray(-32)),
+    ...[0, 0, 1].map(encodeUint32),
+    encodeString('ml@lab'),
+    encodeString(encodeString('ml')),
+    ...[0, 0, 0, expirySeconds, 0, 0, 0, 0, 0].map(encodeUint32),
+  ];
+  return `${type} ${Buffer.concat(fields).toString('base64')}`;
 }
 
 /** Plays the key derivation page, which only a rendered app has. */

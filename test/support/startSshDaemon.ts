@@ -24,6 +24,10 @@ export interface SshDaemonOptions {
   /** Reuses the host keys, home directory and password of a daemon. */
   account?: TestAccount;
   port?: number;
+  /** The lines of a PAM stack for keyboard-interactive sign-in, which pam_wrapper loads. */
+  pamLines?: string[];
+  /** The directory of another OpenSSH build's sshd. */
+  programDirectory?: string;
 }
 
 export interface TestAccount {
@@ -87,9 +91,10 @@ async function runDaemon(
   program: string,
   daemonArguments: string[],
   readyText: string,
+  environment: Record<string, string> = {},
 ): Promise<SshDaemon> {
-  const child = spawn(findProgram(program), daemonArguments, {
-    env: { PATH: process.env.PATH, ...account.nssEnvironment },
+  const child = spawn(path.isAbsolute(program) ? program : findProgram(program), daemonArguments, {
+    env: { PATH: process.env.PATH, ...account.nssEnvironment, ...environment },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   const exited = new Promise((resolve) => child.once('exit', resolve));
@@ -131,6 +136,18 @@ async function runDaemon(
   };
 }
 
+/** Returns the variables that make sshd read this stack instead of /etc/pam.d. */
+function writePamStack({ directory }: TestAccount, pamLines: string[]): Record<string, string> {
+  const serviceDirectory = path.join(directory, 'pam.d');
+  mkdirSync(serviceDirectory, { recursive: true });
+  writeFileSync(path.join(serviceDirectory, 'sshd'), `${pamLines.join('\n')}\n`);
+  return {
+    LD_PRELOAD: 'libpam_wrapper.so libnss_wrapper.so',
+    PAM_WRAPPER: '1',
+    PAM_WRAPPER_SERVICE_DIR: serviceDirectory,
+  };
+}
+
 export async function startOpenSsh(options: SshDaemonOptions = {}): Promise<SshDaemon> {
   const account = options.account ?? createAccount(options.shell ?? 'bash');
   const port = options.port ?? (await findFreePort());
@@ -148,6 +165,7 @@ export async function startOpenSsh(options: SshDaemonOptions = {}): Promise<SshD
   const configFile = path.join(account.directory, 'sshd_config');
   const configLines = [
     ...(options.configLines ?? []),
+    ...(options.pamLines ? ['UsePAM yes', 'KbdInteractiveAuthentication yes'] : []),
     ...hostKeyLines,
     `ListenAddress ${LOOPBACK_ADDRESS}:${port}`,
     `SetEnv ${Object.entries(environment)
@@ -165,8 +183,19 @@ export async function startOpenSsh(options: SshDaemonOptions = {}): Promise<SshD
     `Subsystem sftp ${options.sftpServer ?? 'internal-sftp'}`,
   ];
   writeFileSync(configFile, configLines.join('\n'));
-  if (process.getuid?.() === 0) mkdirSync('/run/sshd', { recursive: true });
-  return runDaemon(account, port, 'sshd', ['-D', '-e', '-f', configFile], 'Server listening');
+  // The privilege separation directories of Debian's and conda-forge's builds.
+  if (process.getuid?.() === 0)
+    for (const directory of ['/run/sshd', '/var/empty']) mkdirSync(directory, { recursive: true });
+  const program = path.join(options.programDirectory ?? '', 'sshd');
+  const pamEnvironment = options.pamLines && writePamStack(account, options.pamLines);
+  return runDaemon(
+    account,
+    port,
+    program,
+    ['-D', '-e', '-f', configFile],
+    'Server listening',
+    pamEnvironment,
+  );
 }
 
 export async function startDropbear(): Promise<SshDaemon> {

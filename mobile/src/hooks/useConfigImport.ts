@@ -74,6 +74,13 @@ export function useConfigImport(hosts: ConfigHost[]) {
     entries,
     selectedCount: selectedHosts.length,
     missingIdentityFiles: [...new Set(missingFiles)],
+    certificateKeyIds: new Map(
+      selectedHops.flatMap(({ certificateFiles, identityFiles }) =>
+        certificateFiles.map(
+          (path) => [path, identityFiles.map(findKey).find(Boolean)?.id] as const,
+        ),
+      ),
+    ),
     usernameText,
     setUsernameText,
     hasHostWithoutUsername: hosts.some(

@@ -55,6 +55,16 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
     await shareFile(fileName, await keys.readKeyFile(key));
   }
 
+  async function removeCertificate() {
+    const isConfirmed = await prompts.requestConfirmation({
+      title: `Remove the certificate of ${key.name}?`,
+      message: 'Servers that rely on it reject this key until you attach another.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) await keys.removeCertificate(key);
+  }
+
   async function deleteKey() {
     const allProfiles = profiles.store.getState();
     const keyProfiles = findProfilesUsingKey(allProfiles, key.id);
@@ -81,6 +91,9 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
     sharePublicKey: reportErrors(() => shareFile(`${fileName}.pub`, `${key.publicKey}\n`)),
     renameKey: reportErrors(renameKey),
     exportPrivateKey: reportErrors(exportPrivateKey),
+    removeCertificate: reportErrors(removeCertificate),
+    rememberPassphrase: reportErrors(() => keys.rememberPassphrase(key)),
+    forgetPassphrase: reportErrors(() => keys.forgetPassphrase(key)),
     deleteKey: reportErrors(deleteKey),
   };
 }

@@ -5,7 +5,7 @@ import { parseHostInput } from '../services/profiles/parseHostInput';
 import type { ProfileFormInput, ProfileFormOutput } from '../services/profiles/profileForm';
 import { findKeyForFile } from '../services/sshConfig/identityFiles';
 import { parseSshCommand, type SshCommand } from '../services/sshConfig/parseSshCommand';
-import { getOfferedFields, type HostOffers } from '../services/sshConfig/planImport';
+import { getOfferedFields, needsKey, type HostOffers } from '../services/sshConfig/planImport';
 import { addHostProfiles } from '../store/importHosts';
 import type { ProfileFields } from '../types/profile';
 import { useRuntime } from './useRuntime';
@@ -39,7 +39,7 @@ export function usePastedCommand(
 
     const { identityFiles } = nextCommand.host;
     const key = identityFiles.map(findKey).find(Boolean);
-    if (identityFiles.length > 0) form.setValue('authType', 'key', options);
+    if (needsKey(nextCommand.host)) form.setValue('authType', 'key', options);
     if (key) form.setValue('keyId', key.id, options);
     setCommand(nextCommand);
     setOffers({});

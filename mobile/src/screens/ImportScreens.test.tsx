@@ -7,8 +7,13 @@ import {
   createFakeRuntime,
   type FakeRuntime,
 } from '../../../test/fakes/createFakeRuntime';
-import { addKey, generateOpenSshKey } from '../../../test/support/keyFixtures';
+import {
+  addKey,
+  createUnsignedCertificate,
+  generateOpenSshKey,
+} from '../../../test/support/keyFixtures';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+import { getGrantedKeyIds } from '../services/agent/agentGrant';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
@@ -39,6 +44,13 @@ describe('pasted command', () => {
     await saveCommand('ssh -L 8080:localhost:80 -L 6006:localhost:6006 ml@gpu.example');
     await expectText('ml@gpu.example');
     expect(getForwards().map(({ bindPort }) => bindPort)).toEqual([8080, 6006]);
+  });
+
+  test('grants no key for -A by itself', async () => {
+    await addKey(runtime);
+    await saveCommand('ssh -A ml@gpu.example');
+    await expectText('ml@gpu.example');
+    expect(getProfiles()[0].agentGrant).toBeUndefined();
   });
 
   test('adds its jump host', async () => {
@@ -144,6 +156,34 @@ describe('ssh_config import', () => {
     await pressControl('Import 2 hosts');
     const keyIds = runtime.keys.store.getState().map(({ id }) => id);
     expect(getProfiles().map(({ keyId }) => keyId)).toEqual([keyIds[0], keyIds[1]]);
+  });
+
+  test('offers ForwardAgent unticked', async () => {
+    await addKey(runtime);
+    await chooseConfig('Host a\nUser ml\nForwardAgent yes');
+    expect(await screen.findByRole('switch', { name: 'Agent forwarding' })).not.toBeChecked();
+  });
+
+  test('grants the keys that are ticked for ForwardAgent', async () => {
+    const key = await addKey(runtime);
+    await chooseConfig('Host a\nUser ml\nForwardAgent yes');
+    await pressControl('Agent forwarding', 'switch');
+    await pressControl('phone', 'checkbox');
+    await pressControl('Import 1 host');
+    expect(getGrantedKeyIds(getProfiles()[0], getProfiles())).toEqual([key.id]);
+  });
+
+  test('attaches a CertificateFile to the key of its host', async () => {
+    const { key } = await runtime.keys.importKey('lab', generateOpenSshKey().private);
+    await chooseConfig(
+      'Host a\nUser ml\nIdentityFile ~/.ssh/lab\nCertificateFile ~/.ssh/lab-cert.pub',
+    );
+    runtime.adapters.textFiles.pickedFile = {
+      name: 'lab-cert.pub',
+      text: createUnsignedCertificate(key),
+    };
+    for (const name of ['Attach lab-cert.pub', 'Choose certificate file']) await pressControl(name);
+    await expectText('lab has a certificate');
   });
 
   test('imports a forward', async () => {

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CertificateSection } from '../components/keys/CertificateSection';
 import { ImportKeySheet } from '../components/keys/ImportKeySheet';
 import { KeyServers } from '../components/keys/KeyServers';
 import { AppText } from '../components/ui/AppText';
@@ -10,7 +11,7 @@ import { Callout } from '../components/ui/Callout';
 import { Card } from '../components/ui/Card';
 import { CodeBlock } from '../components/ui/CodeBlock';
 import { IconButton } from '../components/ui/IconButton';
-import { ListRow } from '../components/ui/ListRow';
+import { ListRow, SwitchRow } from '../components/ui/ListRow';
 import { ListSection, Section } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
 import { Row } from '../components/ui/Stack';
@@ -24,10 +25,9 @@ import { formatKeyType } from '../services/keys/describeKey';
 import type { RootStackParams } from '../types/navigation';
 import type { SshKey } from '../types/sshKey';
 
-function describeStorage({ storage, isEncrypted }: SshKey): string {
+function describeStorage({ storage }: SshKey): string {
   if (storage === 'keychain') return 'Kept in this device’s keychain, and never synced.';
-  const passphraseNote = isEncrypted ? ' It asks for its passphrase each time.' : '';
-  return `Kept encrypted in this app’s storage, and never synced.${passphraseNote}`;
+  return 'Kept encrypted in this app’s storage, and never synced.';
 }
 
 function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }) {
@@ -79,7 +79,19 @@ function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted(): void }
           </Card>
         </Section>
         <KeyServers sshKey={sshKey} canInstall={!isMissing} />
+        <CertificateSection sshKey={sshKey} onRemove={actions.removeCertificate} />
         <ListSection title="Private key" footer={isMissing ? undefined : describeStorage(sshKey)}>
+          {!isMissing && sshKey.isEncrypted && (
+            <SwitchRow
+              icon="unlock"
+              title="Remember passphrase"
+              subtitle="In this device’s keychain, so that servers reconnect by themselves"
+              value={sshKey.isPassphraseRemembered ?? false}
+              onChange={(isOn) =>
+                isOn ? actions.rememberPassphrase() : actions.forgetPassphrase()
+              }
+            />
+          )}
           {!isMissing && (
             <ListRow icon="log-out" title="Export private key" onPress={actions.exportPrivateKey} />
           )}

@@ -101,7 +101,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     prompter: prompts,
     passwords,
     trustedHosts,
-    keyProvider: createKeyProvider({ profiles, keys, appLock }),
+    keyProvider: createKeyProvider({ adapters, profiles, keys, appLock, device, prompts, notices }),
     getProfiles: profiles.store.getState,
   };
   const appStores = {

@@ -1,24 +1,17 @@
 import { isConnectionProtected } from '../services/keys/keyUsage';
 import type { KeyProvider } from '../services/sessions/connectionTypes';
 import { CodedError } from '../types/errors';
-import type { AppLockStore } from './appLockStore';
-import type { KeyStore } from './keyStore';
-import type { ProfileStore } from './profileStore';
+import { createForwardedAgent, type ForwardedAgentDependencies } from './createForwardedAgent';
 
-interface Dependencies {
-  profiles: ProfileStore;
-  keys: KeyStore;
-  appLock: AppLockStore;
-}
-
-export function createKeyProvider({ profiles, keys, appLock }: Dependencies): KeyProvider {
+export function createKeyProvider(dependencies: ForwardedAgentDependencies): KeyProvider {
+  const { profiles, keys, appLock } = dependencies;
   return {
     async authorizeChain(chain, interaction) {
       const allProfiles = profiles.store.getState();
       const protectedHops = chain.filter((hop) => isConnectionProtected(hop, allProfiles));
       if (protectedHops.length === 0) return;
       interaction.requireUser();
-      const names = protectedHops.map(({ name }) => name).join(' and ');
+      const names = [...new Set(protectedHops.map(({ name }) => name))].join(' and ');
       if (!(await appLock.verifyOwner(`Connect to ${names}`))) {
         throw new CodedError(
           'biometricsFailed',
@@ -27,5 +20,7 @@ export function createKeyProvider({ profiles, keys, appLock }: Dependencies): Ke
       }
     },
     loadPrivateKey: ({ keyId }, interaction) => keys.loadPrivateKey(keyId, interaction),
+    findCertificate: ({ keyId }) => keys.findKey(keyId)?.certificate,
+    createAgent: (chain) => createForwardedAgent(dependencies, chain),
   };
 }

@@ -9,7 +9,13 @@ import type { ErrorCode } from '../types/errors';
 import { timestampSchema, type ServerProfile } from '../types/profile';
 import type { ProfileStore } from './profileStore';
 
-const REJECTION_CODES: ErrorCode[] = ['authenticationFailed', 'keyRejected', 'passwordNotAccepted'];
+const REJECTION_CODES: ErrorCode[] = [
+  'authenticationFailed',
+  'keyRejected',
+  'certificateRejected',
+  'certificateExpired',
+  'passwordNotAccepted',
+];
 
 interface Dependencies {
   records: RecordRegistry;

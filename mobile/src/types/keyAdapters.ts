@@ -23,6 +23,8 @@ export interface KeyCodec {
   generateKey(parameters: KeyParameters): Promise<DecodedKey>;
   /** `pem` is one OpenSSH, PEM or PKCS#8 block. */
   decodeKey(pem: string, secret?: KeySecret): Promise<DecodeResult>;
+  /** The signature in SSH encoding, without its algorithm name. Only RSA takes `hashName`. */
+  signData(privateKey: PrivateKeyText, data: Uint8Array, hashName?: string): Promise<Uint8Array>;
 }
 
 export type BiometricKind = 'face' | 'fingerprint';

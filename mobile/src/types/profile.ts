@@ -22,6 +22,8 @@ export const serverProfileSchema = z.object({
   startupCommand: z.string(),
   /** Absent until the user chooses, and in what version 1 wrote. Read it with `usesPersistentShells`. */
   persistentShells: z.boolean().optional(),
+  /** The keys that the server may use while its route has `routeKey`. It stays on this device. */
+  agentGrant: z.object({ keyIds: z.array(z.uuid()), routeKey: z.string() }).optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   syncMetadata: syncMetadataSchema.optional(),

@@ -1,7 +1,7 @@
 import type { SftpClient } from './files';
 import type { ByteStream } from './stream';
 
-/** Limit for each network step of a connection and for each later request. */
+/** Limit for a server's first answer, and for each request once its session has started. */
 export const SSH_TIMEOUT_MS = 10_000;
 
 export const KEEPALIVE_INTERVAL_MS = 2500;
@@ -42,7 +42,7 @@ export type PrivateKeyText = string;
 export type AuthenticationAttempt =
   | { method: 'none' }
   | { method: 'password'; password: string }
-  | { method: 'publickey'; privateKey: PrivateKeyText }
+  | { method: 'publickey'; privateKey: PrivateKeyText; certificateBase64?: string }
   | { method: 'keyboard-interactive' };
 
 export interface AuthenticationStatus {
@@ -51,16 +51,19 @@ export interface AuthenticationStatus {
   isPartialSuccess: boolean;
 }
 
+/** `prompts` is empty when the server only has something to say. */
 export interface KeyboardChallenge {
   instructions: string;
   prompts: { text: string; isEchoed: boolean }[];
 }
 
-/** No timeout runs while a handler is pending. A rejection aborts the authentication. */
+/** Authentication has no timeout. A rejection aborts it. */
 export interface Authenticator {
   /** Returns null when no attempt is left. */
   getNextAttempt(status: AuthenticationStatus): Promise<AuthenticationAttempt | null>;
   answerChallenge(challenge: KeyboardChallenge): Promise<string[]>;
+  /** Answers SSH_MSG_USERAUTH_PASSWD_CHANGEREQ. */
+  getNewPassword(instructions: string): Promise<string>;
 }
 
 export interface SshConnectionListener {
@@ -102,6 +105,8 @@ export interface TransportConnection {
   readHostKey(): Promise<HostKey>;
   /** Accepts the host key and signs in. */
   authenticate(authenticator: Authenticator): Promise<void>;
+  /** Makes each later shell ask for agent forwarding. Each stream speaks the agent protocol. */
+  forwardAgent(onConnection: (stream: ByteStream) => void): void;
   /** Opens a pty that runs the login shell, or `command` through the login shell. */
   openShell(size: TerminalSize, command?: string): Promise<ShellChannel>;
   /** Runs `command` through the login shell, without a pty. */
@@ -167,6 +172,8 @@ export interface SshConnection extends Pick<
   openTerminalExec(command: string, options?: Pick<ChannelOptions, 'signal'>): Promise<ExecChannel>;
   openExec(command: string, options?: ChannelOptions): Promise<PooledChannel<ExecChannel>>;
   openSftp(): Promise<PooledChannel<SftpClient & SessionChannel>>;
+  /** True when shells ask the server for an agent socket. */
+  isAgentForwarded: boolean;
   /** False when the server is known to have no session slot left. */
   hasFreeChannel(): boolean;
   /** True while a connection runs through a forwarded port. */

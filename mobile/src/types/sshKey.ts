@@ -2,6 +2,17 @@ import { z } from 'zod';
 
 import { timestampSchema } from './profile';
 
+const keyCertificateSchema = z.object({
+  /** The second field of a `-cert.pub` file. */
+  base64: z.string(),
+  /** The key ID that the authority gave it. */
+  identity: z.string(),
+  principals: z.array(z.string()),
+  validFrom: z.number(),
+  /** Null for a certificate that never expires. */
+  expiresAt: z.number().nullable(),
+});
+
 /** What the app knows about a key. The private half is never part of this record. */
 export const sshKeySchema = z.object({
   id: z.uuid(),
@@ -17,10 +28,13 @@ export const sshKeySchema = z.object({
   origin: z.enum(['created', 'imported']),
   storage: z.enum(['keychain', 'file']),
   isEncrypted: z.boolean(),
+  isPassphraseRemembered: z.boolean().optional(),
+  certificate: keyCertificateSchema.optional(),
   createdAt: timestampSchema,
 });
 
 export type SshKey = z.infer<typeof sshKeySchema>;
+export type KeyCertificate = z.infer<typeof keyCertificateSchema>;
 export type KeyType = SshKey['type'];
 export type PublicKeyFields = Pick<SshKey, 'type' | 'bits' | 'curve' | 'publicKey' | 'fingerprint'>;
 

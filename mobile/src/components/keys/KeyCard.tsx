@@ -14,6 +14,7 @@ import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+import { CertificateChip } from './CertificateChip';
 
 export function KeyCard({ sshKey, onPress }: { sshKey: SshKey; onPress(): void }) {
   const styles = useStyles();
@@ -42,6 +43,7 @@ export function KeyCard({ sshKey, onPress }: { sshKey: SshKey; onPress(): void }
         <Row isWrapping>
           <Chip label={formatKeyType(sshKey)} />
           {sshKey.isEncrypted && <Chip icon="lock" label="Passphrase" />}
+          {sshKey.certificate && <CertificateChip certificate={sshKey.certificate} />}
           <Chip icon="server" label={usage || 'Not in use'} />
           {isMissing && <Chip icon="alert-triangle" tone="warning" label="Not on this device" />}
         </Row>

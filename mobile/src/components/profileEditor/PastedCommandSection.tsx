@@ -6,8 +6,9 @@ import { formatHostAndPort, formatLogin } from '../../services/profiles/formatAd
 import type { ProfileFormInput } from '../../services/profiles/profileForm';
 import { getHops } from '../../services/sshConfig/planImport';
 import type { ForwardFields } from '../../types/portForward';
+import { CertificateFileSection } from '../sshConfig/CertificateFileSection';
 import { ConfigWarnings } from '../sshConfig/ConfigWarnings';
-import { HostOfferRows } from '../sshConfig/HostOfferRows';
+import { RemoteCommandRow } from '../sshConfig/HostOfferRows';
 import { Callout } from '../ui/Callout';
 import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
@@ -60,7 +61,7 @@ export function PastedCommandSection({ pasted }: { pasted: PastedCommand }) {
             />
           ))}
           {host.remoteCommand !== null && (
-            <HostOfferRows host={host} offers={pasted.offers} onChange={pasted.setOffers} />
+            <RemoteCommandRow host={host} offers={pasted.offers} onChange={pasted.setOffers} />
           )}
           <ListRow
             icon="x"
@@ -77,6 +78,9 @@ export function PastedCommandSection({ pasted }: { pasted: PastedCommand }) {
           message={`The command signs in with ${identityFile}. Import that key below, or choose another.`}
         />
       )}
+      <CertificateFileSection
+        keyIds={new Map(host.certificateFiles.map((path) => [path, keyId ?? undefined]))}
+      />
       <ConfigWarnings warnings={warnings} />
     </>
   );

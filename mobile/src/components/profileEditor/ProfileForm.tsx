@@ -6,6 +6,7 @@ import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePastedCommand } from '../../hooks/usePastedCommand';
 import { useRuntime } from '../../hooks/useRuntime';
+import { createAgentGrant, getGrantedKeyIds } from '../../services/agent/agentGrant';
 import { getChangedFields } from '../../services/getChangedFields';
 import { findReroutedProfiles } from '../../services/profiles/findReroutedProfiles';
 import {
@@ -17,6 +18,7 @@ import {
 import { findProfilesWithInvalidatedPassword } from '../../services/profiles/savedPasswords';
 import type { SshCommand } from '../../services/sshConfig/parseSshCommand';
 import { upsertById } from '../../services/storage/records';
+import { isSameValue } from '../../services/sync/mergeFields';
 import {
   DEFAULT_PROFILE_FIELDS,
   type ProfileFields,
@@ -29,6 +31,7 @@ import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../ui/Screen';
 import { AddressFields } from './AddressFields';
+import { AgentForwardingField } from './AgentForwardingField';
 import { JumpHostField } from './JumpHostField';
 import { PastedCommandSection } from './PastedCommandSection';
 import { PinnedServiceFields } from './PinnedServiceFields';
@@ -48,14 +51,21 @@ export function ProfileForm({ profile, hostInput }: ProfileFormProps) {
   const navigation = useAppNavigation();
   const openServer = useOpenServer();
   const { profiles, sessions, passwords, prompts, notices } = useRuntime();
+  const [initialAgentKeyIds] = useState(() =>
+    getGrantedKeyIds(profile, (profile && profiles.findChain(profile.id)) ?? []),
+  );
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: createProfileFormInput(initialProfile ?? DEFAULT_PROFILE_FIELDS),
+    defaultValues: createProfileFormInput(
+      initialProfile ?? DEFAULT_PROFILE_FIELDS,
+      initialAgentKeyIds,
+    ),
     mode: 'onTouched',
   });
   const openAlerts = (profileId: string) => navigation.navigate('Alerts', { profileId });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const pasted = usePastedCommand(form);
+  const isAgentRequested = pasted.command?.host.forwardsAgent;
   const pasteHostInput = useEffectEvent((text: string) => {
     form.setValue('host', text, { shouldDirty: true });
     pasted.splitHostInput();
@@ -114,7 +124,7 @@ export function ProfileForm({ profile, hostInput }: ProfileFormProps) {
   }
 
   async function saveProfile(
-    { password, isPasswordRemoved, ...formFields }: ProfileFormOutput,
+    { password, isPasswordRemoved, agentKeyIds, ...formFields }: ProfileFormOutput,
     command: SshCommand | null,
     openNextScreen?: (profileId: string) => void,
   ) {
@@ -122,13 +132,21 @@ export function ProfileForm({ profile, hostInput }: ProfileFormProps) {
       return notices.showNotice({ text: command.host.failure, tone: 'error' });
     const fields = command ? await pasted.completeFields(formFields, command) : formFields;
     // Another device may have changed the fields that were not edited here.
-    const changes = initialProfile
+    const changes: Partial<ProfileFields> = initialProfile
       ? getChangedFields<ProfileFields>(initialProfile, fields)
       : fields;
     const editedProfile = profile && { ...profile, ...changes };
     const { jumpHostId } = editedProfile ?? fields;
     const jumpHostError = findJumpHostError(profile?.id, jumpHostId, profiles.store.getState());
     if (jumpHostError) return notices.showNotice({ text: jumpHostError, tone: 'error' });
+    // Only a choice of keys binds the grant, so a new address alone ends it.
+    if (!isSameValue(agentKeyIds, initialAgentKeyIds)) {
+      changes.agentGrant = createAgentGrant(
+        agentKeyIds,
+        editedProfile ?? fields,
+        profiles.store.getState(),
+      );
+    }
 
     const profileId = editedProfile
       ? await saveChanges(
@@ -136,7 +154,7 @@ export function ProfileForm({ profile, hostInput }: ProfileFormProps) {
           changes,
           isPasswordRemoved && password === '' ? null : password,
         )
-      : (await profiles.saveProfile(fields, { password })).id;
+      : (await profiles.saveProfile({ ...fields, ...changes }, { password })).id;
     if (profileId === null) return;
     if (command) await pasted.addForwards(profileId, command).catch(notices.showError);
     leaveScreen();
@@ -172,7 +190,9 @@ export function ProfileForm({ profile, hostInput }: ProfileFormProps) {
           )}
           <AddressFields onHostBlur={pasted.splitHostInput} />
           <PastedCommandSection pasted={pasted} />
+          {isAgentRequested && <AgentForwardingField />}
           <SignInFields profile={profile} />
+          {!isAgentRequested && <AgentForwardingField />}
           {!pasted.command?.host.jumpHost && <JumpHostField profileId={profile?.id} />}
           <StartupFields />
           <PersistentShellField />

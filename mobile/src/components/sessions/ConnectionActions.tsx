@@ -7,9 +7,11 @@ import { useKeyInstallation } from '../../hooks/useKeyInstallation';
 import { useProfileAuthorization } from '../../hooks/useProfileAuthorization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useKeyStore, useProfile } from '../../hooks/useStores';
+import { KeyRejectedError } from '../../services/sessions/KeyRejectedError';
 import type { ConnectionError } from '../../services/sessions/openConnection';
 import type { ServerProfile } from '../../types/profile';
 import type { SshKey } from '../../types/sshKey';
+import { CertificateSheet, getCertificateActionLabel } from '../keys/CertificateSheet';
 import { InstallationStatus } from '../keys/InstallationStatus';
 import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -76,6 +78,35 @@ function ChooseKeyButton({
   );
 }
 
+interface CertificateButtonProps extends Pick<ButtonProps, 'variant'> {
+  sshKey: SshKey;
+  onAttached(): void;
+}
+
+function CertificateButton({ variant, ...sheetProps }: CertificateButtonProps) {
+  const [isAttaching, setIsAttaching] = useState(false);
+  return (
+    <>
+      <Button
+        label={getCertificateActionLabel(sheetProps.sshKey)}
+        icon="award"
+        variant={variant}
+        onPress={() => setIsAttaching(true)}
+      />
+      {isAttaching && <CertificateSheet {...sheetProps} onDismiss={() => setIsAttaching(false)} />}
+    </>
+  );
+}
+
+function isKeyNeeded(error: ConnectionError | null): boolean {
+  return error?.code === 'keyMissing' || error?.code === 'passwordNotAccepted';
+}
+
+/** True when connecting again with the same key cannot help. */
+export function hasKeyRemedy(error: ConnectionError | null): boolean {
+  return isKeyNeeded(error) || error?.cause instanceof KeyRejectedError;
+}
+
 interface ConnectionActionsProps {
   profile: ServerProfile;
   error: ConnectionError | null;
@@ -87,8 +118,10 @@ export function ConnectionActions({ profile, error }: ConnectionActionsProps) {
   const { sessions } = useRuntime();
   const hop = useProfile(error?.hop.id) ?? profile;
   const hopKey = useKeyStore().find(({ id }) => id === hop.keyId);
-  const rejectedKey = error?.code === 'keyRejected' ? hopKey : undefined;
-  const needsKey = error?.code === 'keyMissing' || error?.code === 'passwordNotAccepted';
+  const rejection = error?.cause instanceof KeyRejectedError ? error.cause : undefined;
+  const rejectedKey = rejection && hopKey;
+  const canInstallKey = rejection?.isPasswordOffered && !rejectedKey?.certificate;
+  const needsKey = isKeyNeeded(error);
   const connectSession = () => void sessions.openSession(profile.id).connect();
   const editAction = {
     label: hop.id === profile.id ? 'Edit server' : `Edit ${hop.name}`,
@@ -104,8 +137,15 @@ export function ConnectionActions({ profile, error }: ConnectionActionsProps) {
 
   return (
     <>
-      {rejectedKey && (
+      {rejectedKey && canInstallKey && (
         <InstallKeyButton hop={hop} sshKey={rejectedKey} onInstalled={connectSession} />
+      )}
+      {rejectedKey && (
+        <CertificateButton
+          sshKey={rejectedKey}
+          variant={canInstallKey ? 'secondary' : 'primary'}
+          onAttached={connectSession}
+        />
       )}
       {rejectedKey && <ChooseKeyButton hop={hop} label="Choose another key" variant="secondary" />}
       {needsKey && <ChooseKeyButton hop={hop} label="Choose a key" icon="key" />}

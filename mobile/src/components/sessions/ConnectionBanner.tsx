@@ -5,6 +5,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useConnectionDetails } from '../../hooks/useConnectionDetails';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionServices, useSessionState } from '../../hooks/useSession';
+import { useSignInHint } from '../../hooks/useSignInHint';
 import { useDeviceStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
 import { isConnectionStep, type ServerSession } from '../../services/sessions/ServerSession';
@@ -20,12 +21,20 @@ import { ConnectionDetailsSheet } from './ConnectionDetailsSheet';
 import { STATUS_APPEARANCE } from './StatusPill';
 
 const RECONNECTED_DURATION_MS = 2000;
+const MAX_BANNER_LINE_COUNT = 4;
+
+/** Instructions follow the server's banner, which can be longer than this strip. */
+function getLastLines(text: string): string {
+  return text.trim().split('\n').slice(-MAX_BANNER_LINE_COUNT).join('\n');
+}
 
 /** The connection is still open, and may recover. */
 function SilenceBanner({ session }: { session: ServerSession }) {
   const { colors } = useTheme();
   const { prompts } = useRuntime();
   const isOnline = useDeviceStore((state) => state.isOnline);
+  const isStarting =
+    useSessionState(session.profileId, ({ latencyMs }) => latencyMs === null) && isOnline;
 
   async function reconnectSession() {
     const isConfirmed =
@@ -52,9 +61,17 @@ function SilenceBanner({ session }: { session: ServerSession }) {
         <AppText variant="caption" isBold>
           {isOnline ? 'The server is not answering' : 'This device is offline'}
         </AppText>
-        <AppText variant="micro">Waiting for the connection to recover.</AppText>
+        <AppText variant="micro">
+          {isStarting
+            ? 'Signed in. Waiting for it to start the session.'
+            : 'Waiting for the connection to recover.'}
+        </AppText>
       </Column>
-      <Button variant="plain" label="Reconnect" onPress={reconnectSession} />
+      {isStarting ? (
+        <Button variant="plain" label="Cancel" onPress={() => session.disconnect()} />
+      ) : (
+        <Button variant="plain" label="Reconnect" onPress={reconnectSession} />
+      )}
     </Animated.View>
   );
 }
@@ -68,6 +85,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
   const banner = useSessionState(profileId, (state) => state.banner);
   const isRetryScheduled = useSessionState(profileId, (state) => state.isRetryScheduled);
   const isSilent = useSessionState(profileId, (state) => state.silentSince !== null);
+  const signInHint = useSignInHint(profileId);
   const isConnected = status === 'connected';
   const { shownAttempt, showDetails, hideDetails } = useConnectionDetails(profileId);
 
@@ -123,7 +141,8 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
       ) : (
         <Column style={styles.text}>
           {titleText}
-          {isConnecting && banner !== '' && <LinkedText text={banner} />}
+          {isConnecting && banner !== '' && <LinkedText text={getLastLines(banner)} />}
+          {signInHint !== null && <AppText variant="micro">{signInHint}</AppText>}
         </Column>
       )}
       {isConnecting && (

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useConnectionDetails } from '../../hooks/useConnectionDetails';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSessionState } from '../../hooks/useSession';
+import { useSignInHint } from '../../hooks/useSignInHint';
 import { describeError } from '../../services/describeError';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import type { ConnectionStep } from '../../services/sessions/connectionTypes';
@@ -12,6 +13,7 @@ import { useTheme } from '../../theme/useTheme';
 import type { ServerProfile } from '../../types/profile';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { LinkedText } from '../ui/LinkedText';
@@ -52,6 +54,7 @@ export function ConnectionProgress({ profile }: { profile: ServerProfile }) {
   const { sessions } = useRuntime();
   const { status, error, currentHop, banner } = useSessionState(profile.id, (state) => state);
   const { shownAttempt, showDetails, hideDetails } = useConnectionDetails(profile.id);
+  const signInHint = useSignInHint(profile.id);
   const bannerCard = banner !== '' && (
     <Card style={styles.card}>
       <LinkedText text={banner} />
@@ -70,6 +73,7 @@ export function ConnectionProgress({ profile }: { profile: ServerProfile }) {
       >
         <StepList currentStep={status} />
         {bannerCard}
+        {signInHint !== null && <Callout icon="clock" message={signInHint} />}
         <Button
           label="Cancel connection"
           variant="secondary"

@@ -19,6 +19,7 @@ import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
+import { CertificateFileSection } from './CertificateFileSection';
 import { ConfigHostCard } from './ConfigHostCard';
 import { ConfigWarnings } from './ConfigWarnings';
 import { HostOfferRows } from './HostOfferRows';
@@ -112,6 +113,7 @@ export function ConfigReview({ config, includedFilesSection, onImported }: Confi
           />
         </ListSection>
       )}
+      <CertificateFileSection keyIds={selection.certificateKeyIds} />
       <ConfigWarnings warnings={config.warnings} />
     </Column>
   );

@@ -1,5 +1,6 @@
 import type { ConfigHost } from '../../services/sshConfig/HostResolver';
 import type { HostOffers } from '../../services/sshConfig/planImport';
+import { AgentKeyRows } from '../keys/AgentKeyRows';
 import { SwitchRow } from '../ui/ListRow';
 
 interface HostOfferRowsProps {
@@ -8,8 +9,7 @@ interface HostOfferRowsProps {
   onChange(offers: HostOffers): void;
 }
 
-/** The settings that act on the user's behalf, and so are imported only when turned on here. */
-export function HostOfferRows({ host, offers, onChange }: HostOfferRowsProps) {
+export function RemoteCommandRow({ host, offers, onChange }: HostOfferRowsProps) {
   if (host.remoteCommand === null) return null;
   return (
     <SwitchRow
@@ -20,5 +20,22 @@ export function HostOfferRows({ host, offers, onChange }: HostOfferRowsProps) {
       value={offers.runsRemoteCommand ?? false}
       onChange={(runsRemoteCommand) => onChange({ ...offers, runsRemoteCommand })}
     />
+  );
+}
+
+/** The settings that act on the user's behalf, and so are imported only when turned on here. */
+export function HostOfferRows({ host, offers, onChange }: HostOfferRowsProps) {
+  return (
+    <>
+      <RemoteCommandRow host={host} offers={offers} onChange={onChange} />
+      {host.forwardsAgent && (
+        // The list recycles its rows, and this one has state.
+        <AgentKeyRows
+          key={host.alias}
+          keyIds={offers.agentKeyIds ?? []}
+          onChange={(agentKeyIds) => onChange({ ...offers, agentKeyIds })}
+        />
+      )}
+    </>
   );
 }

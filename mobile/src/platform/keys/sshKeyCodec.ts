@@ -16,6 +16,7 @@ const patchedUtils = utils as unknown as {
     passphrase: undefined,
     derivedKey?: Buffer,
   ): ParsedKey | ParseError | undefined;
+  convertSignature(signature: Buffer, keyType: string): Buffer;
   convertKeys(type: string, spki: Buffer, pkcs8: Buffer, options: { comment: string }): KeyPair;
 };
 
@@ -84,7 +85,7 @@ function decodeOpenSshKey(pem: string, secret?: KeySecret): DecodeResult {
   const derivedKey = secret?.derivedKey && Buffer.from(secret.derivedKey);
   const parsed = patchedUtils.parseKey(pem, undefined, derivedKey);
   if (parsed === undefined) return { status: 'damaged' };
-  if (!(parsed instanceof Error)) {
+  if ('getPrivatePEM' in parsed) {
     const privateKey = readKeyObject(parsed.getPrivatePEM());
     return privateKey ? convertKeyObject(privateKey, parsed.comment) : { status: 'damaged' };
   }
@@ -93,7 +94,8 @@ function decodeOpenSshKey(pem: string, secret?: KeySecret): DecodeResult {
     if (getCipherName(pem).startsWith('chacha20')) return { status: 'unsupported' };
     return { status: 'encrypted', bcrypt: { ...parsed.kdf, salt: Array.from(parsed.kdf.salt) } };
   }
-  if (parsed.message.startsWith('Unsupported')) return { status: 'unsupported' };
+  // "Unsupported state or unable to authenticate data" is how GCM reports a wrong secret.
+  if (/^Unsupported (?!state)/.test(parsed.message)) return { status: 'unsupported' };
   const isCorrupt = !secret || parsed.message.startsWith('Malformed');
   return isCorrupt ? { status: 'damaged' } : decodeOpenSshKey(pem);
 }
@@ -114,7 +116,16 @@ function generateKeyPair({ type, bits, comment }: KeyParameters): Promise<KeyPai
   });
 }
 
+async function signData(privateKey: string, data: Uint8Array, hashName?: string): Promise<Buffer> {
+  const key = utils.parseKey(privateKey);
+  if (key instanceof Error) throw key;
+  const signature: Buffer | Error = key.sign(Buffer.from(data), hashName);
+  if (signature instanceof Error) throw signature;
+  return patchedUtils.convertSignature(signature, key.type);
+}
+
 export const sshKeyCodec: KeyCodec = {
+  signData,
   generateKey: async (parameters) => describeKeyPair(await generateKeyPair(parameters)),
   decodeKey: async (pem, secret) =>
     pem.startsWith('-----BEGIN OPENSSH')

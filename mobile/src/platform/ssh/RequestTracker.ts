@@ -14,6 +14,8 @@ export interface RequestOptions<Value> {
 /** Gives each request on one connection a timeout, and rejects it when the connection closes. */
 export class RequestTracker {
   private readonly pendingRejections = new Set<(error: Error) => void>();
+  private readonly sessionStart = createDeferred<void>();
+  private hasSessionStarted = false;
   private closeError: Error | null = null;
 
   constructor(readonly timeoutMs: number) {}
@@ -33,6 +35,7 @@ export class RequestTracker {
     }
 
     try {
+      if (!this.hasSessionStarted) await Promise.race([this.sessionStart.promise, reply.promise]);
       return await withTimeout(reply.promise, options.description, this.timeoutMs);
     } catch (error) {
       reply.promise.then(options.disposeValue, () => {});
@@ -40,6 +43,12 @@ export class RequestTracker {
     } finally {
       this.pendingRejections.delete(reply.reject);
     }
+  }
+
+  /** Call at the first reply after authentication. sshd reads nothing while PAM opens the session. */
+  startTimeouts(): void {
+    this.hasSessionStarted = true;
+    this.sessionStart.resolve();
   }
 
   rejectAll(error: Error): void {

@@ -24,10 +24,11 @@ const WINDOW_SIZES = {
   'direct-tcpip': 4 * 1024 * 1024,
 };
 
-const BROWSER_SIGN_IN_TIMEOUT_MS = 10 * 60_000;
-
-/** Additions from the ssh2 patches client-ping and channel-window-sizes. */
-type PatchedClient = Client & { ping(onReply: () => void): void };
+/** Additions from the ssh2 patches client-ping, agent-connection-event and channel-window-sizes. */
+type PatchedClient = Client & {
+  ping(onReply: () => void): void;
+  on(event: 'agent connection', listener: (channel: Duplex) => void): void;
+};
 type PatchedConfig = ConnectConfig & { windowSizes: typeof WINDOW_SIZES };
 
 /** The lifecycle of one ssh2 client: key exchange, authentication, keepalive and close. */
@@ -46,13 +47,14 @@ export class Ssh2Connection {
   constructor(
     private readonly target: SshTarget,
     private readonly listener: SshConnectionListener,
-    private timeoutMs: number,
+    private readonly timeoutMs: number,
   ) {
     this.requests = new RequestTracker(timeoutMs);
   }
 
   readHostKey(openSocket: () => Promise<Duplex>): Promise<HostKey> {
-    this.startStepTimer('TCP connect');
+    // The request to a jump host has its own timeout.
+    if (!this.target.jumpConnectionId) this.startStepTimer('TCP connect');
     openSocket()
       .then((socket) => this.exchangeKeys(socket))
       .catch((error: Error) => this.close(error));
@@ -62,7 +64,6 @@ export class Ssh2Connection {
   authenticate(authenticator: Authenticator): Promise<void> {
     if (!this.isClosed) {
       this.authenticator = authenticator;
-      this.startStepTimer('Authentication');
       this.acceptHostKey?.(true);
     }
     return this.authentication.promise;
@@ -100,9 +101,15 @@ export class Ssh2Connection {
       return;
     }
     this.socket = socket;
-    this.startStepTimer('Key exchange');
+    this.startStepTimer('Identification');
     this.client
-      .on('banner', (text) => this.handleBanner(text))
+      .on('banner', (text) => this.listener.onBanner(text))
+      .on('change password', (instructions, sendPassword) =>
+        this.awaitAuthenticator(
+          (authenticator) => authenticator.getNewPassword(instructions),
+          sendPassword,
+        ),
+      )
       .on('ready', () => this.handleReady(socket))
       .on('error', (error) => this.close(this.convertClientError(error)))
       .on('end', () => this.close(createSshError('connectionLost', 'The server sent EOF')))
@@ -129,6 +136,8 @@ export class Ssh2Connection {
       },
     };
     this.client.connect(config);
+    // As in OpenSSH, no later step has a timeout: the server may be waiting for a push approval.
+    socket.once('data', () => clearTimeout(this.stepTimer));
   }
 
   private verifyHostKey(keyBlob: Buffer, verify: VerifyCallback): void {
@@ -141,7 +150,6 @@ export class Ssh2Connection {
       );
       return;
     }
-    clearTimeout(this.stepTimer);
     this.acceptHostKey = verify;
     this.hostKey.resolve(presentedKey);
   }
@@ -153,13 +161,18 @@ export class Ssh2Connection {
         return { type: 'none', username };
       case 'password':
         return { type: 'password', username, password: attempt.password };
-      case 'publickey':
-        return { type: 'publickey', username, key: attempt.privateKey };
+      case 'publickey': {
+        const { privateKey: key, certificateBase64 } = attempt;
+        // From the ssh2 patch user-certificates.
+        const certificate = certificateBase64 && Buffer.from(certificateBase64, 'base64');
+        return { type: 'publickey', username, key, certificate } as AnyAuthMethod;
+      }
       case 'keyboard-interactive':
         return {
           type: 'keyboard-interactive',
           username,
-          prompt: (_name, instructions, _language, sshPrompts, sendAnswers) => {
+          prompt: (name, text, _language, sshPrompts, sendAnswers) => {
+            const instructions = `${name}\n${text}`.trim();
             const prompts = sshPrompts.map(({ prompt, echo }) => ({
               text: prompt,
               isEchoed: Boolean(echo),
@@ -173,37 +186,24 @@ export class Ssh2Connection {
     }
   }
 
-  /** Suspends the step timeout while the authenticator waits for the user. */
   private awaitAuthenticator<Reply>(
     requestReply: (authenticator: Authenticator) => Promise<Reply>,
     sendReply: (reply: Reply) => void,
   ): void {
     if (!this.authenticator) return;
-    clearTimeout(this.stepTimer);
     requestReply(this.authenticator)
       .then((reply) => {
-        if (this.isClosed) return;
-        this.startStepTimer('Authentication');
-        sendReply(reply);
+        if (!this.isClosed) sendReply(reply);
       })
       .catch((error: Error) => this.close(error));
   }
 
-  private handleBanner(text: string): void {
-    // The server may hold its reply until the user has signed in at this URL.
-    if (/https?:\/\//.test(text) && !this.keepalive) {
-      this.timeoutMs = BROWSER_SIGN_IN_TIMEOUT_MS;
-      this.startStepTimer('Authentication');
-    }
-    this.listener.onBanner(text);
-  }
-
   private handleReady(socket: Duplex): void {
-    clearTimeout(this.stepTimer);
     this.keepalive = startKeepalive({
       socket,
       sendPing: (onReply) => this.client.ping(onReply),
       onLatency: (latencyMs) => {
+        this.requests.startTimeouts();
         if (!this.isClosed) this.listener.onLatency(latencyMs);
       },
       onSilence: (silenceMs) => this.listener.onSilence(silenceMs),

@@ -1,4 +1,4 @@
-import type { Algorithms, ServerHostKeyAlgorithm } from 'ssh2';
+import type { Algorithms, KexAlgorithm, ServerHostKeyAlgorithm } from 'ssh2';
 
 const HOST_KEY_ALGORITHMS: ServerHostKeyAlgorithm[] = [
   'ssh-ed25519',
@@ -18,6 +18,7 @@ export function selectAlgorithms(trustedKeyType: string | undefined): Algorithms
   return {
     // diffie-hellman-group-exchange-* fails under react-native-quick-crypto.
     kex: [
+      'mlkem768x25519-sha256' as KexAlgorithm,
       'curve25519-sha256',
       'curve25519-sha256@libssh.org',
       'ecdh-sha2-nistp256',

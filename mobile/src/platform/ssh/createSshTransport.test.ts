@@ -85,8 +85,33 @@ test('times out when the server sends no identification', async () => {
   });
 });
 
-test('times out when the server does not answer a login', async () => {
-  await expect(connectToServer(() => {})).rejects.toMatchObject({ code: 'timeout' });
+test('waits past the timeout for the answer to a login', async () => {
+  const session = await connectToServer((context) =>
+    setTimeout(() => context.accept(), TIMEOUT_MS * 1.5),
+  );
+  expect(session.store.getState().status).toBe('connected');
+});
+
+test('shows instructions that come without a prompt', async () => {
+  const session = await connectToServer((context) => {
+    if (context.method !== 'keyboard-interactive') return context.reject(['keyboard-interactive']);
+    context.prompt([], '', 'Enter 731904 in the app', () => context.accept());
+  });
+  expect(session.store.getState().banner).toBe('Enter 731904 in the app\n');
+});
+
+test('answers a password change request, and saves the new password', async () => {
+  const connecting = connectToServer((context) => {
+    if (context.method !== 'password') return context.reject(['password']);
+    context.requestChange('It has expired', (newPassword) =>
+      newPassword === 'renewed' ? context.accept() : context.reject(),
+    );
+  });
+  (await waitForInputPrompt()).respond({ values: ['renewed'] });
+  const { profileId } = await connecting;
+  expect(await runtime.passwords.readPassword(runtime.profiles.findChain(profileId))).toBe(
+    'renewed',
+  );
 });
 
 test.each([

@@ -46,6 +46,8 @@ export function createSshTransport(
         id,
         readHostKey: () => connection.readHostKey(() => openTargetSocket(target)),
         authenticate: (authenticator) => connection.authenticate(authenticator),
+        forwardAgent: (onConnection) =>
+          void client.on('agent connection', (channel) => onConnection(wrapDuplex(channel))),
         openShell: (size, command) => openShellChannel(client, requests, size, command),
         openExec: (command) => openExecChannel(client, requests, command),
         openTerminalExec: (command) =>

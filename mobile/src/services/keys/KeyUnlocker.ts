@@ -1,9 +1,23 @@
 import { CodedError } from '../../types/errors';
 import type { DecodedKey, KeyCodec, KeySecret } from '../../types/keyAdapters';
 import type { BcryptParameters } from '../../types/keyDerivation';
-import type { Prompter } from '../../types/prompt';
+import type { InputResponse, Prompter } from '../../types/prompt';
 import type { Interaction } from '../sessions/connectionTypes';
 import type { KeyDerivationQueue } from './KeyDerivationQueue';
+
+interface UnlockOptions {
+  interaction?: Interaction;
+  rememberedSecret?: KeySecret;
+  /** Default: true. */
+  isRememberOffered?: boolean;
+}
+
+interface UnlockedKey {
+  key: DecodedKey;
+  /** Undefined for a key without a passphrase. */
+  secret: KeySecret | undefined;
+  isRememberRequested: boolean;
+}
 
 /** Decodes a private key, and asks for its passphrase until it is right or the user cancels. */
 export class KeyUnlocker {
@@ -13,45 +27,48 @@ export class KeyUnlocker {
     private readonly derivations: KeyDerivationQueue,
   ) {}
 
-  async unlockKey(
-    pem: string,
-    keyName: string,
-    interaction?: Interaction,
-  ): Promise<{ key: DecodedKey; isEncrypted: boolean }> {
-    let result = await this.codec.decodeKey(pem);
-    let attemptCount = 0;
+  async unlockKey(pem: string, keyName: string, options: UnlockOptions = {}): Promise<UnlockedKey> {
+    const { interaction, rememberedSecret } = options;
+    let secret = rememberedSecret;
+    let result = await this.codec.decodeKey(pem, secret);
+    let response: InputResponse | undefined;
     while (result.status === 'encrypted') {
-      interaction?.requireUser();
-      const passphrase = await this.requestPassphrase(keyName, attemptCount > 0, interaction);
-      attemptCount += 1;
+      interaction?.requireUser({ isRequiredOnReconnect: false });
+      response = await this.requestPassphrase(keyName, response !== undefined, options);
+      const [passphrase = ''] = response.values;
       if (passphrase === '') continue;
-      const secret = await this.createSecret(passphrase, result.bcrypt, interaction);
+      secret = await this.createSecret(passphrase, result.bcrypt, interaction);
       result = await this.codec.decodeKey(pem, secret);
     }
-    if (result.status === 'decoded') return { key: result.key, isEncrypted: attemptCount > 0 };
-    throw new CodedError(
-      result.status === 'unsupported' ? 'keyUnsupported' : 'keyCorrupt',
-      `Key cannot be decoded: status=${result.status}`,
-    );
+    if (result.status !== 'decoded') {
+      throw new CodedError(
+        result.status === 'unsupported' ? 'keyUnsupported' : 'keyCorrupt',
+        `Key cannot be decoded: status=${result.status}`,
+      );
+    }
+    const isRememberRequested = response?.isOptionChecked ?? false;
+    if (response && !isRememberRequested) interaction?.requireUser();
+    return { key: result.key, secret, isRememberRequested };
   }
 
   private async requestPassphrase(
     keyName: string,
     isRetry: boolean,
-    interaction?: Interaction,
-  ): Promise<string> {
+    { interaction, isRememberOffered = true }: UnlockOptions,
+  ): Promise<InputResponse> {
     const response = await this.prompter.requestInput(
       {
         title: 'Unlock key',
         subtitle: keyName,
-        error: isRetry ? 'That passphrase did not unlock the key. Try again.' : undefined,
+        error: isRetry ? 'Wrong passphrase. Try again.' : undefined,
         fields: [{ label: 'Passphrase', isSecret: true }],
+        optionLabel: isRememberOffered ? 'Remember passphrase' : undefined,
         submitLabel: 'Unlock',
       },
       interaction?.signal,
     );
     if (!response) throw new CodedError('cancelled', 'Passphrase prompt was cancelled');
-    return response.values[0] ?? '';
+    return response;
   }
 
   private async createSecret(

@@ -1,13 +1,24 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToHex, hexToBytes, managedNonce, randomBytes } from '@noble/ciphers/utils.js';
+import { z } from 'zod';
 
 import { CodedError } from '../../types/errors';
-import type { PrivateFiles } from '../../types/keyAdapters';
+import type { KeySecret, PrivateFiles } from '../../types/keyAdapters';
 import type { SshKey } from '../../types/sshKey';
 import type { SecretStore } from '../storage/SecretStore';
+import type { StoredFormat } from '../storage/storedFormat';
 
 const FILE_KEY_BYTES = 32;
 const createCipher = managedNonce(xchacha20poly1305);
+
+/** The derived key is kept too, because the WebView that derives it does not run in the background. */
+const PASSPHRASE_FORMAT: StoredFormat<KeySecret> = {
+  schema: z.object({ passphrase: z.string(), derivedKey: z.array(z.number()).optional() }),
+};
+
+function getPassphraseName(key: SshKey): string {
+  return `passphrase.${key.id}`;
+}
 
 function getSecretName(key: SshKey): string {
   return `key.${key.id}`;
@@ -48,7 +59,22 @@ export class PrivateKeyStorage {
     return new TextDecoder().decode(createCipher(hexToBytes(secret)).decrypt(content));
   }
 
+  async readPassphrase(key: SshKey): Promise<KeySecret | undefined> {
+    if (!key.isPassphraseRemembered) return undefined;
+    return (await this.secrets.readValue(getPassphraseName(key), PASSPHRASE_FORMAT)) ?? undefined;
+  }
+
+  /** Null deletes it. If `saveRecord` rejects, the previous value is restored. */
+  writePassphrase(
+    key: SshKey,
+    secret: KeySecret | null,
+    saveRecord: () => Promise<void>,
+  ): Promise<void> {
+    return this.secrets.writeValue(getPassphraseName(key), PASSPHRASE_FORMAT, secret, saveRecord);
+  }
+
   async deletePrivateKey(key: SshKey): Promise<void> {
+    await this.secrets.deleteSecret(getPassphraseName(key));
     await this.secrets.deleteSecret(getSecretName(key));
     await this.files.deleteFile(key.id);
   }

@@ -2,7 +2,9 @@ import { CodedError } from '../../types/errors';
 import type { ServerProfile } from '../../types/profile';
 import type { SshConnection } from '../../types/ssh';
 import type { SshKey } from '../../types/sshKey';
+import { resolveJumpChain } from '../profiles/resolveJumpChain';
 import type { ConnectionDependencies } from '../sessions/connectionTypes';
+import { KeyRejectedError } from '../sessions/KeyRejectedError';
 import {
   ConnectionError,
   openConnection,
@@ -72,23 +74,43 @@ async function runOnNewConnection<Result>(
   }
 }
 
+/** Checks the owner once, before anything is written. Connections through the result skip the check. */
+async function authorizeInstallation(
+  dependencies: ConnectionDependencies,
+  profile: ServerProfile,
+  keyProfile: ServerProfile,
+  signal: AbortSignal,
+): Promise<ConnectionDependencies> {
+  const { keyProvider, getProfiles } = dependencies;
+  const hops = [...resolveJumpChain(profile, getProfiles()), keyProfile];
+  await keyProvider.authorizeChain(hops, { signal, requireUser: () => {} });
+  return { ...dependencies, keyProvider: { ...keyProvider, authorizeChain: async () => {} } };
+}
+
 /** Installs `key` on the server of `profile`, and resolves once a new connection has signed in with it. */
 export async function installPublicKey(
-  dependencies: ConnectionDependencies,
+  connectionDependencies: ConnectionDependencies,
   profile: ServerProfile,
   key: SshKey,
   { connection, isProfileKeyAvailable, signal, onStep }: InstallOptions,
 ): Promise<void> {
+  const keyProfile: ServerProfile = { ...profile, authType: 'key', keyId: key.id };
+  const dependencies = await authorizeInstallation(
+    connectionDependencies,
+    profile,
+    keyProfile,
+    signal,
+  );
   const checkKeyAccepted = () => {
     onStep('verifying');
-    const keyProfile: ServerProfile = { ...profile, authType: 'key', keyId: key.id };
     return runOnNewConnection(
       dependencies,
       keyProfile,
       signal,
       (result) => result.isKeyAccepted,
     ).catch((error: unknown) => {
-      const isRejected = error instanceof ConnectionError && error.code === 'keyRejected';
+      const isRejected =
+        error instanceof ConnectionError && error.cause instanceof KeyRejectedError;
       if (isRejected && error.hop.id === profile.id) return false;
       throw error;
     });

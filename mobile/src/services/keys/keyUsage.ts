@@ -5,8 +5,12 @@ export function findProfilesUsingKey(profiles: ServerProfile[], keyId: string): 
 }
 
 /** A key that any protected profile uses is protected too, or a second profile would bypass it. */
+export function isKeyProtected(keyId: string, profiles: ServerProfile[]): boolean {
+  return findProfilesUsingKey(profiles, keyId).some(({ requireBiometric }) => requireBiometric);
+}
+
 export function isConnectionProtected(hop: ServerProfile, profiles: ServerProfile[]): boolean {
   if (hop.requireBiometric) return true;
   if (hop.authType !== 'key' || hop.keyId === null) return false;
-  return findProfilesUsingKey(profiles, hop.keyId).some(({ requireBiometric }) => requireBiometric);
+  return isKeyProtected(hop.keyId, profiles);
 }

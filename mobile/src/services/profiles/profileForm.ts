@@ -27,7 +27,7 @@ export const hostInputSchema = z
   );
 
 export const profileFormSchema = serverProfileSchema
-  .omit({ id: true, createdAt: true, updatedAt: true, syncMetadata: true })
+  .omit({ id: true, createdAt: true, updatedAt: true, syncMetadata: true, agentGrant: true })
   .extend({
     name: z.string().trim().max(80, 'Use at most 80 characters'),
     host: hostInputSchema,
@@ -40,6 +40,7 @@ export const profileFormSchema = serverProfileSchema
     /** Empty keeps the saved password. */
     password: z.string(),
     isPasswordRemoved: z.boolean(),
+    agentKeyIds: z.array(z.string()),
     startupCommand: z.string().trim(),
   })
   .refine((form) => form.startupMode !== 'command' || form.startupCommand !== '', {
@@ -56,8 +57,17 @@ export const profileFormSchema = serverProfileSchema
 export type ProfileFormInput = z.input<typeof profileFormSchema>;
 export type ProfileFormOutput = z.output<typeof profileFormSchema>;
 
-export function createProfileFormInput(fields: ProfileFields): ProfileFormInput {
-  return { ...fields, port: String(fields.port), password: '', isPasswordRemoved: false };
+export function createProfileFormInput(
+  fields: ProfileFields,
+  agentKeyIds: string[] = [],
+): ProfileFormInput {
+  return {
+    ...fields,
+    port: String(fields.port),
+    password: '',
+    isPasswordRemoved: false,
+    agentKeyIds,
+  };
 }
 
 /** Why the profile with `profileId` cannot use this jump host, in the user's words. */

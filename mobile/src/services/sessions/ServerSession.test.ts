@@ -131,9 +131,9 @@ describe('after a lost connection', () => {
   test('shows no prompt for a changed host key until the user reconnects', async () => {
     transport.hostKey = { keyType: 'ssh-ed25519', fingerprint: 'SHA256:second' };
     await jest.advanceTimersByTimeAsync(600_000);
-    expect([await getPrompt(), session.store.getState().status]).toEqual([
+    expect([await getPrompt(), session.store.getState().error?.code]).toEqual([
       undefined,
-      'disconnected',
+      'hostKeyMismatch',
     ]);
   });
 });

@@ -25,7 +25,7 @@ export interface SessionState {
   /** The hop that the current step concerns. */
   currentHop: ServerProfile | null;
   error: ConnectionError | null;
-  /** Text that the server sent before authentication. */
+  /** Text that the server sent during authentication: its banner and instructions. */
   banner: string;
   latencyMs: number | null;
   /** When a connection that is still open stopped answering. It may recover. */
@@ -178,6 +178,7 @@ export class ServerSession {
       established = await openConnection(this.dependencies, profile, {
         signal,
         isInteractive,
+        canForwardAgent: true,
         onStep: (status, currentHop) => updateState({ status, currentHop }),
         onBanner: (text) => updateState({ banner: this.store.getState().banner + text }),
         onLatency: (latencyMs) => signal.aborted || this.handleReply({ latencyMs }),
@@ -217,10 +218,13 @@ export class ServerSession {
   }
 
   private handleSilence(silenceMs: number): void {
-    const { connection, currentHop, silentSince } = this.store.getState();
+    const { connection, currentHop, silentSince, latencyMs } = this.store.getState();
     if (!connection || !currentHop) return;
     if (silenceMs === 0) return this.handleReply();
+    // sshd answers no ping while PAM opens the session, and would take as long on a new connection.
+    const isSessionStarting = latencyMs === null && !this.isLinkUnverified;
     const isReplaceable =
+      !isSessionStarting &&
       silenceMs >= getReplacementSilenceMs(this.isLinkUnverified) &&
       this.device.isOnline &&
       this.canReconnectUnattended &&

@@ -6,6 +6,7 @@ import type { SessionChannelPool } from './SessionChannelPool';
 export function createPooledConnection(
   connection: TransportConnection,
   pool: SessionChannelPool,
+  isAgentForwarded = false,
 ): SshConnection {
   const forwardedStreams = new Set<ByteStream>();
 
@@ -27,6 +28,7 @@ export function createPooledConnection(
   }
 
   return {
+    isAgentForwarded,
     openShell: (size, command, { signal } = {}) =>
       pool.openChannel(() => connection.openShell(size, command), { priority: 'terminal', signal }),
     openTerminalExec: (command, { signal } = {}) =>

@@ -12,6 +12,9 @@ const REPLACEMENT_SILENCE_MS = 10_000;
 // Lets the radio sleep, and is still shorter than the idle timeout of a carrier's NAT.
 const BACKGROUND_KEEPALIVE_INTERVAL_MS = 30_000;
 
+// sshd's default LoginGraceTime. Only an attempt that nobody watches, and so cancels, has a limit.
+export const UNATTENDED_SIGN_IN_TIMEOUT_MS = 120_000;
+
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 15_000];
 const MAX_RETRY_DELAY_MS = 30_000;
 // About 5 minutes.

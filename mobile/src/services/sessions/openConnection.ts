@@ -1,17 +1,24 @@
 import { CodedError, getErrorCode } from '../../types/errors';
 import type { ServerProfile } from '../../types/profile';
-import type { PrivateKeyText, SshConnection, TransportConnection } from '../../types/ssh';
+import type { SshConnection, TransportConnection } from '../../types/ssh';
 import { resolveJumpChain } from '../profiles/resolveJumpChain';
-import type { ConnectionDependencies, ConnectionStep, Interaction } from './connectionTypes';
+import type {
+  ConnectionDependencies,
+  ConnectionStep,
+  Interaction,
+  UserRequirement,
+} from './connectionTypes';
 import { createPooledConnection } from './createPooledConnection';
-import { HopAuthenticator } from './HopAuthenticator';
+import { HopAuthenticator, type HopKey } from './HopAuthenticator';
+import { HopSecrets } from './HopSecrets';
+import { UNATTENDED_SIGN_IN_TIMEOUT_MS } from './linkPolicy';
 import { SessionChannelPool } from './SessionChannelPool';
 import { getHostAddress, verifyHostKey } from './verifyHostKey';
 
 /** A failure to connect, or the loss of a connection, at one hop. */
 export class ConnectionError extends CodedError {
   constructor(
-    cause: unknown,
+    override readonly cause: unknown,
     readonly hop: ServerProfile,
   ) {
     super(getErrorCode(cause), cause instanceof Error ? cause.message : String(cause));
@@ -23,6 +30,8 @@ export interface ConnectionOptions {
   signal: AbortSignal;
   /** When false, a step that needs the user fails with `interactionRequired`. */
   isInteractive: boolean;
+  /** Whether the profile's agent forwarding applies. Default: false. */
+  canForwardAgent?: boolean;
   onStep?(step: ConnectionStep, hop: ServerProfile): void;
   onBanner?(text: string): void;
   onLatency?(latencyMs: number): void;
@@ -59,7 +68,7 @@ class ChainConnector implements Interaction {
   private readonly channelPool = new SessionChannelPool((isWaiting) =>
     this.options.onChannelWait?.(isWaiting),
   );
-  private readonly privateKeys = new Map<ServerProfile['keyId'], PrivateKeyText>();
+  private readonly keys = new Map<ServerProfile['keyId'], HopKey>();
   private currentHop: ServerProfile;
   private firstError: ConnectionError | null = null;
   private isEstablished = false;
@@ -73,9 +82,10 @@ class ChainConnector implements Interaction {
     this.currentHop = profile;
   }
 
-  requireUser({ isRequiredOnReconnect } = { isRequiredOnReconnect: true }): void {
+  requireUser(requirement: UserRequirement = {}): void {
+    const { isRequiredOnReconnect = true, unattendedCode = 'interactionRequired' } = requirement;
     if (!this.options.isInteractive) {
-      throw new CodedError('interactionRequired', 'Connection needs a prompt: isInteractive=false');
+      throw new CodedError(unattendedCode, 'Connection needs a prompt: isInteractive=false');
     }
     if (isRequiredOnReconnect) this.canReconnectUnattended = false;
   }
@@ -84,6 +94,9 @@ class ChainConnector implements Interaction {
     const { keyProvider, getProfiles } = this.dependencies;
     this.options.signal.addEventListener('abort', this.cancelChain);
     if (this.options.signal.aborted) this.cancelChain();
+    const timer = this.options.isInteractive
+      ? undefined
+      : setTimeout(this.expireChain, UNATTENDED_SIGN_IN_TIMEOUT_MS);
     try {
       const chain = resolveJumpChain(this.profile, getProfiles());
       await keyProvider.authorizeChain(chain, this);
@@ -96,26 +109,29 @@ class ChainConnector implements Interaction {
       const { connection, isKeyAccepted } = await this.connectHop(this.profile, jumpHosts);
       this.throwIfClosed();
       this.isEstablished = true;
+      const agent = this.options.canForwardAgent && keyProvider.createAgent(chain);
+      if (agent) connection.forwardAgent(agent);
       return {
-        connection: createPooledConnection(connection, this.channelPool),
+        connection: createPooledConnection(connection, this.channelPool, Boolean(agent)),
         isKeyAccepted,
         canReconnectUnattended: this.canReconnectUnattended,
         checkLink: (intervalMs) => this.connections.forEach((hop) => hop.checkLink(intervalMs)),
       };
     } catch (error) {
       throw this.closeChain(error, this.currentHop);
+    } finally {
+      clearTimeout(timer);
     }
   }
 
   /** A key that several hops share is unlocked once. */
   private async loadPrivateKeys(chain: ServerProfile[]): Promise<void> {
+    const { keyProvider } = this.dependencies;
     for (const hop of chain) {
-      if (hop.authType !== 'key' || this.privateKeys.has(hop.keyId)) continue;
+      if (hop.authType !== 'key' || this.keys.has(hop.keyId)) continue;
       this.currentHop = hop;
-      this.privateKeys.set(
-        hop.keyId,
-        await this.dependencies.keyProvider.loadPrivateKey(hop, this),
-      );
+      const privateKey = await keyProvider.loadPrivateKey(hop, this);
+      this.keys.set(hop.keyId, { privateKey, certificate: keyProvider.findCertificate(hop) });
     }
   }
 
@@ -125,6 +141,10 @@ class ChainConnector implements Interaction {
   ): Promise<{ connection: TransportConnection; isKeyAccepted: boolean }> {
     const { dependencies, options } = this;
     const address = getHostAddress(hop, jumpHosts);
+    const trustedKey = dependencies.trustedHosts.findTrustedHost(address);
+    const showText = (text: string) => options.onBanner?.(text);
+    // LoginGraceTime may end while the user compares fingerprints. The hop then connects again.
+    let isLossRecoverable = false;
     this.currentHop = hop;
 
     this.startStep('connecting');
@@ -134,17 +154,19 @@ class ChainConnector implements Interaction {
         port: hop.port,
         username: hop.username,
         jumpConnectionId: this.connections.at(-1)?.id,
-        trustedKeyType: dependencies.trustedHosts.findTrustedHost(address)?.keyType,
+        trustedKeyType: trustedKey?.keyType,
       },
       {
-        onBanner: (text) => options.onBanner?.(text),
+        onBanner: showText,
         onLatency: (latencyMs) => {
           if (hop === this.profile) options.onLatency?.(latencyMs);
         },
         onSilence: (silenceMs) => {
           if (hop === this.profile) options.onSilence?.(silenceMs);
         },
-        onClose: (error) => void this.closeChain(error, hop),
+        onClose: (error) => {
+          if (!isLossRecoverable) this.closeChain(error, hop);
+        },
       },
     );
     this.connections.push(connection);
@@ -152,25 +174,30 @@ class ChainConnector implements Interaction {
     const hostKey = await connection.readHostKey();
 
     this.startStep('hostCheck');
+    isLossRecoverable = trustedKey?.fingerprint !== hostKey.fingerprint;
     await verifyHostKey(dependencies, hop.name, address, hostKey, this);
 
     this.startStep('authenticating');
-    const chain = [...jumpHosts, hop];
-    const privateKey = hop.authType === 'key' ? (this.privateKeys.get(hop.keyId) ?? null) : null;
-    const authenticator = new HopAuthenticator(dependencies, hop, chain, privateKey, this);
-    let isKeyPending = false;
-    let isKeyAccepted = false;
-    await connection.authenticate({
-      async getNextAttempt(status) {
-        isKeyAccepted ||= isKeyPending && status.isPartialSuccess;
-        const attempt = await authenticator.getNextAttempt(status);
-        isKeyPending = attempt?.method === 'publickey';
-        return attempt;
-      },
-      answerChallenge: (challenge) => authenticator.answerChallenge(challenge),
-    });
-    await authenticator.saveAcceptedPassword();
-    return { connection, isKeyAccepted: isKeyAccepted || isKeyPending };
+    const secrets = new HopSecrets(dependencies, hop, [...jumpHosts, hop], this);
+    const key = hop.authType === 'key' ? this.keys.get(hop.keyId) : undefined;
+    const authenticator = new HopAuthenticator(key, secrets, this, showText);
+    try {
+      await connection.authenticate({
+        getNextAttempt(status) {
+          isLossRecoverable = false;
+          return authenticator.getNextAttempt(status);
+        },
+        answerChallenge: (challenge) => authenticator.answerChallenge(challenge),
+        getNewPassword: (message) =>
+          secrets.getNewPassword({ message, fields: [{ label: 'New password', isSecret: true }] }),
+      });
+    } catch (error) {
+      if (!isLossRecoverable) throw error;
+      this.connections.pop();
+      return this.connectHop(hop, jumpHosts);
+    }
+    await secrets.saveAcceptedPassword();
+    return { connection, isKeyAccepted: authenticator.isKeyAccepted() };
   }
 
   private startStep(step: ConnectionStep): void {
@@ -185,6 +212,11 @@ class ChainConnector implements Interaction {
   private readonly cancelChain = (): void => {
     this.isEstablished = false;
     this.closeChain(new CodedError('cancelled', 'Connection was cancelled'), this.currentHop);
+  };
+
+  private readonly expireChain = (): void => {
+    const message = `Sign-in timed out: timeoutMs=${UNATTENDED_SIGN_IN_TIMEOUT_MS}`;
+    this.closeChain(new CodedError('timeout', message), this.currentHop);
   };
 
   /** Closes every hop. The first cause is kept, because closing one hop fails the others. */

@@ -25,7 +25,10 @@ export async function verifyHostKey(
   const trustedKey = trustedHosts.findTrustedHost(address) ?? null;
   if (trustedKey?.fingerprint === presentedKey.fingerprint) return;
 
-  interaction.requireUser({ isRequiredOnReconnect: false });
+  interaction.requireUser({
+    isRequiredOnReconnect: false,
+    unattendedCode: trustedKey ? 'hostKeyMismatch' : 'interactionRequired',
+  });
   const request = { serverName, address: formatHostAndPort(address), presentedKey, trustedKey };
   if (!(await prompter.requestHostKeyTrust(request, interaction.signal))) {
     throw new CodedError(

@@ -15,8 +15,10 @@ export interface ConfigHost {
   /** Empty when the file sets none; ssh then uses the name of the local account. */
   username: string;
   identityFiles: string[];
+  certificateFiles: string[];
   forwards: ForwardFields[];
   remoteCommand: string | null;
+  forwardsAgent: boolean;
   /** The hop before this host, which has its own `jumpHost`. */
   jumpHost: ConfigHost | null;
   /** Why the host cannot be imported, in the user's words. */
@@ -29,7 +31,9 @@ interface HostSettings {
   /** The first line of each setting. ProxyJump and ProxyCommand compete for `proxy`. */
   lines: Partial<Record<'hostname' | 'port' | 'user' | 'proxy', ConfigLine>>;
   remoteCommand?: string;
+  forwardsAgent?: boolean;
   identityFiles: string[];
+  certificateFiles: string[];
   forwards: ForwardFields[];
   warning: string | null;
 }
@@ -58,6 +62,11 @@ function applyLine(settings: HostSettings, line: ConfigLine, headers: ConfigLine
     settings.lines.proxy ??= line;
   } else if (keyword === 'identityfile' && words[0] && words[0].toLowerCase() !== 'none') {
     settings.identityFiles.push(words[0]);
+  } else if (keyword === 'certificatefile' && words[0] && words[0].toLowerCase() !== 'none') {
+    settings.certificateFiles.push(words[0]);
+  } else if (keyword === 'forwardagent') {
+    // Any other value than yes and no is the path of the agent to forward.
+    settings.forwardsAgent ??= !/^(no|false)$/i.test(words[0] ?? 'no');
   } else if (keyword === 'remotecommand') {
     settings.remoteCommand ??= line.value;
   } else if (isForwardLine(line)) {
@@ -128,6 +137,8 @@ export class HostResolver {
       port: Number(port),
       username,
       identityFiles: [...new Set(identityFiles)],
+      certificateFiles: [...new Set(settings.certificateFiles)],
+      forwardsAgent: settings.forwardsAgent ?? false,
       forwards: [
         ...new Map(settings.forwards.map((forward) => [JSON.stringify(forward), forward])).values(),
       ],
@@ -171,7 +182,13 @@ export class HostResolver {
   }
 
   private collectSettings({ alias, username, commandLines = [] }: HostReference): HostSettings {
-    const settings: HostSettings = { lines: {}, identityFiles: [], forwards: [], warning: null };
+    const settings: HostSettings = {
+      lines: {},
+      identityFiles: [],
+      certificateFiles: [],
+      forwards: [],
+      warning: null,
+    };
     const blocks = [...this.patternBlocks, ...(this.blocksByAlias.get(alias) ?? [])].sort(
       (first, second) => first.index - second.index,
     );

@@ -13,6 +13,8 @@ const IMPORTED_KEYWORDS = [
   'port',
   'user',
   'identityfile',
+  'certificatefile',
+  'forwardagent',
   'remotecommand',
 ];
 /** The app does the same by itself, or they concern only the ssh process on a computer. */

@@ -27,7 +27,7 @@ const OPTION_KEYWORDS: Partial<Record<string, string>> = {
   A: 'forwardagent',
 };
 /** These concern only the ssh process on a computer, or turn off what the app does not do anyway. */
-const IGNORED_LETTERS = 'afkMNnqSTtvxyE';
+const IGNORED_LETTERS = 'fkMNnqSTtvxyE';
 
 /** The words up to the end of the first command, with variables and patterns as they were written. */
 function splitCommandWords(text: string): string[] {
@@ -55,6 +55,7 @@ function createLine(keyword: string, value: string, text: string): ConfigLine {
 function readOption(letter: string, value: string | undefined): ConfigLine[] {
   const text = `-${letter} ${value ?? ''}`.trim();
   if (IGNORED_LETTERS.includes(letter)) return [];
+  if (letter === 'a') return [createLine('forwardagent', 'no', text)];
   const setting = letter === 'o' && readConfigLine(value?.trim() ?? '', 'the command');
   return [
     setting
@@ -72,7 +73,9 @@ function readOptions(words: string[], lines: ConfigLine[]): boolean {
       const letter = word.charAt(index);
       const hasValue = VALUE_LETTERS.includes(letter);
       const value = hasValue ? word.slice(index + 1) || (words.splice(0, 1)[0] ?? '') : undefined;
-      lines.push(...readOption(letter, value));
+      // Unlike the other options, a later -A or -a overrides what came before.
+      if (letter.toLowerCase() === 'a') lines.unshift(...readOption(letter, value));
+      else lines.push(...readOption(letter, value));
       if (hasValue) break;
     }
   }

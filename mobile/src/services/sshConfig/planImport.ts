@@ -12,6 +12,7 @@ import type { ConfigHost } from './HostResolver';
 /** What the user has turned on for one host. */
 export interface HostOffers {
   runsRemoteCommand?: boolean;
+  agentKeyIds?: string[];
 }
 
 export interface ImportOptions {
@@ -26,6 +27,10 @@ export interface ImportOptions {
 /** `host` and its jump hosts, nearest to the device first. */
 export function getHops(host: ConfigHost): ConfigHost[] {
   return host.jumpHost ? [...getHops(host.jumpHost), host] : [host];
+}
+
+export function needsKey({ identityFiles, certificateFiles }: ConfigHost): boolean {
+  return identityFiles.length + certificateFiles.length > 0;
 }
 
 export function getOfferedFields(
@@ -61,15 +66,18 @@ export function planImport(
     const routeKey = getHostRouteKey(hop, defaultUsername);
     const existingId = profileIdsByRoute.get(routeKey);
     if (existingId) return existingId;
+    const hopOffers = offers?.get(hop.alias);
+    const keyIds = hopOffers?.agentKeyIds ?? [];
     const profile: ServerProfile = {
       ...DEFAULT_PROFILE_FIELDS,
-      ...getOfferedFields(hop, offers?.get(hop.alias)),
+      ...getOfferedFields(hop, hopOffers),
+      ...(keyIds.length > 0 && { agentGrant: { keyIds, routeKey } }),
       id: createUuid(),
       name: hop.alias,
       host: hop.host,
       port: hop.port,
       username: hop.username || defaultUsername,
-      authType: hop.identityFiles.length > 0 ? 'key' : 'password',
+      authType: needsKey(hop) ? 'key' : 'password',
       keyId: hop.identityFiles.map(findKey).find(Boolean)?.id ?? null,
       jumpHostId: hop.jumpHost && addProfile(hop.jumpHost),
       createdAt: now,

@@ -51,10 +51,11 @@ export class ShellOpener {
   async openChannel(request: OpenRequest): Promise<PaneChannel | null> {
     const { shellId, ownerId, mode, script, size, signal } = request;
     if (shellId === null) return openOrdinaryChannel(this.connection, script, size, signal);
+    const address = { shellId, ownerId, isAgentForwarded: this.connection.isAgentForwarded };
     const controlScript =
       mode === 'create'
-        ? formatCreateScript({ shellId, ownerId, size, script, colors: this.settings.getColors() })
-        : formatAttachScript({ shellId, ownerId }, size, mode === 'takeOver');
+        ? formatCreateScript({ ...address, size, script, colors: this.settings.getColors() })
+        : formatAttachScript(address, size, mode === 'takeOver');
     try {
       const channel = await this.connection.openTerminalExec(wrapPosixScript(controlScript), {
         signal,

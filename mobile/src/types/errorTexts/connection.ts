@@ -33,7 +33,16 @@ export const CONNECTION_ERROR_TEXTS = {
   keyRejected: {
     title: 'Key rejected',
     message: ({ username = 'this account' }) =>
-      `The server did not accept this key for ${username}. Install it there, or choose another.`,
+      `The server did not accept this key for ${username}. It needs to be installed there, or to have a certificate.`,
+  },
+  certificateExpired: {
+    title: 'Certificate expired',
+    message: 'The certificate of this key has expired. Get a new one and replace it here.',
+  },
+  certificateRejected: {
+    title: 'Certificate rejected',
+    message: ({ username = 'this account' }) =>
+      `The server accepted neither the certificate nor its key for ${username}. Check that it is valid now, names that account, and comes from an authority that this server trusts.`,
   },
   hostKeyMismatch: {
     title: 'Host key changed',

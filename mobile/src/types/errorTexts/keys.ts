@@ -42,6 +42,24 @@ export const KEY_ERROR_TEXTS = {
     message:
       'The key is in ~/.ssh/authorized_keys, but the server did not accept it. The server may forbid key sign-in, or others may have write access to your home folder.',
   },
+  certificateNotFound: {
+    title: 'No certificate',
+    message:
+      'No certificate was found. It is the one line in the file whose name ends in “-cert.pub”.',
+  },
+  certificateCorrupt: {
+    title: 'Certificate damaged',
+    message: 'This certificate is damaged or incomplete. Copy it again from its source.',
+  },
+  certificateOfOtherKey: {
+    title: 'Certificate of another key',
+    message:
+      'This certificate was issued for another key. Have this key’s public key signed, or attach it to the other one.',
+  },
+  certificateOfHost: {
+    title: 'Not a user certificate',
+    message: 'This is a host certificate, which cannot sign you in. Ask for a user certificate.',
+  },
   keyDerivationFailed: {
     title: 'Key not unlocked',
     message: 'The key could not be unlocked. Try again.',

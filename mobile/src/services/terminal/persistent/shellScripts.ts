@@ -5,6 +5,7 @@ import { listCaptureCommands, PANE_TARGET } from './screenCapture';
 
 /** Each shell has a tmux server of its own: several control clients can crash a shared one. */
 export const SOCKET_PREFIX = 'tensorside-';
+const AGENT_LINK_PREFIX = 'agent-';
 export const HOST_PREFIX = 'tensorside-host:';
 export const READY_PREFIX = 'ready:';
 export const EXIT_CODES = { missing: 3, unsupported: 4, displaced: 5 };
@@ -23,6 +24,8 @@ const DEFAULT_EXPIRY: Expiry = { idleSeconds: 7 * 86_400, checkIntervalSeconds: 
 export interface ShellAddress {
   shellId: string;
   ownerId: string;
+  /** Whether to point the shell's agent link at this connection's socket. */
+  isAgentForwarded?: boolean;
 }
 
 export interface CreateOptions extends ShellAddress {
@@ -70,7 +73,7 @@ function formatKeeperScript({ idleSeconds, checkIntervalSeconds }: Expiry): stri
   return `tmux=$1 socket=\${TMUX%,*,*}; unset TMUX
 ${LIST_PROGRAMS_FUNCTION}
 (
-  trap 'rm -f "$socket"; exit' HUP
+  trap 'rm -f "$socket" "\${socket%/*}/${AGENT_LINK_PREFIX}\${socket##*-}"; exit' HUP
   used=$(date +%s)
   while sleep ${checkIntervalSeconds} & wait; do
     now=$(date +%s)
@@ -106,14 +109,29 @@ const CLIENT_WATCHER = `(
   done
 ) </dev/null >/dev/null 2>&1 &`;
 
-function formatControlClient({ shellId, ownerId }: ShellAddress, commands: string[]): string {
+/**
+ * sshd makes a new agent socket for each connection, so the shell gets a link that each one renews.
+ * It is in tmux's socket directory, provided that only this account can enter that.
+ */
+function formatAgentLink(shellId: string): string {
+  return `directory=\${TMUX_TMPDIR:-/tmp}/tmux-$(id -u)
+link=$directory/${AGENT_LINK_PREFIX}${shellId}
+[ -S "$SSH_AUTH_SOCK" ] && mkdir -p -m 700 "$directory" &&
+  [ -n "$(find "$directory" -prune -type d -user "$(id -u)" -perm 700)" ] &&
+  ln -sf "$SSH_AUTH_SOCK" "$link" && export SSH_AUTH_SOCK="$link"
+`;
+}
+
+function formatControlClient(address: ShellAddress, commands: string[]): string {
+  const { shellId, ownerId, isAgentForwarded } = address;
+  const agentLink = isAgentForwarded ? formatAgentLink(shellId) : '';
   const allCommands = [
     ...commands,
     'refresh-client -f pause-after=1',
     `set -g @owner ${ownerId}`,
     `display -p ${PANE_TARGET} '${READY_PREFIX}#{pane_tty}'`,
   ];
-  return `${CLIENT_WATCHER}\nexec ${formatTmuxCommand(shellId)} -C ${allCommands.join(' \\; ')}`;
+  return `${agentLink}${CLIENT_WATCHER}\nexec ${formatTmuxCommand(shellId)} -C ${allCommands.join(' \\; ')}`;
 }
 
 /** The scripts travel in the environment, because tmux limits a command line to 16 KiB. */

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useKeyStore } from '../../hooks/useStores';
+import { CheckboxRow, SwitchRow } from '../ui/ListRow';
+
+interface AgentKeyRowsProps {
+  keyIds: string[];
+  onChange(keyIds: string[]): void;
+}
+
+/** The switch of agent forwarding, and the keys to choose from while it is on. */
+export function AgentKeyRows({ keyIds, onChange }: AgentKeyRowsProps) {
+  const keys = useKeyStore();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasChosenKey = keys.some(({ id }) => keyIds.includes(id));
+  const isOn = isExpanded || hasChosenKey;
+
+  function getSubtitle(): string {
+    if (keys.length === 0) return 'Needs a key. Create or import one first.';
+    return isOn && !hasChosenKey
+      ? 'Choose at least one key'
+      : 'Lets the server use keys you choose, as for git pull';
+  }
+
+  function changeSwitch(value: boolean) {
+    setIsExpanded(value);
+    if (!value) onChange([]);
+  }
+
+  function changeKey(keyId: string, isChosen: boolean) {
+    setIsExpanded(true);
+    onChange(isChosen ? [...keyIds, keyId] : keyIds.filter((id) => id !== keyId));
+  }
+
+  return (
+    <View>
+      <SwitchRow
+        icon="key"
+        title="Agent forwarding"
+        subtitle={getSubtitle()}
+        isDisabled={keys.length === 0}
+        value={isOn}
+        onChange={changeSwitch}
+      />
+      {isOn &&
+        keys.map(({ id, name, fingerprint }) => (
+          <CheckboxRow
+            key={id}
+            title={name}
+            subtitle={fingerprint}
+            isSubtitleMonospace
+            value={keyIds.includes(id)}
+            onChange={(isChosen) => changeKey(id, isChosen)}
+          />
+        ))}
+    </View>
+  );
+}
