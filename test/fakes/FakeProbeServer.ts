@@ -82,7 +82,7 @@ export class FakeProbeServer {
   }
 
   private answerRequest(channel: FakeChannel, text: string): void {
-    const [, marker, name] = /^run_probe (\w+) \d+ "\$script_(\w+)"$/m.exec(text) ?? [];
+    const [, marker, name] = /^run_probe (\w+) \d+ "\$script_(\w+)"/m.exec(text) ?? [];
     if (!name) return;
     this.startedNames.push(name);
     const reply = this.replies[name] ?? [{ output: '', exitCode: 127 }];

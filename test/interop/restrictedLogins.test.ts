@@ -59,10 +59,11 @@ test('names a startup file that never runs the command', async () => {
 test('finds a tool that only a login shell has on its PATH', async () => {
   mkdirSync(path.join(directory, 'login'));
   installTool('login/xpu-smi', 'exit 1');
-  const { value } = await connectDaemon({
+  await connectDaemon({
     startupFiles: { '.bash_profile': `PATH=$PATH:${directory}/login` },
   });
-  expect(value.tools).toContain('xpu-smi');
+  await waitUntil(() => telemetry.engine.store.getState().isPolling);
+  expect(telemetry.engine.host.store.getState().value.tools).toContain('xpu-smi');
 });
 
 test('a restart outlives the connection, and its result is read afterwards', async () => {

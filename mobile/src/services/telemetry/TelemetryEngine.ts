@@ -10,8 +10,6 @@ import type { ProbeContext, ServerPoller } from './engine/probeContext';
 import { ProbeRunner } from './engine/ProbeRunner';
 import { hostProbe, type HostInfo } from './system/hostProbe';
 
-// Keeps the login shells of the probes from delaying the terminal's first prompt.
-const START_DELAY_MS = 1000;
 const HOST_INTERVAL_MS = 120_000;
 const HOST_BACKGROUND_INTERVAL_MS = 900_000;
 
@@ -32,10 +30,10 @@ export class TelemetryEngine {
   /** `isPolling` is true while a Linux server is connected and the app has not been closed. */
   readonly store = createStore(() => ({ isPolling: false }));
   readonly host: Poller<HostInfo, ActiveLink>;
-  private readonly pollers: { scheduleRead(): void }[] = [];
+  private readonly pollers: Pick<ServerPoller<unknown>, 'scheduleRead' | 'startEarlyRead'>[] = [];
   private readonly cleanups: Unsubscribe[];
   private link: Link | null = null;
-  private hasStartDelayPassed = false;
+  private hasReadEarly = false;
   private hasReadHost = false;
 
   constructor(
@@ -45,16 +43,13 @@ export class TelemetryEngine {
     this.host = new Poller(() => this.getActiveLink(), {
       intervalMs: HOST_INTERVAL_MS,
       backgroundIntervalMs: HOST_BACKGROUND_INTERVAL_MS,
-      read: ({ runner }) => runner.runProbe(hostProbe),
+      read: (link) => this.readHost(link),
       isPermanentError: (error) =>
         ['shellUnavailable', 'passwordExpired', 'terminalOnly'].includes(getErrorCode(error)),
     });
     this.cleanups = [
       this.host.retainWithBackground(),
-      this.host.store.subscribe(({ error }) => {
-        this.hasReadHost ||= error === null;
-        this.updateSchedule();
-      }),
+      this.host.store.subscribe(() => this.updateSchedule()),
       device.subscribe(() => this.updateSchedule()),
       session.onConnected((connection) => this.attachConnection(connection)),
     ];
@@ -80,23 +75,41 @@ export class TelemetryEngine {
   private attachConnection(connection: SshConnection): Unsubscribe {
     const runner = new ProbeRunner(connection);
     this.link = { connection, runner };
-    const timer = setTimeout(() => {
-      this.hasStartDelayPassed = true;
-      this.updateSchedule();
-    }, START_DELAY_MS);
+    // A poller starts from a timer, so the terminal requests its channel first.
+    this.updateSchedule();
     return () => {
-      clearTimeout(timer);
       this.link = null;
-      this.hasStartDelayPassed = false;
+      this.hasReadEarly = false;
       this.hasReadHost = false;
       this.updateSchedule();
       runner.dispose();
     };
   }
 
+  private async readHost({ runner, isBackground }: ActiveLink): Promise<HostInfo> {
+    if (!this.hasReadEarly && !isBackground) await this.readEarlyValues(runner);
+    const host = await runner.runProbe(hostProbe);
+    if (this.link?.runner === runner) this.hasReadHost = true;
+    return host;
+  }
+
+  /**
+   * Reads what the monitor needs for its first screen in one round trip, without the login's PATH.
+   * The list of tools can be incomplete, so polling waits for the next read of the host.
+   */
+  private async readEarlyValues(runner: ProbeRunner): Promise<void> {
+    this.hasReadEarly = true;
+    runner.openInitialShells();
+    const hostRead = runner.runProbe({ ...hostProbe, isEarly: true });
+    for (const poller of this.pollers) poller.startEarlyRead(runner);
+    const value = await hostRead;
+    if (this.host.store.getState().value === null)
+      this.host.store.setState({ value, updatedAt: Date.now(), error: null });
+  }
+
   private getActiveLink(): ActiveLink | null {
     const { isForeground, isClosed } = this.device.getState();
-    if (!this.link || !this.hasStartDelayPassed || isClosed) return null;
+    if (!this.link || isClosed) return null;
     return { ...this.link, isBackground: !isForeground };
   }
 

@@ -9,6 +9,7 @@ import { createMysqlProbe } from './databases/mysqlProbe';
 import { createPostgresProbe } from './databases/postgresProbe';
 import { SAMPLE_INTERVAL_MS } from './engine/Poller';
 import type { GpuReport } from './gpu/gpu';
+import { nvidiaSmiProbe } from './gpu/nvidiaSmiProbe';
 import { readGpuProcessDetails, type GpuProcessDetails } from './gpu/readGpuProcessDetails';
 import { readGpus } from './gpu/readGpus';
 import { MetricHistory } from './history/MetricHistory';
@@ -55,6 +56,7 @@ export function createServerTelemetry(
   const gpus = engine.createPoller<GpuReport>({
     intervalMs: SAMPLE_INTERVAL_MS,
     read: ({ runner, host }, previous) => readGpus(runner, host.tools, previous),
+    readEarly: (runner) => runner.runProbe({ ...nvidiaSmiProbe, isEarly: true }),
   });
   const listeners = engine.createPoller({ intervalMs: DISCOVERY_INTERVAL_MS, read: readListeners });
   const containers = engine.createPoller({

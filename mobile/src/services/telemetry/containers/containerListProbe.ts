@@ -39,6 +39,7 @@ const LIST_FORMATS: Record<ContainerEngine, string> = {
 export function createContainerListProbe(engine: ContainerEngine): Probe<Container[]> {
   return {
     name: `${engine}List`,
+    changeUnit: 'line',
     commands: [`exec ${engine} ps -a --no-trunc --format ${LIST_FORMATS[engine]}`],
     parse(result) {
       // The podman-docker package installs `docker` as an alias of Podman.

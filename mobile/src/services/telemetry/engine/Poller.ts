@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '../../../types/subscription';
-import { CodedError } from '../../../types/errors';
+import { CodedError, getErrorCode } from '../../../types/errors';
 import type { ProbeRunner } from './ProbeRunner';
 
 export const SAMPLE_INTERVAL_MS = 2000;
@@ -27,6 +27,8 @@ export interface PollerOptions<Value, Context> {
   backgroundIntervalMs?: number;
   /** `previous` is the last value if it is recent and from the same connection. */
   read(context: Context, previous: Value | null): Promise<Value>;
+  /** Reads once per connection, before there is a context. After a failure, `read` decides. */
+  readEarly?(runner: ProbeRunner): Promise<Value>;
   /** True for an error that only `refresh` retries, such as a refused login. */
   isPermanentError?(error: unknown): boolean;
 }
@@ -78,10 +80,17 @@ export class Poller<Value, Context extends { runner: ProbeRunner; isBackground: 
   async readRecentValue(): Promise<Value> {
     // Half, so that a caller on the same background schedule never gets the previous round's value.
     const maxAgeMs = Math.max(this.options.intervalMs, this.getMinIntervalMs() / 2);
+    if (this.lastRead?.runner !== this.getContext()?.runner) await this.pendingRead;
     if (this.getDelayMs(maxAgeMs) <= 0) await this.startRead();
     const { value, error } = this.store.getState();
     if (value !== null && error === null) return value;
     throw error ?? new CodedError('connectionLost', 'Poller has no context');
+  }
+
+  /** Call once, at the start of `runner`'s connection. */
+  startEarlyRead(runner: ProbeRunner): void {
+    if (this.options.readEarly && !this.pendingRead)
+      void this.trackRead(this.readEarlyValue(runner, this.options.readEarly));
   }
 
   /** Call when the result of `getContext` has changed. */
@@ -128,11 +137,32 @@ export class Poller<Value, Context extends { runner: ProbeRunner; isBackground: 
 
   private startRead(): Promise<void> {
     clearTimeout(this.timer);
-    this.pendingRead ??= this.readValue().finally(() => {
+    return this.pendingRead ?? this.trackRead(this.readValue());
+  }
+
+  private trackRead(read: Promise<void>): Promise<void> {
+    this.pendingRead = read.finally(() => {
       this.pendingRead = null;
       this.scheduleRead();
     });
     return this.pendingRead;
+  }
+
+  private async readEarlyValue(
+    runner: ProbeRunner,
+    read: (runner: ProbeRunner) => Promise<Value>,
+  ): Promise<void> {
+    const startedAt = Date.now();
+    let reading: Partial<Reading<Value>>;
+    try {
+      reading = { value: await read(runner), updatedAt: Date.now(), error: null };
+    } catch (error) {
+      // A tool that hangs would take as long again.
+      if (getErrorCode(error) !== 'timeout') return;
+      reading = { error };
+    }
+    this.lastRead = { runner, startedAt, endedAt: Date.now() };
+    this.store.setState(reading);
   }
 
   private async readValue(): Promise<void> {

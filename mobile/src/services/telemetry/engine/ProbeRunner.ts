@@ -31,7 +31,7 @@ export class ProbeRunner {
   private readonly timedOutNames = new Set<string>();
   private loginPath: string | null = null;
   private hasShellStarted = false;
-  private isOpening = false;
+  private openingCount = 0;
   private isDisposed = false;
   private dispatchTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -52,6 +52,13 @@ export class ProbeRunner {
       this.dispatchJobs();
     });
     return probe.parse(...results);
+  }
+
+  /** Opens the first two shells together, for two probes that are about to start. */
+  openInitialShells(): void {
+    if (this.shells.length + this.openingCount > 0) return;
+    void this.openShell();
+    if (this.connection.hasFreeChannel()) void this.openShell();
   }
 
   dispose(): void {
@@ -76,7 +83,7 @@ export class ProbeRunner {
 
     const needsInlineShell = this.shells.every((shell) => this.isRunningTool(shell));
     const job = this.queue.find((job) => !job.probe.isInline || needsInlineShell);
-    if (!job || this.isOpening || !this.canAddShell()) return;
+    if (!job || this.openingCount > 0 || !this.canAddShell()) return;
     const hasEligibleShell = this.getEligibleShells(job).length > 0;
     const delayMs = hasEligibleShell ? job.queuedAt + EXTRA_CHANNEL_DELAY_MS - Date.now() : 0;
     if (delayMs > 0) this.dispatchTimer = setTimeout(() => this.dispatchJobs(), delayMs);
@@ -97,26 +104,24 @@ export class ProbeRunner {
   }
 
   private getEligibleShells({ probe }: Job): ProbeShell[] {
-    const isOnlyShell = this.shells.length === 1 && !this.isOpening && !this.canAddShell();
+    if (probe.isEarly) return this.shells;
+    const isOnlyShell = this.shells.length === 1 && this.openingCount === 0 && !this.canAddShell();
     return probe.isInline || isOnlyShell ? this.shells.slice(0, 1) : this.shells.slice(1);
   }
 
   private async openShell(): Promise<void> {
-    const priority = this.shells.length === 0 ? 'background' : 'optional';
+    const priority = this.shells.length + this.openingCount === 0 ? 'background' : 'optional';
     let shell: ProbeShell | undefined;
-    this.isOpening = true;
+    this.openingCount += 1;
     try {
-      shell = new ProbeShell(
-        await this.connection.openExec('exec sh', { priority }),
-        this.loginPath,
-      );
+      shell = new ProbeShell(await this.connection.openExec('exec sh', { priority }));
       if (this.isDisposed) shell.close(createDisposedError());
       else this.shells.push(shell);
     } catch (error) {
       const isDispensable = priority === 'optional' && getErrorCode(error) === 'sessionLimit';
       if (!isDispensable) this.rejectQueue(error);
     }
-    this.isOpening = false;
+    this.openingCount -= 1;
     this.dispatchJobs();
     if (shell && !this.runningJobs.has(shell)) shell.markIdle();
   }
@@ -141,7 +146,10 @@ export class ProbeRunner {
       this.dispatchJobs();
     };
     this.runningJobs.set(shell, job);
-    shell.runCommands(job.probe).finally(releaseShell).then(job.resolve, job.reject);
+    shell
+      .runCommands(job.probe, this.loginPath)
+      .finally(releaseShell)
+      .then(job.resolve, job.reject);
   }
 
   private createOverdueError(probe: Probe<unknown>): CodedError {

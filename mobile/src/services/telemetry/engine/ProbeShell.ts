@@ -4,33 +4,12 @@ import { CodedError } from '../../../types/errors';
 import { findLoginRestriction } from '../../../types/loginRestriction';
 import { SSH_TIMEOUT_MS, type ExecChannel, type PooledChannel } from '../../../types/ssh';
 import { quoteShellArgument } from '../../shell/quoteShellArgument';
+import { decodeOutput } from './outputChanges';
 import { DEFAULT_MAX_OUTPUT_BYTES, type CommandResult, type Probe } from './probe';
-import { buildToolPathCommand, parseLoginPath } from './toolPath';
+import { COMMAND_SEPARATOR, KILLED_EXIT_CODE, SHELL_PRELUDE } from './shellPrelude';
+import { buildLoginPathCommand, parseLoginPath } from './toolPath';
 
 const MAX_STARTUP_TEXT_LENGTH = 16_384;
-const KILLED_EXIT_CODE = 137;
-
-// run_probe MARKER SECONDS SCRIPT. With 0 seconds, SCRIPT runs in this shell. A SCRIPT that is one
-// `exec` command needs no shell of its own.
-// `timeout` kills its whole process group, itself included. A member that the kernel holds in
-// state D survives that, so the loop delays the end marker until it exits. Its `echo` ends the
-// shell with SIGPIPE once the channel has closed.
-const PRELUDE = `exec 2>&1
-export LC_ALL=C
-has_timeout=; timeout -s KILL 5 true 2>/dev/null && has_timeout=1
-run_probe() {
-  export probe_marker="$1"
-  if [ "$2" = 0 ]; then command eval "$3" </dev/null
-  else
-    case $3 in 'exec '*) program=\${3#exec };; *) program='sh -c "$3"';; esac
-    eval "exec \${has_timeout:+timeout -s KILL $2} $program" </dev/null & wait $!
-  fi
-  exit_code=$?
-  while [ $exit_code = ${KILLED_EXIT_CODE} ] && grep -qs ") D [0-9]* $! " /proc/[0-9]*/stat; do echo; sleep 1; done
-  printf '\\n%s %s\\n%s end\\n' "$1" $exit_code "$1"
-}
-`;
-const COMMAND_SEPARATOR = `\nprintf '\\n%s %s\\n' "$probe_marker" $?\n`;
 
 interface PendingRequest {
   receiveText(text: string, byteCount: number): void;
@@ -42,15 +21,17 @@ export class ProbeShell {
   isClosed = false;
   private request: PendingRequest | null = null;
   private hasResponded = false;
-  /** The end of what the server printed before the first answer. */
+  private hasLoginPath = false;
+  /** True until a request is answered that follows the shell's start or the login's. */
+  private isStarting = true;
+  /** The end of what the server printed while `isStarting`. */
   private startupText = '';
   /** The script that the shell holds in a variable, by probe name, so that it is sent once. */
   private readonly storedScripts = new Map<string, string>();
+  /** The output that the shell holds in a variable, by probe name, and sends changes to. */
+  private readonly storedOutputs = new Map<string, string>();
 
-  constructor(
-    private readonly channel: PooledChannel<ExecChannel>,
-    loginPath: string | null = null,
-  ) {
+  constructor(private readonly channel: PooledChannel<ExecChannel>) {
     const decoder = new TextDecoder();
     channel.listen({
       onData: (data) => {
@@ -67,16 +48,19 @@ export class ProbeShell {
         this.close(new CodedError(code, `Probe shell ended: exitCode=${exitCode}`));
       },
     });
-    this.writeText(`${PRELUDE}${buildToolPathCommand(loginPath)}\n`);
+    this.writeText(SHELL_PRELUDE);
   }
 
-  /** The login's PATH, once a shell that was not given one has started. */
+  /** The login's PATH, once this shell has looked it up. */
   getLoginPath(): string | null {
     return parseLoginPath(this.startupText);
   }
 
-  /** Settles only when the commands have ended or the channel has closed. */
-  runCommands(probe: Probe<unknown>): Promise<CommandResult[]> {
+  /**
+   * Settles only when the commands have ended or the channel has closed. With a null `loginPath`,
+   * the first probe that is not early looks it up.
+   */
+  runCommands(probe: Probe<unknown>, loginPath: string | null): Promise<CommandResult[]> {
     const { name, maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES } = probe;
     // Random for each request and never in an argument list, so that no output can forge a frame.
     const marker = createUuid().slice(-12);
@@ -101,11 +85,13 @@ export class ProbeShell {
           if (!tail.includes(endLine)) return;
           this.request = null;
           this.hasResponded = true;
+          this.isStarting = false;
           resolve(chunks.join(''));
         },
       };
+      if (!probe.isEarly) this.addLoginPath(loginPath);
       this.sendRequest(probe, marker);
-    }).then((output) => splitResults(probe, marker, output));
+    }).then((output) => splitResults(probe, marker, this.restoreOutput(name, marker, output)));
   }
 
   /** Lets the pool close this shell for another request, until the next `runCommands`. */
@@ -124,12 +110,31 @@ export class ProbeShell {
   }
 
   private recordStartupText(text: string): void {
-    if (this.hasResponded || this.getLoginPath() !== null) return;
+    if (!this.isStarting || this.getLoginPath() !== null) return;
     this.startupText = this.startupText.slice(-MAX_STARTUP_TEXT_LENGTH) + text;
   }
 
+  private addLoginPath(loginPath: string | null): void {
+    if (this.hasLoginPath) return;
+    this.hasLoginPath = true;
+    this.isStarting = true;
+    this.writeText(buildLoginPathCommand(loginPath));
+  }
+
+  /** Replaces the changes in `response`, if it has any, with the output that they describe. */
+  private restoreOutput(name: string, marker: string, response: string): string {
+    const pattern = new RegExp(`\\n${marker} encoding=(\\w+)\\n`);
+    const [, encoding, body] = response.split(pattern);
+    if (encoding === undefined || body === undefined) return response;
+    const endIndex = body.lastIndexOf(`\n${marker} `, body.lastIndexOf(`\n${marker} end`) - 1);
+    const previousOutput = this.storedOutputs.get(name) ?? '';
+    const output = decodeOutput(previousOutput, encoding, body.slice(0, endIndex));
+    this.storedOutputs.set(name, output);
+    return output + body.slice(endIndex);
+  }
+
   private sendRequest(probe: Probe<unknown>, marker: string): void {
-    const { name, commands, isInline, timeoutMs = SSH_TIMEOUT_MS } = probe;
+    const { name, commands, isInline, changeUnit, timeoutMs = SSH_TIMEOUT_MS } = probe;
     const script = commands.join(COMMAND_SEPARATOR);
     const assignment =
       this.storedScripts.get(name) === script
@@ -137,10 +142,11 @@ export class ProbeShell {
         : `script_${name}=${quoteShellArgument(script)}\n`;
     this.storedScripts.set(name, script);
     const timeoutSeconds = isInline ? 0 : Math.ceil(timeoutMs / 1000);
-    // Only the first output follows startup text. Each write costs sshd a wakeup and a packet.
-    const beginCommand = this.hasResponded ? '' : `printf '\\n%s begin\\n' ${marker}\n`;
+    // Only startup text needs a begin marker. Each write costs sshd a wakeup and a packet.
+    const beginCommand = this.isStarting ? `printf '\\n%s begin\\n' ${marker}\n` : '';
+    const changeArguments = changeUnit ? ` ${name} ${changeUnit}` : '';
     this.writeText(
-      `${assignment}${beginCommand}run_probe ${marker} ${timeoutSeconds} "$script_${name}"\n`,
+      `${assignment}${beginCommand}run_probe ${marker} ${timeoutSeconds} "$script_${name}"${changeArguments}\n`,
     );
   }
 

@@ -1,4 +1,5 @@
 import { CodedError, type ErrorCode } from '../../../types/errors';
+import type { ChangeUnit } from './outputChanges';
 
 export const DEFAULT_MAX_OUTPUT_BYTES = 4 * 1024 * 1024;
 
@@ -27,6 +28,13 @@ export interface Probe<Value> {
    * Only for shell builtins that neither block nor exit.
    */
   isInline?: boolean;
+  /**
+   * Sends only what differs from the output that the same shell last had for `name`. `parse` still
+   * gets the whole output, less its final newlines. Not for inline probes or endless output.
+   */
+  changeUnit?: ChangeUnit;
+  /** Runs on any free shell, and does not wait for the login's PATH. For a first reading. */
+  isEarly?: boolean;
 }
 
 /** A failure that a tool on the server reported. `detail` is the tool's own text. */

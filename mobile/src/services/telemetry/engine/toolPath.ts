@@ -19,20 +19,25 @@ done`;
 const PRINT_LOGIN_PATH = `{ "$SHELL" -i -l -c env | grep -m 1 ^PATH= || "$SHELL" -l -c env; } | sed -n '/^PATH=/{s///p;q;}'`;
 const LOGIN_TIMEOUT_SECONDS = 3;
 
+const SET_PATH_COMMAND = `PATH="$initial_path\${login_path:+:$login_path}\${image_path:+:$image_path}"
+${EXTEND_PATH_COMMAND}`;
+
+/** Appends the directories where the container's own environment finds tools, and the usual ones. */
+export const INITIAL_PATH_COMMAND = `initial_path=$PATH login_path=
+${ADD_CONTAINER_PATHS}
+${SET_PATH_COMMAND}`;
+
 /**
- * Appends the directories where the user's login and the container's own environment find tools.
+ * Adds the directories where the user's login finds tools, after `INITIAL_PATH_COMMAND`.
  * With a null `loginPath` it starts a login shell, and prints the result for `parseLoginPath`.
  */
-export function buildToolPathCommand(loginPath: string | null): string {
+export function buildLoginPathCommand(loginPath: string | null): string {
   const assignment =
     loginPath === null
       ? `login_path=$(timeout -s KILL ${LOGIN_TIMEOUT_SECONDS} sh -c ${quoteShellArgument(PRINT_LOGIN_PATH)} </dev/null 2>/dev/null)
 printf '\\nlogin_path=%s\\n' "$login_path"`
       : `login_path=${quoteShellArgument(loginPath)}`;
-  return `${assignment}
-${ADD_CONTAINER_PATHS}
-PATH="$PATH\${login_path:+:$login_path}\${image_path:+:$image_path}"
-${EXTEND_PATH_COMMAND}`;
+  return `PATH=$initial_path\n${assignment}\n${SET_PATH_COMMAND}\n`;
 }
 
 export function parseLoginPath(startupText: string): string | null {

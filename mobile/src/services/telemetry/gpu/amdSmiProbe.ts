@@ -72,6 +72,7 @@ export function createAmdSmiProbe(previous: GpuReport | null): Probe<GpuReport> 
   return {
     name: 'amdSmi',
     timeoutMs: GPU_TIMEOUT_MS,
+    changeUnit: 'field',
     commands: [
       previous ? ':' : 'amd-smi static --json',
       'amd-smi process --json',

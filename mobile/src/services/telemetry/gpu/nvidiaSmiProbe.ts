@@ -31,6 +31,7 @@ function parseProcesses(output: string, uuid: string | null): GpuProcess[] {
 export const nvidiaSmiProbe: Probe<GpuReport> = {
   name: 'nvidiaSmi',
   timeoutMs: GPU_TIMEOUT_MS,
+  changeUnit: 'field',
   commands: [
     // Some drivers print only the fault when one GPU is lost; the others then answer one by one.
     `query='nvidia-smi --query-gpu=${NVIDIA_GPU_FIELDS.join(',')} ${FORMAT_OPTION}'

@@ -29,6 +29,7 @@ function getCardName(card: Record<string, string>): string {
 export const rocmSmiProbe: Probe<GpuReport> = {
   name: 'rocmSmi',
   timeoutMs: GPU_TIMEOUT_MS,
+  changeUnit: 'field',
   commands: [
     'exec rocm-smi --showuse --showtemp --showpower --showmaxpower --showdriverversion --showmeminfo vram --showproductname --showbus --showpids --json',
   ],

@@ -53,7 +53,11 @@ export function parseListeningSockets(output: string): ListeningSocket[] {
 
 const socketProbe: Probe<ListeningSocket[]> = {
   name: 'listeners',
-  commands: ["exec grep -hs ' 0A ' /proc/net/tcp /proc/net/tcp6"],
+  changeUnit: 'line',
+  // Blanks the row number, queues and timers, which change while the socket stays the same.
+  commands: [
+    `exec awk '$4 == "0A" { print "-", $2, "-", $4, "- - -", $8, "-", $10 }' /proc/net/tcp /proc/net/tcp6`,
+  ],
   parse: ({ output }) => parseListeningSockets(output),
 };
 
