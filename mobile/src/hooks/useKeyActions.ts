@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import { getKeyFileName } from '../services/keys/describeKey';
-import { findProfilesUsingKey } from '../services/keys/keyUsage';
+import { findProfilesForwardingKey, findProfilesUsingKey } from '../services/keys/keyUsage';
 import { findDependants } from '../services/profiles/findJumpChain';
 import { getErrorCode } from '../types/errors';
 import type { SshKey } from '../types/sshKey';
@@ -72,9 +72,12 @@ export function useKeyActions(key: SshKey, onDeleted: () => void) {
     const names = [...new Set([...keyProfiles, ...dependants])].map(({ name }) => name);
     const usageWarning =
       names.length > 0 ? `${names.join(', ')} cannot connect until you choose another key. ` : '';
+    const agentNames = findProfilesForwardingKey(allProfiles, key.id).map(({ name }) => name);
+    const agentWarning =
+      agentNames.length > 0 ? `It is no longer forwarded to ${agentNames.join(', ')}. ` : '';
     const isConfirmed = await prompts.requestConfirmation({
       title: `Delete ${key.name}?`,
-      message: `${usageWarning}The private key is removed from this device for good. Servers keep the public key.`,
+      message: `${usageWarning}${agentWarning}The private key is removed from this device for good. Servers keep the public key.`,
       detail: key.fingerprint,
       confirmLabel: 'Delete',
       isDestructive: true,

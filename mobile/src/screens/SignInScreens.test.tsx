@@ -89,6 +89,11 @@ describe('agent forwarding in the editor', () => {
     expect(getKeyIds()).toEqual([]);
   });
 
+  test('is named when its key is deleted', async () => {
+    await pressControls('Keys', /^phone, /, 'Delete key');
+    expect(await screen.findByText(/no longer forwarded to train-01/)).toBeOnTheScreen();
+  });
+
   test('stays out of the sync payload', () => {
     const payload = createPayload(PROFILE_POLICY, runtime.profiles.store.getState()[0]);
     expect(JSON.stringify(payload)).not.toContain(key.id);

@@ -53,8 +53,8 @@ export function createForwardedAgent(
     isUserPresent: () => device.store.getState().isForeground && !appLock.store.getState().isLocked,
     async requestDecision(key, purpose, signal) {
       const request = {
-        title: `Let ${server.name} use ${key.name}?`,
-        message: `A program there asks to use this key ${purpose}. Allow it only if you started it.`,
+        title: `Let ${server.name} use the key ${key.name}?`,
+        message: `A program there asks to use it ${purpose}. Allow it only if you started it.`,
         detail: key.fingerprint,
         choices: CHOICES,
       };

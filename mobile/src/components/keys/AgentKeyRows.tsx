@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useKeyStore } from '../../hooks/useStores';
-import { CheckboxRow, SwitchRow } from '../ui/ListRow';
+import { CheckboxRow, ListRow, SwitchRow } from '../ui/ListRow';
 
 interface AgentKeyRowsProps {
   keyIds: string[];
@@ -16,13 +16,6 @@ export function AgentKeyRows({ keyIds, onChange }: AgentKeyRowsProps) {
   const hasChosenKey = keys.some(({ id }) => keyIds.includes(id));
   const isOn = isExpanded || hasChosenKey;
 
-  function getSubtitle(): string {
-    if (keys.length === 0) return 'Needs a key. Create or import one first.';
-    return isOn && !hasChosenKey
-      ? 'Choose at least one key'
-      : 'Lets the server use keys you choose, as for git pull';
-  }
-
   function changeSwitch(value: boolean) {
     setIsExpanded(value);
     if (!value) onChange([]);
@@ -33,13 +26,26 @@ export function AgentKeyRows({ keyIds, onChange }: AgentKeyRowsProps) {
     onChange(isChosen ? [...keyIds, keyId] : keyIds.filter((id) => id !== keyId));
   }
 
+  if (keys.length === 0) {
+    return (
+      <ListRow
+        icon="key"
+        title="Agent forwarding"
+        subtitle="Off until you create or import a key"
+      />
+    );
+  }
   return (
     <View>
       <SwitchRow
         icon="key"
         title="Agent forwarding"
-        subtitle={getSubtitle()}
-        isDisabled={keys.length === 0}
+        subtitle={
+          isOn && !hasChosenKey
+            ? 'Choose at least one key'
+            : 'Lets the server use keys you choose, as for git pull'
+        }
+
         value={isOn}
         onChange={changeSwitch}
       />

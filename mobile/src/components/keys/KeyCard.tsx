@@ -4,7 +4,7 @@ import { useIsKeyMissing } from '../../hooks/useCredentialStatus';
 import { useProfileStore } from '../../hooks/useStores';
 import { formatCount } from '../../services/formatValues';
 import { formatKeyType } from '../../services/keys/describeKey';
-import { findProfilesUsingKey } from '../../services/keys/keyUsage';
+import { findProfilesWithKey } from '../../services/keys/keyUsage';
 import { applyOpacity, radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { SshKey } from '../../types/sshKey';
@@ -19,7 +19,7 @@ import { CertificateChip } from './CertificateChip';
 export function KeyCard({ sshKey, onPress }: { sshKey: SshKey; onPress(): void }) {
   const styles = useStyles();
   const isMissing = useIsKeyMissing(sshKey.id);
-  const serverNames = findProfilesUsingKey(useProfileStore(), sshKey.id).map(({ name }) => name);
+  const serverNames = findProfilesWithKey(useProfileStore(), sshKey.id).map(({ name }) => name);
   const usage =
     serverNames.length > 2 ? formatCount(serverNames.length, 'server') : serverNames.join(', ');
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKeyInstallation } from '../../hooks/useKeyInstallation';
 import { useProfileStore } from '../../hooks/useStores';
-import { findProfilesUsingKey } from '../../services/keys/keyUsage';
+import { findProfilesWithKey } from '../../services/keys/keyUsage';
 import { formatLogin } from '../../services/profiles/formatAddress';
 import type { SshKey } from '../../types/sshKey';
 import { Button } from '../ui/Button';
@@ -16,7 +16,7 @@ import { InstallationStatus } from './InstallationStatus';
 export function KeyServers({ sshKey, canInstall }: { sshKey: SshKey; canInstall: boolean }) {
   const navigation = useAppNavigation();
   const profiles = useProfileStore();
-  const usingProfiles = findProfilesUsingKey(profiles, sshKey.id);
+  const usingProfiles = findProfilesWithKey(profiles, sshKey.id);
   const { installation, startInstallation, dismissInstallation } = useKeyInstallation(sshKey);
   const [isChoosingServer, setIsChoosingServer] = useState(false);
 
@@ -32,6 +32,7 @@ export function KeyServers({ sshKey, canInstall }: { sshKey: SshKey; canInstall:
               key={profile.id}
               icon="server"
               title={profile.name}
+              value={profile.keyId === sshKey.id ? undefined : 'Agent'}
               subtitle={formatLogin(profile)}
               isSubtitleMonospace
               onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}

@@ -139,13 +139,11 @@ export function ProfileForm({ profile, hostInput }: ProfileFormProps) {
     const { jumpHostId } = editedProfile ?? fields;
     const jumpHostError = findJumpHostError(profile?.id, jumpHostId, profiles.store.getState());
     if (jumpHostError) return notices.showNotice({ text: jumpHostError, tone: 'error' });
-    // Only a choice of keys binds the grant, so a new address alone ends it.
-    if (!isSameValue(agentKeyIds, initialAgentKeyIds)) {
-      changes.agentGrant = createAgentGrant(
-        agentKeyIds,
-        editedProfile ?? fields,
-        profiles.store.getState(),
-      );
+    // Only a choice of keys binds the grant, to the address in this form. A new address alone ends it.
+    if (agentKeyIds.length === 0) {
+      changes.agentGrant = undefined;
+    } else if (!isSameValue(agentKeyIds, initialAgentKeyIds)) {
+      changes.agentGrant = createAgentGrant(agentKeyIds, fields, profiles.store.getState());
     }
 
     const profileId = editedProfile

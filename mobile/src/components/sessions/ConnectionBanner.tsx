@@ -17,6 +17,7 @@ import { Icon } from '../ui/Icon';
 import { LinkedText } from '../ui/LinkedText';
 import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+import { hasKeyRemedy } from './ConnectionActions';
 import { ConnectionDetailsSheet } from './ConnectionDetailsSheet';
 import { STATUS_APPEARANCE } from './StatusPill';
 
@@ -117,7 +118,11 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
     <Animated.View
       entering={FadeInUp.duration(180)}
       role="status"
-      style={[styles.banner, { backgroundColor: applyOpacity(colors[tone], 0.12) }]}
+      style={[
+        styles.banner,
+        hasKeyRemedy(error) && styles.withoutButton,
+        { backgroundColor: applyOpacity(colors[tone], 0.12) },
+      ]}
     >
       <Icon
         name={isConnected ? 'check-circle' : isConnecting ? 'refresh-cw' : 'wifi-off'}
@@ -148,7 +153,7 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
       {isConnecting && (
         <Button variant="plain" label="Cancel" onPress={() => session.disconnect()} />
       )}
-      {!isConnecting && !isConnected && (
+      {!isConnecting && !isConnected && !hasKeyRemedy(error) && (
         <Button variant="plain" label="Reconnect" onPress={() => session.connect()} />
       )}
       {shownAttempt && <ConnectionDetailsSheet attempt={shownAttempt} onDismiss={hideDetails} />}
@@ -166,5 +171,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     overflow: 'hidden',
   },
+  withoutButton: { paddingRight: space.lg },
   text: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: space.xs },
 });

@@ -92,6 +92,11 @@ test('waits past the timeout for the answer to a login', async () => {
   expect(session.store.getState().status).toBe('connected');
 });
 
+test('cancels a login that the server does not answer', async () => {
+  const session = await connectToServer(() => runtime.sessions.getSessions()[0].disconnect());
+  expect(session.store.getState()).toMatchObject({ status: 'idle', error: null });
+});
+
 test('shows instructions that come without a prompt', async () => {
   const session = await connectToServer((context) => {
     if (context.method !== 'keyboard-interactive') return context.reject(['keyboard-interactive']);

@@ -128,6 +128,26 @@ describe('after a lost connection', () => {
     expect(getSentPasswords()).toHaveLength(1 + 1);
   });
 
+  test('gives an automatic sign-in two minutes', async () => {
+    const createConnection = transport.createConnection.bind(transport);
+    transport.createConnection = async (target, listener) => {
+      let rejectSignIn;
+      const onClose = (error) => (listener.onClose(error), rejectSignIn(error));
+      const connection = await createConnection(target, { ...listener, onClose });
+      return {
+        ...connection,
+        authenticate: () => new Promise((_, reject) => (rejectSignIn = reject)),
+      };
+    };
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(session.store.getState().status).toBe('authenticating');
+    await jest.advanceTimersByTimeAsync(1500);
+    expect(session.store.getState()).toMatchObject({
+      error: { code: 'timeout' },
+      isRetryScheduled: true,
+    });
+  });
+
   test('shows no prompt for a changed host key until the user reconnects', async () => {
     transport.hostKey = { keyType: 'ssh-ed25519', fingerprint: 'SHA256:second' };
     await jest.advanceTimersByTimeAsync(600_000);

@@ -183,9 +183,12 @@ class ChainConnector implements Interaction {
     const authenticator = new HopAuthenticator(key, secrets, this, showText);
     try {
       await connection.authenticate({
-        getNextAttempt(status) {
+        getNextAttempt: (status) => {
           isLossRecoverable = false;
-          return authenticator.getNextAttempt(status);
+          // Recorded here, because a transport passes on only an error's code and message.
+          return authenticator.getNextAttempt(status).catch((error: unknown) => {
+            throw this.closeChain(error, hop);
+          });
         },
         answerChallenge: (challenge) => authenticator.answerChallenge(challenge),
         getNewPassword: (message) =>
