@@ -5,5 +5,6 @@ export function startDemoServers(): Promise<DemoServer[]> {
   return Promise.all([
     startDemoServer({ workloads: 'trainingWithCrash' }),
     startDemoServer({ name: 'inference', username: 'ops', workloads: 'inference' }),
+    startDemoServer({ name: 'cluster', workloads: 'slurm' }),
   ]);
 }

@@ -5,6 +5,8 @@ import type { Connection, ServerChannel } from 'ssh2';
 import { listenOnLoopback, LOOPBACK_ADDRESS } from '../network';
 
 const LOOPBACK_NAMES = new Set([LOOPBACK_ADDRESS, 'localhost', '::1']);
+// The compute nodes of the simulated cluster are this machine too.
+const NODE_NAME_PATTERN = /^gpu\d\d$/;
 
 function joinStreams(socket: net.Socket, channel: ServerChannel): void {
   socket.pipe(channel).pipe(socket);
@@ -17,12 +19,13 @@ export function handleForwards(connection: Connection): void {
   const listeners = new Map<number, net.Server>();
 
   connection.on('tcpip', (accept, reject, { destIP, destPort }) => {
-    if (!LOOPBACK_NAMES.has(destIP)) {
+    const host = NODE_NAME_PATTERN.test(destIP) ? LOOPBACK_ADDRESS : destIP;
+    if (!LOOPBACK_NAMES.has(host)) {
       reject();
       return;
     }
     const socket = net.connect({
-      host: destIP,
+      host,
       port: destPort,
       noDelay: true,
       allowHalfOpen: true,

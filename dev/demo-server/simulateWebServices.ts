@@ -6,6 +6,7 @@ import path from 'node:path';
 
 import type { DemoHost } from './demoHost';
 import { createJupyterPage, createTensorBoardPage } from './webServicePages';
+import type { Simulation } from './workloads/toolFiles';
 
 interface SimulatedService {
   program: string;
@@ -39,6 +40,23 @@ async function startService(host: DemoHost, service: SimulatedService) {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   return { child, port: Number(String(await once(child.stdout, 'data'))) };
+}
+
+/** A Jupyter on a simulated compute node, which only the URL in its job's log leads to. */
+export async function startNotebook(host: DemoHost): Promise<Simulation & { url: string }> {
+  const token = randomBytes(24).toString('hex');
+  const page = createJupyterPage();
+  const { child, port } = await startService(host, {
+    program: 'notebook-job',
+    preferredPort: 0,
+    page,
+    token,
+  });
+  return {
+    url: `http://127.0.0.1:${port}/lab?token=${token}`,
+    update() {},
+    stop: () => void child.kill(),
+  };
 }
 
 /** Starts the demo's web services. Resolves with a function that stops them. */

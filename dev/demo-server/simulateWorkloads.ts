@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 
 import type { DemoHost } from './demoHost';
+import { startNotebook } from './simulateWebServices';
 import { isolateMachine } from './workloads/isolateMachine';
 import { simulateCluster } from './workloads/simulateCluster';
 import { simulateDatabases } from './workloads/simulateDatabases';
@@ -13,13 +14,14 @@ import {
   startTrainingJob,
 } from './workloads/simulateJobs';
 import { simulateLlmServers } from './workloads/simulateLlmServers';
-import { getStateDirectory, SIMULATION_TICK_MS } from './workloads/toolFiles';
+import { simulateSlurm } from './workloads/simulateSlurm';
+import { getStateDirectory, SIMULATION_TICK_MS, type Simulation } from './workloads/toolFiles';
 
 /**
  * 'training' has eight GPUs, two of them free, and in 'trainingWithCrash' one of its jobs fails.
- * 'inference' has two GPUs. 'none' has no tool at all.
+ * 'inference' has two GPUs. 'slurm' is a cluster's login node. 'none' has no tool at all.
  */
-export type WorkloadPreset = 'training' | 'trainingWithCrash' | 'inference' | 'none';
+export type WorkloadPreset = 'training' | 'trainingWithCrash' | 'inference' | 'slurm' | 'none';
 
 const VLLM_COMMAND = 'VLLM::EngineCore';
 const TRAINING_GPU_INDEXES = [0, 1, 2, 3];
@@ -112,6 +114,10 @@ export async function simulateWorkloads(
   await mkdir(getStateDirectory(host));
   isolateMachine(host);
   if (preset === 'none') return async () => {};
+  if (preset === 'slurm') {
+    const notebook = await startNotebook(host);
+    return runSimulations([notebook, await simulateSlurm(host, notebook.url)]);
+  }
 
   const llmServers = await simulateLlmServers();
   const simulations = [
@@ -125,6 +131,10 @@ export async function simulateWorkloads(
     simulateDatabases(host),
   ];
   simulateCluster(host);
+  return runSimulations(simulations);
+}
+
+function runSimulations(simulations: Simulation[]): () => Promise<void> {
   const updateSimulations = () => simulations.forEach((simulation) => simulation.update());
   updateSimulations();
   const timer = setInterval(updateSimulations, SIMULATION_TICK_MS);

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { formatGpuRow } from '../fakes/FakeProbeServer';
 import { findProgram } from './findProgram';
-import { startOpenSsh, type SshDaemon } from './startSshDaemon';
+import { startOpenSsh, type SshDaemon, type SshDaemonOptions } from './startSshDaemon';
 
 /** The first lines of a Python program that is to appear on the simulated GPU. */
 export const USE_GPU_SOURCE = `import os, sys, time
@@ -15,7 +15,7 @@ open(f'gpu-pids/{os.getpid()}', 'w').close()
 export function startGpuServer(
   directory: string,
   tools: Record<string, string> = {},
-  environment: Record<string, string> = {},
+  options: SshDaemonOptions = {},
 ): Promise<SshDaemon> {
   const scripts = {
     'nvidia-smi': `case $1 in --query-gpu*) printf '${formatGpuRow()}'; exit;; esac
@@ -29,5 +29,5 @@ for pid in $(ls ${directory}/gpu-pids); do [ -e /proc/$pid/fd/1 ] && echo "GPU-0
   for (const [name, script] of Object.entries(scripts))
     writeFileSync(path.join(directory, 'bin', name), `#!/bin/sh\n${script}\n`, { mode: 0o755 });
   const searchPath = `${directory}/bin:${path.dirname(findProgram('tmux'))}:/usr/bin:/bin`;
-  return startOpenSsh({ environment: { ...environment, PATH: searchPath } });
+  return startOpenSsh({ ...options, environment: { ...options.environment, PATH: searchPath } });
 }

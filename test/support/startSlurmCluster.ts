@@ -73,10 +73,13 @@ export async function startSlurmCluster(): Promise<SlurmCluster> {
   const directory = mkdtempSync(path.join(os.tmpdir(), 'tensorside-slurm-'));
   const clusterEnvironment = {
     SLURM_CONF: path.join(directory, 'slurm.conf'),
-    NSS_WRAPPER_HOSTS: path.join(directory, 'hosts'),
     NSS_WRAPPER_HOSTNAME: 'localhost',
   };
-  const daemon = await startGpuServer(directory, {}, clusterEnvironment);
+  const daemon = await startGpuServer(
+    directory,
+    {},
+    { environment: clusterEnvironment, hostsFile: path.join(directory, 'hosts') },
+  );
   const env = {
     ...daemon.nssEnvironment,
     ...clusterEnvironment,

@@ -18,6 +18,8 @@ export interface SshDaemonOptions {
   configLines?: string[];
   /** Variables for every session, such as PATH. */
   environment?: Record<string, string>;
+  /** Resolves host names for the daemon and its sessions, in the format of /etc/hosts. */
+  hostsFile?: string;
   hostKeyTypes?: string[];
   /** An external SFTP server, which sshd starts through the login shell. */
   sftpServer?: string;
@@ -150,6 +152,7 @@ function writePamStack({ directory }: TestAccount, pamLines: string[]): Record<s
 
 export async function startOpenSsh(options: SshDaemonOptions = {}): Promise<SshDaemon> {
   const account = options.account ?? createAccount(options.shell ?? 'bash');
+  if (options.hostsFile) account.nssEnvironment.NSS_WRAPPER_HOSTS = options.hostsFile;
   const port = options.port ?? (await findFreePort());
   const hostKeyLines = (options.hostKeyTypes ?? ['ed25519']).map((keyType) => {
     const keyFile = path.join(account.directory, `host_${keyType}`);
@@ -160,6 +163,8 @@ export async function startOpenSsh(options: SshDaemonOptions = {}): Promise<SshD
   const environment = {
     ...account.nssEnvironment,
     TMUX_TMPDIR: account.directory,
+    // Keeps an installed Slurm client from looking for a cluster.
+    SLURM_CONF: '/dev/null',
     ...options.environment,
   };
   const configFile = path.join(account.directory, 'sshd_config');
@@ -204,7 +209,7 @@ export async function startDropbear(): Promise<SshDaemon> {
   // dropbear passes on no variable, and bash reads this file when an SSH server starts it.
   writeFileSync(
     path.join(account.homeDirectory, '.bashrc'),
-    `export TMUX_TMPDIR=${account.directory}\n`,
+    `export TMUX_TMPDIR=${account.directory} SLURM_CONF=/dev/null\n`,
   );
   const keyFile = path.join(account.directory, 'host_key');
   execFileSync(findProgram('dropbearkey'), ['-t', 'ed25519', '-f', keyFile], { stdio: 'ignore' });

@@ -5,6 +5,7 @@ const MONITORED_TOOLS = [
   ...['nvidia-smi', 'amd-smi', 'rocm-smi', 'xpu-smi'],
   ...['docker', 'podman', 'nerdctl', 'kubectl'],
   ...['psql', 'mariadb', 'mysql'],
+  ...['sinfo', 'squeue', 'sacct', 'scancel', 'srun'],
 ];
 
 /** Keeps the monitor away from the real GPUs, containers, databases and processes of this machine. */

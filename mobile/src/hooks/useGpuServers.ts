@@ -6,16 +6,25 @@ import { useNow } from './useNow';
 import { useRuntime } from './useRuntime';
 import { useIsConnected } from './useSession';
 import { useGpuSnapshotStore, useProfileStore } from './useStores';
+import { useVisibleState } from './useVisibleState';
 
 export const AGE_REFRESH_INTERVAL_MS = 10_000;
 
+/** Leaves out a cluster's login node, whose own GPUs are for Slurm to hand out. */
 export function useGpuServers(filter: GpuFilter): GpuServer[] {
   const profiles = useProfileStore();
   const snapshots = useGpuSnapshotStore();
+  const clusters = useVisibleState(useRuntime().slurm.store);
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   return useMemo(
-    () => listGpuServers(profiles, snapshots, filter, now),
-    [profiles, snapshots, filter, now],
+    () =>
+      listGpuServers(
+        profiles.filter(({ id }) => !clusters[id]?.totalCount),
+        snapshots,
+        filter,
+        now,
+      ),
+    [profiles, clusters, snapshots, filter, now],
   );
 }
 

@@ -27,9 +27,9 @@ export function useJobDetails(profileId: string, jobId: string): JobDetails {
 }
 
 /** Keeps the output and the loss trend of a running job fresh while the screen is in front. */
-export function useFrequentJobReads(profileId: string, { id, isOwn, endedAt }: JobRecord): void {
+export function useFrequentJobReads(profileId: string, { id, isOwn, state }: JobRecord): void {
   const jobs = useSessionServices(profileId)?.jobs;
-  const isNeeded = useContext(VisibilityContext) && isOwn && endedAt === null;
+  const isNeeded = useContext(VisibilityContext) && isOwn && state === 'running';
   useEffect(() => {
     if (!jobs || !isNeeded) return;
     const releases = [

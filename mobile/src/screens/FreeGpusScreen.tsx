@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FreeGpuControls } from '../components/freeGpus/FreeGpuControls';
 import { FreeGpuServerCard } from '../components/freeGpus/FreeGpuServerCard';
 import { ScanFailureRow } from '../components/freeGpus/ScanFailureRow';
+import { AllocationSheet, type PoolChoice } from '../components/slurm/AllocationSheet';
+import { ClusterCard } from '../components/slurm/ClusterCard';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
@@ -14,18 +16,25 @@ import { StateView } from '../components/ui/StateView';
 import { useGpuServers } from '../hooks/useGpuServers';
 import { useOpenGpuTerminal } from '../hooks/useOpenGpuTerminal';
 import { useRuntime } from '../hooks/useRuntime';
+import { useClusters, type Cluster } from '../hooks/useSlurm';
 import { useFreeGpuStore, useProfileStore } from '../hooks/useStores';
 import { formatCount } from '../services/formatValues';
 import { formatGpuIndexes } from '../services/freeGpus/createGpuTerminalRequest';
 import type { ScanFailure } from '../services/freeGpus/describeScanError';
 import type { SnapshotGpu } from '../services/freeGpus/gpuSnapshot';
-import { DEFAULT_GPU_FILTER, type GpuServer } from '../services/freeGpus/listFreeGpus';
+import {
+  DEFAULT_GPU_FILTER,
+  type GpuFilter,
+  type GpuServer,
+} from '../services/freeGpus/listFreeGpus';
+import type { GpuPool } from '../services/slurm/partitionProbe';
 import { MAX_CONTENT_WIDTH, space } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import type { ServerProfile } from '../types/profile';
 
 type ListItem =
   | { kind: 'server'; key: string; server: GpuServer }
+  | { kind: 'cluster'; key: string; cluster: Cluster; pools: GpuPool[] }
   | { kind: 'failure'; key: string; profile: ServerProfile; failure: ScanFailure }
   | { kind: 'empty' | 'problemHeading'; key: string };
 
@@ -84,11 +93,18 @@ function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SnapshotGpu[]
   );
 }
 
-function useListItems(servers: GpuServer[]): ListItem[] {
+function useListItems(servers: GpuServer[], clusters: Cluster[], filter: GpuFilter): ListItem[] {
   const failures = useFreeGpuStore((state) => state.failures);
   const serverItems = servers
     .filter(({ gpus }) => gpus.length > 0)
     .map((server): ListItem => ({ kind: 'server', key: server.profile.id, server }));
+  for (const cluster of clusters) {
+    const pools = cluster.snapshot.pools.filter(
+      (pool) => filter.includesBusy || pool.freeCount > 0,
+    );
+    if (pools.length > 0)
+      serverItems.push({ kind: 'cluster', key: cluster.profile.id, cluster, pools });
+  }
   const failureItems = useProfileStore().flatMap((profile): ListItem[] => {
     const failure = failures[profile.id];
     return failure ? [{ kind: 'failure', key: `failure:${profile.id}`, profile, failure }] : [];
@@ -105,7 +121,10 @@ export function FreeGpusScreen() {
   const isScanning = useFreeGpuStore(({ isRunning }) => isRunning);
   const [filter, setFilter] = useState(DEFAULT_GPU_FILTER);
   const servers = useGpuServers(filter);
-  const items = useListItems(servers);
+  const clusters = useClusters();
+  const serverCount = servers.length + clusters.length;
+  const items = useListItems(servers, clusters, filter);
+  const [poolChoice, setPoolChoice] = useState<PoolChoice | null>(null);
 
   // A terminal is on one server. A chosen GPU that leaves the list also leaves the selection.
   const [selection, setSelection] = useState({ profileId: '', indexes: [] as number[] });
@@ -132,8 +151,17 @@ export function FreeGpusScreen() {
             onToggle={(gpuIndex) => toggleGpu(item.key, gpuIndex)}
           />
         );
+      case 'cluster':
+        return (
+          <ClusterCard
+            cluster={item.cluster}
+            pools={item.pools}
+            hasMemoryFilter={filter.minFreeBytes > 0}
+            onChoose={setPoolChoice}
+          />
+        );
       case 'empty':
-        return <NoGpusView hasReadings={servers.length > 0} />;
+        return <NoGpusView hasReadings={serverCount > 0} />;
       case 'problemHeading':
         return (
           <AppText role="heading" variant="micro" tone="muted" isBold style={styles.heading}>
@@ -149,9 +177,7 @@ export function FreeGpusScreen() {
     <Screen>
       <ScreenHeader
         title="Free GPUs"
-        subtitle={
-          servers.length > 0 ? `${formatCount(servers.length, 'server')} with GPUs` : undefined
-        }
+        subtitle={serverCount > 0 ? `${formatCount(serverCount, 'server')} with GPUs` : undefined}
       >
         {isScanning ? (
           <Button label="Stop" variant="plain" onPress={freeGpus.stopScan} />
@@ -182,6 +208,7 @@ export function FreeGpusScreen() {
       {selectedServer && selectedGpus.length > 0 && (
         <SelectionBar server={selectedServer} gpus={selectedGpus} />
       )}
+      {poolChoice && <AllocationSheet choice={poolChoice} onDismiss={() => setPoolChoice(null)} />}
     </Screen>
   );
 }

@@ -9,6 +9,10 @@ import { JobErrorCard } from '../components/jobs/JobErrorCard';
 import { EndedJobFigures, RunningJobFigures } from '../components/jobs/JobFigures';
 import { JobOutputCard } from '../components/jobs/JobOutputCard';
 import { JobProperties } from '../components/jobs/JobProperties';
+import { ArrayTaskList } from '../components/slurm/ArrayTaskList';
+import { JobGpusCard } from '../components/slurm/JobGpusCard';
+import { JobLinks } from '../components/slurm/JobLinks';
+import { SlurmJobCard, SlurmStateCallout } from '../components/slurm/SlurmJobCard';
 import { Button } from '../components/ui/Button';
 import { Callout } from '../components/ui/Callout';
 import { Pill } from '../components/ui/Pill';
@@ -21,11 +25,12 @@ import { useFrequentJobReads, useJobDetails, useJobs } from '../hooks/useJobs';
 import { useNow } from '../hooks/useNow';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSessionServices, useSessionState } from '../hooks/useSession';
+import { useSlurmSetup } from '../hooks/useSlurm';
 import { describeError } from '../services/describeError';
 import { formatAge } from '../services/formatValues';
 import { formatGpuRange, formatNearTime } from '../services/jobs/formatJob';
 import { isActive } from '../services/jobs/jobRecord';
-import { isReadingStale } from '../services/jobs/jobStatus';
+import { hasFailed, hasOwnRun, isReadingStale } from '../services/jobs/jobStatus';
 import type { ServerJob } from '../services/jobs/listVisibleJobs';
 import { describePane } from '../services/jobs/tmuxPanes';
 import { joinLabels } from '../services/telemetry/formatReadings';
@@ -78,7 +83,12 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
 
   const { label, tone } = getJobAppearance(job);
   const isStale = isReadingStale(job, isConnected, now);
-  const hasFailed = job.state === 'crashed' || job.state === 'outOfMemory';
+  const { slurm } = job;
+  // Slurm's own account of a failure is in its callout.
+  const hasError = hasFailed(job) && (!slurm || job.errorType !== null);
+  const hasSlurm = useSlurmSetup(profile.id) !== null;
+  const isInsideReachable =
+    isConnected && hasSlurm && isActive(job) && slurm?.slurmState === 'RUNNING';
   const pane = isActive(job) ? details.gpuJob?.pane : null;
   function createLogOpener(startAt: LogPosition) {
     // Errors go to stderr, which is the last source.
@@ -88,12 +98,26 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
       navigation.navigate('LogViewer', { profileId: profile.id, source, title: job.name, startAt });
   }
 
+  const callouts = (
+    <>
+      {!isConnected && <ConnectCallout serverJob={serverJob} now={now} />}
+      {job.endCause === 'reboot' && job.state === 'stopped' && (
+        <Callout icon="power" tone="warning" message="The server restarted." />
+      )}
+      {job.state === 'ended' && job.isOwn && !slurm && (
+        <Callout message="Its process is gone, and its output does not say why." />
+      )}
+      {slurm && <SlurmStateCallout job={job} slurm={slurm} now={now} />}
+    </>
+  );
+
   return (
     <Screen>
       <ScreenHeader
         title={job.name}
         subtitle={joinLabels(
           profile.name,
+          job.origin.kind === 'slurm' && job.origin.jobId,
           formatGpuRange(job.gpuIndexes),
           pane && describePane(pane),
           job.endedAt !== null && `ended ${formatNearTime(job.endedAt, hourCycle, now)}`,
@@ -106,37 +130,48 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
           />
         </Column>
       </ScreenHeader>
-      <ScreenScrollView>
-        <Column gap="md">
-          {!isConnected && <ConnectCallout serverJob={serverJob} now={now} />}
-          {job.endCause === 'reboot' && job.state === 'stopped' && (
-            <Callout icon="power" tone="warning" message="The server restarted." />
-          )}
-          {job.state === 'ended' && job.isOwn && (
-            <Callout message="Its process is gone, and its output does not say why." />
-          )}
-          {hasFailed && (
-            <JobErrorCard job={job} details={details} onOpenLog={createLogOpener('lastError')} />
-          )}
-          {isActive(job) ? (
-            <RunningJobFigures profileId={profile.id} job={job} now={now} />
-          ) : (
-            <EndedJobFigures job={job} />
-          )}
-          {isConnected && serverJobs && job.isOwn && (
-            <JobCurvesCard job={job} poller={serverJobs.getCurvePoller(job.id)} />
-          )}
-          {!hasFailed && (isConnected || details.lastLines) && (
-            <JobOutputCard
-              job={job}
-              lines={details.lastLines ?? []}
-              now={now}
-              onOpenLog={createLogOpener('end')}
-            />
-          )}
-          <JobProperties job={job} gpuJob={details.gpuJob} />
-        </Column>
-      </ScreenScrollView>
+      {slurm?.taskCounts ? (
+        <ArrayTaskList
+          profileId={profile.id}
+          lines={details.tasks}
+          header={
+            <Column gap="md" style={styles.listHeader}>
+              {callouts}
+              <SlurmJobCard job={job} slurm={slurm} now={now} />
+            </Column>
+          }
+        />
+      ) : (
+        <ScreenScrollView>
+          <Column gap="md">
+            {callouts}
+            {hasError && (
+              <JobErrorCard job={job} details={details} onOpenLog={createLogOpener('lastError')} />
+            )}
+            {job.state === 'running' && (
+              <RunningJobFigures profileId={profile.id} job={job} now={now} />
+            )}
+            {!isActive(job) && <EndedJobFigures job={job} />}
+            {isInsideReachable && <JobLinks profileId={profile.id} jobId={job.id} />}
+            {isInsideReachable && slurm.gpuCount > 0 && (
+              <JobGpusCard profileId={profile.id} job={job} now={now} />
+            )}
+            {slurm && <SlurmJobCard job={job} slurm={slurm} now={now} />}
+            {isConnected && serverJobs && job.isOwn && hasOwnRun(job) && (
+              <JobCurvesCard job={job} poller={serverJobs.getCurvePoller(job.id)} />
+            )}
+            {!hasError && hasOwnRun(job) && (isConnected || details.lastLines) && (
+              <JobOutputCard
+                job={job}
+                lines={details.lastLines ?? []}
+                now={now}
+                onOpenLog={createLogOpener('end')}
+              />
+            )}
+            <JobProperties job={job} gpuJob={details.gpuJob} />
+          </Column>
+        </ScreenScrollView>
+      )}
       {isConnected && <JobActions serverJob={serverJob} gpuJob={details.gpuJob} />}
     </Screen>
   );
@@ -160,4 +195,7 @@ export function JobScreen({ route: { params } }: NativeStackScreenProps<RootStac
   );
 }
 
-const styles = StyleSheet.create({ pill: { paddingRight: space.md } });
+const styles = StyleSheet.create({
+  pill: { paddingRight: space.md },
+  listHeader: { paddingTop: space.md },
+});

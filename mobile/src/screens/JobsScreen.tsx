@@ -5,7 +5,7 @@ import { GroupedList } from '../components/ui/GroupedList';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { useJobs } from '../hooks/useJobs';
-import { isActive } from '../services/jobs/jobRecord';
+import { isActive, isArrayTask } from '../services/jobs/jobRecord';
 import type { ServerJob } from '../services/jobs/listVisibleJobs';
 
 const OWNER_OPTIONS = [
@@ -22,7 +22,8 @@ function createRows(jobs: ServerJob[]) {
 
 export function JobsScreen() {
   const [owner, setOwner] = useState<'own' | 'all'>('own');
-  const jobs = useJobs().filter(({ job }) => job.isOwn || owner === 'all');
+  const jobs = useJobs().filter(({ job }) => (job.isOwn || owner === 'all') && !isArrayTask(job));
+  const waitingJobs = jobs.filter(({ job }) => job.state === 'waiting');
   return (
     <Screen>
       <ScreenHeader title="Jobs" />
@@ -38,9 +39,10 @@ export function JobsScreen() {
         groups={[
           {
             title: 'Running',
-            rows: createRows(jobs.filter(({ job }) => isActive(job))),
+            rows: createRows(jobs.filter(({ job }) => job.state === 'running')),
             emptyText: 'A job appears here once it uses a GPU.',
           },
+          ...(waitingJobs.length > 0 ? [{ title: 'Waiting', rows: createRows(waitingJobs) }] : []),
           {
             title: 'Last 30 days',
             rows: createRows(jobs.filter(({ job }) => !isActive(job))),

@@ -9,16 +9,20 @@ import { PillTabs } from '../components/monitor/PillTabs';
 import { ProcessesTab } from '../components/monitor/ProcessesTab';
 import { DisconnectedView, ReadingErrorView } from '../components/monitor/ReadingView';
 import { SystemTab } from '../components/monitor/SystemTab';
+import { LoginNodeGpuTab } from '../components/slurm/LoginNodeGpuTab';
+import { SlurmTab } from '../components/slurm/SlurmTab';
 import { Column } from '../components/ui/Stack';
 import { LoadingView, StateView } from '../components/ui/StateView';
 import { useRuntime } from '../hooks/useRuntime';
 import { useIsConnected } from '../hooks/useSession';
+import { useSlurmSetup } from '../hooks/useSlurm';
 import { useReading, useTelemetry } from '../hooks/useTelemetry';
 import { orderMonitorTabs, type MonitorTabName } from '../services/telemetry/monitorTabs';
 import { getErrorCode } from '../types/errors';
 import type { ServerToolProps } from '../types/navigation';
 
 const TABS = {
+  Slurm: SlurmTab,
   System: SystemTab,
   GPU: GpuTab,
   LLM: LlmTab,
@@ -34,6 +38,7 @@ export function MonitorScreen({ profileId, isVisible }: ServerToolProps) {
   const { value: host, error } = useReading(telemetry?.engine.host);
   const llmServers = useReading(telemetry?.llmServers).value;
   const listing = useReading(telemetry?.containers).value;
+  const hasSlurm = useSlurmSetup(profileId) !== null;
   const { monitorSettings, notices } = useRuntime();
   const [selectedTab, setSelectedTab] = useState(() => monitorSettings.getLastTab(profileId));
 
@@ -59,7 +64,7 @@ export function MonitorScreen({ profileId, isVisible }: ServerToolProps) {
   }
 
   const llmServerCount = llmServers?.length ?? 0;
-  const tabNames = orderMonitorTabs({ tools: host.tools, llmServerCount, listing });
+  const tabNames = orderMonitorTabs({ tools: host.tools, hasSlurm, llmServerCount, listing });
   const tabName = tabNames.find((name) => name === selectedTab) ?? tabNames[0] ?? 'System';
   const Tab = TABS[tabName];
   return (
@@ -70,7 +75,16 @@ export function MonitorScreen({ profileId, isVisible }: ServerToolProps) {
         value={tabName}
         onChange={selectTab}
       />
-      {isVisible && <Tab profileId={profileId} telemetry={telemetry} />}
+      {isVisible &&
+        (hasSlurm && tabName === 'GPU' ? (
+          <LoginNodeGpuTab
+            profileId={profileId}
+            telemetry={telemetry}
+            onOpenSlurm={() => selectTab('Slurm')}
+          />
+        ) : (
+          <Tab profileId={profileId} telemetry={telemetry} />
+        ))}
     </Column>
   );
 }

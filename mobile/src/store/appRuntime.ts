@@ -41,6 +41,7 @@ import { createRejectedLoginStore } from './rejectedLoginStore';
 import { createSavedPaneStore } from './savedPaneStore';
 import { disconnectSession } from './session/disconnectSession';
 import { createSessionStore } from './sessionStore';
+import { createSlurmStore } from './slurmStore';
 import { createSnippetStore } from './snippetStore';
 import { createStatusReadingStore } from './statusReadingStore';
 import { createSyncLedger } from './syncLedger';
@@ -81,6 +82,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
   const alerts = createAlertStore({ records, alertRules, notifications });
   const gpuSnapshots = createGpuSnapshotStore({ records });
   const jobs = createJobStore({ records, profiles, notices, notifications });
+  const slurm = createSlurmStore({ records, jobs, prompts, notices });
   const rejectedLogins = createRejectedLoginStore({ records, profiles });
   const statusReadings = createStatusReadingStore({ adapters, records, profiles, device });
   const terminalSize = createTerminalSizeStore();
@@ -120,6 +122,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     alerts,
     gpuSnapshots,
     jobs,
+    slurm,
     rejectedLogins,
     statusReadings,
     terminalSize,
@@ -147,6 +150,7 @@ function createAppRuntime(adapters: PlatformAdapters) {
     device,
     gpuSnapshots,
     jobs,
+    slurm,
     notices,
     rejectedLogins,
   });

@@ -8,6 +8,7 @@ import type { LocalPortRegistry } from '../services/forwards/LocalPortRegistry';
 import { StartedForwards } from '../services/forwards/StartedForwards';
 import { ServerJobs } from '../services/jobs/ServerJobs';
 import type { ServerSession } from '../services/sessions/ServerSession';
+import { ServerSlurm } from '../services/slurm/ServerSlurm';
 import type { RecordRegistry } from '../services/storage/RecordRegistry';
 import {
   createServerTelemetry,
@@ -43,6 +44,7 @@ import { createServerWeb, type ServerWeb } from './session/createServerWeb';
 import { postSessionNotifications } from './session/postSessionNotifications';
 import { recordStatusReadings } from './session/recordStatusReadings';
 import { watchAlertRules } from './session/watchAlertRules';
+import type { SlurmStore } from './slurmStore';
 import type { StatusReadingStore } from './statusReadingStore';
 import type { TemporaryFileStore } from './temporaryFileStore';
 import type { WebStore } from './webStore';
@@ -53,6 +55,7 @@ export interface SessionServices extends Disposable {
   terminals: ServerTerminals;
   telemetry: ServerTelemetry;
   jobs: ServerJobs;
+  slurm: ServerSlurm;
   files: FileWorkspace;
   attachments: AttachmentUploader;
   forwards: StartedForwards;
@@ -75,6 +78,7 @@ interface Dependencies extends ServerTerminalsDependencies {
   alerts: AlertStore;
   gpuSnapshots: GpuSnapshotStore;
   jobs: JobStore;
+  slurm: SlurmStore;
   rejectedLogins: RejectedLoginStore;
   statusReadings: StatusReadingStore;
   fileSettings: FileSettingsStore;
@@ -107,9 +111,10 @@ export function createSessionServices(
   disposables.add(watchAlertRules(profileId, telemetry, dependencies));
   disposables.add(recordStatusReadings(profileId, telemetry, dependencies));
   disposables.add(dependencies.gpuSnapshots.watchGpus(profileId, telemetry.gpus));
-  const jobs = disposables.add(
-    new ServerJobs(telemetry, dependencies.jobs.getRepository(profileId)),
-  );
+  const jobRepository = dependencies.jobs.getRepository(profileId);
+  const jobs = disposables.add(new ServerJobs(telemetry, jobRepository));
+  const slurm = disposables.add(new ServerSlurm(telemetry.engine, jobs, jobRepository));
+  disposables.add(dependencies.slurm.watchPartitions(profileId, slurm));
 
   const files = disposables.add(createFileWorkspace(session, dependencies));
   disposables.addSubscription(
@@ -147,6 +152,7 @@ export function createSessionServices(
     terminals,
     telemetry,
     jobs,
+    slurm,
     files,
     attachments,
     forwards,

@@ -9,7 +9,9 @@ import {
 import { formatGpuIndexes } from '../services/freeGpus/createGpuTerminalRequest';
 import { findTakenGpus, type SnapshotGpu } from '../services/freeGpus/gpuSnapshot';
 import { ServerScan } from '../services/freeGpus/ServerScan';
+import { isProcessJob } from '../services/jobs/jobRecord';
 import { scanJobs } from '../services/jobs/scanJobs';
+import { ToolError } from '../services/telemetry/engine/probe';
 import type { GpuReport } from '../services/telemetry/gpu/gpu';
 import { readGpus } from '../services/telemetry/gpu/readGpus';
 import type { ServerProfile } from '../types/profile';
@@ -20,6 +22,7 @@ import type { NoticeStore } from './noticeStore';
 import type { ProfileStore } from './profileStore';
 import type { RejectedLoginStore } from './rejectedLoginStore';
 import type { SessionStore } from './sessionStore';
+import type { SlurmStore } from './slurmStore';
 
 const SCAN_CONCURRENCY = 16;
 
@@ -44,6 +47,7 @@ interface Dependencies {
   device: DeviceStore;
   gpuSnapshots: GpuSnapshotStore;
   jobs: JobStore;
+  slurm: SlurmStore;
   notices: NoticeStore;
   rejectedLogins: RejectedLoginStore;
 }
@@ -55,6 +59,7 @@ export function createFreeGpuStore({
   device,
   gpuSnapshots,
   jobs,
+  slurm,
   notices,
   rejectedLogins,
 }: Dependencies) {
@@ -79,18 +84,30 @@ export function createFreeGpuStore({
         try {
           report = await readGpus(link.runner);
           gpuSnapshots.recordReport(profile.id, report);
+        } catch (error) {
+          // A login node has no GPU, and often a GPU tool without a driver.
+          const isCluster =
+            error instanceof ToolError &&
+            (await slurm.scanCluster(profile.id, link.runner, includesJobs));
+          if (!isCluster) throw error;
+          gpuSnapshots.recordFailure(profile.id, error);
         } finally {
           // Jobs also end when the driver fails.
           const repository = jobs.getRepository(profile.id);
-          if (includesJobs && (report || repository.listJobs().length > 0))
+          if (includesJobs && (report || repository.listJobs().some(isProcessJob)))
             await scanJobs(link, report, repository);
         }
+        if (report && slurm.store.getState()[profile.id])
+          await slurm.scanCluster(profile.id, link.runner, includesJobs);
       });
     }
-    const poller = services.telemetry.gpus;
-    await poller.refresh();
-    if (includesJobs) await services.jobs.refreshJobs();
-    const { error } = poller.store.getState();
+    const { gpus } = services.telemetry;
+    const { setup, partitions, queue } = services.slurm;
+    const isCluster = setup.store.getState().value !== null;
+    await Promise.all([gpus.refresh(), isCluster && partitions.refresh()]);
+    if (includesJobs)
+      await Promise.all([services.jobs.refreshJobs(), isCluster && queue.refresh()]);
+    const { error } = (isCluster ? partitions : gpus).store.getState();
     if (error !== null) throw error;
   }
 
@@ -110,14 +127,17 @@ export function createFreeGpuStore({
         } catch (error) {
           if (signal.aborted) return;
           const failure = describeScanError(error, profile.id);
-          if (!failure.isSkipped) gpuSnapshots.recordFailure(profile.id, error);
+          if (!failure.isSkipped) {
+            gpuSnapshots.recordFailure(profile.id, error);
+            slurm.recordFailure(profile.id);
+          }
           if (!isWithoutGpus(error)) setFailure(profile.id, failure);
         }
         store.setState(({ finishedCount }) => ({ finishedCount: finishedCount + 1 }));
       }),
     );
     store.setState({ isRunning: false });
-    await gpuSnapshots.saveSnapshots();
+    await Promise.all([gpuSnapshots.saveSnapshots(), slurm.saveSnapshots()]);
   }
 
   /** Compares `chosenGpus` with the next reading of the profile's open session. */
@@ -139,13 +159,16 @@ export function createFreeGpuStore({
   const stopScan = () => controller.abort();
 
   device.store.subscribe(({ isForeground }) => isForeground || stopScan());
-  gpuSnapshots.store.subscribe((snapshots, previous) => {
+  type Snapshots = Partial<Record<string, { isOutdated: boolean }>>;
+  function clearOutdatedFailures(snapshots: Snapshots, previous: Snapshots): void {
     for (const profileId of Object.keys(store.getState().failures)) {
       const snapshot = snapshots[profileId];
       if (snapshot !== previous[profileId] && snapshot?.isOutdated === false)
         setFailure(profileId, undefined);
     }
-  });
+  }
+  gpuSnapshots.store.subscribe(clearOutdatedFailures);
+  slurm.store.subscribe(clearOutdatedFailures);
 
   return { store, checkAllServers, stopScan, warnIfTaken };
 }

@@ -2,13 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   isActive,
+  isArrayTask,
   JOB_HISTORY_MS,
   jobHistorySchema,
   type JobHistory,
   type JobRecord,
 } from '../services/jobs/jobRecord';
 import type { JobDetails, JobRepository } from '../services/jobs/jobRepository';
-import { compareJobs, describeJobEnd } from '../services/jobs/jobStatus';
+import { compareJobs, describeJobEnd, hasFailed } from '../services/jobs/jobStatus';
 import type { Machine } from '../services/jobs/machineProbe';
 import { migrateJobSnapshot } from '../services/jobs/migrateJobSnapshot';
 import { describeEndedJob } from '../services/notifications/describeNotification';
@@ -68,14 +69,11 @@ export function createJobStore({ records, profiles, notices, notifications }: De
     const getDetails = (id: string) => details.getState()[profileId]?.[id];
     let rebootText: string | null = null;
 
-    function saveJob(job: JobRecord): void {
+    function saveJobs(jobs: JobRecord[]): void {
       const history = cache.getValue(profileId);
-      if (!history) return;
-      const isKnown = history.jobs.some(({ id }) => id === job.id);
-      const jobs = isKnown
-        ? history.jobs.map((other) => (other.id === job.id ? job : other))
-        : [...history.jobs, job];
-      cache.setValue(profileId, { ...history, jobs });
+      if (!history || jobs.length === 0) return;
+      const jobsById = new Map([...history.jobs, ...jobs].map((job) => [job.id, job]));
+      cache.setValue(profileId, { ...history, jobs: [...jobsById.values()] });
     }
 
     function recordMachine({ hostName, bootId, bootedAt }: Machine): void {
@@ -96,8 +94,8 @@ export function createJobStore({ records, profiles, notices, notifications }: De
       const newJobs = endedJobs.filter((job) =>
         listJobs().some((other) => other.id === job.id && isActive(other)),
       );
-      newJobs.forEach(saveJob);
-      const ownJobs = newJobs.filter(({ isOwn }) => isOwn);
+      saveJobs(newJobs);
+      const ownJobs = newJobs.filter((job) => job.isOwn && !isArrayTask(job));
       for (const job of ownJobs) {
         const text = describeEndedJob(job);
         notifications.postEvent({ kind: 'jobEnd', profileId, subjectId: job.id, text });
@@ -111,9 +109,7 @@ export function createJobStore({ records, profiles, notices, notifications }: De
       rebootText = null;
       if (ownJobs.length > MAX_NOTICE_LINE_COUNT)
         lines.push(`and ${ownJobs.length - MAX_NOTICE_LINE_COUNT} more`);
-      const hasFailure = ownJobs.some(
-        ({ state }) => state === 'crashed' || state === 'outOfMemory',
-      );
+      const hasFailure = ownJobs.some(hasFailed);
       if (lines.length > 0)
         notices.showNotice({ text: lines.join('\n'), tone: hasFailure ? 'error' : 'info' });
       if (newJobs.length > 0) void cache.saveValues();
@@ -121,13 +117,13 @@ export function createJobStore({ records, profiles, notices, notifications }: De
 
     return {
       listJobs,
-      saveJob,
+      saveJobs,
       recordMachine,
       recordEnds,
       getDetails,
       updateJob(id, update) {
         const job = listJobs().find((job) => job.id === id);
-        if (job) saveJob(update(job));
+        if (job) saveJobs([update(job)]);
       },
       updateDetails(id, changes) {
         const entries = listJobs().map((job) => [
@@ -144,7 +140,7 @@ export function createJobStore({ records, profiles, notices, notifications }: De
     getRepository(profileId).updateJob(jobId, (job) => ({
       ...job,
       endCause: 'killedInApp',
-      state: job.state === 'ended' ? 'stopped' : job.state,
+      state: job.state === 'ended' ? (job.slurm ? 'cancelled' : 'stopped') : job.state,
     }));
   }
 

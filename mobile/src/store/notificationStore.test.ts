@@ -65,7 +65,7 @@ test('posts the end of a job without its arguments', () => {
     endedAt: null,
   };
   repository.recordMachine({ hostName: 'host', bootId: 'boot', bootedAt: null });
-  repository.saveJob(job);
+  repository.saveJobs([job]);
   repository.recordEnds([{ ...job, state: 'crashed', endedAt: Date.now() }]);
   expect(system.notifications).toMatchObject([
     { body: 'eval.py: Crashed', target: { subjectId: 'job' } },

@@ -1,15 +1,27 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useGpuServers } from '../../hooks/useGpuServers';
+import { AGE_REFRESH_INTERVAL_MS, useGpuServers } from '../../hooks/useGpuServers';
+import { useNow } from '../../hooks/useNow';
+import { useClusters } from '../../hooks/useSlurm';
 import { formatCount } from '../../services/formatValues';
+import { isSnapshotRecent } from '../../services/freeGpus/gpuSnapshot';
 import { DEFAULT_GPU_FILTER } from '../../services/freeGpus/listFreeGpus';
 import { SectionHeading } from '../sessions/SectionHeading';
 
 /** The heading of the server list. It counts only the servers that were read recently. */
 export function FreeGpuSummary() {
   const navigation = useAppNavigation();
-  const servers = useGpuServers(DEFAULT_GPU_FILTER).filter(({ isRecent }) => isRecent);
-  const freeCount = servers.reduce((sum, { gpus }) => sum + gpus.length, 0);
-  const totalCount = servers.reduce((sum, { snapshot }) => sum + snapshot.gpus.length, 0);
+  const now = useNow(AGE_REFRESH_INTERVAL_MS);
+  const clusters = useClusters();
+  const servers = [
+    ...useGpuServers(DEFAULT_GPU_FILTER)
+      .filter(({ isRecent }) => isRecent)
+      .map(({ gpus, snapshot }) => ({ freeCount: gpus.length, totalCount: snapshot.gpus.length })),
+    ...clusters
+      .map(({ snapshot }) => snapshot)
+      .filter((snapshot) => isSnapshotRecent(snapshot, now)),
+  ];
+  const freeCount = servers.reduce((sum, server) => sum + server.freeCount, 0);
+  const totalCount = servers.reduce((sum, server) => sum + server.totalCount, 0);
   const formatSummary = (count: string) =>
     servers.length > 0 ? `${count} free` : 'Find a free GPU';
   return (

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
 import { useGpuSnapshot } from '../../hooks/useGpuServers';
+import { useClusterSnapshot } from '../../hooks/useSlurm';
 import { formatNumber } from '../../services/telemetry/formatReadings';
 import { isGpuFree, type GpuStatus } from '../../services/telemetry/gpu/gpu';
 import { applyOpacity, radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { ClusterGpuSummary } from '../slurm/ClusterGpuSummary';
 import { AppText } from '../ui/AppText';
 
 const CELLS_PER_ROW = 8;
@@ -48,6 +50,8 @@ export function GpuCells({ gpus, isStale }: { gpus: GpuStatus[]; isStale: boolea
 
 export function ProfileGpuCells({ profileId }: { profileId: string }) {
   const { snapshot, isLive } = useGpuSnapshot(profileId);
+  const cluster = useClusterSnapshot(profileId);
+  if (cluster?.totalCount) return <ClusterGpuSummary snapshot={cluster} />;
   return snapshot ? <GpuCells gpus={snapshot.gpus} isStale={!isLive} /> : null;
 }
 

@@ -10,18 +10,14 @@ import type { ServerJob } from '../../services/jobs/listVisibleJobs';
 import { createAttachLaunch } from '../../services/jobs/tmuxPanes';
 import { quoteShellArgument } from '../../services/shell/quoteShellArgument';
 import { space } from '../../theme/tokens';
+import { SlurmJobActions } from '../slurm/SlurmJobActions';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 
 /** For a job on a connected server. */
-export function JobActions({
-  serverJob: { job, profile },
-  gpuJob,
-}: {
-  serverJob: ServerJob;
-  gpuJob?: GpuJob;
-}) {
+export function JobActions({ serverJob, gpuJob }: { serverJob: ServerJob; gpuJob?: GpuJob }) {
+  const { job, profile } = serverJob;
   const { sessions } = useRuntime();
   const openServer = useOpenServer();
   const openTerminal = useOpenTerminal();
@@ -30,7 +26,6 @@ export function JobActions({
   const pane = runningJob?.pane;
   // A path inside a container means nothing on its host.
   const directory = gpuJob?.container ? null : job.directory;
-  if (!runningJob && directory === null) return null;
 
   function openFiles(path: string): void {
     void sessions.getServices(profile.id)?.files.panels.remote.openDirectory(path);
@@ -43,6 +38,11 @@ export function JobActions({
     });
   }
 
+  if (job.slurm && isActive(job)) {
+    const onOpenFiles = directory === null ? undefined : () => openFiles(directory);
+    return <SlurmJobActions serverJob={serverJob} onOpenFiles={onOpenFiles} />;
+  }
+  if (!runningJob && directory === null) return null;
   return (
     <ActionBar>
       <Row isWrapping>

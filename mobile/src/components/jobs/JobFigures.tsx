@@ -19,7 +19,7 @@ import { Column, Row } from '../ui/Stack';
 import { getJobAppearance } from './jobAppearance';
 
 /** A null value is left out. */
-function FigureRow({ figures }: { figures: Record<string, string | null> }) {
+export function FigureRow({ figures }: { figures: Record<string, string | null> }) {
   return (
     <Row isWrapping gap="md" style={styles.figures}>
       {Object.entries(figures).map(
@@ -139,5 +139,5 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   trailing: { alignItems: 'flex-end' },
   figures: { alignItems: 'flex-start' },
-  figure: { flexGrow: 1, minWidth: 60 },
+  figure: { flexGrow: 1, minWidth: 60, maxWidth: '100%' },
 });

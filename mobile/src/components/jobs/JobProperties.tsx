@@ -10,7 +10,8 @@ export function JobProperties({ job, gpuJob }: { job: JobRecord; gpuJob?: GpuJob
   const properties = {
     Command: gpuJob?.command ?? job.title,
     Launcher: gpuJob?.launcher.command !== gpuJob?.command && gpuJob?.launcher.command,
-    Process: `PID ${job.origin.pid} · ${job.user}`,
+    Process: job.origin.kind === 'process' && `PID ${job.origin.pid} · ${job.user}`,
+    'Slurm job': job.origin.kind === 'slurm' && job.origin.jobId,
     Container: gpuJob?.container,
     Folder: job.directory,
     Log: logPaths.map(({ path }) => path).join('\n'),

@@ -13,7 +13,9 @@ import { isActive } from '../../services/jobs/jobRecord';
 import type { JobDetails } from '../../services/jobs/jobRepository';
 import { getFinishTime, isReadingStale } from '../../services/jobs/jobStatus';
 import type { ServerJob } from '../../services/jobs/listVisibleJobs';
+import { describeAllocation } from '../../services/slurm/describeSlurmJob';
 import { formatMemory, joinLabels } from '../../services/telemetry/formatReadings';
+import { describeSlurmRow } from '../slurm/describeSlurmRow';
 import { getJobAppearance } from './jobAppearance';
 import { JobRowView } from './JobRowView';
 
@@ -29,6 +31,7 @@ function describeLocation(
   isInServerList: boolean,
 ): string {
   const { gpuIndexes, isOwn, user } = job;
+  if (job.slurm) return joinLabels(!isInServerList && profile.name, describeAllocation(job));
   if (!isInServerList) {
     return joinLabels(
       profile.name,
@@ -90,6 +93,7 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
       progressText={progressText}
       status={status}
       statusTone={isActive(job) && !warning ? 'text' : tone}
+      {...describeSlurmRow(job, hourCycle, now)}
     />
   );
 }

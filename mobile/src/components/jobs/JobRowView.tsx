@@ -24,6 +24,7 @@ interface JobRowViewProps {
   /** Null hides the progress bar. */
   fraction: number | null;
   progressText: string;
+  progressTone?: Tone;
   status: string;
   statusTone: Tone;
 }
@@ -40,6 +41,7 @@ export const JobRowView = memo(function JobRowView({
   lossTrend,
   fraction,
   progressText,
+  progressTone = 'muted',
   status,
   statusTone,
 }: JobRowViewProps) {
@@ -70,7 +72,7 @@ export const JobRowView = memo(function JobRowView({
       {fraction !== null && <ProgressBar label="Job progress" fraction={fraction} tone={tone} />}
       {(progressText !== '' || status !== '') && (
         <Row>
-          <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.progress}>
+          <AppText variant="caption" tone={progressTone} numberOfLines={2} style={styles.progress}>
             {progressText}
           </AppText>
           <AppText variant="caption" isBold tone={statusTone} style={styles.status}>

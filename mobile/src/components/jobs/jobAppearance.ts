@@ -1,5 +1,5 @@
 import { formatDuration } from '../../services/formatValues';
-import { isActive, type JobRecord, type JobState } from '../../services/jobs/jobRecord';
+import type { JobRecord, JobState } from '../../services/jobs/jobRecord';
 import { getStallSeconds, JOB_STATE_LABELS } from '../../services/jobs/jobStatus';
 import type { Tone } from '../../theme/themes';
 import type { IconName } from '../ui/Icon';
@@ -19,11 +19,17 @@ const STATE_APPEARANCE: Record<JobState, Pick<JobAppearance, 'icon' | 'tone'>> =
   outOfMemory: { icon: 'alert-octagon', tone: 'error' },
   stopped: { icon: 'stop-circle', tone: 'muted' },
   ended: { icon: 'minus-circle', tone: 'muted' },
+  waiting: { icon: 'clock', tone: 'warning' },
+  failed: { icon: 'alert-octagon', tone: 'error' },
+  timedOut: { icon: 'alert-octagon', tone: 'error' },
+  preempted: { icon: 'stop-circle', tone: 'warning' },
+  nodeFailed: { icon: 'alert-octagon', tone: 'error' },
+  cancelled: { icon: 'stop-circle', tone: 'muted' },
 };
 
 export function getJobAppearance(job: JobRecord): JobAppearance {
   const appearance = { ...STATE_APPEARANCE[job.state], label: JOB_STATE_LABELS[job.state] };
-  if (!isActive(job)) return appearance;
+  if (job.state !== 'running') return appearance;
   const stallSeconds = getStallSeconds(job);
   const failure = { ...appearance, icon: 'alert-triangle', tone: 'error' } as const;
   if (job.errorType !== null) return { ...failure, warning: 'Out of memory' };

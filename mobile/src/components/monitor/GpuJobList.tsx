@@ -20,7 +20,7 @@ export const GpuJobList = memo(function GpuJobList({
   report: GpuReport;
 }) {
   const jobs = useJobs()
-    .filter(({ job, profile }) => profile.id === profileId && isActive(job))
+    .filter(({ job, profile }) => profile.id === profileId && isActive(job) && !job.slurm)
     .sort((first, second) => Number(second.job.isOwn) - Number(first.job.isOwn));
   const unknownProcesses = [
     ...report.gpus.flatMap(({ index, processes }) =>

@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { GroupedRow, SectionNote, SectionTitle } from './ListSection';
 import { Column } from './Stack';
 
 export interface RowGroup {
   title: string;
+  /** Replaces the plain title. */
+  heading?: ReactElement;
   /** Shown under the title. */
   note?: string;
   rows: { key: string; render(): ReactNode }[];
@@ -22,6 +25,9 @@ interface GroupedListProps {
   hasCardPerRow?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
+  isRefreshing?: boolean;
+  /** Enables pull to refresh. */
+  onRefresh?(): void;
 }
 
 type ListItem =
@@ -52,12 +58,22 @@ function flattenGroups(groups: RowGroup[]): ListItem[] {
 }
 
 /** A virtualised sequence of `ListSection`s, for groups whose length is unbounded. */
-export function GroupedList({ groups, hasCardPerRow, header, footer }: GroupedListProps) {
+export function GroupedList({
+  groups,
+  hasCardPerRow,
+  header,
+  footer,
+  isRefreshing = false,
+  onRefresh,
+}: GroupedListProps) {
+  const { colors } = useTheme();
+  const items = useMemo(() => flattenGroups(groups), [groups]);
+
   function renderItem({ item }: { item: ListItem }) {
     if (item.type === 'heading') {
       return (
-        <Column style={styles.heading}>
-          <SectionTitle>{item.group.title}</SectionTitle>
+        <Column style={!item.group.heading && styles.heading}>
+          {item.group.heading ?? <SectionTitle>{item.group.title}</SectionTitle>}
           {item.group.note !== undefined && <SectionNote>{item.group.note}</SectionNote>}
         </Column>
       );
@@ -74,11 +90,20 @@ export function GroupedList({ groups, hasCardPerRow, header, footer }: GroupedLi
 
   return (
     <FlashList
-      data={flattenGroups(groups)}
+      data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderItem}
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            tintColor={colors.muted}
+            onRefresh={onRefresh}
+          />
+        )
+      }
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}

@@ -45,7 +45,10 @@ export function createGpuSnapshot({ tool, gpus }: GpuReport): GpuSnapshot {
   };
 }
 
-export function isSnapshotRecent({ seenAt, isOutdated }: GpuSnapshot, now: number): boolean {
+export function isSnapshotRecent(
+  { seenAt, isOutdated }: Pick<GpuSnapshot, 'seenAt' | 'isOutdated'>,
+  now: number,
+): boolean {
   return !isOutdated && Math.abs(now - seenAt) < MAX_RECENT_AGE_MS;
 }
 

@@ -1,20 +1,24 @@
 import { getErrorCode } from '../../types/errors';
 import type { ProbeRunner } from '../telemetry/engine/ProbeRunner';
 import { yieldToEventLoop } from '../yieldToEventLoop';
-import { applyFinalOutput, applyRunningOutput } from './applyJobOutput';
+import { applyFinalOutput } from './applyJobOutput';
 import { listOutputSources, type GpuJob } from './groupJobs';
-import { createJobOutputProbe } from './jobOutputProbe';
-import { formatRecordId, isActive, type JobRecord } from './jobRecord';
+import {
+  formatRecordId,
+  isActive,
+  isProcessJob,
+  type JobRecord,
+  type ProcessJobRecord,
+} from './jobRecord';
 import type { JobRepository } from './jobRepository';
 import type { Machine } from './machineProbe';
 import { findEndedJobs, NO_OUTPUT, readFinalOutputs } from './readEndedJobs';
+import { readRunningOutputs } from './readRunningOutputs';
 import { summarizeJobOutput } from './summarizeJobOutput';
 import { createRecordOfJob, getJobOrigin, syncJobRecord } from './syncJobRecord';
 
 // A process leaves its GPU some time before its launcher exits.
 const EXIT_WAIT_MS = 30_000;
-// The clocks are compared to within a second or two.
-const CLOCK_TOLERANCE_MS = 3000;
 
 /** Keeps the records of one server's GPU jobs up to date, and records how each one ended. */
 export class JobTracker {
@@ -51,13 +55,18 @@ export class JobTracker {
     if (!isFullUpdate) return;
     this.listedIds = listedIds;
     this.fullUpdateAt = now;
-    await this.readRunningOutputs(runner, machine, jobsById);
+    const jobs = this.listActiveJobs(machine).map((job) => {
+      const gpuJob = jobsById.get(job.id);
+      return gpuJob ? { ...job, sources: listOutputSources(gpuJob, 'descriptor') } : job;
+    });
+    await readRunningOutputs(runner, this.repository, machine, jobs);
   }
 
   // One address can lead to several login nodes, whose boots and PIDs are unrelated.
-  private listActiveJobs({ hostName }: Machine): JobRecord[] {
+  private listActiveJobs({ hostName }: Machine): ProcessJobRecord[] {
     return this.repository
       .listJobs()
+      .filter(isProcessJob)
       .filter((job) => isActive(job) && job.origin.hostName === hostName);
   }
 
@@ -71,7 +80,7 @@ export class JobTracker {
           machine,
           records.map(({ name }) => name),
         );
-      this.repository.saveJob(syncJobRecord(record, job, machine));
+      this.repository.saveJobs([syncJobRecord(record, job, machine)]);
       this.repository.updateDetails(id, { gpuJob: job });
     }
   }
@@ -82,7 +91,7 @@ export class JobTracker {
     jobsById: Map<string, GpuJob>,
   ): Promise<void> {
     const missingJobs = this.listActiveJobs(machine).filter(({ id }) => !jobsById.has(id));
-    const isFromThisBoot = ({ origin }: JobRecord) => origin.bootId === machine.bootId;
+    const isFromThisBoot = ({ origin }: ProcessJobRecord) => origin.bootId === machine.bootId;
     const endedJobs = [
       ...missingJobs.filter((job) => !isFromThisBoot(job)),
       ...(await findEndedJobs(runner, missingJobs.filter(isFromThisBoot))),
@@ -110,45 +119,5 @@ export class JobTracker {
       });
     }
     this.repository.recordEnds(results);
-  }
-
-  private async readRunningOutputs(
-    runner: ProbeRunner,
-    machine: Machine,
-    jobsById: Map<string, GpuJob>,
-  ): Promise<void> {
-    const jobs = this.listActiveJobs(machine);
-    const requests = jobs.map(({ id, sources }) => {
-      const gpuJob = jobsById.get(id);
-      return {
-        sources: gpuJob ? listOutputSources(gpuJob, 'descriptor') : sources,
-        endedScript: null,
-      };
-    });
-    const outputs = requests.some(({ sources }) => sources.length > 0)
-      ? await runner.runProbe(createJobOutputProbe(requests, machine.clockOffsetMs))
-      : [];
-    for (const [index, { id, startedAt, progress }] of jobs.entries()) {
-      const { text, changedAt } = outputs[index] ?? NO_OUTPUT;
-      const now = Date.now();
-      // A log that has not changed since the job started holds only a previous run.
-      if (text.trim() === '' || (changedAt ?? now) < (startedAt ?? 0) - CLOCK_TOLERANCE_MS) {
-        this.repository.updateJob(id, (job) => ({ ...job, seenAt: now }));
-        continue;
-      }
-      const runSeconds = startedAt === null ? null : (now - startedAt) / 1000;
-      const summary = summarizeJobOutput(text, {
-        runSeconds,
-        knownTotalSteps: progress.totalSteps,
-      });
-      const isUnchanged =
-        summary.lastLines.join() === this.repository.getDetails(id)?.lastLines?.join();
-      this.repository.updateJob(id, (job) => {
-        const outputAt = (isUnchanged ? job.outputAt : null) ?? Math.min(now, changedAt ?? now);
-        return { ...applyRunningOutput(job, summary, outputAt, now), seenAt: now };
-      });
-      this.repository.updateDetails(id, { lastLines: summary.lastLines });
-      await yieldToEventLoop();
-    }
   }
 }

@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../../types/subscription';
 import type { ServerTelemetry } from '../telemetry/createServerTelemetry';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/engine/Poller';
 import type { ProbeContext, ServerPoller } from '../telemetry/engine/probeContext';
+import { applySlurmOutput } from './applyJobOutput';
 import type { JobCurves } from './curves/curvePoints';
 import { JobCurveReader } from './curves/JobCurveReader';
 import { isActive } from './jobRecord';
@@ -14,6 +15,8 @@ import { summarizeJobOutput } from './summarizeJobOutput';
 const VISIBLE_OUTPUT_INTERVAL_MS = 5000;
 const HIDDEN_OUTPUT_INTERVAL_MS = 30_000;
 const CURVE_INTERVAL_MS = 10_000;
+// Slurm gives a job that it stops some time to exit (KillWait).
+const LAST_WRITE_DELAY_MS = 300_000;
 
 /** The job tracking of one session. */
 export class ServerJobs {
@@ -72,16 +75,27 @@ export class ServerJobs {
       jobs,
       await this.getMachine(),
     );
-    const { error, errorType, step, lastLines } = summarizeJobOutput(output?.text ?? '', {
+    const summary = summarizeJobOutput(output?.text ?? '', {
       knownTotalSteps: job.progress.totalSteps,
     });
+    const { error, errorType, step, lastLines } = summary;
     // The log or pane can hold another run by now.
-    const isSameRun =
+    const hasSameEnd =
       job.errorType === null ? step === job.progress.step : errorType === job.errorType;
+    // A Slurm job can have ended before the app read any of its output.
+    const isSameRun = job.slurm
+      ? job.state === 'ended' || (output?.changedAt ?? 0) < (job.endedAt ?? 0) + LAST_WRITE_DELAY_MS
+      : hasSameEnd;
+    if (job.slurm && isSameRun)
+      this.repository.updateJob(jobId, (latest) => applySlurmOutput(latest, summary));
     this.repository.updateDetails(jobId, isSameRun ? { error, lastLines } : { error: null });
   }
 
-  private async getMachine(): Promise<Machine> {
+  getOutputIntervalMs(): number {
+    return this.viewerCount > 0 ? VISIBLE_OUTPUT_INTERVAL_MS : HIDDEN_OUTPUT_INTERVAL_MS;
+  }
+
+  async getMachine(): Promise<Machine> {
     return this.poller.store.getState().value ?? this.telemetry.engine.runProbe(machineProbe);
   }
 
@@ -92,10 +106,8 @@ export class ServerJobs {
   ): Promise<Machine> {
     const machine = previous ?? (await runner.runProbe(machineProbe));
     const reading = await this.telemetry.gpuJobs.readRecentValue().catch(() => null);
-    const usualIntervalMs =
-      this.viewerCount > 0 ? VISIBLE_OUTPUT_INTERVAL_MS : HIDDEN_OUTPUT_INTERVAL_MS;
     const intervalMs =
-      previous === null || isBackground || this.isRefreshRequested ? 0 : usualIntervalMs;
+      previous === null || isBackground || this.isRefreshRequested ? 0 : this.getOutputIntervalMs();
     this.isRefreshRequested = false;
     await this.tracker.updateJobs(runner, machine, reading?.jobs ?? null, intervalMs);
     return machine;

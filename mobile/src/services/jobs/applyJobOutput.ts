@@ -131,3 +131,15 @@ export function applyFinalOutput(
     progress: { ...progress, remainingSeconds: null },
   };
 }
+
+/** Adds its last output to a job whose end Slurm has reported. Slurm cannot see a full GPU. */
+export function applySlurmOutput(job: JobRecord, summary: JobSummary): JobRecord {
+  const progress = hasPosition(summary) ? selectProgress(summary) : job.progress;
+  const isFailure = job.state === 'failed' || job.state === 'outOfMemory';
+  return {
+    ...job,
+    state: isFailure && summary.error?.kind === 'outOfMemory' ? 'outOfMemory' : job.state,
+    errorType: isFailure ? summary.errorType : null,
+    progress: { ...progress, remainingSeconds: null },
+  };
+}

@@ -15,7 +15,7 @@ const logSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('tmux'), socketPath: z.string(), paneId: z.string() }),
 ]);
 
-/** What identifies a job on its server. `JobTracker` updates the jobs of kind 'process'. */
+/** What identifies a job on its server. `JobTracker` and `SlurmTracker` each update one kind. */
 const originSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('process'),
@@ -24,7 +24,39 @@ const originSchema = z.discriminatedUnion('kind', [
     pid: z.number().int(),
     startTime: z.string(),
   }),
+  /** `jobId` is as scancel takes it: "4" for a job or a whole array, and "4_2" for a task. */
+  z.object({ kind: z.literal('slurm'), jobId: z.string() }),
 ]);
+
+const taskCountsSchema = z.object({
+  /** Includes the tasks that left the queue unseen. */
+  total: z.number(),
+  waiting: z.number(),
+  running: z.number(),
+  finished: z.number(),
+  cancelled: z.number(),
+  failed: z.number(),
+});
+
+/** What Slurm knows of a job. `SlurmJob` describes the fields. */
+const slurmDetailsSchema = z.object({
+  rawJobId: z.string(),
+  slurmState: z.string(),
+  reason: z.string(),
+  partition: z.string(),
+  nodeList: z.string(),
+  batchHost: z.string(),
+  gpuCount: z.number(),
+  gpuModel: z.string(),
+  expectedStartAt: timestampSchema.nullable(),
+  timeLimitSeconds: z.number().nullable(),
+  /** When the time limit ends a running job. */
+  limitAt: timestampSchema.nullable(),
+  exitCode: z.number(),
+  signal: z.number(),
+  /** Set for the record of a whole array. */
+  taskCounts: taskCountsSchema.nullable(),
+});
 
 /** Arguments and output can hold tokens, so a record has neither. Times are the device's. */
 const jobRecordSchema = z.object({
@@ -35,7 +67,12 @@ const jobRecordSchema = z.object({
   title: z.string(),
   user: z.string(),
   isOwn: z.boolean(),
-  state: z.enum(['running', 'finished', 'crashed', 'outOfMemory', 'stopped', 'ended']),
+  state: z.enum([
+    ...(['running', 'finished', 'crashed', 'outOfMemory', 'stopped', 'ended'] as const),
+    // Only Slurm reports these.
+    ...(['waiting', 'failed', 'timedOut', 'preempted', 'nodeFailed', 'cancelled'] as const),
+  ]),
+  slurm: slurmDetailsSchema.nullable().default(null),
   /** What the app knows of the end, apart from the job's output. */
   endCause: z.enum(['reboot', 'killedInApp']).nullable(),
   errorType: z.string().nullable(),
@@ -79,14 +116,28 @@ export const jobHistorySchema = z.object({
 
 export type JobRecord = z.infer<typeof jobRecordSchema>;
 export type JobState = JobRecord['state'];
+export type ProcessJobRecord = JobRecord & { origin: { kind: 'process' } };
+export type SlurmDetails = z.infer<typeof slurmDetailsSchema>;
+export type TaskCounts = z.infer<typeof taskCountsSchema>;
 export type JobHistory = z.infer<typeof jobHistorySchema>;
 
 export function isActive({ endedAt }: JobRecord): boolean {
   return endedAt === null;
 }
 
-export function formatRecordId({ bootId, pid, startTime }: JobRecord['origin']): string {
-  return `${bootId.slice(0, 8)}:${pid}:${startTime}`;
+export function isProcessJob(job: JobRecord): job is ProcessJobRecord {
+  return job.origin.kind === 'process';
+}
+
+/** A task has a record once it was opened. Lists and notices have only its array. */
+export function isArrayTask({ origin }: JobRecord): boolean {
+  return origin.kind === 'slurm' && origin.jobId.includes('_');
+}
+
+export function formatRecordId(origin: JobRecord['origin']): string {
+  return origin.kind === 'slurm'
+    ? `slurm:${origin.jobId}`
+    : `${origin.bootId.slice(0, 8)}:${origin.pid}:${origin.startTime}`;
 }
 
 export function createJobRecord(
@@ -95,12 +146,13 @@ export function createJobRecord(
   return {
     id: formatRecordId(fields.origin),
     state: 'running',
+    slurm: null,
     endCause: null,
     errorType: null,
     startedAt: null,
     endedAt: null,
     gpuIndexes: [],
-    pids: [fields.origin.pid],
+    pids: fields.origin.kind === 'process' ? [fields.origin.pid] : [],
     peakMemUsed: null,
     directory: null,
     sources: [],

@@ -1,3 +1,4 @@
+import type { SlurmJob } from '../slurm/slurmJob';
 import type { GpuJob } from './groupJobs';
 import type { JobRecord } from './jobRecord';
 import type { Machine } from './machineProbe';
@@ -7,6 +8,8 @@ import type { JobError } from './output/ErrorReader';
 export interface JobDetails {
   /** As last listed by the GPU tool. */
   gpuJob?: GpuJob;
+  /** The lines of a Slurm array. */
+  tasks?: SlurmJob[];
   lastLines?: string[];
   error?: JobError | null;
 }
@@ -14,8 +17,8 @@ export interface JobDetails {
 /** The jobs of one server. */
 export interface JobRepository {
   listJobs(): JobRecord[];
-  /** Adds or replaces a record. Call `recordMachine` first. */
-  saveJob(job: JobRecord): void;
+  /** Adds or replaces records. Call `recordMachine` first. */
+  saveJobs(jobs: JobRecord[]): void;
   /** Does nothing for an unknown id. */
   updateJob(id: string, update: (job: JobRecord) => JobRecord): void;
   /** Saves the jobs that have just ended, and announces each once. */

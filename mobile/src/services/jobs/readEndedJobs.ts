@@ -4,13 +4,16 @@ import { createProcessDetailsProbe } from '../telemetry/processes/processDetails
 import { getJobId } from './groupJobs';
 import { getScriptName } from './jobNames';
 import { createJobOutputProbe, type JobOutput } from './jobOutputProbe';
-import type { JobRecord } from './jobRecord';
+import type { JobRecord, ProcessJobRecord } from './jobRecord';
 import type { Machine } from './machineProbe';
 
 export const NO_OUTPUT: JobOutput = { text: '', changedAt: null, exitStatus: null };
 
 /** A job that has only released its GPU has not ended. */
-export async function findEndedJobs(runner: ProbeRunner, jobs: JobRecord[]): Promise<JobRecord[]> {
+export async function findEndedJobs(
+  runner: ProbeRunner,
+  jobs: ProcessJobRecord[],
+): Promise<ProcessJobRecord[]> {
   if (jobs.length === 0) return [];
   const processes = await runner.runProbe(
     createProcessDetailsProbe(jobs.map(({ origin }) => origin.pid)),
@@ -25,7 +28,9 @@ export function listRemainingSources(job: JobRecord, allJobs: JobRecord[]): LogS
   const usedSources = allJobs
     .filter(
       (other) =>
-        other.id !== job.id && (other.startedAt ?? other.seenAt) > (job.startedAt ?? job.seenAt),
+        other.id !== job.id &&
+        other.origin.kind === job.origin.kind &&
+        (other.startedAt ?? other.seenAt) > (job.startedAt ?? job.seenAt),
     )
     .flatMap(({ sources }) => sources.map((source) => JSON.stringify(source)));
   return job.sources.filter((source) => !usedSources.includes(JSON.stringify(source)));
@@ -41,6 +46,7 @@ export async function readFinalOutputs(
     // After a reboot, tmux and the kernel give the same ids to other panes and processes.
     sources: listRemainingSources(job, allJobs).filter(
       (source) =>
+        job.origin.kind === 'slurm' ||
         job.origin.bootId === machine.bootId ||
         source.kind === 'container' ||
         (source.kind === 'file' && !source.path.startsWith('/proc/')),

@@ -4,6 +4,7 @@ import { CONTAINER_ENGINES } from './containers/parseContainers';
 /** What is known about a server when its tabs are ordered. */
 export interface ServerContent {
   tools: string[];
+  hasSlurm?: boolean;
   llmServerCount: number;
   /** Null until the containers have been listed. */
   listing: ContainerListing | null;
@@ -20,6 +21,7 @@ const hasAnyTool = ({ tools }: ServerContent, names: readonly string[]) =>
   names.some((name) => tools.includes(name));
 
 const TAB_DEFINITIONS = [
+  { name: 'Slurm', hasContent: ({ hasSlurm = false }) => hasSlurm, isOptional: true },
   { name: 'GPU', hasContent: ({ tools }) => tools.some((tool) => tool.endsWith('-smi')) },
   { name: 'System', hasContent: () => true },
   { name: 'Processes', hasContent: () => true },

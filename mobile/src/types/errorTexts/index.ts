@@ -7,6 +7,7 @@ import { FREE_GPU_ERROR_OVERRIDES, FREE_GPU_ERROR_TEXTS } from './freeGpus';
 import { KEY_ERROR_OVERRIDES, KEY_ERROR_TEXTS } from './keys';
 import { LOG_ERROR_TEXTS } from './logs';
 import { PROCESS_ERROR_TEXTS } from './processes';
+import { SLURM_ERROR_TEXTS } from './slurm';
 import { SSH_CONFIG_ERROR_TEXTS } from './sshConfig';
 import { STORAGE_ERROR_TEXTS } from './storage';
 import { SYNC_ERROR_OVERRIDES, SYNC_ERROR_TEXTS } from './sync';
@@ -24,6 +25,7 @@ export const ERROR_TEXTS = {
   ...KEY_ERROR_TEXTS,
   ...LOG_ERROR_TEXTS,
   ...PROCESS_ERROR_TEXTS,
+  ...SLURM_ERROR_TEXTS,
   ...SSH_CONFIG_ERROR_TEXTS,
   ...STORAGE_ERROR_TEXTS,
   ...SYNC_ERROR_TEXTS,

@@ -1,8 +1,9 @@
 import type { LogSource } from '../../../types/logSource';
 import type { ProbeRunner } from '../../telemetry/engine/ProbeRunner';
 import { listPathArguments } from '../jobNames';
-import { isActive, type JobRecord } from '../jobRecord';
+import { isActive, isArrayTask, type JobRecord } from '../jobRecord';
 import type { JobRepository } from '../jobRepository';
+import { hasOwnRun } from '../jobStatus';
 import type { Machine } from '../machineProbe';
 import { LOSS } from '../output/metricNames';
 import { listRemainingSources } from '../readEndedJobs';
@@ -37,7 +38,7 @@ export class JobCurveReader {
 
   async readCurves(runner: ProbeRunner, machine: Machine): Promise<JobCurves> {
     const job = this.repository.listJobs().find(({ id }) => id === this.jobId);
-    if (!job?.isOwn) return NO_CURVES;
+    if (!job?.isOwn || !hasOwnRun(job)) return NO_CURVES;
     if (this.finalCurves) return this.finalCurves;
     const paths = await this.findMetricPaths(runner, job, machine);
     const format = paths[0]?.endsWith('.csv') ? 'csv' : 'events';
@@ -63,8 +64,15 @@ export class JobCurveReader {
   private getScope(job: JobRecord): SearchScope[] {
     const gpuJob = this.repository.getDetails(job.id)?.gpuJob;
     if (job.directory === null) return [];
-    const root = gpuJob?.container ? `/proc/${job.origin.pid}/root` : '';
-    return [{ root, directory: job.directory, paths: listPathArguments(gpuJob?.command ?? '') }];
+    const root = gpuJob?.container ? `/proc/${gpuJob.launcher.pid}/root` : '';
+    return [
+      {
+        root,
+        directory: job.directory,
+        paths: listPathArguments(gpuJob?.command ?? ''),
+        node: job.slurm?.taskCounts ? '' : job.slurm?.batchHost,
+      },
+    ];
   }
 
   private async findMetricPaths(
@@ -76,7 +84,9 @@ export class JobCurveReader {
     const startedAt = job.startedAt ?? job.seenAt;
     const endedAt = job.endedAt ?? Date.now();
     const isSettled = !isActive(job) && job.metricPaths.length > 0;
-    if (!scope || isSettled || Date.now() < this.nextSearchAt) return job.metricPaths;
+    // The tasks of an array share a directory and nodes, so only a task's log is surely its own.
+    if (!scope || isArrayTask(job) || isSettled || Date.now() < this.nextSearchAt)
+      return job.metricPaths;
     const getServerSeconds = (time: number) => (time - machine.clockOffsetMs) / 1000;
     const search = {
       job: scope,
@@ -85,6 +95,7 @@ export class JobCurveReader {
         .filter(
           (other) =>
             other.id !== job.id &&
+            other.state !== 'waiting' &&
             (other.endedAt ?? Infinity) > startedAt &&
             (other.startedAt ?? 0) < endedAt,
         )

@@ -17,6 +17,8 @@ export interface SearchScope {
   root: string;
   directory: string;
   paths: string[];
+  /** The node of a Slurm job, whose PIDs are unknown. Empty when the node is unknown too. */
+  node?: string;
 }
 
 export interface MetricSearch {

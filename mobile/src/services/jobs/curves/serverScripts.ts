@@ -21,6 +21,12 @@ def is_own_csv(entry):
     with open(entry.path, "rb") as file: header = file.readline(4096).lower()
     return b"loss" in header and get_root_length(entry.path, roots) > get_root_length(entry.path, other_roots)
 
+def is_own_events(entry, host, pid):
+    node = request["job"].get("node")
+    if not node: return pid in pids
+    neighbour_roots = [root for job in request["otherJobs"] if job.get("node") in (node, "") for root in list_roots(job)]
+    return host.split(".")[0] == node.split(".")[0] and get_root_length(entry.path, roots) > get_root_length(entry.path, neighbour_roots)
+
 pids = set(map(str, request["pids"]))
 for pid in request["pids"] if request["job"]["root"] else []:
     try: pids.update(re.findall(r"NSpid:.*\s(\d+)\n", open("/proc/%d/status" % pid).read()))
@@ -38,9 +44,9 @@ while queue and entry_count < MAX_ENTRIES and time.time() < deadline:
     entry_count += len(entries)
     children = []
     for entry in entries:
-        match = re.match(r"events\.out\.tfevents\.(\d+)\..*?\.(\d+)\.\d+(\.\w+)?$", entry.name)
+        match = re.match(r"events\.out\.tfevents\.(\d+)\.(.*?)\.(\d+)\.\d+(\.\w+)?$", entry.name)
         try:
-            if match and match.group(2) in pids and request["start"] <= int(match.group(1)) <= request["end"]: events.append(entry.path)
+            if match and is_own_events(entry, *match.group(2, 3)) and request["start"] <= int(match.group(1)) <= request["end"]: events.append(entry.path)
             elif entry.name.endswith(".csv") and entry.is_file() and is_own_csv(entry): tables.append(entry.path)
             elif depth < MAX_DEPTH and entry.is_dir() and not SKIPPED.match(entry.name): children.append((-entry.stat().st_mtime, entry.path))
         except OSError: pass

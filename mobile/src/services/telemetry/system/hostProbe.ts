@@ -5,7 +5,7 @@ import { parseMounts, type Mount } from './parseMounts';
 const TOOL_NAMES = [
   ...['nvidia-smi', 'amd-smi', 'rocm-smi', 'xpu-smi'],
   ...['docker', 'podman', 'nerdctl'],
-  ...['kubectl', 'psql', 'mariadb', 'mysql'],
+  ...['kubectl', 'psql', 'mariadb', 'mysql', 'sinfo'],
 ];
 const MAX_SENSOR_COUNT = 24;
 // The inode of the kernel's initial PID namespace (PROC_PID_INIT_INO).

@@ -1,0 +1,41 @@
+import { formatNearTime } from '../../services/jobs/formatJob';
+import type { JobRecord } from '../../services/jobs/jobRecord';
+import {
+  describeOverrun,
+  describeSlurmEnd,
+  describeTaskCounts,
+  describeWaitReason,
+} from '../../services/slurm/describeSlurmJob';
+import type { Tone } from '../../theme/themes';
+import type { HourCycle } from '../../types/hourCycle';
+
+interface RowTexts {
+  progressText?: string;
+  progressTone?: Tone;
+  status?: string;
+  statusTone?: Tone;
+  fraction?: number;
+}
+
+/** The parts of a job's row that Slurm knows better than the job's output. */
+export function describeSlurmRow(job: JobRecord, hourCycle: HourCycle, now: number): RowTexts {
+  const { slurm } = job;
+  if (!slurm) return {};
+  const { taskCounts, expectedStartAt } = slurm;
+  if (job.endedAt !== null)
+    return job.errorType === null ? { progressText: describeSlurmEnd(job, slurm) } : {};
+  if (job.state === 'waiting') {
+    const status =
+      expectedStartAt !== null && expectedStartAt > now
+        ? `starts about ${formatNearTime(expectedStartAt, hourCycle, now)}`
+        : 'Waiting';
+    return { progressText: describeWaitReason(slurm), status, statusTone: 'warning' };
+  }
+  if (taskCounts) {
+    const fraction = 1 - (taskCounts.running + taskCounts.waiting) / taskCounts.total;
+    return { progressText: describeTaskCounts(taskCounts), fraction };
+  }
+  if (slurm.slurmState === 'COMPLETING') return { status: 'Ending', statusTone: 'muted' };
+  const overrun = describeOverrun(job);
+  return overrun === null ? {} : { progressText: overrun, progressTone: 'warning' };
+}

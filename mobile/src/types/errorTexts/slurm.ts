@@ -1,0 +1,12 @@
+import type { ErrorTexts } from './errorText';
+
+export const SLURM_ERROR_TEXTS = {
+  slurmUnavailable: {
+    title: 'Slurm does not answer',
+    message: 'Its controller is busy or down. The app asks less often until it is back.',
+  },
+  slurmStepRefused: {
+    title: 'Slurm did not let the app into this job',
+    message: 'The site may forbid extra steps in a job, or the job has just ended.',
+  },
+} satisfies ErrorTexts;
