@@ -174,13 +174,16 @@ describe('free GPUs', () => {
     ],
     [
       'reserved',
-      // The controller flags the nodes of a new reservation at its next sweep, or when it is reconfigured.
-      'create reservation Reservation=test StartTime=now Duration=10 Users=$(id -u) Nodes=gpu02 Flags=IGNORE_JOBS; scontrol reconfigure',
+      'create reservation Reservation=test StartTime=now Duration=10 Users=$(id -u) Nodes=gpu02 Flags=IGNORE_JOBS',
       'delete Reservation=test',
     ],
   ])('does not count a %s node that runs a job', async (_name, command, undoCommand) => {
     const { origin } = await startJob('--gres=gpu:h100:1');
     await cluster.runCommand(`scontrol ${command}`);
+    // The controller flags the nodes of a new reservation at its next sweep, within 5 s.
+    await waitUntil(async () =>
+      /DRAIN|RESERVED/.test(await cluster.runCommand('sleep 0.2; scontrol show node gpu02')),
+    );
     const { freeCount } = await readPartitions();
     await cluster.runCommand(`scancel ${origin.jobId}; scontrol ${undoCommand}`);
     expect(freeCount).toBe(4);

@@ -59,6 +59,7 @@ test('posts the end of a job without its arguments', () => {
   const repository = runtime.jobs.getRepository(profileId);
   const job = {
     id: 'job',
+    origin: { kind: 'process' },
     name: 'eval.py --suite mmlu',
     isOwn: true,
     state: 'running',
