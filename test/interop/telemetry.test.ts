@@ -269,6 +269,39 @@ describe('with bash', () => {
     expect([...byPid.keys()]).toEqual([deviceProcess.pid]);
   });
 
+  test('notices a port that opens after the first scan, and its closing', async () => {
+    await connectDaemon();
+    const readPorts = async () =>
+      (await readPoller(telemetry, telemetry.listeners)).map(({ port }) => port);
+    await readPorts();
+    const listener = net.createServer();
+    const port = await listenOnLoopback(listener);
+    expect(await readPorts().finally(() => listener.close())).toContain(port);
+    expect(await readPorts()).not.toContain(port);
+  });
+
+  test('notices a container that stops after the first listing', async () => {
+    await connectDaemon();
+    async function readStates(...states) {
+      const rows = states.map((State, index) =>
+        JSON.stringify({ ID: `${index}`, Image: 'app', State }),
+      );
+      installTool('docker', `echo '${rows.join('\n')}'`);
+      const { containers } = await readPoller(telemetry, telemetry.containers);
+      return containers.map(({ state }) => state);
+    }
+    await readStates('running', 'running');
+    expect(await readStates('running', 'exited')).toEqual(['running', 'exited']);
+  });
+
+  test('reads the GPUs while the login shell is still starting', async () => {
+    writeFileSync(path.join(daemon.homeDirectory, '.bash_profile'), 'sleep 60');
+    installNvidiaSmi();
+    await connectDaemon();
+    await waitUntil(() => telemetry.gpus.store.getState().value);
+    expect(telemetry.engine.store.getState().isPolling).toBe(false);
+  });
+
   test('never connects to an unidentified listener', async () => {
     let connectionCount = 0;
     const listener = net.createServer((socket) => {
@@ -287,4 +320,20 @@ test("shares MaxSessions 2 with the session's terminal pane", async () => {
   await startDaemon({ configLines: ['MaxSessions 2'] });
   await connectDaemon();
   expect((await readPoller(telemetry, telemetry.gpus)).gpus).toHaveLength(1);
+});
+
+test('resumes two panes under MaxSessions 2 without waiting for a slow GPU tool', async () => {
+  installTool('nvidia-smi', 'sleep 60');
+  await startDaemon({ configLines: ['MaxSessions 2'] });
+  session = await connectLogin(runtime, daemon.login);
+  const group = runtime.windows.openPaneGroup(session.profileId, 'main');
+  const firstPane = group.getFocusedPane();
+  group.splitPane('column');
+  const shells = [firstPane, group.getFocusedPane()].map(({ shell }) => shell);
+  const areRunning = () => shells.every(({ store }) => store.getState().status === 'running');
+  await waitUntil(areRunning);
+  session.disconnect();
+  await waitUntil(() => !areRunning());
+  await session.connect();
+  expect(await waitUntil(areRunning)).toBe(true);
 });

@@ -112,6 +112,41 @@ describe('discovery', () => {
     expect(host.connectedPorts).toEqual([]);
   });
 
+  describe('of containers', () => {
+    function publishPort(port: number) {
+      const entry = { ID: 'abc', Names: 'lab', Image: 'app', State: 'running' };
+      host.replies.dockerList = [JSON.stringify({ ...entry, Ports: `0.0.0.0:${port}->80/tcp` })];
+    }
+
+    beforeEach(() => connectServer([]));
+
+    test('lists them once a minute while no socket changes', async () => {
+      await jest.advanceTimersByTimeAsync(170_000);
+      expect(host.countStarts('dockerList')).toBe(3);
+    });
+
+    test('names the container in the scan that finds its socket', async () => {
+      publishPort(9100);
+      host.setListeners([{ port: 9100 }]);
+      await runScan();
+      expect(getDiscovery().findPort(9100).container).toBe('lab');
+    });
+
+    test('names a container that is listed one scan after its socket', async () => {
+      host.setListeners([{ port: 9100 }]);
+      await runScan();
+      publishPort(9100);
+      await runScan();
+      expect(getDiscovery().findPort(9100).container).toBe('lab');
+    });
+
+    test('finds a port without a socket within a minute', async () => {
+      publishPort(9100);
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect(getDiscovery().findPort(9100).container).toBe('lab');
+    });
+  });
+
   test('lists sockets while the container engine hangs', async () => {
     host.replies.dockerList = 'hang';
     await connectServer();

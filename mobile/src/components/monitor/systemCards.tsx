@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useOpenDiskUsage } from '../../hooks/useOpenDiskUsage';
 import { usePolledReading, useReading } from '../../hooks/useTelemetry';
 import { describeError } from '../../services/describeError';
+import { SAMPLE_INTERVAL_MS } from '../../services/telemetry/engine/Poller';
 import { formatBytes, formatCount, formatDuration } from '../../services/formatValues';
 import type { ServerTelemetry } from '../../services/telemetry/createServerTelemetry';
 import type { Reading } from '../../services/telemetry/engine/Poller';
@@ -108,7 +109,7 @@ export function MemoryCard({ sample }: SampleProps) {
 export function DisksCard({ profileId, telemetry }: TelemetryProps & { profileId: string }) {
   const styles = useStyles();
   const openDiskUsage = useOpenDiskUsage();
-  const local = useReading(telemetry.disks);
+  const local = usePolledReading(telemetry.disks, SAMPLE_INTERVAL_MS);
   const network = usePolledReading(telemetry.networkDisks);
   const disks = [local, network].flatMap(({ value, error }) =>
     (value ?? []).map((disk) => ({ disk, isKnown: error === null })),

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../types/subscription';
 import { DISCOVERY_INTERVAL_MS, type ServerTelemetry } from '../telemetry/createServerTelemetry';
 import type { ProbeContext, ServerPoller } from '../telemetry/engine/probeContext';
+import type { ListeningSocket } from '../telemetry/network/listenerProbe';
 import { FIRST_EPHEMERAL_PORT, identifyPorts, type ServerPort } from './identifyPorts';
 import { probeService } from './probeService';
 import type { ServiceKind } from './serviceKinds';
@@ -56,8 +57,9 @@ export class ServiceDiscovery {
 
   private async scanPorts({ connection }: ProbeContext): Promise<DiscoveredPort[]> {
     const { listeners, containers } = this.telemetry;
-    await Promise.all([listeners.refresh(), this.refreshContainers()]);
+    await listeners.refresh();
     const sockets = await listeners.readRecentValue();
+    await this.updateContainers(sockets);
     const listing = containers.store.getState().value;
     const entries = identifyPorts(sockets, listing?.containers ?? []).filter(
       ({ port }) => !this.isOwnPort(port),
@@ -79,11 +81,10 @@ export class ServiceDiscovery {
     return this.recordScan(probedEntries, listing !== null);
   }
 
-  private refreshContainers(): Promise<void> {
-    return pTimeout(this.telemetry.containers.refresh(), {
-      milliseconds: CONTAINER_WAIT_MS,
-      message: false,
-    });
+  /** A failure stays in the store of the containers, and the scan uses their last list. */
+  private async updateContainers(sockets: ListeningSocket[]): Promise<void> {
+    const listing = this.telemetry.portPublishers.readListing(sockets).catch(() => null);
+    await pTimeout(listing, { milliseconds: CONTAINER_WAIT_MS, message: false });
   }
 
   private recordScan(entries: ServerPort[], hasContainers: boolean): DiscoveredPort[] {

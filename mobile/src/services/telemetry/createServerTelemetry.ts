@@ -4,6 +4,7 @@ import { getErrorCode } from '../../types/errors';
 import type { ServerSession } from '../sessions/ServerSession';
 import { readContainers } from './containers/containerListProbe';
 import { readContainerStats, type ContainerStats } from './containers/containerStatsProbe';
+import { PortPublishers } from './containers/PortPublishers';
 import type { DatabaseStatus } from './databases/databaseStatus';
 import { createMysqlProbe } from './databases/mysqlProbe';
 import { createPostgresProbe } from './databases/postgresProbe';
@@ -29,6 +30,7 @@ import { TelemetryEngine, type ForegroundSource } from './TelemetryEngine';
 export const DISCOVERY_INTERVAL_MS = 10_000;
 
 const DATABASE_INTERVAL_MS = 5000;
+const LOCAL_DISK_INTERVAL_MS = 10_000;
 const NETWORK_DISK_INTERVAL_MS = 20_000;
 
 export interface TelemetryDependencies {
@@ -50,7 +52,7 @@ export function createServerTelemetry(
     read: ({ runner, host }, previous) => runner.runProbe(createSystemProbe(host, previous)),
   });
   const disks = engine.createPoller({
-    intervalMs: SAMPLE_INTERVAL_MS,
+    intervalMs: LOCAL_DISK_INTERVAL_MS,
     read: (context) => readDisks(context, 'local'),
   });
   const gpus = engine.createPoller<GpuReport>({
@@ -76,9 +78,10 @@ export function createServerTelemetry(
     intervalMs: SAMPLE_INTERVAL_MS,
     read: (context, previous) => readGpuJobs(context, { gpus, gpuProcesses, containers }, previous),
   });
+  const portPublishers = new PortPublishers(containers);
   const llmReader = new LlmServerReader({
     listeners,
-    containers,
+    portPublishers,
     readApiKey,
     getAddedPorts: () => getSettings().llmPorts,
   });
@@ -103,6 +106,7 @@ export function createServerTelemetry(
     gpus,
     listeners,
     containers,
+    portPublishers,
     networkDisks: engine.createPoller({
       intervalMs: NETWORK_DISK_INTERVAL_MS,
       read: (context) => readDisks(context, 'network'),

@@ -76,10 +76,10 @@ export class Poller<Value, Context extends { runner: ProbeRunner; isBackground: 
     await this.startRead();
   }
 
-  /** The value of a read within the default interval, made now if there was none. */
-  async readRecentValue(): Promise<Value> {
+  /** The value of a read within `intervalMs`, made now if there was none. */
+  async readRecentValue(intervalMs = this.options.intervalMs): Promise<Value> {
     // Half, so that a caller on the same background schedule never gets the previous round's value.
-    const maxAgeMs = Math.max(this.options.intervalMs, this.getMinIntervalMs() / 2);
+    const maxAgeMs = Math.max(intervalMs, this.getMinIntervalMs() / 2);
     if (this.lastRead?.runner !== this.getContext()?.runner) await this.pendingRead;
     if (this.getDelayMs(maxAgeMs) <= 0) await this.startRead();
     const { value, error } = this.store.getState();

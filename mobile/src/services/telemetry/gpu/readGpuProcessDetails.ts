@@ -4,14 +4,16 @@ import { splitLines } from '../parseValues';
 import { createProcessDetailsProbe, type ProcessDetails } from '../processes/processDetailsProbe';
 import type { GpuReport } from './gpu';
 
-const MAX_AGE_MS = 60_000;
-const BACKGROUND_MAX_AGE_MS = 600_000;
+const MIN_INTERVAL_MS = 60_000;
+const MAX_INTERVAL_MS = 600_000;
 
 export interface GpuProcessDetails {
   /** Only PIDs that are known to be the GPU's process, and so are safe to signal. */
   byPid: Map<number, ProcessDetails>;
   inspectedPids: number[];
   inspectedAt: number;
+  /** When a PID was last new. */
+  changedAt: number;
 }
 
 function createOpenDeviceProbe(pids: number[]): Probe<number[]> {
@@ -24,6 +26,12 @@ function createOpenDeviceProbe(pids: number[]): Probe<number[]> {
   };
 }
 
+/** A process sets its title and opens its log early on, so the interval doubles as it ages. */
+function getIntervalMs({ inspectedAt, changedAt }: GpuProcessDetails, isBackground: boolean) {
+  if (isBackground) return MAX_INTERVAL_MS;
+  return Math.min(MAX_INTERVAL_MS, MIN_INTERVAL_MS + inspectedAt - changedAt);
+}
+
 /** Contacts the server only when the report has a new PID, or when the details are old. */
 export async function readGpuProcessDetails(
   { runner, host, isBackground }: ProbeContext,
@@ -34,11 +42,9 @@ export async function readGpuProcessDetails(
   const pids = [
     ...new Set([...processes, ...report.unassignedProcesses].map(({ pid }) => pid)),
   ].filter((pid) => pid !== null);
-  const isCurrent =
-    previous &&
-    Date.now() - previous.inspectedAt < (isBackground ? BACKGROUND_MAX_AGE_MS : MAX_AGE_MS) &&
-    pids.every((pid) => previous.inspectedPids.includes(pid));
-  if (isCurrent) return previous;
+  const hasKnownPids = previous && pids.every((pid) => previous.inspectedPids.includes(pid));
+  if (hasKnownPids && Date.now() - previous.inspectedAt < getIntervalMs(previous, isBackground))
+    return previous;
 
   // In a container the driver reports PIDs of the host, which can match unrelated local ones.
   const localPids =
@@ -51,5 +57,6 @@ export async function readGpuProcessDetails(
     byPid: new Map(details.map((entry) => [entry.pid, entry])),
     inspectedPids: pids,
     inspectedAt: Date.now(),
+    changedAt: hasKnownPids ? previous.changedAt : Date.now(),
   };
 }

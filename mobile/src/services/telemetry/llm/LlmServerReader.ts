@@ -1,5 +1,6 @@
 import { getErrorCode } from '../../../types/errors';
 import type { ContainerListing } from '../containers/containerListProbe';
+import type { PortPublishers } from '../containers/PortPublishers';
 import type { Probe } from '../engine/probe';
 import type { ProbeContext, ServerPoller } from '../engine/probeContext';
 import {
@@ -17,7 +18,7 @@ const MAX_CANDIDATE_COUNT = 500;
 
 export interface LlmSources {
   listeners: ServerPoller<ListeningSocket[]>;
-  containers: ServerPoller<ContainerListing>;
+  portPublishers: PortPublishers;
   getAddedPorts(): number[];
   readApiKey(port: number): Promise<string | null>;
 }
@@ -82,7 +83,7 @@ export class LlmServerReader {
 
   private async discoverServers(context: ProbeContext): Promise<Discovery> {
     const sockets = await this.sources.listeners.readRecentValue();
-    const listing = await this.sources.containers.readRecentValue().catch((error: unknown) =>
+    const listing = await this.sources.portPublishers.readListing(sockets).catch((error: unknown) =>
       // Any other failure leaves the state of the containers unknown.
       getErrorCode(error) === 'engineStopped' ? { containers: [], failures: [] } : null,
     );

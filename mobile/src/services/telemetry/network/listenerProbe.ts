@@ -54,10 +54,8 @@ export function parseListeningSockets(output: string): ListeningSocket[] {
 const socketProbe: Probe<ListeningSocket[]> = {
   name: 'listeners',
   changeUnit: 'line',
-  // Blanks the row number, queues and timers, which change while the socket stays the same.
-  commands: [
-    `exec awk '$4 == "0A" { print "-", $2, "-", $4, "- - -", $8, "-", $10 }' /proc/net/tcp /proc/net/tcp6`,
-  ],
+  // Leaves out the row number, which changes when another socket opens or closes.
+  commands: ["exec grep -hso ': [^ ]* [^ ]* 0A .*' /proc/net/tcp /proc/net/tcp6"],
   parse: ({ output }) => parseListeningSockets(output),
 };
 
