@@ -49,18 +49,17 @@ function findProbeKind(kind: ServiceKind | null, command: string, ports: number[
 }
 
 /** A service's process can hold other listeners too, such as gRPC or NCCL ports. */
-function isServicePort({ pid, port, commandLine }: ListeningSocket, sockets: ListeningSocket[]) {
-  const processPorts = sockets.filter((other) => other.pid === pid).map((other) => other.port);
+function isServicePort({ port, commandLine }: ListeningSocket, processPorts: number[]) {
   const optionPort = findPortOption(commandLine ?? '');
   if (optionPort !== undefined && processPorts.includes(optionPort)) return port === optionPort;
   if (processPorts.every((processPort) => processPort === port)) return true;
   return port < FIRST_EPHEMERAL_PORT && port === Math.min(...processPorts);
 }
 
-function identifySocket(socket: ListeningSocket, sockets: ListeningSocket[]): ServerPort {
+function identifySocket(socket: ListeningSocket, processPorts: number[]): ServerPort {
   const { address, port, pid, commandLine } = socket;
   const commandKind = identifyCommand(commandLine ?? '');
-  const kind = commandKind && isServicePort(socket, sockets) ? commandKind : null;
+  const kind = commandKind && isServicePort(socket, processPorts) ? commandKind : null;
   return {
     port,
     host: getConnectAddress(address),
@@ -96,11 +95,15 @@ function identifyContainerPorts({ name, image, command, ports }: Container): Ser
 
 /** One entry per port, in ascending order, from command lines and images alone. */
 export function identifyPorts(sockets: ListeningSocket[], containers: Container[]): ServerPort[] {
+  const portsByPid = new Map(sockets.map(({ pid }) => [pid, [] as number[]]));
+  for (const { pid, port } of sockets) portsByPid.get(pid)?.push(port);
+  const identifyEntry = (socket: ListeningSocket) =>
+    identifySocket(socket, portsByPid.get(socket.pid) ?? []);
   const candidates = [
     ...containers.filter(({ state }) => state === 'running').flatMap(identifyContainerPorts),
     // Two users can hold one port on different addresses. A socket with a known owner wins.
-    ...sockets.filter(({ pid }) => pid !== null).map((socket) => identifySocket(socket, sockets)),
-    ...sockets.filter(({ pid }) => pid === null).map((socket) => identifySocket(socket, sockets)),
+    ...sockets.filter(({ pid }) => pid !== null).map(identifyEntry),
+    ...sockets.filter(({ pid }) => pid === null).map(identifyEntry),
   ];
   const entriesByPort = new Map<number, ServerPort>();
   for (const entry of candidates) {
