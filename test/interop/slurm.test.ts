@@ -148,7 +148,8 @@ describe('an array', () => {
 
   test('cancels all tasks', async () => {
     expect((await cancelJob(array)).title).toBe('Cancel the whole array job.sh?');
-    await waitForState(array.origin.jobId, 'cancelled');
+    const { slurm } = await waitForState(array.origin.jobId, 'cancelled');
+    expect(slurm.taskCounts).toMatchObject({ total: 900, cancelled: 900 });
   });
 });
 

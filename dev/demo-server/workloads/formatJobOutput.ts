@@ -81,13 +81,18 @@ export function formatTrainingOutput(seconds: number): string {
 export const PRETRAINING_SECONDS = 5 * 3600;
 const PRETRAINING_SECONDS_PER_STEP = 2.53;
 
-/** The lines that a run of 14 hours prints between two of its moments, one in every ten steps. */
+/** The redraws of a run of 14 hours between two of its moments, one in every ten steps. */
 export function formatPretrainingOutput(previousSeconds: number, seconds: number): string {
   const getReportCount = (time: number) => Math.floor(time / PRETRAINING_SECONDS_PER_STEP / 10);
   const previousCount = getReportCount(previousSeconds);
   return Array.from({ length: getReportCount(seconds) - previousCount }, (_value, index) => {
     const step = 10 * (previousCount + index + 1);
-    const speed = (1 / PRETRAINING_SECONDS_PER_STEP).toFixed(3);
-    return `step ${step}/${TOTAL_STEP_COUNT} | loss ${getLoss(step).toFixed(3)} | ${speed} it/s\n`;
+    const bar = formatTqdmBar(
+      step,
+      TOTAL_STEP_COUNT,
+      step * PRETRAINING_SECONDS_PER_STEP,
+      PRETRAINING_SECONDS_PER_STEP,
+    );
+    return `\r${bar.slice(0, -1)}, loss=${getLoss(step).toFixed(3)}]`;
   }).join('');
 }

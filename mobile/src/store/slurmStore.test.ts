@@ -151,6 +151,32 @@ describe('the end of a job', () => {
   });
 });
 
+test('counts each task once when accounting still lists a started task as waiting', async () => {
+  closeSessions(runtime);
+  const formatLine = (id, rawId) =>
+    [
+      id,
+      rawId,
+      'ml',
+      'CANCELLED by 0',
+      'gpu',
+      'n1',
+      '',
+      startSeconds,
+      startSeconds,
+      '',
+      '0:0',
+      '/w',
+      'sweep',
+    ].join('\x1f');
+  server.replies.slurmHistory = [
+    [formatLine('2_1', 3), formatLine('2_4', 4), formatLine('2_[1-8%2]', 2)].join('\n'),
+  ];
+  await connectProfile(runtime, profile.id);
+  await advanceSeconds(5);
+  expect(getHistory().jobs.at(-1).slurm.taskCounts).toMatchObject({ total: 8, cancelled: 8 });
+});
+
 test('says how many jobs of a long queue it leaves out', async () => {
   setQueue(
     {},

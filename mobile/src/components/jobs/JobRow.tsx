@@ -93,6 +93,7 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
       progressText={progressText}
       status={status}
       statusTone={isActive(job) && !warning ? 'text' : tone}
+      progressLineCount={job.slurm ? 2 : 1}
       {...describeSlurmRow(job, hourCycle, now)}
     />
   );

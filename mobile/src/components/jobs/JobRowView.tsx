@@ -25,6 +25,7 @@ interface JobRowViewProps {
   fraction: number | null;
   progressText: string;
   progressTone?: Tone;
+  progressLineCount?: number;
   status: string;
   statusTone: Tone;
 }
@@ -42,6 +43,7 @@ export const JobRowView = memo(function JobRowView({
   fraction,
   progressText,
   progressTone = 'muted',
+  progressLineCount = 1,
   status,
   statusTone,
 }: JobRowViewProps) {
@@ -72,7 +74,12 @@ export const JobRowView = memo(function JobRowView({
       {fraction !== null && <ProgressBar label="Job progress" fraction={fraction} tone={tone} />}
       {(progressText !== '' || status !== '') && (
         <Row>
-          <AppText variant="caption" tone={progressTone} numberOfLines={2} style={styles.progress}>
+          <AppText
+            variant="caption"
+            tone={progressTone}
+            numberOfLines={progressLineCount}
+            style={styles.progress}
+          >
             {progressText}
           </AppText>
           <AppText variant="caption" isBold tone={statusTone} style={styles.status}>

@@ -1,4 +1,6 @@
+import { formatDuration } from '../../services/formatValues';
 import { formatNearTime } from '../../services/jobs/formatJob';
+import { hasPosition } from '../../services/jobs/jobProgress';
 import type { JobRecord } from '../../services/jobs/jobRecord';
 import {
   describeOverrun,
@@ -6,6 +8,7 @@ import {
   describeTaskCounts,
   describeWaitReason,
 } from '../../services/slurm/describeSlurmJob';
+import { joinLabels } from '../../services/telemetry/formatReadings';
 import type { Tone } from '../../theme/themes';
 import type { HourCycle } from '../../types/hourCycle';
 
@@ -36,6 +39,14 @@ export function describeSlurmRow(job: JobRecord, hourCycle: HourCycle, now: numb
     return { progressText: describeTaskCounts(taskCounts), fraction };
   }
   if (slurm.slurmState === 'COMPLETING') return { status: 'Ending', statusTone: 'muted' };
+  // The last line of a notebook's log is often its address with the token.
+  if (!hasPosition(job.progress) && job.errorType === null) {
+    const formatSpan = (spanMs: number) => formatDuration(spanMs / 1000);
+    const runTime =
+      job.startedAt !== null && `Running for ${formatSpan(job.seenAt - job.startedAt)}`;
+    const limit = slurm.limitAt !== null && `limit in ${formatSpan(slurm.limitAt - now)}`;
+    return { progressText: joinLabels(runTime, limit) };
+  }
   const overrun = describeOverrun(job);
   return overrun === null ? {} : { progressText: overrun, progressTone: 'warning' };
 }

@@ -41,7 +41,7 @@ export class JobGpuMonitor {
     this.stop();
     this.store.setState({ error: null });
     const command = wrapPosixScript(
-      `${buildSlurmEnvironment(setup)}\nexec ${formatStepCommand(target)} --job-name=tensorside --unbuffered bash -c ${quoteShellArgument(STEP_SCRIPT)}`,
+      `${buildSlurmEnvironment(setup)}\nexec ${formatStepCommand(target)} --job-name=tensorside --unbuffered bash --norc -c ${quoteShellArgument(STEP_SCRIPT)}`,
     );
     let errorText = '';
     const runner = new ProbeRunner(

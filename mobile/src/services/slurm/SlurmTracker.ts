@@ -6,12 +6,11 @@ import type { Machine } from '../jobs/machineProbe';
 import { readFinalOutputs } from '../jobs/readEndedJobs';
 import { summarizeJobOutput } from '../jobs/summarizeJobOutput';
 import type { ProbeRunner } from '../telemetry/engine/ProbeRunner';
-import { flatMapInBatches } from '../telemetry/parseValues';
 import { yieldToEventLoop } from '../yieldToEventLoop';
+import { findTask, groupJobLines, type JobLines } from './groupJobLines';
 import { createHistoryProbe, createQueueProbe } from './jobProbes';
-import { includesTask } from './parseSlurmValues';
 import { getJobState, hasEnded, type SlurmJob } from './slurmJob';
-import { LINES_PER_BATCH, type SlurmSetup } from './slurmSetup';
+import type { SlurmSetup } from './slurmSetup';
 import { markRecordEnded, syncArrayRecord, syncSlurmRecord } from './syncSlurmRecord';
 
 const HOUR_MS = 3_600_000;
@@ -23,8 +22,6 @@ const MAX_TRACKED_JOB_COUNT = 150;
 const MAX_FINAL_OUTPUT_COUNT = 10;
 
 type Runner = Pick<ProbeRunner, 'runProbe'>;
-/** The lines of one job or array, by `taskIds`. */
-type JobLines = Map<string, SlurmJob>;
 
 export interface QueueSummary {
   /** Jobs that wait or run, and have no record because there are too many. */
@@ -41,15 +38,6 @@ function getRank(lines: JobLines): number {
   return rank;
 }
 
-function findTask(lines: JobLines | undefined, taskId: string): SlurmJob | undefined {
-  const line =
-    lines?.get(taskId) ??
-    [...(lines?.values() ?? [])].find(
-      ({ taskIds }) => isNaN(Number(taskIds)) && includesTask(taskIds, Number(taskId)),
-    );
-  return line && { ...line, taskIds: taskId };
-}
-
 /** Keeps the records of the user's Slurm jobs up to date, and records how each one ended. */
 export class SlurmTracker {
   private linesByJobId = new Map<string, JobLines>();
@@ -62,7 +50,9 @@ export class SlurmTracker {
   async updateJobs(runner: Runner, setup: SlurmSetup, machine: Machine): Promise<QueueSummary> {
     const queue = await runner.runProbe(createQueueProbe(setup, machine.clockOffsetMs));
     const history = await this.readHistory(runner, setup, machine, queue);
-    await this.mergeLines(history, queue);
+    // Accounting can lag behind, or hold a run that never got its end.
+    const lines = history.filter(hasEnded).concat(queue);
+    this.linesByJobId = await groupJobLines(lines, this.linesByJobId);
     this.repository.recordMachine(machine);
 
     const ranks = [...this.linesByJobId].map(([jobId, lines]) => ({ jobId, rank: getRank(lines) }));
@@ -118,28 +108,6 @@ export class SlurmTracker {
       if (['connectionLost', 'channelClosed'].includes(getErrorCode(error))) throw error;
       return [];
     }
-  }
-
-  /** An array keeps the tasks that ended earlier for as long as any of its tasks is listed. */
-  private async mergeLines(history: SlurmJob[], queue: SlurmJob[]): Promise<void> {
-    const linesByJobId = new Map<string, JobLines>();
-    // Accounting can lag behind, or hold a run that never got its end.
-    await flatMapInBatches(
-      history.filter(hasEnded).concat(queue),
-      (line) => {
-        let lines = linesByJobId.get(line.jobId);
-        if (!lines) {
-          lines = new Map();
-          for (const previous of this.linesByJobId.get(line.jobId)?.values() ?? [])
-            if (hasEnded(previous)) lines.set(previous.taskIds, previous);
-          linesByJobId.set(line.jobId, lines);
-        }
-        lines.set(line.taskIds, line);
-        return [];
-      },
-      LINES_PER_BATCH,
-    );
-    this.linesByJobId = linesByJobId;
   }
 
   private syncRecord(id: string, previous: JobRecord | undefined): JobRecord | undefined {

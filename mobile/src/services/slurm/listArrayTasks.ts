@@ -1,4 +1,4 @@
-import { countTasks, parseTaskRanges } from './parseSlurmValues';
+import { countTasks, isTaskList, parseTaskRanges } from './parseSlurmValues';
 import { getJobState, type SlurmJob } from './slurmJob';
 
 // A line of tasks that have not started can stand for millions.
@@ -29,7 +29,7 @@ export function listArrayTasks(lines: SlurmJob[]): TaskGroup[] {
   for (const line of lines) {
     const group = groupsByTitle.get(getGroupTitle(line));
     if (!group) continue;
-    if (!isNaN(Number(line.taskIds))) {
+    if (!isTaskList(line.taskIds)) {
       group.tasks.push({ index: Number(line.taskIds), line });
       continue;
     }

@@ -26,7 +26,7 @@ export function parseExitStatus(text = ''): { exitCode: number; signal: number }
     : { exitCode: code, signal };
 }
 
-export interface TaskRange {
+interface TaskRange {
   first: number;
   last: number;
   step: number;
@@ -40,8 +40,13 @@ export function parseTaskRanges(taskIds: string): TaskRange[] {
   });
 }
 
+/** True when `taskIds` is a list or a range, rather than one index. */
+export function isTaskList(taskIds: string): boolean {
+  return isNaN(Number(taskIds));
+}
+
 export function countTasks(taskIds: string): number {
-  if (!isNaN(Number(taskIds))) return 1;
+  if (!isTaskList(taskIds)) return 1;
   return parseTaskRanges(taskIds).reduce(
     (sum, { first, last, step }) => sum + Math.floor((last - first) / step) + 1,
     0,
@@ -52,4 +57,21 @@ export function includesTask(taskIds: string, index: number): boolean {
   return parseTaskRanges(taskIds).some(
     ({ first, last, step }) => index >= first && index <= last && (index - first) % step === 0,
   );
+}
+
+/** `taskIds` without `sortedIndexes`. Empty when no task is left. */
+export function excludeTasks(taskIds: string, sortedIndexes: number[]): string {
+  const ranges: string[] = [];
+  let position = 0;
+  for (const { first, last, step } of parseTaskRanges(taskIds)) {
+    let start = first;
+    for (; (sortedIndexes[position] ?? Infinity) <= last; position += 1) {
+      const index = sortedIndexes[position] ?? 0;
+      if (index < start || (index - first) % step !== 0) continue;
+      if (index > start) ranges.push(`${start}-${index - step}:${step}`);
+      start = index + step;
+    }
+    if (start <= last) ranges.push(`${start}-${last}:${step}`);
+  }
+  return ranges.join(',');
 }
