@@ -13,7 +13,7 @@ import { isActive } from '../../services/jobs/jobRecord';
 import type { JobDetails } from '../../services/jobs/jobRepository';
 import { getFinishTime, isReadingStale } from '../../services/jobs/jobStatus';
 import type { ServerJob } from '../../services/jobs/listVisibleJobs';
-import { describeAllocation } from '../../services/slurm/describeSlurmJob';
+import { describeAllocation, formatJobGpus } from '../../services/slurm/describeSlurmJob';
 import { formatMemory, joinLabels } from '../../services/telemetry/formatReadings';
 import { describeSlurmRow } from '../slurm/describeSlurmRow';
 import { getJobAppearance } from './jobAppearance';
@@ -31,7 +31,8 @@ function describeLocation(
   isInServerList: boolean,
 ): string {
   const { gpuIndexes, isOwn, user } = job;
-  if (job.slurm) return joinLabels(!isInServerList && profile.name, describeAllocation(job));
+  if (job.slurm && isInServerList) return describeAllocation(job);
+  if (job.slurm) return joinLabels(profile.name, isActive(job) && formatJobGpus(job.slurm));
   if (!isInServerList) {
     return joinLabels(
       profile.name,
