@@ -165,7 +165,7 @@ test.describe('images', () => {
         page.getByRole('button', { name: `${3 * rowIndex + 3}.png`, exact: true }).locator('img'),
       ).toBeVisible();
       await expect.poll(() => thumbnails.count()).toBeGreaterThan(11);
-      await expect.poll(() => thumbnails.count()).toBeLessThan(maxMountedCount);
+      expect(await thumbnails.count()).toBeLessThan(maxMountedCount);
       await page.mouse.wheel(0, 83 * 147);
     }
     const cachedCount = await page.evaluate<number>(

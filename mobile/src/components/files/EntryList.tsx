@@ -77,6 +77,8 @@ export function EntryList({
       numColumns={columnCount}
       // A tile downloads its image as soon as it is drawn.
       drawDistance={gridWidth === null ? undefined : 0}
+      // A tile that waits to be recycled still holds its image.
+      maxItemsInRecyclePool={gridWidth === null ? undefined : 2 * columnCount}
       keyExtractor={({ name }) => name}
       scrollEnabled={isScrollEnabled}
       keyboardShouldPersistTaps="handled"
