@@ -31,6 +31,11 @@ describe('other keywords', () => {
     expect(parseSshConfig('Host a\nControlMaster auto').warnings).toEqual([]);
   });
 
+  test('reads the no-break spaces of RemoteCommand as spaces', () => {
+    const { hosts } = parseSshConfig('Host a\nRemoteCommand tmux\u00a0attach');
+    expect(hosts[0].remoteCommand).toBe('tmux attach');
+  });
+
   test('expands the tokens of RemoteCommand', () => {
     const { hosts } = parseSshConfig('Host a\nUser ml\nRemoteCommand cd /data/%r && bash');
     expect(hosts[0].remoteCommand).toBe('cd /data/ml && bash');

@@ -39,6 +39,7 @@ function splitWords(text: string): Pick<ConfigLine, 'words' | 'hasUnclosedQuote'
 export function readConfigLine(text: string, location: string): ConfigLine | null {
   const [prefix, keyword] = KEYWORD.exec(text) ?? [];
   if (prefix === undefined || keyword === undefined) return null;
-  const value = text.slice(prefix.length);
+  // Text that is copied from a web page has no-break spaces, which a shell does not split on.
+  const value = text.slice(prefix.length).replaceAll('\u00a0', ' ');
   return { location, keyword: keyword.toLowerCase(), value, text, ...splitWords(value) };
 }
