@@ -5,8 +5,9 @@ import { useHourCycle } from '../../hooks/useHourCycle';
 import { isDeletable, type UsageEntry } from '../../services/diskUsage/usageEntries';
 import { formatRelativeDate } from '../../services/formatDates';
 import { formatBytes } from '../../services/formatValues';
-import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
+import { applyOpacity, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { EntryCheckbox } from '../files/EntryCheckbox';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -51,20 +52,12 @@ export const UsageEntryRow = memo(function UsageEntryRow({
   const note = STATUS_NOTES[status] ?? formatRelativeDate(modifiedAt, hourCycle, now);
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
-      <Touchable
-        role="checkbox"
-        aria-checked={isSelected}
-        label={`Select ${name}`}
-        disabled={!isDeletable(entry)}
-        onPress={() => onToggle(name)}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={isSelected ? 'check-square' : 'square'}
-          size={18}
-          tone={isSelected ? 'primary' : 'muted'}
-        />
-      </Touchable>
+      <EntryCheckbox
+        name={name}
+        isSelected={isSelected}
+        isDisabled={!isDeletable(entry)}
+        onToggle={onToggle}
+      />
       <Touchable
         label={`${name}, ${formatSize(entry)}`}
         accessibilityHint={note}
@@ -101,7 +94,6 @@ export const UsageEntryRow = memo(function UsageEntryRow({
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   selected: { backgroundColor: applyOpacity(colors.primaryFill, 0.14) },
-  checkbox: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   content: {
     flex: 1,
     flexDirection: 'row',

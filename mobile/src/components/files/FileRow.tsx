@@ -6,12 +6,13 @@ import type { PanelEntry } from '../../services/files/FilePanel';
 import { getFileCategory, type FileCategory } from '../../services/files/getFileCategory';
 import { formatRelativeDate } from '../../services/formatDates';
 import { formatBytes } from '../../services/formatValues';
-import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
+import { applyOpacity, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+import { EntryCheckbox } from './EntryCheckbox';
 
 const CATEGORY_ICONS: Record<FileCategory, IconName> = {
   image: 'image',
@@ -65,19 +66,7 @@ export const FileRow = memo(function FileRow({
         isDropTarget && styles.dropTarget,
       ]}
     >
-      <Touchable
-        role="checkbox"
-        aria-checked={isSelected}
-        label={`Select ${entry.name}`}
-        onPress={() => onToggle(entry.name)}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={isSelected ? 'check-square' : 'square'}
-          size={18}
-          tone={isSelected ? 'primary' : 'muted'}
-        />
-      </Touchable>
+      <EntryCheckbox name={entry.name} isSelected={isSelected} onToggle={onToggle} />
       <Touchable
         label={entry.name}
         accessibilityHint={isDirectory ? 'Opens the folder' : 'Previews the file'}
@@ -105,7 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', borderWidth: 1, borderColor: 'transparent' },
   selected: { backgroundColor: applyOpacity(colors.primaryFill, 0.14) },
   dropTarget: { borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary, 0.2) },
-  checkbox: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   content: {
     flex: 1,
     flexDirection: 'row',

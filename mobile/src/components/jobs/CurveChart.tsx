@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Curve } from '../../services/jobs/curves/curvePoints';
 import {
@@ -8,8 +8,8 @@ import {
   smoothPoints,
 } from '../../services/jobs/curves/curveScale';
 import { formatMetric } from '../../services/jobs/formatJob';
-import { createThemedStyles } from '../../theme/useTheme';
-import { Dot } from '../monitor/metricViews';
+import { LegendEntry } from '../charts/LegendEntry';
+import { PlotFrame } from '../charts/PlotFrame';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Stack';
 import { CURVE_HEIGHT, CurvePlot, GRID_LEVELS } from './CurvePlot';
@@ -27,10 +27,7 @@ interface CurveChartProps {
 
 /** While a finger rests on the plot, the legend shows the values under it. */
 export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveChartProps) {
-  const styles = useStyles();
-  const [width, setWidth] = useState(0);
-  const [touchX, setTouchX] = useState<number | null>(null);
-  const plotPageX = useRef(0);
+  const [cursorFraction, setCursorFraction] = useState<number | null>(null);
   const plot = useMemo(() => {
     const [training = [], evaluation = []] = [curve.training, curve.evaluation].map((points) =>
       isLogarithmic ? points.filter(({ value }) => value > 0) : points,
@@ -49,34 +46,19 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
     };
   }, [curve, total, isSmoothed, isLogarithmic]);
 
-  const touchedX = touchX === null ? plot.maxX : (plot.maxX * touchX) / Math.max(1, width);
+  const touchedX = plot.maxX * (cursorFraction ?? 1);
   const legend = [
     { label: 'train', tone: 'primary' as const, point: findNearestPoint(curve.training, touchedX) },
     { label: 'eval', tone: 'vram' as const, point: findNearestPoint(curve.evaluation, touchedX) },
   ].flatMap(({ point, ...series }) => (point ? { ...series, ...point } : []));
-  const startTouch = ({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) => {
-    plotPageX.current = pageX - locationX;
-    setTouchX(locationX);
-  };
-  // During a move, Android's `locationX` is relative to whichever view is under the finger.
-  const trackTouch = ({ nativeEvent: { pageX } }: GestureResponderEvent) =>
-    setTouchX(Math.min(width, Math.max(0, pageX - plotPageX.current)));
 
   return (
     <Column gap="sm">
       <Row isWrapping gap="md">
         {legend.map(({ label, tone, value }) => (
-          <Row key={label} gap="xs">
-            <Dot tone={tone} />
-            <AppText variant="caption">
-              {label}{' '}
-              <AppText variant="caption" isBold>
-                {formatMetric(value)}
-              </AppText>
-            </AppText>
-          </Row>
+          <LegendEntry key={label} label={label} tone={tone} valueText={formatMetric(value)} />
         ))}
-        {touchX !== null && (
+        {cursorFraction !== null && (
           <AppText variant="caption" tone="muted">
             {curve.axis} {formatMetric(legend[0]?.x ?? 0)}
           </AppText>
@@ -84,21 +66,13 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
       </Row>
       <Row style={styles.body}>
         <Column isFlexible gap="xs">
-          <View
-            accessible
-            role="img"
-            aria-label={`${curve.name} chart`}
-            style={styles.plot}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={startTouch}
-            onResponderMove={trackTouch}
-            onResponderRelease={() => setTouchX(null)}
-            onResponderTerminate={() => setTouchX(null)}
-          >
-            {width > 0 && <CurvePlot {...plot} width={width} />}
-            {touchX !== null && <View style={[styles.cursor, { left: touchX }]} />}
-          </View>
+          <PlotFrame
+            label={`${curve.name} chart`}
+            height={CURVE_HEIGHT}
+            cursorFraction={cursorFraction}
+            onCursorChange={setCursorFraction}
+            renderPlot={(width) => <CurvePlot {...plot} width={width} />}
+          />
           <Row style={styles.spread}>
             {['0', `${formatMetric(plot.maxX)} ${curve.axis}s`].map((text) => (
               <AppText key={text} variant="micro" tone="muted">
@@ -119,17 +93,8 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   body: { alignItems: 'flex-start' },
-  plot: { height: CURVE_HEIGHT },
-  cursor: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 1,
-    backgroundColor: colors.text,
-    pointerEvents: 'none',
-  },
   spread: { justifyContent: 'space-between' },
   axis: {
     height: CURVE_HEIGHT + 4,
@@ -137,4 +102,4 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-}));
+});

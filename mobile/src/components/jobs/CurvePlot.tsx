@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { CurvePoint } from '../../services/jobs/curves/curvePoints';
 import type { CurveScale } from '../../services/jobs/curves/curveScale';
 import { useTheme } from '../../theme/useTheme';
+import { GridLine } from '../charts/GridLine';
 
 export const CURVE_HEIGHT = 156;
 export const GRID_LEVELS = [1, 0.5, 0];
@@ -45,15 +46,7 @@ export const CurvePlot = memo(function CurvePlot({
   return (
     <Svg width={width} height={CURVE_HEIGHT} pointerEvents="none">
       {GRID_LEVELS.map(getLevelY).map((y) => (
-        <Line
-          key={y}
-          x1={0}
-          x2={width}
-          y1={y}
-          y2={y}
-          stroke={colors.border}
-          strokeDasharray="3 4"
-        />
+        <GridLine key={y} y={y} width={width} />
       ))}
       {smoothed !== training && (
         <Path d={formatLine(training)} fill="none" stroke={colors.primary} strokeOpacity={0.3} />

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import {
   buildSegments,
@@ -9,6 +9,7 @@ import {
 import type { MetricSample } from '../../services/telemetry/history/MetricHistory';
 import type { Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
+import { GridLine } from '../charts/GridLine';
 
 export const PLOT_HEIGHT = 104;
 
@@ -55,15 +56,7 @@ export const ChartPlot = memo(function ChartPlot({
   return (
     <Svg width={width} height={PLOT_HEIGHT} pointerEvents="none">
       {[0, 50, 100].map(getY).map((y) => (
-        <Line
-          key={y}
-          x1={0}
-          x2={width}
-          y1={y}
-          y2={y}
-          stroke={colors.border}
-          strokeDasharray="3 4"
-        />
+        <GridLine key={y} y={y} width={width} />
       ))}
       {series.map(({ label, tone, selectValue }, index) => {
         const segments = buildSegments(samples, selectValue, (durationMs * BUCKET_WIDTH) / width);

@@ -1,5 +1,5 @@
-import { memo, useMemo, useRef, useState } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useHourCycle } from '../../hooks/useHourCycle';
@@ -12,12 +12,13 @@ import {
 } from '../../services/telemetry/history/MetricHistory';
 import { MIN_TOUCH_SIZE, radius, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { LegendEntry } from '../charts/LegendEntry';
+import { PlotFrame } from '../charts/PlotFrame';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { ChartPlot, PLOT_HEIGHT, type ChartSeries } from './ChartPlot';
-import { Dot } from './metricViews';
 
 const MIN_DURATION_MS = 20_000;
 const RANGES = [
@@ -71,9 +72,7 @@ export const UsageChart = memo(function UsageChart({ label, history, series }: U
   const hourCycle = useHourCycle();
   const latest = useStore(history.store, (state) => state.latest);
   const [rangeMs, setRangeMs] = useState(RANGES[0].durationMs);
-  const [width, setWidth] = useState(0);
-  const [touchX, setTouchX] = useState<number | null>(null);
-  const plotPageX = useRef(0);
+  const [cursorFraction, setCursorFraction] = useState<number | null>(null);
 
   const endTime = latest?.t ?? 0;
   const samples = useMemo(
@@ -83,16 +82,8 @@ export const UsageChart = memo(function UsageChart({ label, history, series }: U
   // The axis grows to the range, so that the first samples after connecting fill the plot.
   const durationMs = Math.max(MIN_DURATION_MS, endTime - (samples[0]?.t ?? endTime));
   const startTime = endTime - durationMs;
-  const touchTime =
-    touchX === null || width === 0 ? null : startTime + (touchX / width) * durationMs;
+  const touchTime = cursorFraction === null ? null : startTime + cursorFraction * durationMs;
   const shownSample = touchTime === null ? latest : findNearestSample(samples, touchTime);
-  const startTouch = ({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) => {
-    plotPageX.current = pageX - locationX;
-    setTouchX(locationX);
-  };
-  // During a move, Android's `locationX` is relative to whichever view is under the finger.
-  const trackTouch = ({ nativeEvent: { pageX } }: GestureResponderEvent) =>
-    setTouchX(Math.min(width, Math.max(0, pageX - plotPageX.current)));
   const formatAxisTime = (time: number) => (latest ? formatTime(time, hourCycle) : '');
 
   return (
@@ -100,36 +91,27 @@ export const UsageChart = memo(function UsageChart({ label, history, series }: U
       <Row gap="xs">
         <Row isWrapping isFlexible style={styles.legend}>
           {series.map(({ label, tone, selectValue }) => (
-            <Row key={label} gap="xs">
-              <Dot tone={tone} />
-              <AppText variant="caption">
-                {label}{' '}
-                <AppText variant="caption" isBold>
-                  {formatPercent(shownSample ? selectValue(shownSample) : null)}
-                </AppText>
-              </AppText>
-            </Row>
+            <LegendEntry
+              key={label}
+              label={label}
+              tone={tone}
+              valueText={formatPercent(shownSample ? selectValue(shownSample) : null)}
+            />
           ))}
         </Row>
         <RangePicker rangeMs={rangeMs} onChange={setRangeMs} />
       </Row>
       <Row style={styles.body}>
         <Column isFlexible gap="xs">
-          <View
-            accessible
-            role="img"
-            aria-label={label}
-            style={styles.plot}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={startTouch}
-            onResponderMove={trackTouch}
-            onResponderRelease={() => setTouchX(null)}
-            onResponderTerminate={() => setTouchX(null)}
-          >
-            {width > 0 && <ChartPlot {...{ samples, series, endTime, durationMs, width }} />}
-            {touchX !== null && <View style={[styles.cursor, { left: touchX }]} />}
-          </View>
+          <PlotFrame
+            label={label}
+            height={PLOT_HEIGHT}
+            cursorFraction={cursorFraction}
+            onCursorChange={setCursorFraction}
+            renderPlot={(width) => (
+              <ChartPlot {...{ samples, series, endTime, durationMs, width }} />
+            )}
+          />
           <Row style={styles.spread}>
             <AppText variant="micro" tone="muted">
               {formatAxisTime(startTime)}
@@ -170,15 +152,6 @@ const useStyles = createThemedStyles((colors) => ({
   range: { paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.key },
   selectedRange: { backgroundColor: colors.raised },
   body: { alignItems: 'flex-start' },
-  plot: { height: PLOT_HEIGHT },
-  cursor: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 1,
-    backgroundColor: colors.text,
-    pointerEvents: 'none',
-  },
   spread: { justifyContent: 'space-between' },
   axis: {
     height: PLOT_HEIGHT + 12,
