@@ -3,6 +3,7 @@ import http from 'node:http';
 import path from 'node:path';
 
 import { listenOnLoopback } from '../../dev/network';
+import { isActive, isPartOfOtherJob, isProcessJob } from '../../mobile/src/services/jobs/jobRecord';
 import {
   describeSlurmEnd,
   describeWaitReason,
@@ -13,6 +14,7 @@ import {
   createJobShellRequest,
 } from '../../mobile/src/services/slurm/srunCommands';
 import { closeSessions } from '../fakes/createFakeRuntime';
+import { USE_GPU_SOURCE } from '../support/startGpuServer';
 import { startSlurmCluster } from '../support/startSlurmCluster';
 import { readPoller } from '../support/telemetry';
 import { connectLogin, createSshRuntime } from '../support/testRuntime';
@@ -23,8 +25,8 @@ const SLEEP = 'exec sleep 300';
 let cluster, runtime, services, profileId;
 
 const getHomePath = (name) => path.join(cluster.daemon.homeDirectory, name);
-const findJob = (jobId) =>
-  runtime.jobs.store.getState()[profileId]?.jobs.find(({ id }) => id === `slurm:${jobId}`);
+const listJobs = () => runtime.jobs.store.getState()[profileId]?.jobs ?? [];
+const findJob = (jobId) => listJobs().find(({ id }) => id === `slurm:${jobId}`);
 const listSteps = () => cluster.runCommand('squeue --steps --noheader --format %j');
 const readPartitions = () => readPoller(services.telemetry, services.slurm.partitions);
 
@@ -103,6 +105,17 @@ describe('jobs', () => {
     const job = await waitForState(jobId, 'failed');
     expect(describeSlurmEnd(job, job.slurm)).toMatch(/^Exit code 3 after/);
     expect(JSON.stringify(runtime.notices.store.getState())).toContain('Failed (KeyError)');
+  });
+
+  test('lists a job once when it runs on the GPU of the login node itself', async () => {
+    const directory = path.dirname(services.slurm.requireSetup().configPath);
+    writeFileSync(getHomePath('train.py'), `${USE_GPU_SOURCE}time.sleep(300)`);
+    await startJob(`--chdir=${directory}`, 'python3 ~/train.py');
+    await waitUntil(async () => {
+      await services.jobs.refreshJobs();
+      return listJobs().some((job) => isProcessJob(job) && isPartOfOtherJob(job));
+    });
+    expect(listJobs().filter((job) => isActive(job) && !isPartOfOtherJob(job))).toHaveLength(1);
   });
 
   test('cancels a job only after a confirmation that names it', async () => {

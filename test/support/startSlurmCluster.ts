@@ -78,7 +78,15 @@ export async function startSlurmCluster(): Promise<SlurmCluster> {
   const daemon = await startGpuServer(
     directory,
     {},
-    { environment: clusterEnvironment, hostsFile: path.join(directory, 'hosts') },
+    {
+      environment: { ...clusterEnvironment, SLURM_CONF: '' },
+      hostsFile: path.join(directory, 'hosts'),
+    },
+  );
+  // As where a module sets it, only a login shell has the variable.
+  writeFileSync(
+    path.join(daemon.homeDirectory, '.bash_profile'),
+    `export SLURM_CONF=${clusterEnvironment.SLURM_CONF}\n`,
   );
   const env = {
     ...daemon.nssEnvironment,

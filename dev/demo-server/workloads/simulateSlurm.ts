@@ -1,4 +1,4 @@
-import { appendFileSync, mkdirSync, writeFileSync } from 'node:fs';
+import { appendFileSync, mkdirSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { DemoHost } from '../demoHost';
@@ -117,6 +117,14 @@ export async function simulateSlurm(host: DemoHost, notebookUrl: string): Promis
     getLogPath('notebook-48207.out'),
     `Jupyter Server is running at:\n    ${notebookUrl}\n`,
   );
+
+  const failedLogPath = getLogPath('tokenize-48102.out');
+  const failedAt = new Date(startedAt - 1000 * (3 * HOUR_SECONDS - 41 * 60));
+  writeFileSync(
+    failedLogPath,
+    'Loading shard 212\nslurmstepd: error: Detected 1 oom_kill event in StepId=48102.batch.\n',
+  );
+  utimesSync(failedLogPath, failedAt, failedAt);
 
   const node = { ...host, binDirectory: path.join(host.binDirectory, '../node/bin') };
   for (const directory of [node.binDirectory, getStateDirectory(node)])

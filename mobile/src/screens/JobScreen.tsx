@@ -29,6 +29,7 @@ import { useSlurmSetup } from '../hooks/useSlurm';
 import { describeError } from '../services/describeError';
 import { formatAge } from '../services/formatValues';
 import { formatGpuRange, formatNearTime } from '../services/jobs/formatJob';
+import { hasPosition } from '../services/jobs/jobProgress';
 import { isActive } from '../services/jobs/jobRecord';
 import { hasFailed, hasOwnRun, isReadingStale } from '../services/jobs/jobStatus';
 import type { ServerJob } from '../services/jobs/listVisibleJobs';
@@ -86,6 +87,8 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
   const { slurm } = job;
   // Slurm's own account of a failure is in its callout.
   const hasError = hasFailed(job) && (!slurm || job.errorType !== null);
+  // Without progress, they would hold only the run time, which Slurm's own cards have.
+  const hasFigures = !slurm || hasPosition(job.progress) || job.errorType !== null;
   const hasSlurm = useSlurmSetup(profile.id) !== null;
   const isInsideReachable =
     isConnected && hasSlurm && isActive(job) && slurm?.slurmState === 'RUNNING';
@@ -148,10 +151,10 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
             {hasError && (
               <JobErrorCard job={job} details={details} onOpenLog={createLogOpener('lastError')} />
             )}
-            {job.state === 'running' && (
+            {job.state === 'running' && hasFigures && (
               <RunningJobFigures profileId={profile.id} job={job} now={now} />
             )}
-            {!isActive(job) && <EndedJobFigures job={job} />}
+            {!isActive(job) && hasFigures && <EndedJobFigures job={job} />}
             {isInsideReachable && <JobLinks profileId={profile.id} jobId={job.id} />}
             {isInsideReachable && slurm.gpuCount > 0 && (
               <JobGpusCard profileId={profile.id} job={job} now={now} />

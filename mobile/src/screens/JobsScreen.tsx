@@ -5,7 +5,7 @@ import { GroupedList } from '../components/ui/GroupedList';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { useJobs } from '../hooks/useJobs';
-import { isActive, isArrayTask } from '../services/jobs/jobRecord';
+import { isActive, isPartOfOtherJob } from '../services/jobs/jobRecord';
 import type { ServerJob } from '../services/jobs/listVisibleJobs';
 
 const OWNER_OPTIONS = [
@@ -22,7 +22,9 @@ function createRows(jobs: ServerJob[]) {
 
 export function JobsScreen() {
   const [owner, setOwner] = useState<'own' | 'all'>('own');
-  const jobs = useJobs().filter(({ job }) => (job.isOwn || owner === 'all') && !isArrayTask(job));
+  const jobs = useJobs().filter(
+    ({ job }) => (job.isOwn || owner === 'all') && !isPartOfOtherJob(job),
+  );
   const waitingJobs = jobs.filter(({ job }) => job.state === 'waiting');
   return (
     <Screen>

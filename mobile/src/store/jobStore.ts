@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   isActive,
-  isArrayTask,
+  isPartOfOtherJob,
   JOB_HISTORY_MS,
   jobHistorySchema,
   type JobHistory,
@@ -95,7 +95,7 @@ export function createJobStore({ records, profiles, notices, notifications }: De
         listJobs().some((other) => other.id === job.id && isActive(other)),
       );
       saveJobs(newJobs);
-      const ownJobs = newJobs.filter((job) => job.isOwn && !isArrayTask(job));
+      const ownJobs = newJobs.filter((job) => job.isOwn && !isPartOfOtherJob(job));
       for (const job of ownJobs) {
         const text = describeEndedJob(job);
         notifications.postEvent({ kind: 'jobEnd', profileId, subjectId: job.id, text });

@@ -1,6 +1,6 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useJobs } from '../../hooks/useJobs';
-import { isActive, isArrayTask } from '../../services/jobs/jobRecord';
+import { isActive, isPartOfOtherJob } from '../../services/jobs/jobRecord';
 import { SectionHeading } from '../sessions/SectionHeading';
 import { ListSection } from '../ui/ListSection';
 import { Column } from '../ui/Stack';
@@ -12,7 +12,7 @@ const RECENT_END_MS = 24 * 3_600_000;
 /** Renders nothing until the user has a job. */
 export function YourJobs() {
   const navigation = useAppNavigation();
-  const jobs = useJobs().filter(({ job }) => job.isOwn && !isArrayTask(job));
+  const jobs = useJobs().filter(({ job }) => job.isOwn && !isPartOfOtherJob(job));
   const newestTime = Math.max(...jobs.map(({ job }) => job.seenAt));
   if (jobs.length === 0) return null;
   // However many jobs run, the latest end keeps a row for a day.

@@ -46,6 +46,7 @@ export function SlurmStateCallout({ job, slurm, now }: SlurmJobProps) {
 }
 
 export function SlurmJobCard({ job, slurm, now }: SlurmJobProps) {
+  const hourCycle = useHourCycle();
   const { partition, nodeList, timeLimitSeconds, limitAt, taskCounts } = slurm;
   return (
     <Card>
@@ -54,6 +55,7 @@ export function SlurmJobCard({ job, slurm, now }: SlurmJobProps) {
           Partition: partition,
           Nodes: nodeList || null,
           [taskCounts ? 'GPUs per task' : 'GPUs']: formatJobGpus(slurm),
+          Started: job.startedAt === null ? null : formatNearTime(job.startedAt, hourCycle, now),
           'Time limit': timeLimitSeconds === null ? null : formatDuration(timeLimitSeconds),
           'Limit in':
             limitAt === null || job.endedAt !== null

@@ -32,7 +32,7 @@ function createJobRows(jobs: ServerJob[]): RowGroup['rows'] {
   }));
 }
 
-function ProblemCallout({ isConnected, error }: { isConnected: boolean; error: unknown }) {
+function ReadingErrorCallout({ isConnected, error }: { isConnected: boolean; error: unknown }) {
   if (isConnected && error === null) return null;
   const { title, message, detail } = describeError(error, { feature: 'telemetry' });
   return (
@@ -123,7 +123,9 @@ export function SlurmTab({ profileId }: MonitorTabProps) {
   return (
     <>
       <GroupedList
-        header={<ProblemCallout isConnected={isConnected} error={queue.error ?? partitionError} />}
+        header={
+          <ReadingErrorCallout isConnected={isConnected} error={queue.error ?? partitionError} />
+        }
         groups={groups}
         isRefreshing={isRefreshing}
         onRefresh={() => void refreshCluster()}

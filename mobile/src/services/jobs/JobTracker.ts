@@ -80,7 +80,10 @@ export class JobTracker {
           machine,
           records.map(({ name }) => name),
         );
-      this.repository.saveJobs([syncJobRecord(record, job, machine)]);
+      const hasSlurmRecord =
+        job.isOwn && job.isInSlurmStep && records.some((other) => other.slurm && isActive(other));
+      const isInSlurmJob = record.isInSlurmJob || hasSlurmRecord;
+      this.repository.saveJobs([{ ...syncJobRecord(record, job, machine), isInSlurmJob }]);
       this.repository.updateDetails(id, { gpuJob: job });
     }
   }

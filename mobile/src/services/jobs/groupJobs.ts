@@ -26,6 +26,8 @@ export interface GpuJob {
   /** The target of Kill. */
   launcher: ProcessDetails;
   isOwn: boolean;
+  /** True when Slurm started it. */
+  isInSlurmStep: boolean;
   pids: number[];
   gpuIndexes: number[];
   memUsed: number | null;
@@ -81,6 +83,7 @@ function createJob(firstRank: ProcessDetails, context: JobContext): GpuJob {
     command: main.command,
     launcher,
     isOwn,
+    isInSlurmStep: ancestors.some(({ command }) => command.startsWith('slurmstepd:')),
     pids: [],
     gpuIndexes: [],
     memUsed: 0,

@@ -73,6 +73,8 @@ const jobRecordSchema = z.object({
     ...(['waiting', 'failed', 'timedOut', 'preempted', 'nodeFailed', 'cancelled'] as const),
   ]),
   slurm: slurmDetailsSchema.nullable().default(null),
+  /** True for the GPU processes of a job that also has a Slurm record on this server. */
+  isInSlurmJob: z.boolean().default(false),
   /** What the app knows of the end, apart from the job's output. */
   endCause: z.enum(['reboot', 'killedInApp']).nullable(),
   errorType: z.string().nullable(),
@@ -129,9 +131,14 @@ export function isProcessJob(job: JobRecord): job is ProcessJobRecord {
   return job.origin.kind === 'process';
 }
 
-/** A task has a record once it was opened. Lists and notices have only its array. */
+/** A task has a record once it was opened. */
 export function isArrayTask({ origin }: JobRecord): boolean {
   return origin.kind === 'slurm' && origin.jobId.includes('_');
+}
+
+/** True when another record stands for this one in lists and notices. */
+export function isPartOfOtherJob(job: JobRecord): boolean {
+  return job.isInSlurmJob || isArrayTask(job);
 }
 
 export function formatRecordId(origin: JobRecord['origin']): string {
@@ -147,6 +154,7 @@ export function createJobRecord(
     id: formatRecordId(fields.origin),
     state: 'running',
     slurm: null,
+    isInSlurmJob: false,
     endCause: null,
     errorType: null,
     startedAt: null,

@@ -43,7 +43,7 @@ export function describeWaitReason({
 /** "8 A100" or "2 GPUs". */
 export function formatJobGpus({ gpuCount, gpuModel }: SlurmDetails): string | null {
   if (gpuCount === 0) return null;
-  return gpuModel ? `${gpuCount} ${formatGpuModel(gpuModel)}` : formatCount(gpuCount, 'GPU');
+  return gpuModel ? `${gpuCount}\u00a0${formatGpuModel(gpuModel)}` : formatCount(gpuCount, 'GPU');
 }
 
 /** "48190 · gpu[07-08] · 8 A100". */

@@ -26,7 +26,7 @@ function removeStartedTasks(lines: JobLines): void {
 
 /**
  * By job id. A later line replaces an earlier one for the same task. An array keeps its ended tasks
- * from `previousGroups` for as long as any of its tasks is listed.
+ * from `previousGroups` while one of its tasks is listed.
  */
 export async function groupJobLines(
   listedLines: SlurmJob[],

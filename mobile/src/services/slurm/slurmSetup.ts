@@ -29,7 +29,7 @@ export const slurmSetupProbe: Probe<SlurmSetup | null> = {
   name: 'slurmSetup',
   commands: [
     'command -v sinfo || exit 127',
-    `[ -n "$SLURM_CONF" ] || SLURM_CONF=$(timeout -s KILL 5 "$SHELL" -l -c env 2>/dev/null | sed -n '/^SLURM_CONF=/{s///p;q;}')
+    `[ -n "$SLURM_CONF" ] || SLURM_CONF=$(echo env | timeout -s KILL 5 "$SHELL" -l 2>/dev/null | sed -n '/^SLURM_CONF=/{s///p;q;}')
 [ -n "$SLURM_CONF" ] && export SLURM_CONF; echo "$SLURM_CONF"`,
     'sinfo --version',
   ],
