@@ -82,13 +82,13 @@ function JobView({ serverJob }: { serverJob: ServerJob }) {
     if (isConnected) serverJobs?.loadEndDetails(job.id).catch(notices.showError);
   }, [isConnected, serverJobs, job.id, notices]);
 
-  const { label, tone } = getJobAppearance(job);
+  const { label, tone, warning } = getJobAppearance(job);
   const isStale = isReadingStale(job, isConnected, now);
   const { slurm } = job;
   // Slurm's own account of a failure is in its callout.
   const hasError = hasFailed(job) && (!slurm || job.errorType !== null);
   // Without progress, they would hold only the run time, which Slurm's own cards have.
-  const hasFigures = !slurm || hasPosition(job.progress) || job.errorType !== null;
+  const hasFigures = !slurm || hasPosition(job.progress) || warning !== undefined;
   const hasSlurm = useSlurmSetup(profile.id) !== null;
   const isInsideReachable =
     isConnected && hasSlurm && isActive(job) && slurm?.slurmState === 'RUNNING';
