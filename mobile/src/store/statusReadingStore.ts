@@ -32,7 +32,6 @@ export function createStatusReadingStore({ adapters, records, profiles, device }
   // In order, so that an older snapshot never replaces a newer one.
   const publishQueue = new PQueue({ concurrency: 1 });
 
-  let publishTimer: ReturnType<typeof setTimeout> | undefined;
   let nextPublishTime = 0;
 
   function publishSnapshot(): void {
@@ -44,14 +43,8 @@ export function createStatusReadingStore({ adapters, records, profiles, device }
   }
 
   function publishReadings(): void {
-    clearTimeout(publishTimer);
-    publishTimer = undefined;
     nextPublishTime = Date.now() + PUBLISH_INTERVAL_MS;
     publishSnapshot();
-  }
-
-  function scheduleReadings(): void {
-    publishTimer ??= setTimeout(publishReadings, Math.max(0, nextPublishTime - Date.now()));
   }
 
   function saveReading(profileId: string, reading: StatusReading): void {
@@ -62,9 +55,11 @@ export function createStatusReadingStore({ adapters, records, profiles, device }
   records.onReady(() => {
     publishSnapshot();
     profiles.store.subscribe(publishSnapshot);
-    cache.store.subscribe(scheduleReadings);
+    cache.store.subscribe(() => {
+      if (Date.now() >= nextPublishTime) publishReadings();
+    });
     device.store.subscribe(({ isForeground }, previous) => {
-      // The app may be suspended before the timer fires. The sessions save their readings first.
+      // The widget is about to be seen. The microtask lets the sessions save their readings first.
       if (previous.isForeground && !isForeground) queueMicrotask(publishReadings);
     });
   });
