@@ -102,6 +102,16 @@ test('covers no control with a notice while disconnected at 320 points', async (
   await expect.poll(() => listCoveredControls(page)).toEqual([]);
 });
 
+test('shows a notice above a sheet that fills the screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await pressButton(page, 'Server actions');
+  await page.evaluate(`runtime.notices.showNotice({ text: 'Upload failed', tone: 'error' })`);
+  const noticeBox = (await getButton(page, 'Dismiss notice').boundingBox())!;
+  const getSheetTop = async () => (await page.getByRole('dialog').boundingBox())!.y;
+  await expect.poll(getSheetTop).toBeLessThan(200);
+  expect(await getSheetTop()).toBeGreaterThan(noticeBox.y + noticeBox.height);
+});
+
 test('opens the link menu from the top edge of the first row', async ({ page }) => {
   await runInTerminal(page, 'clear; echo https://example.com/run');
   await expectTerminalText(page, /^https/);

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useId } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
-/** In rising priority. Over a sheet or dialog a notice floats, since their scrim covers the rest. */
+/** In rising priority. The scrim of a sheet or dialog covers the other slots. */
 const SLOT_KINDS = ['screen', 'content', 'overlay'] as const;
 
 export type NoticeSlotKind = (typeof SLOT_KINDS)[number];
@@ -40,5 +40,5 @@ export function useNoticeSlot(kind: NoticeSlotKind): boolean {
 
 export function useIsNoticeFloating(): boolean {
   const store = useContext(NoticeSlotContext) ?? unprovidedStore;
-  return useStore(store, (slots) => (findSelectedSlot(slots)?.kind ?? 'overlay') === 'overlay');
+  return useStore(store, (slots) => slots.length === 0);
 }

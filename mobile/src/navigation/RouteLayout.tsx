@@ -1,21 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeSlot } from '../components/prompts/NoticeSlot';
-import { useIsSoftKeyboardVisible } from '../hooks/useIsHeightCompact';
 import { VisibilityContext } from '../hooks/useVisibleState';
 
-/** Wraps every screen. Notices get room under it, unless the keyboard would cover them there. */
+/** Wraps every screen. Notices get room under it, above the keyboard. */
 export function RouteLayout({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
-  const isKeyboardVisible = useIsSoftKeyboardVisible();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   const { bottom } = useSafeAreaInsets();
   return (
     <VisibilityContext value={isFocused}>
       <View style={styles.screen}>{children}</View>
-      {isFocused && !isKeyboardVisible && <NoticeSlot kind="screen" bottomInset={bottom} />}
+      {isFocused && <NoticeSlot kind="screen" bottomInset={Math.max(bottom, keyboardHeight)} />}
     </VisibilityContext>
   );
 }

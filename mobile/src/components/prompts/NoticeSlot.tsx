@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useNoticeSlot } from '../../hooks/useNoticeSlot';
+import { useNoticeSlot, type NoticeSlotKind } from '../../hooks/useNoticeSlot';
 import { useNoticeStore } from '../../hooks/useStores';
 import { useIsActiveWindow } from '../../hooks/useWindowState';
 import { space } from '../../theme/tokens';
 import { NoticeCard } from './NoticeCard';
 
 interface NoticeSlotProps {
-  kind: 'screen' | 'content';
+  kind: NoticeSlotKind;
   bottomInset?: number;
 }
 
@@ -25,5 +25,5 @@ export function NoticeSlot({ kind, bottomInset = 0 }: NoticeSlotProps) {
 }
 
 const styles = StyleSheet.create({
-  slot: { padding: space.sm, pointerEvents: 'box-none' },
+  slot: { alignSelf: 'stretch', padding: space.sm, pointerEvents: 'box-none' },
 });

@@ -5,10 +5,10 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
-import { useNoticeSlot } from '../../hooks/useNoticeSlot';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { SCRIM_COLOR } from '../../theme/themes';
 import { space } from '../../theme/tokens';
+import { NoticeSlot } from '../prompts/NoticeSlot';
 
 interface OverlayProps {
   placement: 'center' | 'flex-end';
@@ -26,7 +26,6 @@ export function Overlay({ placement, onDismiss, isScrimDismissible, children }: 
   const { top, left, right } = useSafeAreaInsets();
   const isGuarded = useTapGuard();
   useBackButton(true, onDismiss);
-  useNoticeSlot('overlay');
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -54,6 +53,7 @@ export function Overlay({ placement, onDismiss, isScrimDismissible, children }: 
             },
           ]}
         >
+          <NoticeSlot kind="overlay" />
           {children}
         </KeyboardAvoidingView>
       </View>
