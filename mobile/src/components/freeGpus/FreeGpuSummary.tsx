@@ -5,6 +5,7 @@ import { useClusters } from '../../hooks/useSlurm';
 import { formatCount } from '../../services/formatValues';
 import { isSnapshotRecent } from '../../services/freeGpus/gpuSnapshot';
 import { DEFAULT_GPU_FILTER } from '../../services/freeGpus/listFreeGpus';
+import { listDistinctClusters } from '../../services/slurm/listDistinctClusters';
 import { SectionHeading } from '../sessions/SectionHeading';
 
 /** The heading of the server list. It counts only the servers that were read recently. */
@@ -16,8 +17,7 @@ export function FreeGpuSummary() {
     ...useGpuServers(DEFAULT_GPU_FILTER)
       .filter(({ isRecent }) => isRecent)
       .map(({ gpus, snapshot }) => ({ freeCount: gpus.length, totalCount: snapshot.gpus.length })),
-    ...clusters
-      .map(({ snapshot }) => snapshot)
+    ...listDistinctClusters(clusters.map(({ snapshot }) => snapshot))
       .filter((snapshot) => isSnapshotRecent(snapshot, now)),
   ];
   const freeCount = servers.reduce((sum, server) => sum + server.freeCount, 0);

@@ -40,6 +40,8 @@ export const clusterSnapshotSchema = z.object({
   /** True when a later attempt to read the cluster failed. */
   isOutdated: z.boolean(),
   setup: slurmSetupSchema,
+  /** The first and last GPU node and their number. Equal for two login nodes of one cluster. */
+  inventoryKey: z.string(),
   pools: z.array(gpuPoolSchema),
   totalCount: z.number(),
   freeCount: z.number(),
@@ -103,10 +105,12 @@ async function parseNodes(output: string, setup: SlurmSetup): Promise<ClusterSna
   );
   const sumValues = (counts: Map<string, number>) =>
     [...counts.values()].reduce((sum, count) => sum + count, 0);
+  const nodeKeys = [...totalCounts.keys()];
   return {
     seenAt: Date.now(),
     isOutdated: false,
     setup,
+    inventoryKey: [nodeKeys[0], nodeKeys.at(-1), nodeKeys.length].join(),
     pools: [...pools.keys()].sort().flatMap((key) => pools.get(key) ?? []),
     totalCount: sumValues(totalCounts),
     freeCount: sumValues(freeCounts),

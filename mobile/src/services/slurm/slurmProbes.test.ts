@@ -5,6 +5,7 @@ import { createQueueProbe } from './jobProbes';
 import { listArrayTasks } from './listArrayTasks';
 import { parseGres } from './parseGres';
 import { parseExitStatus } from './parseSlurmValues';
+import { listDistinctClusters } from './listDistinctClusters';
 import { createPartitionProbe } from './partitionProbe';
 import { listLogPaths } from './slurmJob';
 import { createAllocationSchema, formatAllocationCommand } from './srunCommands';
@@ -84,6 +85,14 @@ test.each([
 test('does not count the GPUs of a node without a free core', async () => {
   const line = formatNodeRow(NODE).replace('8/88/0/96', '96/0/0/96');
   expect((await parseReply(createPartitionProbe(SETUP), line)).freeCount).toBe(0);
+});
+
+test('counts a cluster once when two profiles read it', async () => {
+  const readCluster = (node) => parseReply(createPartitionProbe(SETUP), formatNodeRow(node));
+  const snapshots = await Promise.all(
+    [NODE, { ...NODE, usedCount: 4 }, { ...NODE, name: 'other01' }].map(readCluster),
+  );
+  expect(listDistinctClusters(snapshots)).toEqual([snapshots[1], snapshots[2]]);
 });
 
 test('offers only the links that lead to the node', () => {
