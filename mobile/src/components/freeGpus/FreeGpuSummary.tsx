@@ -17,8 +17,9 @@ export function FreeGpuSummary() {
     ...useGpuServers(DEFAULT_GPU_FILTER)
       .filter(({ isRecent }) => isRecent)
       .map(({ gpus, snapshot }) => ({ freeCount: gpus.length, totalCount: snapshot.gpus.length })),
-    ...listDistinctClusters(clusters.map(({ snapshot }) => snapshot))
-      .filter((snapshot) => isSnapshotRecent(snapshot, now)),
+    ...listDistinctClusters(clusters.map(({ snapshot }) => snapshot)).filter((snapshot) =>
+      isSnapshotRecent(snapshot, now),
+    ),
   ];
   const freeCount = servers.reduce((sum, server) => sum + server.freeCount, 0);
   const totalCount = servers.reduce((sum, server) => sum + server.totalCount, 0);
