@@ -8,6 +8,7 @@ import {
   connectProfile,
   createFakeRuntime,
 } from '../../../test/fakes/createFakeRuntime';
+import { FakeProbeServer } from '../../../test/fakes/FakeProbeServer';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
 import { App } from '../App';
 import { CodedError } from '../types/errors';
@@ -57,6 +58,8 @@ async function splitPane(paneNumber) {
 beforeEach(async () => {
   pages = [];
   runtime = await createFakeRuntime({ HtmlView: FakeHtmlView });
+  // The monitor starts with the session, and holds its channel until a probe is answered.
+  new FakeProbeServer(runtime.adapters.sshTransport);
   profile = await addProfile(runtime);
   await connectProfile(runtime, profile.id);
 });
