@@ -26,19 +26,29 @@ async function chooseEntryAction(page: Page, name: string, action: string): Prom
   await pressButton(page, action);
 }
 
-test('What uses space drills down, and says what a delete frees', async ({ page }) => {
-  await pressButton(page, 'Server: options');
-  await pressButton(page, 'What uses space');
-  await pressButton(page, /^ckpt, \d/);
-  await expect(page.getByRole('button', { name: /^step-\d+, \d/ }).first()).toHaveText(
-    /step-12000/,
-  );
-  await selectEntries(page, ['step-9000', 'step-6000']);
-  await pressButton(page, 'Delete');
-  await expect(page.getByText(/^This frees 1\.4 MiB\./)).toBeVisible();
-  await pressButton(page, 'Delete');
-  await expect(page.getByText('Deleted 2 items')).toBeVisible();
-  expect(existsSync(path.join(projectDirectory, 'ckpt/step-9000'))).toBe(false);
+test.describe('What uses space', () => {
+  test.beforeEach(async ({ page }) => {
+    await pressButton(page, 'Server: options');
+    await pressButton(page, 'What uses space');
+    await pressButton(page, /^ckpt, \d/);
+    // Rows are sorted again as each size arrives.
+    await expect(page.getByRole('button', { name: /^step-\d+, \d/ })).toHaveCount(4);
+  });
+
+  test('lists the largest entry first', async ({ page }) => {
+    await expect(page.getByRole('button', { name: /^step-\d+, \d/ }).first()).toHaveText(
+      /step-12000/,
+    );
+  });
+
+  test('frees the size that a delete names', async ({ page }) => {
+    await selectEntries(page, ['step-9000', 'step-6000']);
+    await pressButton(page, 'Delete');
+    await expect(page.getByText(/^This frees 1\.4 MiB\./)).toBeVisible();
+    await pressButton(page, 'Delete');
+    await expect(page.getByText('Deleted 2 items')).toBeVisible();
+    expect(existsSync(path.join(projectDirectory, 'ckpt/step-9000'))).toBe(false);
+  });
 });
 
 test('What uses space opens from a disk alert', async ({ page }) => {

@@ -78,7 +78,7 @@ test.describe('in tmux without mouse mode', () => {
     await expectTerminalText(page, 'line-300-end');
   });
 
-  test('a drag scrolls the history, and typing returns to the untouched job', async ({ page }) => {
+  test('typing after a drag into the history reaches the untouched job', async ({ page }) => {
     await dragDown(page);
     await expectTerminalText(page, 'line-1-end');
     const frame = await getTerminalFrame(page);

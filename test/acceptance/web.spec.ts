@@ -95,8 +95,11 @@ test.describe('TensorBoard', () => {
     await expect(page.getByText(/download was not saved/)).toBeVisible();
   });
 
-  test('starts in the desktop layout, and remembers the switch', async ({ page }) => {
+  test('starts in the desktop layout', async ({ page }) => {
     await expect.poll(() => getLayoutWidth(page)).toBeGreaterThan(1000);
+  });
+
+  test('remembers the layout switch', async ({ page }) => {
     await pressButton(page, 'Page layout');
     await page.getByRole('switch', { name: 'Desktop layout' }).first().click();
     await pressButton(page, 'Done');

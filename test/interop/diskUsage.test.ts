@@ -82,7 +82,7 @@ test('reports an entry that may not be deleted', async () => {
   });
 });
 
-test('deletes a name that is not UTF-8, and no similar one', async () => {
+test('deletes only the name that is not UTF-8 among similar ones', async () => {
   await runOnServer(String.raw`touch "$(printf 'caf\351')" café cafe`);
   await deletePanelEntries(fixture.staging, directory, ['caf\uFFFD']);
   expect(fs.readdirSync(directory).sort()).toEqual(['cafe', 'café']);

@@ -157,7 +157,7 @@ describe('real programs', () => {
     expect(curves[0].training).toHaveLength(126);
   });
 
-  test('reads the event file that has the PID of the job, and then what is new', async () => {
+  test('follows the event file that has the PID of the job', async () => {
     const job = await startJob(`${PYTHON} train.py`);
     mkdirSync(path.join(directory, 'runs/a'), { recursive: true });
     const [ownPath, otherPath] = [listGpuPids()[0], 1].map((pid) =>

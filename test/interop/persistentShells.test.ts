@@ -101,7 +101,7 @@ describe('with tmux', () => {
     expect(getNumbers()).toEqual(Array.from({ length: total }, (_, index) => index + 1));
   });
 
-  test('restores vim, and the shell under it', async () => {
+  test('restores both screens of a shell that runs vim', async () => {
     await runCommand('seq 100 > numbers');
     pane.sendInput(`${findProgram('vim')} -N -u NONE -n -i NONE numbers\r`);
     await waitForText('"numbers"');
@@ -175,10 +175,15 @@ describe('with tmux', () => {
     );
   });
 
-  test('reports the exit status, and leaves no tmux server', async () => {
+  test('reports the exit status', async () => {
     pane.sendInput('exit 7\r');
     await waitForStatus('exited');
     expect(getState().exitCode).toBe(7);
+  });
+
+  test('leaves no tmux server after an exit', async () => {
+    pane.sendInput('exit\r');
+    await waitForStatus('exited');
     await waitUntil(async () => (await listShells()).length === 0);
   });
 

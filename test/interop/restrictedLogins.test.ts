@@ -66,7 +66,7 @@ test('finds a tool that only a login shell has on its PATH', async () => {
   expect(telemetry.engine.host.store.getState().value.tools).toContain('xpu-smi');
 });
 
-test('a restart outlives the connection, and its result is read afterwards', async () => {
+test('reports the result of a restart that outlives the connection', async () => {
   const statePath = path.join(directory, 'state');
   installTool(
     'docker',

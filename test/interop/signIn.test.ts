@@ -96,7 +96,7 @@ test('asks for the password when a second code is rejected too', async () => {
   expect(getLabels(requests).slice(2)).toEqual(['Password', 'Verification code']);
 });
 
-test('changes an expired password, and saves the new one', async () => {
+test('replaces an expired password on both sides', async () => {
   const newPassword = generatePassword();
   answerInputs(runtime, [newPassword, newPassword]);
   const login = await startPamLogin(['account required pam_debug.so acct=new_authtok_reqd']);

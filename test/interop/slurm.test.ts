@@ -77,7 +77,7 @@ afterAll(async () => {
 });
 
 describe('jobs', () => {
-  test('says why a job waits, and when it starts', async () => {
+  test('describes a job that waits for its start time', async () => {
     const { slurm } = await waitForJob(
       await submitJob('--begin=now+1hour --gpus=2'),
       ({ slurm }) => slurm.expectedStartAt !== null,
@@ -231,7 +231,7 @@ describe('inside a job', () => {
     );
   });
 
-  test('reads its GPUs through one step, and leaves none behind', async () => {
+  test('holds one step only while it reads the GPUs', async () => {
     const job = await startJob('--gres=gpu:a100:1');
     const monitor = startMonitor(job);
     const first = await waitUntil(() => monitor.store.getState().updatedAt);

@@ -269,7 +269,7 @@ describe('with bash', () => {
     expect([...byPid.keys()]).toEqual([deviceProcess.pid]);
   });
 
-  test('notices a port that opens after the first scan, and its closing', async () => {
+  test('lists a port only while it is open', async () => {
     await connectDaemon();
     const readPorts = async () =>
       (await readPoller(telemetry, telemetry.listeners)).map(({ port }) => port);

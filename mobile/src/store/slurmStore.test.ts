@@ -89,11 +89,16 @@ describe('load on the controller', () => {
     expect(server.countStarts('slurmNodes')).toBe(1);
   });
 
-  test('doubles its interval while the controller is down, and keeps the jobs', async () => {
+  test('doubles its interval while the controller is down', async () => {
     server.replies.slurmQueue = CONTROLLER_FAILURE;
     await advanceSeconds(600);
     // At 0, 1, 3 and 7 minutes.
     expect(server.countStarts('slurmQueue')).toBe(4);
+  });
+
+  test('keeps the jobs while the controller is down', async () => {
+    server.replies.slurmQueue = CONTROLLER_FAILURE;
+    await advanceSeconds(600);
     expect(getHistory().jobs).toMatchObject([{ state: 'running' }]);
   });
 

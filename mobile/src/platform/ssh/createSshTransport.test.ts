@@ -105,7 +105,7 @@ test('shows instructions that come without a prompt', async () => {
   expect(session.store.getState().banner).toBe('Enter 731904 in the app\n');
 });
 
-test('answers a password change request, and saves the new password', async () => {
+test('saves the password that answers a change request', async () => {
   const connecting = connectToServer((context) => {
     if (context.method !== 'password') return context.reject(['password']);
     context.requestChange('It has expired', (newPassword) =>

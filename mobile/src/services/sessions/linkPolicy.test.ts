@@ -64,7 +64,7 @@ test('replaces the connection after one unanswered ping on a new network', async
   expect(transport.targets).toHaveLength(2);
 });
 
-test('pings every 30 s in the background, and at once on return', () => {
+test('pings every 30 s only while in the background', () => {
   deviceEvents.setForeground(false);
   deviceEvents.setForeground(true);
   expect(transport.keepaliveIntervalsMs).toEqual([30_000, 2500]);

@@ -61,7 +61,7 @@ describe.each([
     expect(runtime.records.store.getState().status).toBe('ready');
   });
 
-  test('keeps the settings, and turns predictive echo on', () => {
+  test('changes the settings only by adding predictive echo', () => {
     expect(runtime.settings.store.getState()).toEqual({
       ...getVersion1Value('settings'),
       predictiveEcho: true,

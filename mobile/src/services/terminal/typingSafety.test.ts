@@ -55,7 +55,7 @@ describe('the input of a shell that survives a drop', () => {
     expect(getShownText()).toBe('••••⏎');
   });
 
-  test('shows the rest of an echoed line, and masks the next', async () => {
+  test('masks only the text after an echoed line', async () => {
     input.writeText('s');
     input.observeOutput('s');
     await typeAcrossDrop('u', 'do ls\rpw');

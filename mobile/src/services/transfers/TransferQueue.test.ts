@@ -177,7 +177,7 @@ test('rejects a source that is rewritten before its second chunk is read', async
   expect((await transferNames(workspace, 'download', ['model'])).status).toBe('failed');
 });
 
-test('waits while the link is silent, and continues when it returns', async () => {
+test('continues after a silent link returns', async () => {
   writeFiles(remoteFiles, { '/a': 'text' });
   const [{ store }] = runtime.sessions.getSessions();
   let isSilent = true;
