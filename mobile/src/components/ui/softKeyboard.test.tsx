@@ -3,6 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 
+import { createFakeRuntime } from '../../../../test/fakes/createFakeRuntime';
+import { RuntimeContext } from '../../hooks/useRuntime';
 import { BottomSheet } from './BottomSheet';
 import { SearchField } from './SearchField';
 import { TextField } from './TextField';
@@ -38,13 +40,15 @@ test.each([
   async ({ isVisible, buttonCount }) => {
     useKeyboardState.mockImplementation((selector) => selector({ isVisible }));
     await render(
-      <GestureHandlerRootView>
-        <Portal.Host>
-          <BottomSheet title="New forward" onDismiss={() => {}}>
-            <TextField label="Port" />
-          </BottomSheet>
-        </Portal.Host>
-      </GestureHandlerRootView>,
+      <RuntimeContext value={await createFakeRuntime()}>
+        <GestureHandlerRootView>
+          <Portal.Host>
+            <BottomSheet title="New forward" onDismiss={() => {}}>
+              <TextField label="Port" />
+            </BottomSheet>
+          </Portal.Host>
+        </GestureHandlerRootView>
+      </RuntimeContext>,
     );
     await screen.findByLabelText('Port');
     expect(screen.queryAllByRole('button', { name: 'Cancel' })).toHaveLength(buttonCount);
