@@ -83,7 +83,7 @@ ${LIST_PROGRAMS_FUNCTION}
     [ $((now - used)) -ge ${idleSeconds} ] && [ -z "$(list_programs "$2")" ] && "$tmux" -S "$socket" kill-server
   done
 ) &
-exec "$tmux" -S "$socket" -C attach -t =idle >/dev/null`;
+exec "$tmux" -S "$socket" -C attach -t =idle \\; wait-for -S keeper >/dev/null`;
 }
 
 export function formatTmuxCommand(shellId: string): string {
@@ -149,6 +149,9 @@ ${formatControlClient(options, [
   `new -s main -x ${size.columns} -y ${size.rows} sh -c ${quoteShellArgument(PANE_WRAPPER)} ${shellId}`,
   formatResizeCommand(size),
   `new -d -s idle sh -c 'eval "$TENSORSIDE_KEEPER"' sh "$tmux"`,
+  // tmux 3.3 crashes if a client detaches while a control client connects. A shell that is lost
+  // before it is ready starts again, so it is ready only once the keeper has connected.
+  'wait-for keeper',
 ])}`;
 }
 
