@@ -30,7 +30,7 @@ test.describe('acceptance check 2: a new profile', () => {
     await page.getByLabel('Host', { exact: true }).fill(`ssh -p ${port} ${username}@${host}`);
     await page.getByRole('textbox', { name: 'Password' }).fill(password);
     await pressButton(page, 'Save');
-    await pressButton(page, `${host}, Offline`);
+    await pressButton(page, `${host}, Not connected`);
   });
 
   test('shows the fingerprint before it connects', async ({ page }) => {

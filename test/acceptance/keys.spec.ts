@@ -24,7 +24,7 @@ test('acceptance check 4: an installed Ed25519 key signs in without a password',
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'train-01, Offline');
+  await pressButton(page, 'train-01, Not connected');
   await expect(page.getByLabel('Status: Connected').filter({ visible: true }).last()).toBeVisible();
 });
 

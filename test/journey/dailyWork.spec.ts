@@ -57,7 +57,7 @@ test('a new user completes a working day', async ({ page, openApp, startServer }
   });
 
   await test.step('install the key on both hops and connect', async () => {
-    await pressButton(page, 'train-01, Offline');
+    await pressButton(page, 'train-01, Not connected');
     await pressButton(page, 'Trust');
     await installKey(page, bastion);
     await pressButton(page, 'Trust');

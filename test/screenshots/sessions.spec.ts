@@ -17,7 +17,7 @@ test('connection states', async ({ page, openApp, startServer }) => {
   const server = await startServer();
   const offlineLogin = { ...server.login, name: 'homelab', port: await findFreePort() };
   await openApp([{ ...server.login, password: '' }, offlineLogin]);
-  await pressButton(page, 'homelab, Offline');
+  await pressButton(page, 'homelab, Not connected');
   await expect(page.getByText('Connection refused')).toBeVisible();
   await captureScreen(page, 'connection-refused');
   await pressButton(page, 'Details');
@@ -25,7 +25,7 @@ test('connection states', async ({ page, openApp, startServer }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'train-01, Offline');
+  await pressButton(page, 'train-01, Not connected');
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'host-key-new');
   await pressButton(page, 'Trust');
@@ -51,7 +51,7 @@ test('the diagnostic log', async ({ page, openApp, startServer }) => {
   await openApp([server.login, { ...server.login, name: 'homelab', port: await findFreePort() }]);
   await connectToServer(page);
   await pressButton(page, 'Back');
-  await pressButton(page, 'homelab, Offline');
+  await pressButton(page, 'homelab, Not connected');
   await expect(page.getByText('Connection refused')).toBeVisible();
   for (const name of ['Back', 'Settings', /^About/, 'Diagnostic log'])
     await pressButton(page, name);
@@ -63,7 +63,7 @@ test('key recovery', async ({ page, openApp, startServer }) => {
   await page.evaluate(
     `runtime.profiles.updateProfile(runtime.profiles.store.getState()[0].id, { authType: 'key' })`,
   );
-  await pressButton(page, 'train-01, Offline');
+  await pressButton(page, 'train-01, Not connected');
   await captureScreen(page, 'connection-key-missing');
   await pressButton(page, 'Choose a key');
   await captureScreen(page, 'connection-key-choice');

@@ -32,7 +32,7 @@ async function captureAt(page: Page, text: string, name: string): Promise<void> 
 test('a push approval', async ({ page, openApp }) => {
   const pamLines = ['auth required pam_exec.so quiet /bin/sleep 15'];
   await openApp([await startDaemon({ pamLines })]);
-  await pressButton(page, 'train-01, Offline');
+  await pressButton(page, 'train-01, Not connected');
   await pressButton(page, 'Trust');
   await captureAt(page, 'approve that now', 'sign-in-push');
 });
@@ -44,7 +44,7 @@ test('a session that is slow to start', async ({ page, openApp }) => {
     'session required pam_exec.so quiet /bin/sleep 15',
   ];
   await openApp([await startDaemon({ pamLines })]);
-  await pressButton(page, 'train-01, Offline');
+  await pressButton(page, 'train-01, Not connected');
   await pressButton(page, 'Trust');
   await captureAt(page, 'start the session', 'sign-in-session-start');
 });

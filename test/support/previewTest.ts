@@ -51,7 +51,7 @@ export async function pressButton(page: Page, label: string | RegExp): Promise<v
 
 /** From Sessions: opens a server for the first time and trusts its host key. */
 export async function connectToServer(page: Page, name = 'train-01'): Promise<void> {
-  await pressButton(page, `${name}, Offline`);
+  await pressButton(page, `${name}, Not connected`);
   await pressButton(page, 'Trust');
   await expect(page.getByLabel('Status: Connected').filter({ visible: true }).last()).toBeVisible();
 }
@@ -61,7 +61,7 @@ export async function disconnectFromServer(page: Page, name = 'train-01'): Promi
   await pressButton(page, 'Back');
   await pressButton(page, `Actions for ${name}`);
   await pressButton(page, 'Disconnect');
-  await expect(page.getByRole('button', { name: `${name}, Offline` })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${name}, Not connected` })).toBeVisible();
 }
 
 export async function selectTab(page: Page, name: string): Promise<void> {

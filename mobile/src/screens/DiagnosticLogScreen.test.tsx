@@ -68,7 +68,7 @@ test('logs the component that failed to render', async () => {
   };
   await addProfile(runtime);
   await renderApp(runtime);
-  for (const name of ['train-01, Offline', 'Trust']) await pressControl(name);
+  for (const name of ['train-01, Not connected', 'Trust']) await pressControl(name);
   await screen.findByText('This screen stopped working');
   consoleSpy.mockRestore();
   expect(runtime.diagnosticLog.store.getState()).toContainEqual(

@@ -52,7 +52,7 @@ test('lists a duplicated profile', async () => {
 test('shows the server tabs after the host key is trusted', async () => {
   await addProfile(runtime);
   await renderApp(runtime);
-  await pressControl('train-01, Offline');
+  await pressControl('train-01, Not connected');
   await pressControl('Trust');
   expect(await screen.findByRole('tab', { name: 'Monitor' })).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ describe('failed connection', () => {
     await addKey(runtime);
     await addProfile(runtime, { authType: 'key' });
     await renderApp(runtime);
-    for (const name of ['train-01, Offline', 'Choose a key', 'phone', 'Trust'])
+    for (const name of ['train-01, Not connected', 'Choose a key', 'phone', 'Trust'])
       await pressControl(name);
     expect(await findTerminalTab()).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('failed connection', () => {
     sshTransport.onChannel = () => (sshTransport.acceptsKeys = true);
     await addProfile(runtime, { authType: 'key', keyId: (await addKey(runtime)).id });
     await renderApp(runtime);
-    for (const name of ['train-01, Offline', 'Trust', 'Install key with password'])
+    for (const name of ['train-01, Not connected', 'Trust', 'Install key with password'])
       await pressControl(name);
     expect(await findTerminalTab()).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe('failed connection', () => {
     sshTransport.connectErrorCode = 'connectionRefused';
     await addProfile(runtime, {}, '');
     await renderApp(runtime);
-    await pressControl('train-01, Offline');
+    await pressControl('train-01, Not connected');
     await pressControl('Edit server');
     sshTransport.connectErrorCode = null;
     await fillField('Port', '2');
@@ -131,7 +131,7 @@ describe('editing a connected profile', () => {
     await saveField('Host', 'other.example');
     await pressControl('Save anyway');
     await pressControl('Save and disconnect');
-    expect(await screen.findByRole('button', { name: 'train-01, Offline' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'train-01, Not connected' })).toBeOnTheScreen();
   });
 
   test('keeps the session when the name changes', async () => {
@@ -152,7 +152,7 @@ test('opens the link of a sign-in banner while the attempt waits', async () => {
   });
   await addProfile(runtime);
   await renderApp(runtime);
-  await pressControl('train-01, Offline');
+  await pressControl('train-01, Not connected');
   await pressControl('Trust');
   await pressControl('https://login.example/a1', 'link');
   expect(openUrl).toHaveBeenCalledWith('https://login.example/a1');
@@ -172,7 +172,7 @@ test('shows the error boundary when a screen throws', async () => {
   };
   await addProfile(runtime);
   await renderApp(runtime);
-  await pressControl('train-01, Offline');
+  await pressControl('train-01, Not connected');
   await pressControl('Trust');
   expect(await screen.findByText('This screen stopped working')).toBeOnTheScreen();
   consoleSpy.mockRestore();

@@ -40,7 +40,7 @@ afterEach(() => act(async () => closeSessions(runtime)));
 async function showTab(name: string, fields = {}) {
   profileId = (await addProfile(runtime, fields)).id;
   await renderApp(runtime);
-  await pressControl('train-01, Offline');
+  await pressControl('train-01, Not connected');
   await pressControl('Trust');
   await pressControl(name, 'tab');
 }

@@ -21,7 +21,7 @@ describe('a failed first connection', () => {
     runtime.adapters.sshTransport.connectErrorCode = 'connectionRefused';
     await addProfile(runtime);
     await renderApp(runtime);
-    for (const name of ['train-01, Offline', 'Details']) await pressControl(name);
+    for (const name of ['train-01, Not connected', 'Details']) await pressControl(name);
   });
 
   test('shows the step that failed', async () => {
@@ -51,7 +51,7 @@ describe('a lost connection', () => {
     // Without a saved password there is no automatic retry to race with.
     profile = await addProfile(runtime, {}, '');
     await renderApp(runtime);
-    for (const name of ['train-01, Offline', 'Trust']) await pressControl(name);
+    for (const name of ['train-01, Not connected', 'Trust']) await pressControl(name);
     await fillField('Password', FAKE_PASSWORD);
     await pressControl('Sign in');
     await screen.findByRole('tab', { name: 'Terminal' });

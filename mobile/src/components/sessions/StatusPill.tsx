@@ -6,7 +6,7 @@ import type { Tone } from '../../theme/themes';
 import { Pill } from '../ui/Pill';
 
 export const STATUS_APPEARANCE: Record<SessionStatus, { label: string; tone: Tone }> = {
-  idle: { label: 'Offline', tone: 'muted' },
+  idle: { label: 'Not connected', tone: 'muted' },
   connecting: { label: 'Connecting', tone: 'warning' },
   hostCheck: { label: 'Verifying', tone: 'warning' },
   authenticating: { label: 'Signing in', tone: 'warning' },
