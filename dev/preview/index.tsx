@@ -7,6 +7,7 @@ import type { BridgeServices } from '../bridge/bridgeServices';
 import { importValue } from '../bridge/marshal';
 import { decodePreviewParameters, type DemoLogin } from '../previewParameters';
 import { createStandIns } from './createStandIns';
+import { enableFontScaling } from './enableFontScaling';
 import { PreviewDesktop } from './PreviewDesktop';
 
 // A phone draws no focus ring around a text field.
@@ -33,6 +34,7 @@ async function main(): Promise<void> {
     await saveDemoProfiles(runtime, parameters.logins);
 
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLE}</style>`);
+  enableFontScaling();
   // For the browser console, and for tests that set up a state before they look at it.
   Object.assign(window, { runtime });
   registerRootComponent(() => <PreviewDesktop adapters={adapters} />);

@@ -14,16 +14,29 @@ export const VIEWPORTS = {
 };
 type ViewportWidth = keyof typeof VIEWPORTS;
 
-/** SCREENSHOT_VARIANTS=390-slate,320-solarizedLight limits a run to those pictures. */
+const APPEARANCES = {
+  solarizedLight: { theme: 'solarizedLight', fontScale: 1 },
+  // The largest text size of an iPhone, short of the accessibility sizes.
+  largeText: { theme: 'slate', fontScale: 1.35 },
+  slate: { theme: 'slate', fontScale: 1 },
+};
+type Appearance = (typeof APPEARANCES)[keyof typeof APPEARANCES];
+
+/** SCREENSHOT_VARIANTS=390-slate,320-largeText limits a run to those pictures. */
 const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',');
 
-async function applyTheme(page: Page, theme: string): Promise<void> {
+async function applyAppearance(page: Page, { theme, fontScale }: Appearance): Promise<void> {
   await page.evaluate(`runtime.settings.updateSettings({ theme: '${theme}' })`);
+  await page.evaluate(
+    (detail) => dispatchEvent(new CustomEvent('stand-in:fontScale', { detail })),
+    fontScale,
+  );
 }
 
 /**
- * Saves the current state as screenshots/<width>-<theme>/<name>.png, in a dark and the light
- * theme. A server screen changes layout at 700 points, so pass only widths of one layout there.
+ * Saves the current state as screenshots/<width>-<appearance>/<name>.png, for each of
+ * `APPEARANCES`. A server screen changes layout at 700 points, so pass only widths of one layout
+ * there.
  */
 export async function captureScreen(
   page: Page,
@@ -32,15 +45,15 @@ export async function captureScreen(
 ): Promise<void> {
   const originalViewport = page.viewportSize() ?? VIEWPORTS[390];
   for (const width of widths) {
-    for (const theme of ['solarizedLight', 'slate']) {
-      const variant = `${width}-${theme}`;
+    for (const [appearanceName, appearance] of Object.entries(APPEARANCES)) {
+      const variant = `${width}-${appearanceName}`;
       if (selectedVariants && !selectedVariants.includes(variant)) continue;
       await page.setViewportSize(VIEWPORTS[width]);
-      await applyTheme(page, theme);
+      await applyAppearance(page, appearance);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
     }
   }
-  await applyTheme(page, 'slate');
+  await applyAppearance(page, APPEARANCES.slate);
   await page.setViewportSize(originalViewport);
 }

@@ -131,7 +131,9 @@ describe('editing a connected profile', () => {
     await saveField('Host', 'other.example');
     await pressControl('Save anyway');
     await pressControl('Save and disconnect');
-    expect(await screen.findByRole('button', { name: 'train-01, Not connected' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'train-01, Not connected' }),
+    ).toBeOnTheScreen();
   });
 
   test('keeps the session when the name changes', async () => {
