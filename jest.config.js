@@ -7,7 +7,7 @@ const ES_MODULE_PACKAGES = 'cookie|pbf|uuid|@noble|@scure|p-queue|p-timeout|reac
 const PLAIN_SOURCE_PACKAGES = 'react-native-(reanimated|paper|svg)|@react-navigation';
 
 const nodeProject = {
-  testEnvironment: 'node',
+  testEnvironment: require.resolve('./test/support/TimerCleanupEnvironment.js'),
   // p-queue and streams advance on these.
   fakeTimers: { doNotFake: ['queueMicrotask', 'nextTick'] },
   transform: {
