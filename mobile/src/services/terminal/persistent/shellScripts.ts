@@ -14,6 +14,10 @@ export const MAX_HISTORY_LINE_COUNT = 10_000;
 // The first capture is short, so that the screen is back before the history has loaded.
 export const PREVIEW_HISTORY_LINE_COUNT = 50;
 
+const LOCK_RELEASE_HOOK = `set-hook -g client-detached 'set -gu @client'`;
+// About 5 s. A holder that takes longer is stuck, or is another process with the same pid.
+const MAX_LOCK_ATTEMPT_COUNT = 200;
+
 export interface Expiry {
   idleSeconds: number;
   checkIntervalSeconds: number;
@@ -129,6 +133,7 @@ function formatControlClient(address: ShellAddress, commands: string[]): string 
     ...commands,
     'refresh-client -f pause-after=1',
     `set -g @owner ${ownerId}`,
+    'set -g @client $$',
     `display -p ${PANE_TARGET} '${READY_PREFIX}#{pane_tty}'`,
   ];
   return `${agentLink}${CLIENT_WATCHER}\nexec ${formatTmuxCommand(shellId)} -C ${allCommands.join(' \\; ')}`;
@@ -146,13 +151,42 @@ ${formatControlClient(options, [
   'set -g default-terminal xterm-256color',
   `set -g window-style ${quoteShellArgument(`fg=${colors.foreground},bg=${colors.background}`)}`,
   'set-hook -g session-closed kill-server',
+  LOCK_RELEASE_HOOK,
   `new -s main -x ${size.columns} -y ${size.rows} sh -c ${quoteShellArgument(PANE_WRAPPER)} ${shellId}`,
   formatResizeCommand(size),
   `new -d -s idle sh -c 'eval "$TENSORSIDE_KEEPER"' sh "$tmux"`,
-  // tmux 3.3 crashes if a client detaches while a control client connects. A shell that is lost
-  // before it is ready starts again, so it is ready only once the keeper has connected.
+  // tmux can crash if this client is lost while the keeper connects. A shell that is lost before
+  // it is ready starts again, so it is ready only once the keeper has connected.
   'wait-for keeper',
 ])}`;
+}
+
+/**
+ * Before 3.7, tmux crashes if a client detaches while a control client connects. `@client` is
+ * therefore a lock, which a client holds from before it connects until tmux has noticed its end.
+ * This script ends the attached clients and takes the lock. A client with queued output stays
+ * attached after its connection ends, and ignores SIGTERM.
+ */
+function formatLockAcquisition({ shellId, ownerId }: ShellAddress, isTakeover: boolean): string {
+  const tmux = formatTmuxCommand(shellId);
+  const stateCommands = [
+    LOCK_RELEASE_HOOK,
+    'set -goq @client $$',
+    `display -p ${PANE_TARGET} '#{@client} owner:#{@owner}'`,
+    `list-clients -t =main -F '#{?client_control_mode,#{client_pid},}'`,
+  ];
+  return `attempt=0
+while [ $((attempt += 1)) -le ${MAX_LOCK_ATTEMPT_COUNT} ]; do
+  state=$(${tmux} ${stateCommands.join(' \\; ')} 2>/dev/null) || exit ${EXIT_CODES.missing}
+  set -- $state; holder=$1 owner=$2; shift 2
+  if [ $# -gt 0 ]; then
+    ${isTakeover ? '' : `[ "$owner" = owner:${ownerId} ] || exit ${EXIT_CODES.displaced}`}
+    kill -9 "$@"
+  elif [ "$holder" = $$ ]; then break
+  elif kill -0 "$holder"; then sleep 0.02
+  else ${tmux} if -F "#{==:#{@client},$holder}" 'set -gu @client'
+  fi 2>/dev/null
+done`;
 }
 
 /** Without `isTakeover`, it leaves a shell alone that another pane has opened since. */
@@ -161,13 +195,8 @@ export function formatAttachScript(
   size: TerminalSize,
   isTakeover: boolean,
 ): string {
-  const tmux = formatTmuxCommand(address.shellId);
-  const ownerCheck = `[ -z "$clients" ] || [ "$(${tmux} show -gqv @owner)" = ${address.ownerId} ] || exit ${EXIT_CODES.displaced}`;
-  // A client with queued output stays attached after its connection ends, and ignores SIGTERM.
   return `${PREAMBLE}
-clients=$(${tmux} list-clients -t =main -F '#{?client_control_mode,#{client_pid},}' 2>/dev/null) || exit ${EXIT_CODES.missing}
-${isTakeover ? '' : ownerCheck}
-kill -9 $clients 2>/dev/null
+${formatLockAcquisition(address, isTakeover)}
 ${formatControlClient(address, [
   'attach -t =main',
   formatResizeCommand(size),
