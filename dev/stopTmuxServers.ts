@@ -10,6 +10,7 @@ const STOP_SCRIPT = `kill -9 $(tmux -S "$1" list-clients -F '#{client_pid}'); tm
 export function stopTmuxServers(temporaryDirectory: string): void {
   const socketDirectory = path.join(temporaryDirectory, `tmux-${os.userInfo().uid}`);
   if (!existsSync(socketDirectory)) return;
-  for (const name of readdirSync(socketDirectory))
-    spawnSync('sh', ['-c', STOP_SCRIPT, 'sh', path.join(socketDirectory, name)]);
+  for (const entry of readdirSync(socketDirectory, { withFileTypes: true }))
+    if (entry.isSocket())
+      spawnSync('sh', ['-c', STOP_SCRIPT, 'sh', path.join(socketDirectory, entry.name)]);
 }

@@ -1,6 +1,7 @@
 import { appendFileSync, existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createTmuxPanesProbe } from '../../mobile/src/services/jobs/tmuxPanes';
 import { getRouteKey } from '../../mobile/src/services/profiles/getRouteKey';
 import { wrapPosixScript } from '../../mobile/src/services/terminal/paneLaunch';
 import { addProfile } from '../fakes/createFakeRuntime';
@@ -192,4 +193,14 @@ test('asks again and signs in a persistent shell after a reconnect', async () =>
   await session.connect();
   expect([await signInPane('after'), requests.length]).toEqual([shellState, 2]);
   expect(statSync(path.dirname(shellState.split(' ')[1])).mode & 0o777).toBe(0o700);
+});
+
+test('finds the pane of a persistent shell beside its agent link', async () => {
+  await connectServer();
+  const pane = runtime.windows.openPaneGroup(session.profileId, 'main').getFocusedPane();
+  await waitUntil(() => pane.shell.store.getState().status === 'running');
+  const { engine } = runtime.sessions.getServices(session.profileId).telemetry;
+  expect(await engine.runProbe(createTmuxPanesProbe([daemon.pid]))).toContainEqual(
+    expect.objectContaining({ label: 'main:0' }),
+  );
 });

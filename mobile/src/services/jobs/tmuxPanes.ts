@@ -23,7 +23,10 @@ export function buildTmuxCommand(socketPath: string): string {
     : `${TMUX_PROGRAM} -u -S ${quoteShellArgument(socketPath)}`;
 }
 
-/** The panes on every socket in the login's tmux directory, and on those that `pids` inherited. */
+/**
+ * The panes on every socket in the login's tmux directory, and on those that `pids` inherited.
+ * A link there leads to a forwarded agent, which would never answer tmux.
+ */
 export function createTmuxPanesProbe(pids: number[]): Probe<TmuxPane[]> {
   const environmentPaths = pids.map((pid) => `/proc/${pid}/environ`).join(' ');
   return {
@@ -33,7 +36,7 @@ export function createTmuxPanesProbe(pids: number[]): Probe<TmuxPane[]> {
       `{ printf '%s\\n' "\${TMUX_TMPDIR:-/tmp}/tmux-$(id -u)"/*
 cat ${environmentPaths} | tr '\\0' '\\n' | sed -n 's/^TMUX=\\([^,]*\\).*/\\1/p'; } 2>/dev/null | sort -u |
 while read -r socket; do
-  [ -S "$socket" ] && [ -O "$socket" ] && echo "socket $socket" &&
+  [ -S "$socket" ] && [ ! -L "$socket" ] && [ -O "$socket" ] && echo "socket $socket" &&
     ${TMUX_PROGRAM} -u -S "$socket" list-panes -a -F '#{pane_id} #{pane_pid} #{session_name}:#{window_index}' </dev/null
 done`,
     ],
