@@ -40,11 +40,15 @@ type ListItem =
 
 function NoGpusView({ hasReadings }: { hasReadings: boolean }) {
   const { freeGpus } = useRuntime();
-  const { isRunning, finishedCount } = useFreeGpuStore();
+  const { isRunning, finishedCount, failures } = useFreeGpuStore();
   if (isRunning) return null;
   if (hasReadings) {
     const message = 'Lower the minimum memory, include GPUs in use, or check again.';
     return <StateView icon="cpu" tone="muted" title="No free GPU matches" message={message} />;
+  }
+  if (finishedCount > 0 && finishedCount <= Object.values(failures).filter(Boolean).length) {
+    const message = 'Tap a server below to connect to it and read its GPUs.';
+    return <StateView icon="cpu" tone="muted" title="No server was checked" message={message} />;
   }
   if (finishedCount > 0) {
     return (
