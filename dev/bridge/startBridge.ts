@@ -6,6 +6,7 @@ import { newWebSocketRpcSession, RpcTarget } from 'capnweb';
 import { WebSocket as NodeWebSocket, WebSocketServer } from 'ws';
 
 import { listenOnLoopback, LOOPBACK_ADDRESS } from '../network';
+import type { BridgeServices } from './bridgeServices';
 import { createBridgeServices } from './createBridgeServices';
 import { exportValue } from './marshal';
 
@@ -19,20 +20,23 @@ export interface Bridge {
 }
 
 class BridgeApi extends RpcTarget {
-  readonly #signal: AbortSignal;
+  readonly #services: BridgeServices;
 
-  constructor(signal: AbortSignal) {
+  constructor(services: BridgeServices) {
     super();
-    this.#signal = signal;
+    this.#services = services;
   }
 
   getServices(): unknown {
-    return exportValue(createBridgeServices(this.#signal));
+    return exportValue(this.#services);
   }
 }
 
 /** Serves the adapters that need sockets or native crypto to pages from `allowedOrigin`. */
-export async function startBridge(allowedOrigin: string): Promise<Bridge> {
+export async function startBridge(
+  allowedOrigin: string,
+  createServices = createBridgeServices,
+): Promise<Bridge> {
   const tokenPath = `/${randomUUID()}`;
   const httpServer = http.createServer();
   const webSocketServer = new WebSocketServer({
@@ -46,7 +50,7 @@ export async function startBridge(allowedOrigin: string): Promise<Bridge> {
     webSocket.on('close', () => abortController.abort());
     newWebSocketRpcSession(
       webSocket as unknown as WebSocket,
-      new BridgeApi(abortController.signal),
+      new BridgeApi(createServices(abortController.signal)),
     );
   });
 

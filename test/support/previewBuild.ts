@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 
+import { createBridgeServices } from '../../dev/bridge/createBridgeServices';
 import { startBridge } from '../../dev/bridge/startBridge';
 import { EXPO_CLI, EXPO_ENVIRONMENT } from '../../dev/expoEnvironment';
 import { listenOnLoopback, LOOPBACK_ADDRESS } from '../../dev/network';
@@ -19,7 +20,7 @@ export function exportPreview(): void {
 }
 
 /** Serves the exported preview, with a bridge for its stand-ins. */
-export async function servePreview() {
+export async function servePreview(createServices = createBridgeServices) {
   const server = http.createServer((request, response) => {
     const { pathname } = new URL(request.url ?? '/', 'http://localhost');
     if (pathname === '/') response.setHeader('Content-Type', 'text/html');
@@ -30,7 +31,7 @@ export async function servePreview() {
       .pipe(response);
   });
   const origin = `http://${LOOPBACK_ADDRESS}:${await listenOnLoopback(server)}`;
-  const bridge = await startBridge(origin);
+  const bridge = await startBridge(origin, createServices);
   return {
     getUrl: (logins: DemoLogin[]) =>
       `${origin}/${encodePreviewParameters({ bridgeUrl: bridge.url, logins })}`,

@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { createBridgeServices } from '../../dev/bridge/createBridgeServices';
 import {
   startDemoServer,
   type DemoServer,
@@ -7,15 +8,25 @@ import {
 } from '../../dev/demo-server/startDemoServer';
 import type { DemoLogin } from '../../dev/previewParameters';
 import { servePreview } from './previewBuild';
+import { restrictToOwnListeners } from './restrictToOwnListeners';
 
 interface PreviewFixtures {
+  /** Set it for a real sshd, which shows the app every listener of this machine. */
+  isRestrictedToOwnListeners: boolean;
   /** Starts a demo server that stops with the test. */
   startServer(options?: DemoServerOptions): Promise<DemoServer>;
   /** Opens a fresh installation that has `logins` as its profiles, in `targetPage` or the test's page. */
   openApp(logins?: DemoLogin[], targetPage?: Page): Promise<void>;
 }
 
+function createRestrictedServices(signal: AbortSignal) {
+  const services = createBridgeServices(signal);
+  return { ...services, sshTransport: restrictToOwnListeners(services.sshTransport) };
+}
+
 export const test = baseTest.extend<PreviewFixtures>({
+  isRestrictedToOwnListeners: [false, { option: true }],
+
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   async startServer({}, provide) {
     const servers: DemoServer[] = [];
@@ -27,8 +38,10 @@ export const test = baseTest.extend<PreviewFixtures>({
     await Promise.all(servers.map((server) => server.stop()));
   },
 
-  async openApp({ page }, provide) {
-    const preview = await servePreview();
+  async openApp({ page, isRestrictedToOwnListeners }, provide) {
+    const preview = await servePreview(
+      isRestrictedToOwnListeners ? createRestrictedServices : createBridgeServices,
+    );
     const pageErrors: Error[] = [];
     await provide(async (logins = [], targetPage = page) => {
       targetPage.on('pageerror', (error) => pageErrors.push(error));
