@@ -157,6 +157,21 @@ describe('real programs', () => {
     expect(curves[0].training).toHaveLength(126);
   });
 
+  test('reads the curve of a crashed job from its pane', async () => {
+    await startJob(`${PYTHON} train.py print`);
+    continueJob("{}['label']");
+    expect((await readCurves(await waitForEnd())).curves[0].training).toHaveLength(126);
+  });
+
+  test('ignores the curve of a later command in the pane of an ended job', async () => {
+    await startJob(`${PYTHON} train.py print`);
+    continueJob("{}['label']");
+    const job = await waitForEnd();
+    runTmux('send-keys', 'echo "step $((1 + 1))/9 | loss 7"', 'Enter');
+    await waitUntil(() => runTmux('capture-pane', '-p').includes('step 2/9'));
+    expect((await readCurves(job)).curves).toEqual([]);
+  });
+
   test('follows the event file that has the PID of the job', async () => {
     const job = await startJob(`${PYTHON} train.py`);
     mkdirSync(path.join(directory, 'runs/a'), { recursive: true });

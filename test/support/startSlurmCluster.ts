@@ -15,6 +15,8 @@ import { waitUntil } from './waitUntil';
 export interface SlurmCluster {
   /** The login node. */
   daemon: SshDaemon;
+  /** Holds the configuration and the simulated GPU. */
+  directory: string;
   /** Runs a shell command as the account, in its home directory, and resolves with its output. */
   runCommand(command: string): Promise<string>;
   /** Cancels every job, and waits until the nodes are free. */
@@ -128,5 +130,11 @@ export async function startSlurmCluster(): Promise<SlurmCluster> {
     await stopDaemons();
     throw error;
   }
-  return { daemon, runCommand, cancelJobs, stop: () => cancelJobs().finally(stopDaemons) };
+  return {
+    daemon,
+    directory,
+    runCommand,
+    cancelJobs,
+    stop: () => cancelJobs().finally(stopDaemons),
+  };
 }

@@ -8,7 +8,7 @@ import type { Machine } from '../machineProbe';
 import { LOSS } from '../output/metricNames';
 import { listRemainingSources } from '../readEndedJobs';
 import { applyCurves } from './applyCurves';
-import { combineCurves, CurveBuffer, type JobCurves } from './curvePoints';
+import { combineCurves, CurveBuffer, type JobCurves, type MetricValue } from './curvePoints';
 import {
   createMetricSampleProbe,
   createMetricSearchProbe,
@@ -49,10 +49,7 @@ export class JobCurveReader {
       paths.map((path) => ({ kind: 'file', path })),
     );
     if (!result.curves.some(({ name }) => name === LOSS)) {
-      // The pane of an ended job has moved on to other commands.
-      const sources = listRemainingSources(job, this.repository.listJobs()).filter(
-        ({ kind }) => isActive(job) || kind !== 'tmux',
-      );
+      const sources = listRemainingSources(job, this.repository.listJobs());
       const logResult = await this.readSources(runner, job, 'log', sources);
       if (logResult.curves.length > 0) result = logResult;
     }
@@ -138,13 +135,19 @@ export class JobCurveReader {
       // Points that have left a pane's history are kept.
       const buffer =
         previous && (sample.isContinuation || path === null) ? previous.buffer : new CurveBuffer();
-      await buffer.addValues(values);
+      if (!isFromLaterCommand(job, source, values)) await buffer.addValues(values);
       this.states.set(key, { cursor: sample.cursor, buffer });
       buffers.push(buffer);
       if (buffer.listSeries().length > 0) curveSource ??= { format, path };
     }
     return { curves: combineCurves(buffers), source: curveSource };
   }
+}
+
+/** The pane of an ended job still holds its run only if the last loss there is the job's. */
+function isFromLaterCommand(job: JobRecord, source: LogSource, values: MetricValue[]): boolean {
+  if (isActive(job) || source.kind !== 'tmux') return false;
+  return values.filter(({ name }) => name === LOSS).at(-1)?.value !== job.progress.loss;
 }
 
 function getRunningPid(job: JobRecord): number | null {
