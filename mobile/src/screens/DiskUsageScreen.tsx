@@ -54,7 +54,9 @@ function DiskUsage({
     () => new DiskUsageBrowser(session, files.stagingAreas.remote, startPath),
     [session, files, startPath],
   );
-  const { path, disk, entries, status, error, selectedNames } = useStore(browser.store);
+  const { path, disk, entries, replacedEntries, status, error, selectedNames } = useStore(
+    browser.store,
+  );
   const isComplete = status === 'ready' && entries.every((entry) => entry.status !== 'partial');
 
   useEffect(() => {
@@ -78,6 +80,11 @@ function DiskUsage({
     const entryPath = joinPath(path, name);
     if (kind === 'directory') void browser.openDirectory(entryPath);
     else navigation.navigate('FileViewer', { profileId, side: 'remote', path: entryPath });
+  }
+
+  /** True while a tap on the row at `index` may be meant for the entry that was there before. */
+  function hasJustMoved({ name }: UsageEntry, index: number): boolean {
+    return replacedEntries.some((previous) => (previous[index]?.name ?? name) !== name);
   }
 
   const header = (
@@ -136,7 +143,10 @@ function DiskUsage({
           renderItem={({ item, index }) => (
             <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
               <UsageEntryRow
+                // A recycled row would complete a press that began on another entry.
+                key={item.name}
                 entry={item}
+                isGuarded={hasJustMoved(item, index)}
                 largestByteCount={entries[0]?.byteCount ?? 0}
                 now={now}
                 isSelected={selectedNames.has(item.name)}

@@ -33,6 +33,8 @@ interface UsageEntryRowProps {
   largestByteCount: number;
   now: number;
   isSelected: boolean;
+  /** Takes no touches. */
+  isGuarded: boolean;
   onOpen(entry: UsageEntry): void;
   onToggle(name: string): void;
 }
@@ -42,6 +44,7 @@ export const UsageEntryRow = memo(function UsageEntryRow({
   largestByteCount,
   now,
   isSelected,
+  isGuarded,
   onOpen,
   onToggle,
 }: UsageEntryRowProps) {
@@ -51,7 +54,7 @@ export const UsageEntryRow = memo(function UsageEntryRow({
   const isDirectory = kind === 'directory';
   const note = STATUS_NOTES[status] ?? formatRelativeDate(modifiedAt, hourCycle, now);
   return (
-    <View style={[styles.row, isSelected && styles.selected]}>
+    <View style={[styles.row, isSelected && styles.selected, isGuarded && styles.guarded]}>
       <EntryCheckbox
         name={name}
         isSelected={isSelected}
@@ -94,6 +97,7 @@ export const UsageEntryRow = memo(function UsageEntryRow({
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   selected: { backgroundColor: applyOpacity(colors.primaryFill, 0.14) },
+  guarded: { pointerEvents: 'box-only' },
   content: {
     flex: 1,
     flexDirection: 'row',

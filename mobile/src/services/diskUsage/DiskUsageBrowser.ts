@@ -13,12 +13,16 @@ import { listUsageEntries, type UsageEntry } from './usageEntries';
 
 // Each update sorts the whole listing, so a long one is updated less often.
 const PUBLISH_INTERVAL_MS = { minimum: 250, perEntry: 0.05 };
+// The time from seeing a row to touching it.
+export const REACTION_TIME_MS = 500;
 
 interface DiskUsageState {
   path: string;
   /** The file system that holds `path`. */
   disk: Disk | null;
   entries: UsageEntry[];
+  /** The values of `entries` that new sizes replaced within `REACTION_TIME_MS`. */
+  replacedEntries: UsageEntry[][];
   status: 'measuring' | 'ready' | 'error';
   error: unknown;
   selectedNames: ReadonlySet<string>;
@@ -39,6 +43,7 @@ export class DiskUsageBrowser {
       path,
       disk: null,
       entries: [],
+      replacedEntries: [],
       status: 'measuring',
       error: null,
       selectedNames: new Set(),
@@ -68,7 +73,7 @@ export class DiskUsageBrowser {
       ]);
       publishState({ disk });
       if (!listing || signal.aborted) return;
-      await this.measureListing(path, listing, signal, (entries) => publishState({ entries }));
+      await this.measureListing(path, listing, signal);
       if (!signal.aborted) this.finishedScans.set(path, this.store.getState().entries);
       publishState({ status: 'ready' });
     } catch (error) {
@@ -124,18 +129,27 @@ export class DiskUsageBrowser {
     return parseDisks(output)[0] ?? null;
   }
 
+  private replaceEntries(entries: UsageEntry[]): void {
+    const { entries: replaced, replacedEntries } = this.store.getState();
+    this.store.setState({ entries, replacedEntries: [...replacedEntries, replaced] });
+    setTimeout(() => {
+      this.store.setState((state) => ({
+        replacedEntries: state.replacedEntries.filter((other) => other !== replaced),
+      }));
+    }, REACTION_TIME_MS);
+  }
+
   private async measureListing(
     path: string,
     listing: FileEntry[],
     signal: AbortSignal,
-    onEntries: (entries: UsageEntry[]) => void,
   ): Promise<void> {
     const validListing = listing.filter(({ name }) => isValidEntryName(name));
     const output = new DuOutput();
     let publishedCount = 0;
     const publishEntries = () => {
       publishedCount = output.records.length;
-      onEntries(listUsageEntries(validListing, output));
+      if (!signal.aborted) this.replaceEntries(listUsageEntries(validListing, output));
     };
     publishEntries();
     const timer = setInterval(
