@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 
+import { createSampleImage } from '../../dev/demo-server/createSampleImage';
 import { connectToServer, expect, pressButton, selectTab, test } from '../support/previewTest';
 import {
   expectTerminalText,
@@ -10,6 +13,8 @@ import {
 } from '../support/terminalPage';
 import { createFinger } from '../support/touchInput';
 import { waitUntil } from '../support/waitUntil';
+
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 const getDraft = (page: Page) => page.getByLabel('Compose text');
 
@@ -45,6 +50,18 @@ test('adds the quoted path of an attached file to the draft', async ({ page }) =
   await expect(getDraft(page)).toHaveValue(/^cat '\/.*\/attachments\/\w{8}-my_notes\.txt' $/);
   await pressButton(page, 'Send with Enter');
   await expectTerminalText(page, 'attached text');
+});
+
+test('uploads an attached photo as a JPEG', async ({ page }) => {
+  await pressButton(page, 'Compose');
+  await pressButton(page, 'Attach');
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Photo/);
+  const buffer = createSampleImage(1);
+  await (await chooser).setFiles({ name: 'plot.png', mimeType: 'image/png', buffer });
+  await expect(getDraft(page)).toHaveValue(/^'\/.*\/attachments\/\w{8}-plot\.jpg' $/);
+  const uploadedPath = (await getDraft(page).inputValue()).trim().slice(1, -1);
+  expect(readFileSync(uploadedPath).subarray(0, JPEG_SIGNATURE.length)).toEqual(JPEG_SIGNATURE);
 });
 
 test('opens a long-pressed relative path in the viewer', async ({ page }) => {
