@@ -8,8 +8,9 @@ import { Button } from '../components/ui/Button';
 import { Callout } from '../components/ui/Callout';
 import type { IconName } from '../components/ui/Icon';
 import { ListRow } from '../components/ui/ListRow';
-import { ListSection } from '../components/ui/ListSection';
+import { ListSection, Section } from '../components/ui/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '../components/ui/Screen';
+import { TruncatedList } from '../components/ui/TruncatedList';
 import { useHourCycle } from '../hooks/useHourCycle';
 import { useOpenDiskUsage } from '../hooks/useOpenDiskUsage';
 import { useRuntime } from '../hooks/useRuntime';
@@ -103,18 +104,23 @@ export function AlertsScreen({ route }: NativeStackScreenProps<RootStackParams, 
             );
           })}
         </ListSection>
-        <ListSection title="History">
-          {events.map((event) => (
-            <AlertEventRow key={event.id} event={event} />
-          ))}
+        <Section title="History">
+          <TruncatedList
+            title="Alert history"
+            items={events}
+            getKey={({ id }) => id}
+            renderItem={(event) => <AlertEventRow event={event} />}
+          />
           {events.length === 0 && (
-            <ListRow
-              icon="check-circle"
-              title="No alerts yet"
-              subtitle="An alert is listed here when a rule fires."
-            />
+            <ListSection>
+              <ListRow
+                icon="check-circle"
+                title="No alerts yet"
+                subtitle="An alert is listed here when a rule fires."
+              />
+            </ListSection>
           )}
-        </ListSection>
+        </Section>
         {events.some(({ cleared }) => cleared) && (
           <Button
             label="Delete history"

@@ -14,7 +14,7 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { ListRow } from '../ui/ListRow';
-import { ListSection } from '../ui/ListSection';
+import { SheetList } from '../ui/SheetList';
 import { LoadingView } from '../ui/StateView';
 import { DirectoryPicker } from './DirectoryPicker';
 
@@ -65,7 +65,7 @@ function ShareSheet({ share }: { share: IncomingShare }) {
     <BottomSheet
       title={hasServer ? `Upload to ${profile.name}` : 'Upload to a server'}
       subtitle={`${describeEntries(share.entries)} · ${formatBytes(byteCount)}`}
-      isScrollable={!hasServer}
+      isScrollable={false}
       onDismiss={() => incomingShares.discardShare(share)}
     >
       {hasServer ? (
@@ -81,18 +81,19 @@ function ShareSheet({ share }: { share: IncomingShare }) {
         <>
           {error ? <Callout tone="error" {...describeError(error)} /> : null}
           {profiles.length === 0 && <Callout message="Add a server first, then share again." />}
-          <ListSection>
-            {profiles.map(({ id, name, username, host }) => (
+          <SheetList
+            items={profiles}
+            getKey={({ id }) => id}
+            renderItem={({ id, name, username, host }) => (
               <ListRow
-                key={id}
                 icon="server"
                 title={name}
                 subtitle={`${username}@${host}`}
                 isSubtitleMonospace
                 onPress={() => chooseServer(id)}
               />
-            ))}
-          </ListSection>
+            )}
+          />
         </>
       )}
     </BottomSheet>

@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { SheetList } from '../ui/SheetList';
 import { TransferCard, TransferSummary } from './TransferCard';
 
 const MAX_LISTED_FAILURE_COUNT = 20;
@@ -89,23 +90,33 @@ export function TransferPanel({ queue, isCompact }: { queue: TransferQueue; isCo
         />
       )}
       {isSheetOpen && (
-        <BottomSheet title="Transfers" dismissLabel="Close" onDismiss={() => setIsSheetOpen(false)}>
-          {[...transfers].reverse().map((progress) => (
-            <TransferCard key={progress.id} progress={progress} queue={queue}>
-              {progress.failures.length > 0 && (
-                <>
-                  <FailureList failures={progress.failures} />
-                  {progress.status === 'failed' && (
-                    <Button
-                      label="Dismiss"
-                      variant="secondary"
-                      onPress={() => dismissTransfer(progress.id)}
-                    />
-                  )}
-                </>
-              )}
-            </TransferCard>
-          ))}
+        <BottomSheet
+          title="Transfers"
+          dismissLabel="Close"
+          isScrollable={false}
+          onDismiss={() => setIsSheetOpen(false)}
+        >
+          <SheetList
+            items={[...transfers].reverse()}
+            getKey={({ id }) => String(id)}
+            gap="md"
+            renderItem={(progress) => (
+              <TransferCard progress={progress} queue={queue}>
+                {progress.failures.length > 0 && (
+                  <>
+                    <FailureList failures={progress.failures} />
+                    {progress.status === 'failed' && (
+                      <Button
+                        label="Dismiss"
+                        variant="secondary"
+                        onPress={() => dismissTransfer(progress.id)}
+                      />
+                    )}
+                  </>
+                )}
+              </TransferCard>
+            )}
+          />
           {openCount < transfers.length && (
             <Button label="Clear finished" variant="plain" onPress={clearFinishedTransfers} />
           )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useKeyStore } from '../../hooks/useStores';
 import { CheckboxRow, ListRow, SwitchRow } from '../ui/ListRow';
+import { TruncatedList } from '../ui/TruncatedList';
 
 interface AgentKeyRowsProps {
   keyIds: string[];
@@ -45,21 +46,26 @@ export function AgentKeyRows({ keyIds, onChange }: AgentKeyRowsProps) {
             ? 'Choose at least one key'
             : 'Lets the server use keys you choose, as for git pull'
         }
-
         value={isOn}
         onChange={changeSwitch}
       />
-      {isOn &&
-        keys.map(({ id, name, fingerprint }) => (
-          <CheckboxRow
-            key={id}
-            title={name}
-            subtitle={fingerprint}
-            isSubtitleMonospace
-            value={keyIds.includes(id)}
-            onChange={(isChosen) => changeKey(id, isChosen)}
-          />
-        ))}
+      {isOn && (
+        <TruncatedList
+          title="Keys to forward"
+          items={keys}
+          getKey={({ id }) => id}
+          gap="xs"
+          renderItem={({ id, name, fingerprint }) => (
+            <CheckboxRow
+              title={name}
+              subtitle={fingerprint}
+              isSubtitleMonospace
+              value={keyIds.includes(id)}
+              onChange={(isChosen) => changeKey(id, isChosen)}
+            />
+          )}
+        />
+      )}
     </View>
   );
 }

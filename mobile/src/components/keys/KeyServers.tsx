@@ -8,8 +8,9 @@ import { formatLogin } from '../../services/profiles/formatAddress';
 import type { SshKey } from '../../types/sshKey';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
-import { ListSection, Section } from '../ui/ListSection';
+import { Section } from '../ui/ListSection';
 import { MenuSheet } from '../ui/MenuSheet';
+import { TruncatedList } from '../ui/TruncatedList';
 import { InstallationStatus } from './InstallationStatus';
 
 /** The servers that use a key, and its installation on another. */
@@ -25,21 +26,21 @@ export function KeyServers({ sshKey, canInstall }: { sshKey: SshKey; canInstall:
       title="Servers"
       footer={usingProfiles.length === 0 ? 'No server uses this key yet.' : undefined}
     >
-      {usingProfiles.length > 0 && (
-        <ListSection>
-          {usingProfiles.map((profile) => (
-            <ListRow
-              key={profile.id}
-              icon="server"
-              title={profile.name}
-              value={profile.keyId === sshKey.id ? undefined : 'Agent'}
-              subtitle={formatLogin(profile)}
-              isSubtitleMonospace
-              onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
-            />
-          ))}
-        </ListSection>
-      )}
+      <TruncatedList
+        title={`Servers with ${sshKey.name}`}
+        items={usingProfiles}
+        getKey={({ id }) => id}
+        renderItem={(profile) => (
+          <ListRow
+            icon="server"
+            title={profile.name}
+            value={profile.keyId === sshKey.id ? undefined : 'Agent'}
+            subtitle={formatLogin(profile)}
+            isSubtitleMonospace
+            onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
+          />
+        )}
+      />
       {installation ? (
         <InstallationStatus
           installation={installation}

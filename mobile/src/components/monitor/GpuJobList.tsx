@@ -8,8 +8,9 @@ import type { GpuReport } from '../../services/telemetry/gpu/gpu';
 import { space } from '../../theme/tokens';
 import { JobRow } from '../jobs/JobRow';
 import { AppText } from '../ui/AppText';
-import { ListSection } from '../ui/ListSection';
+import { Section } from '../ui/ListSection';
 import { Column } from '../ui/Stack';
+import { TruncatedList } from '../ui/TruncatedList';
 
 /** The user's own jobs come first. A process of no known job shows what the tool said. */
 export const GpuJobList = memo(function GpuJobList({
@@ -28,27 +29,35 @@ export const GpuJobList = memo(function GpuJobList({
     ),
     ...report.unassignedProcesses.map((process) => ({ ...process, location: null })),
   ].filter(({ pid }) => !jobs.some(({ job }) => pid !== null && job.pids.includes(pid)));
-  if (jobs.length === 0 && unknownProcesses.length === 0) return null;
+  const rows = [
+    ...jobs.map((serverJob) => (
+      <JobRow key={serverJob.job.id} serverJob={serverJob} isInServerList />
+    )),
+    ...unknownProcesses.map(({ pid, name, memUsed, location }, index) => (
+      <Column key={`${pid}:${index}`} style={styles.process}>
+        <AppText isBold numberOfLines={1}>
+          {name ?? 'Unknown process'}
+        </AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={1}>
+          {joinLabels(
+            `PID ${pid ?? 'unknown'}`,
+            location,
+            memUsed !== null && formatMemory(memUsed),
+          )}
+        </AppText>
+      </Column>
+    )),
+  ];
+  if (rows.length === 0) return null;
   return (
-    <ListSection title="Jobs">
-      {jobs.map((serverJob) => (
-        <JobRow key={serverJob.job.id} serverJob={serverJob} isInServerList />
-      ))}
-      {unknownProcesses.map(({ pid, name, memUsed, location }, index) => (
-        <Column key={`${pid}:${index}`} style={styles.process}>
-          <AppText isBold numberOfLines={1}>
-            {name ?? 'Unknown process'}
-          </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {joinLabels(
-              `PID ${pid ?? 'unknown'}`,
-              location,
-              memUsed !== null && formatMemory(memUsed),
-            )}
-          </AppText>
-        </Column>
-      ))}
-    </ListSection>
+    <Section title="Jobs">
+      <TruncatedList
+        title="Jobs"
+        items={rows}
+        getKey={({ key }) => String(key)}
+        renderItem={(row) => row}
+      />
+    </Section>
   );
 });
 

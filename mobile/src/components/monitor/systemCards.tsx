@@ -23,6 +23,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+import { TruncatedList } from '../ui/TruncatedList';
 import { PropertyRow, Gauge, TitleRow, UsageRow } from './metricViews';
 
 interface TelemetryProps {
@@ -117,29 +118,34 @@ export function DisksCard({ profileId, telemetry }: TelemetryProps & { profileId
   return (
     <Card>
       <TitleRow title="Disks" />
-      {disks.map(({ disk, isKnown }) => (
-        <Touchable
-          key={disk.path}
-          label={`What uses space on ${disk.path}`}
-          accessibilityHint={isKnown ? formatDiskSpace(disk) : undefined}
-          onPress={() => openDiskUsage(profileId, disk.path)}
-          style={styles.disk}
-        >
-          <Column isFlexible gap="xs">
-            <UsageRow
-              label={disk.path}
-              percent={isKnown ? disk.usedPct : null}
-              value={isKnown ? formatPercent(Math.ceil(disk.usedPct)) : UNKNOWN_TEXT}
-            />
-            {isKnown && (
-              <AppText variant="micro" tone="muted">
-                {formatDiskSpace(disk)}
-              </AppText>
-            )}
-          </Column>
-          <Icon name="chevron-right" size={18} tone="muted" />
-        </Touchable>
-      ))}
+      <TruncatedList
+        title="Disks"
+        items={disks}
+        getKey={({ disk }) => disk.path}
+        gap="md"
+        renderItem={({ disk, isKnown }) => (
+          <Touchable
+            label={`What uses space on ${disk.path}`}
+            accessibilityHint={isKnown ? formatDiskSpace(disk) : undefined}
+            onPress={() => openDiskUsage(profileId, disk.path)}
+            style={styles.disk}
+          >
+            <Column isFlexible gap="xs">
+              <UsageRow
+                label={disk.path}
+                percent={isKnown ? disk.usedPct : null}
+                value={isKnown ? formatPercent(Math.ceil(disk.usedPct)) : UNKNOWN_TEXT}
+              />
+              {isKnown && (
+                <AppText variant="micro" tone="muted">
+                  {formatDiskSpace(disk)}
+                </AppText>
+              )}
+            </Column>
+            <Icon name="chevron-right" size={18} tone="muted" />
+          </Touchable>
+        )}
+      />
       {local.value !== null && disks.length === 0 && <Note text="No writable disk is mounted." />}
       <ReadingCaption reading={local} subject="Local disks" />
       {network.error !== null && <ReadingCaption reading={network} subject="Network mounts" />}
@@ -156,13 +162,18 @@ export function NetworkCard({ telemetry }: TelemetryProps) {
   return (
     <Card>
       <TitleRow title="Network" />
-      {activity.value?.interfaces.map(({ name, receivedPerSecond, sentPerSecond }) => (
-        <PropertyRow
-          key={name}
-          label={name}
-          value={`↓ ${formatRate(receivedPerSecond)}  ↑ ${formatRate(sentPerSecond)}`}
-        />
-      ))}
+      <TruncatedList
+        title="Network"
+        items={activity.value?.interfaces ?? []}
+        getKey={({ name }) => name}
+        gap="md"
+        renderItem={({ name, receivedPerSecond, sentPerSecond }) => (
+          <PropertyRow
+            label={name}
+            value={`↓ ${formatRate(receivedPerSecond)}  ↑ ${formatRate(sentPerSecond)}`}
+          />
+        )}
+      />
       {activity.value?.interfaces.length === 0 && <Note text="No interface has carried traffic." />}
       <ReadingCaption reading={activity} subject="Network" />
     </Card>
@@ -174,9 +185,15 @@ export function SensorsCard({ sample }: SampleProps) {
   return (
     <Card>
       <TitleRow title="Temperatures" />
-      {sensors.map(([label, temperature]) => (
-        <PropertyRow key={label} label={label} value={formatQuantity(temperature, ' °C')} />
-      ))}
+      <TruncatedList
+        title="Temperatures"
+        items={sensors}
+        getKey={([label]) => label}
+        gap="md"
+        renderItem={([label, temperature]) => (
+          <PropertyRow label={label} value={formatQuantity(temperature, ' °C')} />
+        )}
+      />
       {sensors.length === 0 && <Note text="This server exposes no thermal sensors." />}
     </Card>
   );
@@ -188,9 +205,15 @@ export function UsersCard({ telemetry }: TelemetryProps) {
   return (
     <Card>
       <TitleRow title="Logged-in users" />
-      {users?.map(({ name, sessionCount }) => (
-        <PropertyRow key={name} label={name} value={formatCount(sessionCount, 'session')} />
-      ))}
+      <TruncatedList
+        title="Logged-in users"
+        items={users ?? []}
+        getKey={({ name }) => name}
+        gap="md"
+        renderItem={({ name, sessionCount }) => (
+          <PropertyRow label={name} value={formatCount(sessionCount, 'session')} />
+        )}
+      />
       {users?.length === 0 && <Note text="No login is recorded." />}
       {users === null && <Note text="who: tool not found on server" />}
       <ReadingCaption reading={activity} subject="Users" />

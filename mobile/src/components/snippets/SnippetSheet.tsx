@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useProfile, useSnippetStore } from '../../hooks/useStores';
 import { findSnippets } from '../../services/snippets/snippetLists';
-import { radius, space } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
+import { SheetList } from '../ui/SheetList';
 import { SnippetEditor } from './SnippetEditor';
 import { SnippetSummary } from './SnippetSummary';
 
@@ -63,12 +64,11 @@ export function SnippetSheet({ profileId, onInsert, onRun, onDismiss }: SnippetS
       {hasSnippets && matches.length === 0 && (
         <Callout icon="search" message="No snippet matches. Try another word." />
       )}
-      <FlatList
-        data={matches}
-        keyExtractor={({ id }) => id}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item: snippet }) => (
+      <SheetList
+        items={matches}
+        getKey={({ id }) => id}
+        gap="xs"
+        renderItem={(snippet) => (
           <View style={styles.row}>
             <SnippetSummary
               snippet={snippet}
@@ -90,7 +90,6 @@ export function SnippetSheet({ profileId, onInsert, onRun, onDismiss }: SnippetS
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    marginBottom: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 4,

@@ -16,7 +16,8 @@ import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { ListSection } from '../ui/ListSection';
+import { SectionNote } from '../ui/ListSection';
+import { SheetList } from '../ui/SheetList';
 import { Column, Row } from '../ui/Stack';
 import { LoadingView } from '../ui/StateView';
 
@@ -104,9 +105,12 @@ export function PersistentShellsSheet({ profileId, group, onDismiss }: Persisten
         />
       );
     return (
-      <ListSection footer="An idle shell ends by itself after 7 days without use.">
-        {result.shells.map((shell) => (
-          <Row key={shell.shellId}>
+      <SheetList
+        items={result.shells}
+        getKey={({ shellId }) => shellId}
+        footer={<SectionNote>An idle shell ends by itself after 7 days without use.</SectionNote>}
+        renderItem={(shell) => (
+          <Row>
             <Column isFlexible>
               <ListRow
                 icon={shell.programs.length > 0 ? 'activity' : 'terminal'}
@@ -122,13 +126,13 @@ export function PersistentShellsSheet({ profileId, group, onDismiss }: Persisten
               onPress={() => void endShell(shell).catch(notices.showError)}
             />
           </Row>
-        ))}
-      </ListSection>
+        )}
+      />
     );
   }
 
   return (
-    <BottomSheet title="Shells on this server" onDismiss={onDismiss}>
+    <BottomSheet title="Shells on this server" isScrollable={false} onDismiss={onDismiss}>
       {renderContent()}
     </BottomSheet>
   );

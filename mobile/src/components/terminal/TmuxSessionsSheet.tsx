@@ -9,7 +9,8 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { ListRow } from '../ui/ListRow';
-import { ListSection } from '../ui/ListSection';
+import { SheetList } from '../ui/SheetList';
+import { Column } from '../ui/Stack';
 import { LoadingView } from '../ui/StateView';
 import { TextField } from '../ui/TextField';
 import { useShowTmuxError } from './TmuxBar';
@@ -42,7 +43,7 @@ export function TmuxSessionsSheet({ group, tmux, onDismiss }: TmuxSessionsSheetP
   }
 
   return (
-    <BottomSheet title="tmux sessions" onDismiss={onDismiss}>
+    <BottomSheet title="tmux sessions" isScrollable={false} onDismiss={onDismiss}>
       {error ? (
         <Callout tone="warning" message={describeError(error, { feature: 'tmux' }).message}>
           <Button variant="secondary" label="Try again" onPress={() => void tmux.refreshStatus()} />
@@ -50,41 +51,43 @@ export function TmuxSessionsSheet({ group, tmux, onDismiss }: TmuxSessionsSheetP
       ) : !status ? (
         <LoadingView label="Looking for sessions" />
       ) : (
-        <>
-          {status.sessions.length === 0 ? (
-            <Callout
+        <SheetList
+          items={status.sessions}
+          getKey={({ id }) => id}
+          renderItem={(session) => (
+            <ListRow
               icon="layers"
-              title="No sessions yet"
-              message="A job in a tmux session keeps running while your phone sleeps."
+              title={session.name}
+              subtitle={describeSession(session)}
+              onPress={() => openSession(session)}
             />
-          ) : (
-            <ListSection>
-              {status.sessions.map((session) => (
-                <ListRow
-                  key={session.id}
-                  icon="layers"
-                  title={session.name}
-                  subtitle={describeSession(session)}
-                  onPress={() => openSession(session)}
-                />
-              ))}
-            </ListSection>
           )}
-          <TextField
-            label="New session name"
-            placeholder="train"
-            isMonospace
-            returnKeyType="go"
-            value={newName}
-            error={nameError}
-            onChangeText={(text) => {
-              setNewName(text);
-              setNameError(undefined);
-            }}
-            onSubmitEditing={createSession}
-          />
-          <Button label="Create session" icon="plus" onPress={createSession} />
-        </>
+          header={
+            <Column gap="md">
+              {status.sessions.length === 0 && (
+                <Callout
+                  icon="layers"
+                  title="No sessions yet"
+                  message="A job in a tmux session keeps running while your phone sleeps."
+                />
+              )}
+              <TextField
+                label="New session name"
+                placeholder="train"
+                isMonospace
+                returnKeyType="go"
+                value={newName}
+                error={nameError}
+                onChangeText={(text) => {
+                  setNewName(text);
+                  setNameError(undefined);
+                }}
+                onSubmitEditing={createSession}
+              />
+              <Button label="Create session" icon="plus" onPress={createSession} />
+            </Column>
+          }
+        />
       )}
     </BottomSheet>
   );

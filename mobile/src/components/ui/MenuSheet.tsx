@@ -1,13 +1,11 @@
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radius, space } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { BottomSheet } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
-
-/** Fills the tallest sheet. The list is a FlatList, because FlashList cannot take the height of its content. */
-const INITIAL_ITEM_COUNT = 25;
+import { SheetList } from './SheetList';
 
 export interface MenuItem {
   label: string;
@@ -34,13 +32,11 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
   const styles = useStyles();
   return (
     <BottomSheet {...sheetProps} isScrollable={false}>
-      <FlatList
-        data={items.filter((item) => item !== false)}
-        keyExtractor={(_, index) => String(index)}
-        initialNumToRender={INITIAL_ITEM_COUNT}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
+      <SheetList
+        items={items.filter((item) => item !== false)}
+        getKey={(_, index) => String(index)}
+        gap="xs"
+        renderItem={(item) => (
           <View style={styles.item}>
             <ListRow
               title={item.label}
@@ -61,6 +57,5 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { gap: space.xs },
   item: { borderRadius: radius.card, backgroundColor: colors.raised },
 }));

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useListedPorts, useOpenPage } from '../../hooks/useWebServices';
@@ -20,17 +20,18 @@ export function ServiceChips({ profileId }: { profileId: string }) {
   if (services.length === 0 || isKeyboardVisible) return null;
 
   return (
-    <ScrollView
+    <FlatList
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
-    >
-      {services.map(({ kind, port }) => {
+      data={services}
+      keyExtractor={({ port }) => String(port)}
+      windowSize={5}
+      renderItem={({ item: { kind, port } }) => {
         const label = kind ? `${getServiceName({ kind, port })} :${port}` : `:${port}`;
         return (
           <Touchable
-            key={port}
             label={`Open ${label}`}
             onPress={() => openPage(profileId, { host: null, port })}
             style={styles.target}
@@ -45,8 +46,8 @@ export function ServiceChips({ profileId }: { profileId: string }) {
             </Row>
           </Touchable>
         );
-      })}
-    </ScrollView>
+      }}
+    />
   );
 }
 
