@@ -213,9 +213,9 @@ test.describe('the editor', () => {
     await openEditor(page);
     await page.keyboard.type('\nseed: 1');
     await pressButton(page, 'Save');
-    await expect
-      .poll(() => readFileSync(filePath, 'utf8'))
-      .toBe('data:\r\n  shuffle: true\r\n  seed: 1\r\n');
+    // Without posix-rename, the file is absent for a moment during the save.
+    await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeVisible();
+    expect(readFileSync(filePath, 'utf8')).toBe('data:\r\n  shuffle: true\r\n  seed: 1\r\n');
   });
 
   test('undoes an edit', async ({ page }) => {
