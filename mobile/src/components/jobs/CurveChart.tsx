@@ -16,10 +16,12 @@ import { CURVE_HEIGHT, CurvePlot, GRID_LEVELS } from './CurvePlot';
 
 // The average spans about this fraction of the points, so a short curve stays as it is.
 const SMOOTHING_SPAN = 0.03;
+// On an axis of the whole run, a shorter curve is too narrow to read.
+const MIN_RUN_FRACTION = 0.25;
 
 interface CurveChartProps {
   curve: Curve;
-  /** The end of the x axis, when the run's total is known. */
+  /** The run's total, if known. The x axis ends there from `MIN_RUN_FRACTION` of it on. */
   total: number | null;
   isSmoothed: boolean;
   isLogarithmic: boolean;
@@ -34,6 +36,7 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
     );
     const points = [...training, ...evaluation];
     const weight = 1 - 1 / Math.max(1, SMOOTHING_SPAN * training.length);
+    const lastX = Math.max(1, ...points.map(({ x }) => x));
     return {
       training,
       evaluation,
@@ -42,7 +45,7 @@ export function CurveChart({ curve, total, isSmoothed, isLogarithmic }: CurveCha
         points.length > 0 ? points.map(({ value }) => value) : [1],
         isLogarithmic,
       ),
-      maxX: Math.max(1, total ?? 0, ...points.map(({ x }) => x)),
+      maxX: total !== null && lastX >= MIN_RUN_FRACTION * total ? Math.max(lastX, total) : lastX,
     };
   }, [curve, total, isSmoothed, isLogarithmic]);
 
