@@ -8,6 +8,7 @@ import { FreeGpuServerCard } from '../components/freeGpus/FreeGpuServerCard';
 import { ScanFailureRow } from '../components/freeGpus/ScanFailureRow';
 import { AllocationSheet, type PoolChoice } from '../components/slurm/AllocationSheet';
 import { ClusterCard } from '../components/slurm/ClusterCard';
+import { ClusterPolling } from '../components/slurm/ClusterPolling';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
@@ -212,6 +213,7 @@ export function FreeGpusScreen() {
       {selectedServer && selectedGpus.length > 0 && (
         <SelectionBar server={selectedServer} gpus={selectedGpus} />
       )}
+      <ClusterPolling />
       {poolChoice && <AllocationSheet choice={poolChoice} onDismiss={() => setPoolChoice(null)} />}
     </Screen>
   );
