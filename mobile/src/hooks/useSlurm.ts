@@ -44,7 +44,9 @@ export function useVisiblePolling(poller: { retain(): () => void } | undefined):
 export function useJobGpus(profileId: string, { slurm }: JobRecord) {
   const [monitor] = useState(() => new JobGpuMonitor());
   const [attemptCount, setAttemptCount] = useState(0);
-  const session = useSessionServices(profileId)?.session;
+  const [isRetrying, setIsRetrying] = useState(false);
+  const services = useSessionServices(profileId);
+  const session = services?.session;
   const setup = useSlurmSetup(profileId);
   const isConnected = useIsConnected(profileId);
   const isForeground = useDeviceStore((device) => device.isForeground);
@@ -57,5 +59,13 @@ export function useJobGpus(profileId: string, { slurm }: JobRecord) {
     monitor.start(session.getConnection(), firstSetup, { rawJobId, batchHost });
     return () => monitor.stop();
   }, [monitor, isNeeded, session, firstSetup, rawJobId, batchHost, attemptCount]);
-  return { ...useVisibleState(monitor.store), retry: () => setAttemptCount(attemptCount + 1) };
+
+  /** Asks for the queue first, because a step also fails when its job has ended. */
+  async function retryReading(): Promise<void> {
+    setIsRetrying(true);
+    await services?.slurm.queue.refresh();
+    setIsRetrying(false);
+    setAttemptCount(attemptCount + 1);
+  }
+  return { ...useVisibleState(monitor.store), isRetrying, retryReading };
 }

@@ -23,7 +23,7 @@ interface JobGpusCardProps {
 
 /** Live readings from the node of a running job. Mount it once the server's setup is known. */
 export function JobGpusCard({ profileId, job, now }: JobGpusCardProps) {
-  const { value: gpus, error, updatedAt, retry } = useJobGpus(profileId, job);
+  const { value: gpus, error, updatedAt, isRetrying, retryReading } = useJobGpus(profileId, job);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedGpu = gpus?.find(({ index }) => index === selectedIndex);
   const failure = error === null ? null : describeError(error, { feature: 'telemetry' });
@@ -39,7 +39,12 @@ export function JobGpusCard({ profileId, job, now }: JobGpusCardProps) {
           title={failure.title}
           message={[failure.message, failure.detail].filter(Boolean).join('\n')}
         >
-          <Button label="Try again" variant="secondary" onPress={retry} />
+          <Button
+            label="Check again"
+            variant="secondary"
+            isBusy={isRetrying}
+            onPress={() => void retryReading()}
+          />
         </Callout>
       )}
       {!failure && gpus && (

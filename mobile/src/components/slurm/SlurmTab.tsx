@@ -97,7 +97,7 @@ export function SlurmTab({ profileId }: MonitorTabProps) {
       emptyText: describeAbsence(
         queue.value !== null,
         queue.error,
-        'You have no job here. Submit one with sbatch, or tap a partition for a shell.',
+        'You have no job here. Submit one with sbatch and pull down, or tap a partition for a shell.',
       ),
     },
     {

@@ -51,13 +51,16 @@ export class JobGpuMonitor {
       1,
     );
     this.runner = runner;
+    const previousReadingTime = this.store.getState().updatedAt;
     this.pollGpus(runner).catch((error: unknown) => {
       if (this.runner !== runner) return;
-      const isRefused = errorText.includes('srun:') || getErrorCode(error) === 'shellUnavailable';
+      const isStepGone = errorText.includes('srun:') || getErrorCode(error) === 'shellUnavailable';
+      const stepError =
+        this.store.getState().updatedAt === previousReadingTime
+          ? new ToolError('slurmStepRefused', errorText)
+          : new ToolError('slurmStepEnded');
       this.stop();
-      this.store.setState({
-        error: isRefused ? new ToolError('slurmStepRefused', errorText) : error,
-      });
+      this.store.setState({ error: isStepGone ? stepError : error });
     });
   }
 

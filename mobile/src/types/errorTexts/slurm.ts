@@ -9,4 +9,8 @@ export const SLURM_ERROR_TEXTS = {
     title: 'Slurm did not let the app into this job',
     message: 'The site may forbid extra steps in a job, or the job has just ended.',
   },
+  slurmStepEnded: {
+    title: 'The job may have ended',
+    message: 'The readings from inside it have stopped.',
+  },
 } satisfies ErrorTexts;
