@@ -142,6 +142,25 @@ export class FakeSshTransport implements SshTransport {
     this.listeners.forEach((listener) => listener.onSilence(silenceMs));
   }
 
+  /** From now on, a sign-in gets no answer until its connection closes. */
+  stallSignIns(): void {
+    const createConnection = this.createConnection.bind(this);
+    this.createConnection = async (target, listener) => {
+      let rejectSignIn: (error: unknown) => void = () => {};
+      const connection = await createConnection(target, {
+        ...listener,
+        onClose(error) {
+          listener.onClose(error);
+          rejectSignIn(error);
+        },
+      });
+      return {
+        ...connection,
+        authenticate: () => new Promise((_, reject) => (rejectSignIn = reject)),
+      };
+    };
+  }
+
   dropConnections(): void {
     this.closeFunctions.forEach((closeConnection) => closeConnection());
   }

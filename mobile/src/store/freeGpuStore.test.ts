@@ -61,6 +61,13 @@ describe('Check all', () => {
     expect(transport.openConnectionCount).toBe(0);
   });
 
+  test('gives up on a sign-in that stalls for 30 s', async () => {
+    transport.stallSignIns();
+    await checkAllServers();
+    await advanceSeconds(30);
+    expect(getFailure(profile)).toMatchObject({ isSkipped: false });
+  });
+
   test('uses the connection of an open session', async () => {
     await connectProfile(runtime, profile.id);
     await advanceSeconds(2);

@@ -10,6 +10,8 @@ import { ProbeRunner } from '../telemetry/engine/ProbeRunner';
 
 // sshd starts to drop connections at 10 unauthenticated ones (MaxStartups).
 const MAX_LOGINS_PER_JUMP_HOST = 8;
+// The user waits for the slowest server, and can still connect to one that needs longer.
+const SIGN_IN_TIMEOUT_MS = 30_000;
 
 export interface RejectedLogins {
   isRejected(hop: ServerProfile): boolean;
@@ -83,6 +85,7 @@ export class ServerScan {
       const { connection } = await openConnection(this.dependencies, profile, {
         signal,
         isInteractive: false,
+        timeoutMs: SIGN_IN_TIMEOUT_MS,
         onStep: (_step, hop) => {
           const acceptedHop = chain.find(({ id }) => id === hop.jumpHostId);
           if (acceptedHop) this.getLoginQueue(acceptedHop).concurrency = MAX_LOGINS_PER_JUMP_HOST;

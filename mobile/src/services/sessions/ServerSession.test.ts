@@ -129,16 +129,7 @@ describe('after a lost connection', () => {
   });
 
   test('gives an automatic sign-in two minutes', async () => {
-    const createConnection = transport.createConnection.bind(transport);
-    transport.createConnection = async (target, listener) => {
-      let rejectSignIn;
-      const onClose = (error) => (listener.onClose(error), rejectSignIn(error));
-      const connection = await createConnection(target, { ...listener, onClose });
-      return {
-        ...connection,
-        authenticate: () => new Promise((_, reject) => (rejectSignIn = reject)),
-      };
-    };
+    transport.stallSignIns();
     await jest.advanceTimersByTimeAsync(120_000);
     expect(session.store.getState().status).toBe('authenticating');
     await jest.advanceTimersByTimeAsync(1500);

@@ -30,6 +30,8 @@ export interface ConnectionOptions {
   signal: AbortSignal;
   /** When false, a step that needs the user fails with `interactionRequired`. */
   isInteractive: boolean;
+  /** Applies only without `isInteractive`. Default: `UNATTENDED_SIGN_IN_TIMEOUT_MS`. */
+  timeoutMs?: number;
   /** Whether the profile's agent forwarding applies. Default: false. */
   canForwardAgent?: boolean;
   onStep?(step: ConnectionStep, hop: ServerProfile): void;
@@ -94,9 +96,10 @@ class ChainConnector implements Interaction {
     const { keyProvider, getProfiles } = this.dependencies;
     this.options.signal.addEventListener('abort', this.cancelChain);
     if (this.options.signal.aborted) this.cancelChain();
-    const timer = this.options.isInteractive
+    const { isInteractive, timeoutMs = UNATTENDED_SIGN_IN_TIMEOUT_MS } = this.options;
+    const timer = isInteractive
       ? undefined
-      : setTimeout(this.expireChain, UNATTENDED_SIGN_IN_TIMEOUT_MS);
+      : setTimeout(() => this.expireChain(timeoutMs), timeoutMs);
     try {
       const chain = resolveJumpChain(this.profile, getProfiles());
       await keyProvider.authorizeChain(chain, this);
@@ -217,10 +220,10 @@ class ChainConnector implements Interaction {
     this.closeChain(new CodedError('cancelled', 'Connection was cancelled'), this.currentHop);
   };
 
-  private readonly expireChain = (): void => {
-    const message = `Sign-in timed out: timeoutMs=${UNATTENDED_SIGN_IN_TIMEOUT_MS}`;
+  private expireChain(timeoutMs: number): void {
+    const message = `Sign-in timed out: timeoutMs=${timeoutMs}`;
     this.closeChain(new CodedError('timeout', message), this.currentHop);
-  };
+  }
 
   /** Closes every hop. The first cause is kept, because closing one hop fails the others. */
   private closeChain(cause: unknown, hop: ServerProfile): ConnectionError {
