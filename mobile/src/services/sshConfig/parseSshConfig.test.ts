@@ -10,6 +10,10 @@ test.each([
     'a byte order mark and CRLF',
     '\uFEFFHost a\r\n HostName gpu.example\r\n Port 2222\r\n User ml\r\n',
   ],
+  [
+    'terminal colours',
+    '\x1b[01;31m\x1b[KHost\x1b[m\x1b[K a\n HostName \x1b[32mgpu.example\x1b(B\x1b[m\n\x1b[1m Port 2222\n User ml',
+  ],
   ['any case, = and quotes', 'HOST=a\nhostname = "gpu.example"\nPORT=2222\nuser \'ml\''],
   ['comments', '# c\nHost a # b\n HostName gpu.example # c\n Port 2222\n User ml'],
   ['no-break spaces', 'Host a\n\u00A0HostName\u00A0gpu.example\n Port 2222\n User ml'],

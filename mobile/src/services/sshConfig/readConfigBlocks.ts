@@ -1,5 +1,8 @@
 import { readConfigLine, type ConfigLine } from './readConfigLine';
 
+// Text that is saved from a pager or from grep has these around its keywords and values.
+const TERMINAL_SEQUENCE = /\x1b(?:\[[\d;:]*[mK]|\(B)/g;
+
 export interface ConfigBlock {
   /** The block applies if all of these match: the headers around its Include, then its own. */
   headers: ConfigLine[];
@@ -44,7 +47,10 @@ export function readConfigBlocks(text: string, includedFiles: IncludedFile[]): C
   ): void {
     let block = startBlock(outerHeaders);
     // trim() also removes a byte order mark and the no-break spaces of text copied from a web page.
-    const lineTexts = file.text.split(/\r\n?|\n/).map((lineText) => lineText.trim());
+    const lineTexts = file.text
+      .replace(TERMINAL_SEQUENCE, '')
+      .split(/\r\n?|\n/)
+      .map((lineText) => lineText.trim());
     for (const [index, lineText] of lineTexts.entries()) {
       if (lineText === '' || lineText.startsWith('#')) continue;
       const location = `line ${index + 1}${file.name && ` of ${file.name}`}`;
