@@ -23,7 +23,15 @@ export default defineConfig({
   projects: [
     { name: 'preview-export', testDir: 'test/support', testMatch: 'exportPreview.ts' },
     { name: 'page', testDir: 'test/page' },
-    { name: 'journey', testDir: 'test/journey', dependencies: ['preview-export'] },
+    {
+      name: 'journey',
+      testDir: 'test/journey',
+      dependencies: ['preview-export'],
+      // One step can include a silent link's 10 s and a sign-in over a slow one.
+      timeout: 240_000,
+      expect: { timeout: 45_000 },
+      use: { actionTimeout: 45_000 },
+    },
     { name: 'acceptance', testDir: 'test/acceptance', dependencies: ['preview-export'] },
     {
       name: 'screenshots',

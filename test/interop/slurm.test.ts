@@ -76,6 +76,10 @@ afterAll(async () => {
   await cluster.stop();
 });
 
+test('finds the programs that only a login shell has on its PATH', () => {
+  expect(services.slurm.requireSetup().binDirectory).toBe(`${cluster.directory}/slurm-bin`);
+});
+
 describe('jobs', () => {
   test('describes a job that waits for its start time', async () => {
     const { slurm } = await waitForJob(
@@ -108,9 +112,8 @@ describe('jobs', () => {
   });
 
   test('lists a job once when it runs on the GPU of the login node itself', async () => {
-    const directory = path.dirname(services.slurm.requireSetup().configPath);
     writeFileSync(getHomePath('train.py'), `${USE_GPU_SOURCE}time.sleep(300)`);
-    await startJob(`--chdir=${directory}`, 'python3 ~/train.py');
+    await startJob(`--chdir=${cluster.directory}`, 'python3 ~/train.py');
     await waitUntil(async () => {
       await services.jobs.refreshJobs();
       return listJobs().some((job) => isProcessJob(job) && isPartOfOtherJob(job));
@@ -249,6 +252,13 @@ describe('inside a job', () => {
       code: 'slurmStepRefused',
       detail: expect.stringContaining('expired'),
     });
+  });
+
+  test('tells the end of the job from a refusal', async () => {
+    const monitor = startMonitor(await startJob('--gres=gpu:a100:1'));
+    await waitUntil(() => monitor.store.getState().updatedAt);
+    await cluster.cancelJobs();
+    expect((await waitUntil(() => monitor.store.getState().error)).code).toBe('slurmStepEnded');
   });
 
   test('opens a notebook from the link in its log', async () => {

@@ -11,6 +11,11 @@ device = open('dev/nvidia0', 'w')
 open(f'gpu-pids/{os.getpid()}', 'w').close()
 `;
 
+/** Adds an `sh` script to the PATH of the server that was started in `directory`. */
+export function installServerTool(directory: string, name: string, script: string): void {
+  writeFileSync(path.join(directory, 'bin', name), `#!/bin/sh\n${script}\n`, { mode: 0o755 });
+}
+
 /** OpenSSH with one simulated GPU, whose processes are those that ran `USE_GPU_SOURCE` in `directory`. */
 export function startGpuServer(
   directory: string,
@@ -26,8 +31,9 @@ for pid in $(ls ${directory}/gpu-pids); do [ -e /proc/$pid/fd/1 ] && echo "GPU-0
     ...tools,
   };
   for (const name of ['bin', 'dev', 'gpu-pids']) mkdirSync(path.join(directory, name));
-  for (const [name, script] of Object.entries(scripts))
-    writeFileSync(path.join(directory, 'bin', name), `#!/bin/sh\n${script}\n`, { mode: 0o755 });
-  const searchPath = `${directory}/bin:${path.dirname(findProgram('tmux'))}:/usr/bin:/bin`;
+  for (const [name, script] of Object.entries(scripts)) installServerTool(directory, name, script);
+  const systemPath =
+    options.environment?.PATH ?? `${path.dirname(findProgram('tmux'))}:/usr/bin:/bin`;
+  const searchPath = `${directory}/bin:${systemPath}`;
   return startOpenSsh({ ...options, environment: { ...options.environment, PATH: searchPath } });
 }

@@ -1,7 +1,15 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -22,6 +30,17 @@ export interface SlurmCluster {
   /** Cancels every job, and waits until the nodes are free. */
   cancelJobs(): Promise<void>;
   stop(): Promise<void>;
+}
+
+const CLIENT_NAMES = ['sacct', 'sbatch', 'scancel', 'scontrol', 'sinfo', 'squeue', 'srun'];
+
+/** Splits /usr/bin into the links in `slurm-bin` and those in `system-bin`. */
+function linkPrograms(directory: string): void {
+  for (const name of ['slurm-bin', 'system-bin']) mkdirSync(path.join(directory, name));
+  for (const name of readdirSync('/usr/bin')) {
+    const linkDirectory = CLIENT_NAMES.includes(name) ? 'slurm-bin' : 'system-bin';
+    symlinkSync(path.join('/usr/bin', name), path.join(directory, linkDirectory, name));
+  }
 }
 
 async function writeConfiguration(directory: string, username: string): Promise<void> {
@@ -77,18 +96,19 @@ export async function startSlurmCluster(): Promise<SlurmCluster> {
     SLURM_CONF: path.join(directory, 'slurm.conf'),
     NSS_WRAPPER_HOSTNAME: 'localhost',
   };
+  linkPrograms(directory);
   const daemon = await startGpuServer(
     directory,
     {},
     {
-      environment: { ...clusterEnvironment, SLURM_CONF: '' },
+      environment: { ...clusterEnvironment, SLURM_CONF: '', PATH: `${directory}/system-bin` },
       hostsFile: path.join(directory, 'hosts'),
     },
   );
-  // As where a module sets it, only a login shell has the variable.
+  // As where a module sets them, only a login shell has the variable and the programs.
   writeFileSync(
     path.join(daemon.homeDirectory, '.bash_profile'),
-    `export SLURM_CONF=${clusterEnvironment.SLURM_CONF}\n`,
+    `export SLURM_CONF=${clusterEnvironment.SLURM_CONF} PATH=${directory}/slurm-bin:$PATH\n`,
   );
   const env = {
     ...daemon.nssEnvironment,
