@@ -13,7 +13,7 @@ export function arrangeKeys<Key extends { label: string }>(
 ): { rows: Key[][]; overflowKeys: Key[] } {
   const shownLabels = KEY_PRIORITIES.slice(0, columnCount * maxRowCount);
   const shownKeys = keys.filter(({ label }) => shownLabels.includes(label));
-  const rowLength = Math.ceil(shownKeys.length / 2);
+  const rowLength = Math.floor(shownKeys.length / 2);
   return {
     rows:
       shownKeys.length <= columnCount
