@@ -7,6 +7,7 @@ import {
   type DemoServerOptions,
 } from '../../dev/demo-server/startDemoServer';
 import type { DemoLogin } from '../../dev/previewParameters';
+import { stopAccountProcesses } from './accountProcesses';
 import { servePreview } from './previewBuild';
 import { restrictToOwnListeners } from './restrictToOwnListeners';
 
@@ -36,6 +37,7 @@ export const test = baseTest.extend<PreviewFixtures>({
       return server;
     });
     await Promise.all(servers.map((server) => server.stop()));
+    await Promise.all(servers.map(({ host }) => stopAccountProcesses(host.homeDirectory)));
   },
 
   async openApp({ page, isRestrictedToOwnListeners }, provide) {
