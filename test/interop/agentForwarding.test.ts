@@ -52,6 +52,7 @@ function answerRequests(choiceId, beforeAnswer = () => {}) {
 }
 
 async function runInShell(script) {
+  session.getConnection().forwardGrantedAgent();
   const channel = await session
     .getConnection()
     .openShell({ columns: 80, rows: 24 }, wrapPosixScript(script));
@@ -193,6 +194,26 @@ test('asks again and signs in a persistent shell after a reconnect', async () =>
   await session.connect();
   expect([await signInPane('after'), requests.length]).toEqual([shellState, 2]);
   expect(statSync(path.dirname(shellState.split(' ')[1])).mode & 0o777).toBe(0o700);
+});
+
+test('signs in a new pane after a grant during the connection', async () => {
+  await connectServer({ createGrant: () => undefined });
+  const group = runtime.windows.openPaneGroup(session.profileId, 'main');
+  await waitUntil(() => group.getFocusedPane().shell.store.getState().status === 'running');
+  const routeKey = getRouteKey([{ ...daemon.login, port: link.port }]);
+  await runtime.profiles.updateProfile(session.profileId, {
+    agentGrant: { keyIds: [key.id], routeKey },
+  });
+  answerRequests('allowOnce');
+  await group.openLaunch({
+    kind: 'script',
+    title: 'sign',
+    script: `${SIGN_COMMAND}; echo $? >status`,
+  });
+  const statusPath = getHomePath('status');
+  expect(await waitUntil(() => existsSync(statusPath) && readFileSync(statusPath, 'utf8'))).toBe(
+    '0\n',
+  );
 });
 
 test('finds the pane of a persistent shell beside its agent link', async () => {

@@ -172,8 +172,8 @@ export interface SshConnection extends Pick<
   openTerminalExec(command: string, options?: Pick<ChannelOptions, 'signal'>): Promise<ExecChannel>;
   openExec(command: string, options?: ChannelOptions): Promise<PooledChannel<ExecChannel>>;
   openSftp(): Promise<PooledChannel<SftpClient & SessionChannel>>;
-  /** True when shells ask the server for an agent socket. */
-  isAgentForwarded: boolean;
+  /** Gives later terminals the agent, if the profile has a grant by now. Returns whether they get it. */
+  forwardGrantedAgent(): boolean;
   /** False when the server is known to have no session slot left. */
   hasFreeChannel(): boolean;
   /** True while a connection runs through a forwarded port. */

@@ -5,7 +5,7 @@ import { AgentKeyRows } from '../keys/AgentKeyRows';
 import { ListSection } from '../ui/ListSection';
 
 const NOTE =
-  'Each use asks you first. It starts with the next connection, on this device only. A later change of address, username or jump host turns it off.';
+  'Each use asks you first. It works in the panes that you open from now on, on this device only. A later change of address, username or jump host turns it off.';
 
 export function AgentForwardingField() {
   const { field } = useController<ProfileFormInput, 'agentKeyIds'>({ name: 'agentKeyIds' });

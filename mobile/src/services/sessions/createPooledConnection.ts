@@ -6,9 +6,16 @@ import type { SessionChannelPool } from './SessionChannelPool';
 export function createPooledConnection(
   connection: TransportConnection,
   pool: SessionChannelPool,
-  isAgentForwarded = false,
+  createAgent: () => ((stream: ByteStream) => void) | null = () => null,
 ): SshConnection {
   const forwardedStreams = new Set<ByteStream>();
+  let isAgentForwarded = false;
+
+  function forwardGrantedAgent(): boolean {
+    const agent = isAgentForwarded ? null : createAgent();
+    if (agent) connection.forwardAgent(agent);
+    return (isAgentForwarded ||= agent !== null);
+  }
 
   function trackStream(stream: ByteStream): ByteStream {
     return {
@@ -28,7 +35,7 @@ export function createPooledConnection(
   }
 
   return {
-    isAgentForwarded,
+    forwardGrantedAgent,
     openShell: (size, command, { signal } = {}) =>
       pool.openChannel(() => connection.openShell(size, command), { priority: 'terminal', signal }),
     openTerminalExec: (command, { signal } = {}) =>

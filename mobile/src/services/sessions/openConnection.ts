@@ -112,10 +112,10 @@ class ChainConnector implements Interaction {
       const { connection, isKeyAccepted } = await this.connectHop(this.profile, jumpHosts);
       this.throwIfClosed();
       this.isEstablished = true;
-      const agent = this.options.canForwardAgent && keyProvider.createAgent(chain);
-      if (agent) connection.forwardAgent(agent);
+      const createAgent = () =>
+        this.options.canForwardAgent ? keyProvider.createAgent(chain) : null;
       return {
-        connection: createPooledConnection(connection, this.channelPool, Boolean(agent)),
+        connection: createPooledConnection(connection, this.channelPool, createAgent),
         isKeyAccepted,
         canReconnectUnattended: this.canReconnectUnattended,
         checkLink: (intervalMs) => this.connections.forEach((hop) => hop.checkLink(intervalMs)),

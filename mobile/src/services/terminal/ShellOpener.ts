@@ -50,8 +50,9 @@ export class ShellOpener {
   /** Resolves with null when the server refuses to run the command for a persistent shell. */
   async openChannel(request: OpenRequest): Promise<PaneChannel | null> {
     const { shellId, ownerId, mode, script, size, signal } = request;
+    const isAgentForwarded = this.connection.forwardGrantedAgent();
     if (shellId === null) return openOrdinaryChannel(this.connection, script, size, signal);
-    const address = { shellId, ownerId, isAgentForwarded: this.connection.isAgentForwarded };
+    const address = { shellId, ownerId, isAgentForwarded };
     const controlScript =
       mode === 'create'
         ? formatCreateScript({ ...address, size, script, colors: this.settings.getColors() })
