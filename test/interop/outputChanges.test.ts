@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -26,10 +26,13 @@ const AWKWARD_TEXTS = [
 
 let runtime, daemon, link, directory, session, runner;
 
+/** `programs` has the command line that replaces each name. */
 async function connectServer(programs) {
   directory = mkdtempSync(path.join(os.tmpdir(), 'tensorside-tools-'));
-  for (const [name, program] of Object.entries(programs))
-    symlinkSync(findProgram(program), path.join(directory, name));
+  for (const [name, [program, ...options]] of Object.entries(programs)) {
+    const script = `#!/bin/sh\nexec ${findProgram(program)} ${options.join(' ')} "$@"\n`;
+    writeFileSync(path.join(directory, name), script, { mode: 0o755 });
+  }
   daemon = await startOpenSsh({ environment: { PATH: `${directory}:/usr/bin:/bin` } });
   link = await startLinkProxy(daemon.login.port);
   runtime = await createSshRuntime();
@@ -57,10 +60,10 @@ async function readText(text, changeUnit = 'line') {
 }
 
 describe.each([
-  ['dash', { sh: 'dash' }],
-  ['bash', { sh: 'bash' }],
-  ['busybox', { sh: 'busybox', awk: 'busybox' }],
-  ['a failing awk', { awk: 'false' }],
+  ['dash', { sh: ['dash'] }],
+  ['bash', { sh: ['bash', '--posix'] }],
+  ['busybox', { sh: ['busybox', 'sh'], mawk: ['busybox', 'awk'] }],
+  ['a failing awk', { mawk: ['false'] }],
 ])('with %s', (_name, programs) => {
   beforeAll(() => connectServer(programs));
   afterAll(disconnectServer);

@@ -27,9 +27,8 @@ import { getTelemetry, readPoller } from '../support/telemetry';
 import { connectLogin, createSshRuntime } from '../support/testRuntime';
 import { waitUntil } from '../support/waitUntil';
 
-const BUSYBOX_APPLETS = 'sh timeout grep awk tr cat stat ls df who uname readlink sleep true'.split(
-  ' ',
-);
+const BUSYBOX_APPLETS =
+  'sh timeout grep sed awk tr cat stat ls df who uname readlink sleep true'.split(' ');
 
 let runtime, daemon, directory, session, telemetry;
 const children = [];
@@ -107,7 +106,9 @@ test.each(['bash', 'fish', 'tcsh', 'zsh', 'busybox'])(
         symlinkSync(findProgram('busybox'), path.join(directory, applet));
     }
     installNvidiaSmi();
-    await startDaemon({ shell: name === 'busybox' ? 'sh' : name });
+    await startDaemon(
+      name === 'busybox' ? { shell: 'sh', environment: { PATH: directory } } : { shell: name },
+    );
     await connectDaemon();
     const child = startProcess('/bin/bash', { argv0: 'python\ntrain.py' });
 
@@ -278,6 +279,23 @@ describe('with bash', () => {
     const port = await listenOnLoopback(listener);
     expect(await readPorts().finally(() => listener.close())).toContain(port);
     expect(await readPorts()).not.toContain(port);
+  });
+
+  test('lists a port that is bound to every address, which is IPv6 where there is any', async () => {
+    await connectDaemon();
+    const listener = net.createServer().listen(0);
+    await once(listener, 'listening');
+    const { address, port } = listener.address();
+    const sockets = await readPoller(telemetry, telemetry.listeners).finally(() =>
+      listener.close(),
+    );
+    expect(sockets).toContainEqual(expect.objectContaining({ address, port }));
+  });
+
+  test('reads the same swap size as /proc/meminfo', async () => {
+    await connectDaemon();
+    const [, kibibytes] = /^SwapTotal: *(\d+)/m.exec(readFileSync('/proc/meminfo', 'utf8'));
+    expect((await readPoller(telemetry, telemetry.system)).swapTotal).toBe(1024 * kibibytes);
   });
 
   test('notices a container that stops after the first listing', async () => {

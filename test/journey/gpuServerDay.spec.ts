@@ -35,7 +35,7 @@ test.use({ isRestrictedToOwnListeners: true });
 test.beforeEach(async () => {
   directory = mkdtempSync(path.join(os.tmpdir(), 'tensorside-day-'));
   daemon = await startGpuServer(directory, { 'nvidia-smi': formatGpuTool() });
-  installServerTool(directory, 'grep', formatListenerFilter(daemon.homeDirectory));
+  installServerTool(directory, 'sed', formatListenerFilter(daemon.homeDirectory));
   project = await createTrainingProject(daemon, directory);
   link = await startLinkProxy(daemon.login.port, { roundTripMs: ROUND_TRIP_MS });
 });

@@ -29,7 +29,7 @@ test.use({ isRestrictedToOwnListeners: true });
 test.beforeEach(async () => {
   cluster = await startSlurmCluster();
   const { daemon, directory } = cluster;
-  installServerTool(directory, 'grep', formatListenerFilter(daemon.homeDirectory));
+  installServerTool(directory, 'sed', formatListenerFilter(daemon.homeDirectory));
   project = await createTrainingProject(daemon, directory);
   link = await startLinkProxy(daemon.login.port, { roundTripMs: ROUND_TRIP_MS });
 });

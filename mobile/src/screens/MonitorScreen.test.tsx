@@ -144,8 +144,12 @@ describe('jobs and free GPUs', () => {
   function startJob(output) {
     Object.assign(server.replies, {
       nvidiaSmi: [formatGpuRow(), 'GPU-0, 42, 2048, python'],
-      processDetails: ['42 S 1 0 0 0 10 python', '42 1000 ml', '42 python train.py'],
-      jobContext: ['1000', '', '', '42 42/fd/2 other /dev/pts/1'],
+      processDetails: [
+        '42 S 7 0 0 0 10 python\n7 S 1 0 0 0 10 tmux: server',
+        '42 1000 ml\n7 1000 ml',
+        '42 python train.py\n7 tmux',
+      ],
+      jobContext: ['1000', '', '', '42 42/fd/2 other', '42/fd/2 /dev/pts/1'],
       machineIdentity: ['train-01', 'first-boot', '7200'],
       tmuxPanes: ['%3 42 train:0'],
       jobOutput: [`changed ${Math.floor(Date.now() / 1000)}\n${output}`],

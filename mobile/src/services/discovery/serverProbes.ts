@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Probe } from '../telemetry/engine/probe';
-import { parseListeningSockets } from '../telemetry/network/listenerProbe';
+import { parseListeningSockets, socketProbe } from '../telemetry/network/listenerProbe';
 import { parseJson } from '../telemetry/parseValues';
 
 const jupyterServerSchema = z.object({
@@ -44,10 +44,11 @@ export const hostNameProbe: Probe<string> = {
 };
 
 export function createBoundAddressProbe(port: number): Probe<string[]> {
-  const portHex = port.toString(16).toUpperCase().padStart(4, '0');
   return {
-    name: 'boundAddresses',
-    commands: [`exec grep -hs ':${portHex} ' /proc/net/tcp /proc/net/tcp6`],
-    parse: ({ output }) => parseListeningSockets(output).map(({ address }) => address),
+    ...socketProbe,
+    parse: ({ output }) =>
+      parseListeningSockets(output)
+        .filter((socket) => socket.port === port)
+        .map(({ address }) => address),
   };
 }

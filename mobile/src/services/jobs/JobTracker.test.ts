@@ -35,7 +35,14 @@ beforeEach(async () => {
     machineIdentity: ['train-01', 'first-boot', '7200', ''],
     nvidiaSmi: [formatGpuRow(), 'GPU-0, 42, 2048, python'],
     processDetails: ['42 S 1 0 0 900 10 python', '42 1000 ml', '42 python train.py --token secret'],
-    jobContext: ['1000', '', '', '42 42/fd/1 file /home/ml/train.log', '42 /home/ml', ''],
+    jobContext: [
+      '1000',
+      '',
+      '',
+      '42 42/fd/1 file',
+      '42/fd/1 /home/ml/train.log\n42/cwd /home/ml',
+      '',
+    ],
     jobOutput: formatOutput('step 10/100 loss 2.5 token secret'),
   });
   profileId = (await addProfile(runtime)).id;

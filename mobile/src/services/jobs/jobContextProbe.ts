@@ -26,9 +26,10 @@ export interface ProcessContext {
 // `tee`, whose first file is descriptor 3. Each pipe is followed once.
 const PRINT_TARGET_FUNCTION = String.raw`print_target() {
   [ -e $1 ] || return
-  target=$(readlink $1); [ -f $1 ] && kind=file || kind=other
-  printf '%s %s %s %s\n' $pid $1 $kind "$target"
+  [ -f $1 ] && kind=file || kind=other
+  echo $pid $1 $kind; descriptors="$descriptors $1"
   [ -p $1 ] && [ $2 -lt 4 ] || return
+  target=$(readlink $1)
   case $followed in *" $pid$target"*) return;; esac
   followed="$followed $pid$target"
   [ "$stdins" ] || stdins=$(ls -l [0-9]*/fd/0 | grep -F pipe:)
@@ -39,6 +40,29 @@ const PRINT_TARGET_FUNCTION = String.raw`print_target() {
   done
 }`;
 
+// Prints "LINK TARGET" for each argument. GNU find does that in one process; BusyBox's cannot.
+const PRINT_LINKS_FUNCTION = String.raw`print_links() {
+  links=$(find "$@" -prune -printf '%p %l\n')
+  if [ "$links" ]; then printf '%s\n' "$links"
+  else for link; do printf '%s ' $link; readlink $link || echo; done
+  fi
+}`;
+
+// Ranks share their ancestors, so each walk ends at one that is already listed.
+const PRINT_ANCESTORS_FUNCTION = `print_ancestors() {
+  parent=0
+  while read -r key value; do [ "$key" = PPid: ] && { parent=$value; break; }; done <$1/status
+  case " 0 $ancestors " in *" $parent "*) return;; esac
+  ancestors="$ancestors $parent"; echo $parent
+  print_ancestors $parent
+}`;
+
+function parseLinks(output: string): Map<string, string> {
+  return new Map(
+    [...output.matchAll(/^(\S+) (.+)$/gm)].map(([, link = '', target = '']) => [link, target]),
+  );
+}
+
 function parseContainerIds(output: string): Map<number, string> {
   const entries = splitLines(output).map((line) => line.split('/cgroup:'));
   // The container of the login itself is the server, as far as the user is concerned.
@@ -48,10 +72,10 @@ function parseContainerIds(output: string): Map<number, string> {
   );
 }
 
-function parseOutputTargets(output: string): OutputTarget[] {
+function parseOutputTargets(output: string, targetsByLink: Map<string, string>): OutputTarget[] {
   return splitLines(output).flatMap((line) => {
-    const [, pid, descriptor, kind, path] =
-      /^(\d+) (\d+\/fd\/\d+) (file|other) (.+)$/.exec(line) ?? [];
+    const [pid, descriptor = '', kind] = line.split(' ');
+    const path = targetsByLink.get(descriptor);
     if (!path) return [];
     return {
       pid: Number(pid),
@@ -70,29 +94,30 @@ export function createJobContextProbe(pids: number[]): Probe<ProcessContext> {
     name: 'jobContext',
     commands: [
       'cd /proc; id -u',
-      `for pid in ${pidList}; do while [ "$pid" -gt 1 ]; do
-  parent=0
-  while read -r key value; do [ "$key" = PPid: ] && { parent=$value; break; }; done <$pid/status
-  pid=$parent; echo $pid
-done; done 2>/dev/null`,
+      `${PRINT_ANCESTORS_FUNCTION}
+for pid in ${pidList}; do print_ancestors $pid; done 2>/dev/null`,
       `grep -sHoE '[0-9a-f]{64}' self/cgroup ${listPaths('cgroup')}`,
       `${PRINT_TARGET_FUNCTION}
 for pid in ${pidList}; do print_target $pid/fd/1 0; print_target $pid/fd/2 0; done 2>/dev/null`,
-      `for pid in ${pidList}; do printf '%s ' $pid; readlink $pid/cwd || echo; done 2>/dev/null`,
-      `grep -lsE "^([^ ]+ ){3}[^ ]*$HOME[ /]" ${listPaths('mountinfo')}`,
+      `${PRINT_LINKS_FUNCTION}
+print_links $descriptors ${listPaths('cwd')} 2>/dev/null`,
+      `exec grep -lsE "^([^ ]+ ){3}[^ ]*$HOME[ /]" ${listPaths('mountinfo')}`,
     ],
-    parse: (uid, ancestors, cgroups, targets, directories, homeMounts) => ({
-      loginUid: parseNumber(uid.output),
-      ancestorPids: [...new Set(splitLines(ancestors.output).map(Number))].filter((pid) => pid > 0),
-      containerIdsByPid: parseContainerIds(cgroups.output),
-      outputTargets: parseOutputTargets(targets.output),
-      directoriesByPid: new Map(
-        [...directories.output.matchAll(/^(\d+) (\/.*)$/gm)].map(([, pid, path = '']) => [
-          Number(pid),
-          path,
-        ]),
-      ),
-      homeMountPids: splitLines(homeMounts.output).map((line) => parseInt(line, 10)),
-    }),
+    parse(uid, ancestors, cgroups, descriptors, links, homeMounts) {
+      const targetsByLink = parseLinks(links.output);
+      return {
+        loginUid: parseNumber(uid.output),
+        ancestorPids: splitLines(ancestors.output).map(Number),
+        containerIdsByPid: parseContainerIds(cgroups.output),
+        outputTargets: parseOutputTargets(descriptors.output, targetsByLink),
+        directoriesByPid: new Map(
+          pids.flatMap((pid) => {
+            const directory = targetsByLink.get(`${pid}/cwd`);
+            return directory?.startsWith('/') ? [[pid, directory]] : [];
+          }),
+        ),
+        homeMountPids: splitLines(homeMounts.output).map((line) => parseInt(line, 10)),
+      };
+    },
   };
 }

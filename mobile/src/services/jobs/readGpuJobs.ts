@@ -1,5 +1,6 @@
 import type { Container } from '../telemetry/containers/parseContainers';
 import type { ProbeContext, ServerPoller } from '../telemetry/engine/probeContext';
+import type { ProbeRunner } from '../telemetry/engine/ProbeRunner';
 import type { GpuReport } from '../telemetry/gpu/gpu';
 import type { GpuProcessDetails } from '../telemetry/gpu/readGpuProcessDetails';
 import {
@@ -24,6 +25,25 @@ interface JobSources {
   containers: ValueSource<{ containers: Container[] }>;
 }
 
+/** An ancestor is older than its descendants, so its PID cannot be reused while they stay the same. */
+async function readAncestors(
+  runner: ProbeRunner,
+  ancestorPids: number[],
+  gpuProcessesByPid: Map<number, ProcessDetails>,
+  previous: JobContext | null | undefined,
+): Promise<ProcessDetails[]> {
+  const hasSameProcesses = [...gpuProcessesByPid.values()].every(
+    ({ pid, startTime }) => previous?.gpuProcessesByPid.get(pid)?.startTime === startTime,
+  );
+  const knownAncestors = ancestorPids.flatMap((pid) => previous?.processesByPid.get(pid) ?? []);
+  const hasSameAncestry = knownAncestors.every(
+    ({ parentPid }) => parentPid === 0 || ancestorPids.includes(parentPid),
+  );
+  if (hasSameProcesses && hasSameAncestry && knownAncestors.length === ancestorPids.length)
+    return knownAncestors;
+  return ancestorPids.length > 0 ? runner.runProbe(createProcessDetailsProbe(ancestorPids)) : [];
+}
+
 async function readJobContext(
   { runner, isBackground }: ProbeContext,
   sources: JobSources,
@@ -32,12 +52,16 @@ async function readJobContext(
 ): Promise<JobContext> {
   const context = await runner.runProbe(createJobContextProbe([...gpuProcessesByPid.keys()]));
   const { ancestorPids, containerIdsByPid } = context;
-  const ancestors =
-    ancestorPids.length > 0 ? await runner.runProbe(createProcessDetailsProbe(ancestorPids)) : [];
+  const ancestors = await readAncestors(runner, ancestorPids, gpuProcessesByPid, previous);
+  const processesByPid = new Map([
+    ...ancestors.map((process) => [process.pid, process] as const),
+    ...gpuProcessesByPid,
+  ]);
+  const isInTmux = [...processesByPid.values()].some(({ name }) => name.includes('tmux'));
   // A job is still shown when tmux hangs or the container engine refuses the login.
-  const panes = await runner
-    .runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()]))
-    .catch(() => []);
+  const panes = isInTmux
+    ? await runner.runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()])).catch(() => [])
+    : [];
   // The list of a large host is hundreds of kilobytes, too much to repeat in the background.
   const knownIds = new Set(isBackground ? previous?.containerIdsByPid.values() : []);
   const containerList = [...containerIdsByPid.values()].some((id) => !knownIds.has(id))
@@ -46,10 +70,7 @@ async function readJobContext(
   return {
     ...context,
     gpuProcessesByPid,
-    processesByPid: new Map([
-      ...ancestors.map((process) => [process.pid, process] as const),
-      ...gpuProcessesByPid,
-    ]),
+    processesByPid,
     panes,
     containersById: new Map(
       containerList?.containers.map((container) => [container.id, container]) ??

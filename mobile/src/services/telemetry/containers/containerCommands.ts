@@ -26,13 +26,13 @@ export function createContainerActionProbe(
   { engine, id }: Container,
   action: ContainerAction,
 ): Probe<void> {
+  // The shell holds the engine's output, so that a closed channel cannot end it with SIGPIPE.
+  const script = `trap '' HUP; output=$(${engine} ${action} ${quoteShellArgument(id)} 2>&1) || { exit_code=$?; printf '%s\\n' "$output"; exit $exit_code; }; ${buildSettleCommand(action)}`;
   return {
     name: 'containerAction',
     timeoutMs: ACTION_TIMEOUT_MS,
-    // The shell holds the engine's output, so that a closed channel cannot end it with SIGPIPE.
-    commands: [
-      `trap '' HUP; output=$(${engine} ${action} ${quoteShellArgument(id)} 2>&1) || { exit_code=$?; printf '%s\\n' "$output"; exit $exit_code; }; ${buildSettleCommand(action)}`,
-    ],
+    // As an argument, the script is in the process list, where `createActionWaitProbe` finds it.
+    commands: [`exec sh -c ${quoteShellArgument(script)}`],
     parse: (result) => void requireOutput(result, ENGINE_ERROR_PATTERNS),
   };
 }

@@ -30,11 +30,12 @@ ${SET_PATH_COMMAND}`;
 /**
  * Adds the directories where the user's login finds tools, after `INITIAL_PATH_COMMAND`.
  * With a null `loginPath` it starts a login shell, and prints the result for `parseLoginPath`.
+ * That shell does not get descriptor 3: a daemon that it starts would keep the watchdog running.
  */
 export function buildLoginPathCommand(loginPath: string | null): string {
   const assignment =
     loginPath === null
-      ? `login_path=$(timeout -s KILL ${LOGIN_TIMEOUT_SECONDS} sh -c ${quoteShellArgument(PRINT_LOGIN_PATH)} </dev/null 2>/dev/null)
+      ? `login_path=$(timeout -s KILL ${LOGIN_TIMEOUT_SECONDS} sh -c ${quoteShellArgument(PRINT_LOGIN_PATH)} </dev/null 2>/dev/null 3>&-)
 printf '\\nlogin_path=%s\\n' "$login_path"`
       : `login_path=${quoteShellArgument(loginPath)}`;
   return `PATH=$initial_path\n${assignment}\n${SET_PATH_COMMAND}\n`;

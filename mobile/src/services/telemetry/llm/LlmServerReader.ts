@@ -3,11 +3,7 @@ import type { ContainerListing } from '../containers/containerListProbe';
 import type { PortPublishers } from '../containers/PortPublishers';
 import type { Probe } from '../engine/probe';
 import type { ProbeContext, ServerPoller } from '../engine/probeContext';
-import {
-  createPortSocketProbe,
-  getConnectAddress,
-  type ListeningSocket,
-} from '../network/listenerProbe';
+import { getConnectAddress, socketProbe, type ListeningSocket } from '../network/listenerProbe';
 import { splitLines } from '../parseValues';
 import { createProcessDetailsProbe, type ProcessDetails } from '../processes/processDetailsProbe';
 import { findLlmEndpoints } from './findLlmEndpoints';
@@ -15,6 +11,8 @@ import { LLM_PROGRAM_PATTERN, type LlmEndpoint } from './llmKinds';
 import { createLlmServer, readLlmServer, type LlmServer } from './readLlmServer';
 
 const MAX_CANDIDATE_COUNT = 500;
+// Longer than the interval of service discovery, so that both use one scan.
+const MAX_SOCKET_AGE_MS = 12_000;
 
 export interface LlmSources {
   listeners: ServerPoller<ListeningSocket[]>;
@@ -82,7 +80,7 @@ export class LlmServerReader {
   }
 
   private async discoverServers(context: ProbeContext): Promise<Discovery> {
-    const sockets = await this.sources.listeners.readRecentValue();
+    const sockets = await this.sources.listeners.readRecentValue(MAX_SOCKET_AGE_MS);
     const listing = await this.sources.portPublishers.readListing(sockets).catch((error: unknown) =>
       // Any other failure leaves the state of the containers unknown.
       getErrorCode(error) === 'engineStopped' ? { containers: [], failures: [] } : null,
@@ -102,9 +100,12 @@ export class LlmServerReader {
     const { discovery } = this;
     if (!isBackground || !discovery) return null;
     const ports = this.listPorts();
-    const sockets = ports.length > 0 ? await runner.runProbe(createPortSocketProbe(ports)) : [];
+    const sockets = ports.length > 0 ? await runner.runProbe(socketProbe) : [];
     const knownInodes = new Set(discovery.sockets.map(({ inode }) => inode));
-    return sockets.every(({ inode }) => knownInodes.has(inode)) ? discovery : null;
+    const hasNewSocket = sockets.some(
+      ({ port, inode }) => ports.includes(port) && !knownInodes.has(inode),
+    );
+    return hasNewSocket ? null : discovery;
   }
 
   /** Command lines are searched again only when the set of listening sockets has changed. */

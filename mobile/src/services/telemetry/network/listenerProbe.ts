@@ -51,23 +51,21 @@ export function parseListeningSockets(output: string): ListeningSocket[] {
   });
 }
 
-const socketProbe: Probe<ListeningSocket[]> = {
+// Most of the cost is the kernel's walk through its table of connections. Linux lists the listeners
+// first, so sed quits at the first other row, and a table with no socket is not read. gVisor, which
+// has no sockstat, mixes the rows. Row numbers are left out, since they change with other sockets.
+const SOCKET_SCRIPT = `[ -e /proc/net/sockstat ] && other_row=q || other_row=d
+filter="1d; / 0A /!$other_row; s/^[^:]*//p"
+{ read -r _ _ ipv6_count _ </proc/net/sockstat6; [ "$ipv6_count" = 0 ] || sed -n "$filter" /proc/net/tcp6; } 2>/dev/null
+exec sed -n "$filter" /proc/net/tcp`;
+
+/** Every listening socket, without its owner. */
+export const socketProbe: Probe<ListeningSocket[]> = {
   name: 'listeners',
   changeUnit: 'line',
-  // Leaves out the row number, which changes when another socket opens or closes.
-  commands: ["exec grep -hso ': [^ ]* [^ ]* 0A .*' /proc/net/tcp /proc/net/tcp6"],
+  commands: [SOCKET_SCRIPT],
   parse: ({ output }) => parseListeningSockets(output),
 };
-
-/** The sockets on `ports` only, without their owners. */
-export function createPortSocketProbe(ports: number[]): Probe<ListeningSocket[]> {
-  const pattern = ports.map((port) => port.toString(16).toUpperCase().padStart(4, '0')).join('|');
-  return {
-    ...socketProbe,
-    name: 'portListeners',
-    commands: [`exec grep -hsE ':(${pattern}) [0-9A-F:]+ 0A ' /proc/net/tcp /proc/net/tcp6`],
-  };
-}
 
 /** The lowest PID that holds each inode, which is the parent among forked workers. */
 function createOwnerProbe(inodes: number[]): Probe<Map<number, number>> {

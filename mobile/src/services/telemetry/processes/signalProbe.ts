@@ -25,7 +25,8 @@ for delay in 0.1 0.4 0.5 1 1; do sleep $delay; is_same_process || { echo ended; 
 echo stillRunning`;
   return {
     name: 'signal',
-    commands: [script],
+    // A shell of its own shares no variable or function with the other probes.
+    commands: [`exec sh -c ${quoteShellArgument(script)}`],
     parse(result) {
       const outcome = OUTCOMES.find((name) => result.output.trimEnd().endsWith(name));
       if (!outcome) throw createToolError(result);

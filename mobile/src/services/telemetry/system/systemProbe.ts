@@ -64,6 +64,7 @@ function subtractValues(first: number | null, second: number | null): number | n
 
 // Shell builtins only: this runs every 2 s and starts no process. The "key value" lines are
 // collected as arguments and printed in one write, which sshd sends as one packet.
+// `read` makes a system call per byte, so swap comes from /proc/swaps, not from far into meminfo.
 function buildScript({ cgroup, sensors }: HostInfo): string {
   const files = CGROUP_FILES[cgroup.version];
   const collectLine = (key: string, path: string) =>
@@ -75,7 +76,10 @@ function buildScript({ cgroup, sensors }: HostInfo): string {
     collectLine('cpu', '/proc/stat'),
     collectLine('load', '/proc/loadavg'),
     collectLine('uptime', '/proc/uptime'),
-    collectFields('/proc/meminfo', ['Mem*', 'SwapTotal:', 'SwapFree:']),
+    collectFields('/proc/meminfo', ['MemTotal:', 'MemAvailable:']),
+    `swap_size=0 swap_used=0
+{ read -r line; while read -r _ _ size used _; do swap_size=$((swap_size + size)) swap_used=$((swap_used + used)); done; } </proc/swaps
+set -- "$@" "SwapTotal: $swap_size" "SwapFree: $((swap_size - swap_used))"`,
     `[ -r ${ARC_STATS_PATH} ] && while read -r key _ value; do case $key in c_min) set -- "$@" "arcMin $value";; size) set -- "$@" "arcSize $value"; break;; esac; done <${ARC_STATS_PATH}`,
     ...sensors.map(({ path }, index) => collectLine(`t${index}`, path)),
   ];
