@@ -104,11 +104,14 @@ printf '\\n${HOST_PREFIX}%s\\n' "$(uname -n)"`;
 
 // A client with unwritten output outlives its connection. It would count as attached for ever, and
 // keep its server from exiting. This loop ends it once the SSH server's process is gone.
+// Each round costs the server a process, hence the long interval. The name guards against a reused pid.
 const CLIENT_WATCHER = `(
-  while sleep 5; do
-    parent=
-    while read -r key value; do [ "$key" = PPid: ] && parent=$value; done </proc/$$/status || [ -n "$parent" ] || parent=$(ps -o ppid= -p $$)
-    [ -n "$parent" ] || exit
+  while sleep 30; do
+    name= parent=
+    while read -r key value; do
+      case $key in Name:) name=$value;; PPid:) parent=$value; break;; esac
+    done </proc/$$/status || { name=$(ps -o comm= -p $$); parent=$(ps -o ppid= -p $$); }
+    case $name in *tmux*) ;; *) exit;; esac
     [ $parent = $PPID ] || { kill -9 $$; exit; }
   done
 ) </dev/null >/dev/null 2>&1 &`;
