@@ -58,6 +58,33 @@ test('keeps a job running across sessions', async () => {
   expect(listStates()).toEqual(['running']);
 });
 
+describe('a job in a pane', () => {
+  beforeEach(async () => {
+    server.replies.processDetails = [
+      '42 S 7 0 0 900 10 python\n7 S 1 0 0 800 10 tmux',
+      '42 1000 ml\n7 1000 ml',
+      '42 python train.py\n7 tmux',
+    ];
+    server.replies.jobContext = [
+      '1000',
+      '7',
+      '',
+      '42 42/fd/1 other',
+      '42/fd/1 /dev/pts/1\n42/cwd /home/ml',
+      '',
+    ];
+    server.replies.tmuxPanes = ['socket /tmp/tmux-1000/default\n%0 7 main:0'];
+    await openNewSession();
+  });
+
+  test('keeps its pane when tmux does not answer', async () => {
+    server.replies.tmuxPanes = 'hang';
+    await openNewSession();
+    await advanceSeconds(60);
+    expect(getJob().sources).toMatchObject([{ kind: 'tmux', paneId: '%0' }]);
+  });
+});
+
 test('announces an end once', async () => {
   server.replies.endedJobOutput = formatOutput("KeyError: 'label'");
   endJob();

@@ -14,6 +14,8 @@ export interface JobContext extends ProcessContext {
   /** The GPU processes and their ancestors. */
   processesByPid: Map<number, ProcessDetails>;
   panes: TmuxPane[];
+  /** True when the panes or the containers could not be listed, as on a silent link. */
+  isPartial?: boolean;
   /** The containers that the login's engines list. */
   containersById: Map<string, Pick<Container, 'engine' | 'id' | 'name'>>;
 }
@@ -40,6 +42,8 @@ export interface GpuJob {
   logFiles: OutputTarget[];
   /** True when the pane shows the output of this job and of no other. */
   isPaneReadable: boolean;
+  /** False when this reading can have missed where the output goes. */
+  isOutputKnown: boolean;
 }
 
 export function getJobId({ pid, startTime }: Pick<ProcessRef, 'pid' | 'startTime'>): string {
@@ -96,6 +100,7 @@ function createJob(firstRank: ProcessDetails, context: JobContext): GpuJob {
         : null,
     directory: context.directoriesByPid.get(firstRank.pid) ?? null,
     pane: pane ?? null,
+    isOutputKnown: !context.isPartial && context.directoriesByPid.has(firstRank.pid),
     logFiles: [...new Map(files.map((file) => [file.path, file])).values()],
     isPaneReadable:
       !!pane &&

@@ -60,18 +60,19 @@ async function readJobContext(
   const isInTmux = [...processesByPid.values()].some(({ name }) => name.includes('tmux'));
   // A job is still shown when tmux hangs or the container engine refuses the login.
   const panes = isInTmux
-    ? await runner.runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()])).catch(() => [])
+    ? await runner.runProbe(createTmuxPanesProbe([...gpuProcessesByPid.keys()])).catch(() => null)
     : [];
   // The list of a large host is hundreds of kilobytes, too much to repeat in the background.
   const knownIds = new Set(isBackground ? previous?.containerIdsByPid.values() : []);
   const containerList = [...containerIdsByPid.values()].some((id) => !knownIds.has(id))
     ? await sources.containers.readRecentValue().catch(() => null)
-    : null;
+    : undefined;
   return {
     ...context,
     gpuProcessesByPid,
     processesByPid,
-    panes,
+    panes: panes ?? previous?.panes ?? [],
+    isPartial: panes === null || containerList === null,
     containersById: new Map(
       containerList?.containers.map((container) => [container.id, container]) ??
         previous?.containersById,

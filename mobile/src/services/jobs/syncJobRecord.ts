@@ -45,6 +45,6 @@ export function syncJobRecord(record: JobRecord, job: GpuJob, machine: Machine):
     peakMemUsed: Math.max(record.peakMemUsed ?? 0, job.memUsed ?? 0) || null,
     // A process that is exiting has already lost its descriptors and directory.
     directory: job.directory ?? record.directory,
-    sources: sources.length > 0 || job.directory !== null ? sources : record.sources,
+    sources: sources.length > 0 || job.isOutputKnown ? sources : record.sources,
   };
 }
