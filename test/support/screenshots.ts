@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 450;
@@ -14,18 +14,24 @@ export const VIEWPORTS = {
 };
 type ViewportWidth = keyof typeof VIEWPORTS;
 
+const NO_INSETS = { top: 0, bottom: 0 };
 const APPEARANCES = {
-  solarizedLight: { theme: 'solarizedLight', fontScale: 1 },
-  // The largest text size of an iPhone, short of the accessibility sizes.
-  largeText: { theme: 'slate', fontScale: 1.35 },
-  slate: { theme: 'slate', fontScale: 1 },
+  solarizedLight: { theme: 'solarizedLight', fontScale: 1, insets: NO_INSETS },
+  // An iPhone's status bar and home bar, and its largest text short of the accessibility sizes.
+  largeText: { theme: 'slate', fontScale: 1.35, insets: { top: 47, bottom: 34 } },
+  slate: { theme: 'slate', fontScale: 1, insets: NO_INSETS },
 };
 type Appearance = (typeof APPEARANCES)[keyof typeof APPEARANCES];
 
 /** SCREENSHOT_VARIANTS=390-slate,320-largeText limits a run to those pictures. */
 const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',');
 
-async function applyAppearance(page: Page, { theme, fontScale }: Appearance): Promise<void> {
+async function applyAppearance(
+  page: Page,
+  devTools: CDPSession,
+  { theme, fontScale, insets }: Appearance,
+): Promise<void> {
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.evaluate(`runtime.settings.updateSettings({ theme: '${theme}' })`);
   await page.evaluate(
     (detail) => dispatchEvent(new CustomEvent('stand-in:fontScale', { detail })),
@@ -44,16 +50,18 @@ export async function captureScreen(
   widths: ViewportWidth[] = [320, 390],
 ): Promise<void> {
   const originalViewport = page.viewportSize() ?? VIEWPORTS[390];
+  const devTools = await page.context().newCDPSession(page);
   for (const width of widths) {
     for (const [appearanceName, appearance] of Object.entries(APPEARANCES)) {
       const variant = `${width}-${appearanceName}`;
       if (selectedVariants && !selectedVariants.includes(variant)) continue;
       await page.setViewportSize(VIEWPORTS[width]);
-      await applyAppearance(page, appearance);
+      await applyAppearance(page, devTools, appearance);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
     }
   }
-  await applyAppearance(page, APPEARANCES.slate);
+  await applyAppearance(page, devTools, APPEARANCES.slate);
+  await devTools.detach();
   await page.setViewportSize(originalViewport);
 }
