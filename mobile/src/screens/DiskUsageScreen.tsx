@@ -33,7 +33,7 @@ import { sumBytes, type UsageEntry } from '../services/diskUsage/usageEntries';
 import { getBreadcrumbs, getParentPath, isSameOrAncestor, joinPath } from '../services/files/paths';
 import { formatBytes } from '../services/formatValues';
 import type { SessionServices } from '../store/createSessionServices';
-import { MAX_CONTENT_WIDTH, space } from '../theme/tokens';
+import { CONTENT_COLUMN_STYLE, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { RootStackParams } from '../types/navigation';
 
@@ -179,6 +179,6 @@ export function DiskUsageScreen({ route }: NativeStackScreenProps<RootStackParam
 }
 
 const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  list: CONTENT_COLUMN_STYLE,
   error: { paddingBottom: space.md },
 });

@@ -120,7 +120,6 @@ function FileViewer({
       ? ({ label: 'Share', icon: 'share' } as const)
       : ({ label: 'Download', icon: 'download' } as const);
 
-  const editButton = <IconButton icon="edit-2" label="Edit" onPress={startEditing} />;
   const renderExportButton = (file: ImageFile) => (
     <IconButton {...exportAction} onPress={() => exportFile(file)} />
   );
@@ -143,12 +142,10 @@ function FileViewer({
     return (
       <FileLogViewer
         {...{ profileId, side, path }}
-        headerActions={
-          <>
-            {editButton}
-            {exportButton}
-          </>
-        }
+        menuItems={[
+          entry?.kind === 'file' && { ...exportAction, onPress: () => exportFile(entry) },
+          { label: 'Edit', icon: 'edit-2', onPress: startEditing },
+        ]}
         banner={connectionBanner}
       />
     );
@@ -174,7 +171,9 @@ function FileViewer({
             }
           />
         )}
-        {preview.kind === 'text' && editButton}
+        {preview.kind === 'text' && (
+          <IconButton icon="edit-2" label="Edit" onPress={startEditing} />
+        )}
         {exportButton}
       </ScreenHeader>
       {connectionBanner}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FreeGpuControls } from '../components/freeGpus/FreeGpuControls';
@@ -9,6 +9,7 @@ import { ScanFailureRow } from '../components/freeGpus/ScanFailureRow';
 import { AllocationSheet, type PoolChoice } from '../components/slurm/AllocationSheet';
 import { ClusterCard } from '../components/slurm/ClusterCard';
 import { ClusterPolling } from '../components/slurm/ClusterPolling';
+import { ActionBar } from '../components/ui/ActionBar';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
@@ -29,8 +30,7 @@ import {
   type GpuServer,
 } from '../services/freeGpus/listFreeGpus';
 import type { GpuPool } from '../services/slurm/partitionProbe';
-import { MAX_CONTENT_WIDTH, space } from '../theme/tokens';
-import { createThemedStyles } from '../theme/useTheme';
+import { CONTENT_COLUMN_STYLE, space } from '../theme/tokens';
 import type { ServerProfile } from '../types/profile';
 
 type ListItem =
@@ -73,13 +73,11 @@ function NoGpusView({ hasReadings }: { hasReadings: boolean }) {
 }
 
 function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SnapshotGpu[] }) {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const openTerminal = useOpenGpuTerminal();
   const { profile, snapshot } = server;
   return (
-    <View style={[styles.selectionBar, { paddingBottom: bottom + space.md }]}>
-      <Row gap="md" style={styles.content}>
+    <ActionBar>
+      <Row gap="md">
         <Column isFlexible>
           <AppText isBold numberOfLines={1}>
             {formatGpuIndexes(gpus.map(({ index }) => index))}
@@ -94,7 +92,7 @@ function SelectionBar({ server, gpus }: { server: GpuServer; gpus: SnapshotGpu[]
           onPress={() => void openTerminal(profile.id, snapshot, gpus)}
         />
       </Row>
-    </View>
+    </ActionBar>
   );
 }
 
@@ -120,7 +118,6 @@ function useListItems(servers: GpuServer[], clusters: Cluster[], filter: GpuFilt
 }
 
 export function FreeGpusScreen() {
-  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { freeGpus } = useRuntime();
   const isScanning = useFreeGpuStore(({ isRunning }) => isRunning);
@@ -219,19 +216,11 @@ export function FreeGpusScreen() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: space.lg,
   },
   item: { paddingTop: space.sm + 2 },
   heading: { paddingTop: space.sm, letterSpacing: 0.6 },
-  selectionBar: {
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));
+});

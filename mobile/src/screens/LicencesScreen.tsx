@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomSheet } from '../components/ui/BottomSheet';
 import { CodeBlock } from '../components/ui/CodeBlock';
 import { ListRow } from '../components/ui/ListRow';
+import { GroupedRow } from '../components/ui/ListSection';
 import { Screen, ScreenHeader } from '../components/ui/Screen';
 import { Column } from '../components/ui/Stack';
 import { LICENCES } from '../generated/licences';
 import { formatCount } from '../services/formatValues';
-import { MAX_CONTENT_WIDTH } from '../theme/tokens';
+import { CONTENT_COLUMN_STYLE, space } from '../theme/tokens';
 
 export function LicencesScreen() {
   const { bottom } = useSafeAreaInsets();
@@ -21,17 +21,23 @@ export function LicencesScreen() {
         title="Open-source licences"
         subtitle={formatCount(LICENCES.length, 'package')}
       />
-      <Column isFlexible style={styles.list}>
+      <Column isFlexible style={CONTENT_COLUMN_STYLE}>
         <FlashList
           data={LICENCES}
           keyExtractor={({ name }) => name}
-          contentContainerStyle={{ paddingBottom: bottom }}
-          renderItem={({ item }) => (
-            <ListRow
-              title={item.name}
-              subtitle={item.licence}
-              onPress={() => setShownPackage(item)}
-            />
+          contentContainerStyle={{
+            padding: space.lg,
+            paddingTop: space.sm,
+            paddingBottom: bottom + space.lg,
+          }}
+          renderItem={({ item, index }) => (
+            <GroupedRow isFirst={index === 0} isLast={index === LICENCES.length - 1}>
+              <ListRow
+                title={item.name}
+                subtitle={item.licence}
+                onPress={() => setShownPackage(item)}
+              />
+            </GroupedRow>
           )}
         />
       </Column>
@@ -48,7 +54,3 @@ export function LicencesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-});

@@ -1,3 +1,4 @@
+import { DIMMED_THEMES } from './dimmedThemes';
 import { THEMES } from './themes';
 
 const TONES = ['text', 'muted', 'primary', 'success', 'warning', 'error', 'info', 'vram'];
@@ -15,12 +16,22 @@ function getContrast(first, second) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-test.each(Object.values(THEMES))('$name has a text contrast of at least 4.5', ({ colors }) => {
-  const pairs = [
-    ['onPrimary', 'primaryFill'],
-    ...TONES.flatMap((tone) => ['background', 'card', 'raised'].map((surface) => [tone, surface])),
-  ];
-  expect(
-    pairs.filter(([tone, surface]) => getContrast(colors[tone], colors[surface]) < 4.5),
-  ).toEqual([]);
-});
+const dimmedThemes = Object.values(DIMMED_THEMES).map((theme) => ({
+  ...theme,
+  name: `Dimmed ${theme.name}`,
+}));
+
+test.each([...Object.values(THEMES), ...dimmedThemes])(
+  '$name has a text contrast of at least 4.5',
+  ({ colors }) => {
+    const pairs = [
+      ['onPrimary', 'primaryFill'],
+      ...TONES.flatMap((tone) =>
+        ['background', 'card', 'raised'].map((surface) => [tone, surface]),
+      ),
+    ];
+    expect(
+      pairs.filter(([tone, surface]) => getContrast(colors[tone], colors[surface]) < 4.5),
+    ).toEqual([]);
+  },
+);

@@ -15,7 +15,7 @@ export const radius = {
 export const MIN_TOUCH_SIZE = 44;
 
 /** Forms and lists stay this narrow on a tablet. */
-export const MAX_CONTENT_WIDTH = 640;
+export const CONTENT_COLUMN_STYLE = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { LogEntry } from '../../services/diagnostics/logEntry';
 import { formatDate } from '../../services/formatDates';
-import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
+import { CONTENT_COLUMN_STYLE, space } from '../../theme/tokens';
 import { Callout } from '../ui/Callout';
 import { GroupedList, type RowGroup } from '../ui/GroupedList';
 import { Column } from '../ui/Stack';
@@ -38,5 +38,5 @@ export function LogEntryList({ entries }: { entries: LogEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingTop: space.sm },
+  list: { ...CONTENT_COLUMN_STYLE, paddingTop: space.sm },
 });

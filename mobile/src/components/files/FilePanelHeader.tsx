@@ -192,7 +192,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: space.xs,
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: space.md + 2,
-    paddingRight: space.xs,
+    paddingRight: space.sm,
   },
   title: { letterSpacing: 0.6, textTransform: 'uppercase' },
   filter: { gap: 0, paddingLeft: space.sm, paddingVertical: space.xs },

@@ -12,6 +12,7 @@ import { isImageEntry } from '../../services/files/listSiblingImages';
 import { isTemporaryName } from '../../services/files/TemporaryFiles';
 import { applyOpacity } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { Dimmed } from '../ui/Dimmed';
 import { LoadingView } from '../ui/StateView';
 import { EntryList, type EntryListHandle } from './EntryList';
 import { FilePanelHeader } from './FilePanelHeader';
@@ -147,9 +148,9 @@ export function FilePanelView({
         <View
           ref={listFrameRef}
           collapsable={false}
-          style={[styles.panel, isStale && styles.stale, targetName === null && styles.dropTarget]}
+          style={[styles.panel, targetName === null && styles.dropTarget]}
         >
-          {renderContent()}
+          <Dimmed isDimmed={isStale}>{renderContent()}</Dimmed>
         </View>
       )}
     </View>
@@ -158,6 +159,5 @@ export function FilePanelView({
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1, minWidth: 0, minHeight: 0 },
-  stale: { opacity: 0.5 },
   dropTarget: { backgroundColor: applyOpacity(colors.primary, 0.14) },
 }));

@@ -6,7 +6,7 @@ import type { PanelEntry } from '../../services/files/FilePanel';
 import { getFileCategory, type FileCategory } from '../../services/files/getFileCategory';
 import { formatRelativeDate } from '../../services/formatDates';
 import { formatBytes } from '../../services/formatValues';
-import { applyOpacity, space } from '../../theme/tokens';
+import { applyOpacity, space, textVariants } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -22,9 +22,13 @@ const CATEGORY_ICONS: Record<FileCategory, IconName> = {
   other: 'file',
 };
 
+const TEXT_HEIGHT = textVariants.body.lineHeight + textVariants.micro.lineHeight;
+
 /** Rows have one height, so that a drag can find the row under a point by division. */
 export function useFileRowHeight(): number {
-  return Math.round(48 * Math.max(1, Math.min(useWindowDimensions().fontScale, 2) * 0.82));
+  return (
+    Math.round(TEXT_HEIGHT * Math.max(1, Math.min(useWindowDimensions().fontScale, 2))) + space.md
+  );
 }
 
 export interface EntryViewProps {

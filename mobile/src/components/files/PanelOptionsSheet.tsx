@@ -12,7 +12,12 @@ import { Row } from '../ui/Stack';
 
 const SORT_LABELS = { name: 'Name', kind: 'Kind', size: 'Size', date: 'Date' };
 const SORT_OPTIONS = SORT_FIELDS.map((value) => ({ value, label: SORT_LABELS[value] }));
-const ACTION_STYLE = { flexGrow: 1, flexBasis: '45%', paddingHorizontal: space.sm } as const;
+const ACTION_STYLE = {
+  flexGrow: 1,
+  flexBasis: '45%',
+  alignSelf: 'stretch',
+  paddingHorizontal: space.sm,
+} as const;
 
 interface PanelOptionsSheetProps {
   title: string;

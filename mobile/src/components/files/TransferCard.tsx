@@ -143,5 +143,5 @@ const styles = StyleSheet.create({
   header: { gap: 0, minHeight: 52, paddingLeft: space.md },
   titles: { paddingLeft: space.sm + 2, paddingVertical: space.sm },
   details: { paddingHorizontal: space.md, paddingBottom: space.md },
-  metrics: { justifyContent: 'space-between' },
+  metrics: { rowGap: 0, justifyContent: 'space-between' },
 });

@@ -11,17 +11,25 @@ import { AppText } from '../ui/AppText';
 
 const CELLS_PER_ROW = 8;
 
-function GpuCell({ gpu }: { gpu: GpuStatus }) {
+function GpuCell({ gpu, isStale }: { gpu: GpuStatus; isStale: boolean }) {
   const styles = useStyles();
   const isFree = isGpuFree(gpu);
   const text = gpu.fault !== null ? '!' : isFree ? 'free' : formatNumber(gpu.util);
   return (
-    <View style={[styles.cell, isFree && styles.freeCell]}>
-      {!isFree && <View style={[styles.fill, { height: `${Math.min(100, gpu.util ?? 0)}%` }]} />}
+    <View style={[styles.cell, isFree && styles.freeCell, isStale && styles.staleCell]}>
+      {!isFree && (
+        <View
+          style={[
+            styles.fill,
+            isStale && styles.staleFill,
+            { height: `${Math.min(100, gpu.util ?? 0)}%` },
+          ]}
+        />
+      )}
       <AppText
         variant="micro"
-        isBold={!isFree}
-        tone={gpu.fault !== null ? 'error' : isFree ? 'success' : 'text'}
+        isBold={!isFree && !isStale}
+        tone={gpu.fault !== null ? 'error' : isFree && !isStale ? 'success' : 'text'}
         maxFontSizeMultiplier={1}
         numberOfLines={1}
       >
@@ -36,11 +44,11 @@ export function GpuCells({ gpus, isStale }: { gpus: GpuStatus[]; isStale: boolea
   const styles = useStyles();
   const label = `${gpus.filter(isGpuFree).length} of ${gpus.length} GPUs free${isStale ? ' when last read' : ''}`;
   return (
-    <View accessible role="img" aria-label={label} style={[styles.rows, isStale && styles.stale]}>
+    <View accessible role="img" aria-label={label} style={styles.rows}>
       {Array.from({ length: Math.ceil(gpus.length / CELLS_PER_ROW) }, (_value, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {gpus.slice(rowIndex * CELLS_PER_ROW, (rowIndex + 1) * CELLS_PER_ROW).map((gpu) => (
-            <GpuCell key={gpu.index} gpu={gpu} />
+            <GpuCell key={gpu.index} gpu={gpu} isStale={isStale} />
           ))}
         </View>
       ))}
@@ -58,7 +66,6 @@ export function ProfileGpuCells({ profileId }: { profileId: string }) {
 const useStyles = createThemedStyles((colors) => ({
   rows: { gap: space.xs },
   row: { flexDirection: 'row', gap: space.xs },
-  stale: { opacity: 0.6 },
   cell: {
     flex: 1,
     maxWidth: 64,
@@ -81,6 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    backgroundColor: applyOpacity(colors.primaryFill, 0.6),
+    backgroundColor: applyOpacity(colors.primaryFill, 0.5),
   },
+  staleCell: { borderColor: colors.strongBorder },
+  staleFill: { backgroundColor: colors.border },
 }));

@@ -44,7 +44,7 @@ export function JobErrorCard({ job, details: { error, lastLines }, onOpenLog }: 
           {error.message}
         </AppText>
       ) : null}
-      {lines.length > 0 && (
+      {lines.some((line) => line.trim() !== error?.message) && (
         <OutputLines lines={lines.slice(-TRACEBACK_LINE_COUNT)} isFailure={!!error} />
       )}
       {lines.length === 0 && error === null && (

@@ -14,30 +14,10 @@ import { getFinishTime } from '../../services/jobs/jobStatus';
 import { formatMemory, formatNumber, formatPercent } from '../../services/telemetry/formatReadings';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { FigureGrid } from '../ui/FigureGrid';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { getJobAppearance } from './jobAppearance';
-
-/** A null value is left out. */
-export function FigureRow({ figures }: { figures: Record<string, string | null> }) {
-  return (
-    <Row isWrapping gap="md" style={styles.figures}>
-      {Object.entries(figures).map(
-        ([label, value]) =>
-          value !== null && (
-            <Column key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-              <AppText variant="micro" tone="muted">
-                {label}
-              </AppText>
-              <AppText isMonospace isBold>
-                {value}
-              </AppText>
-            </Column>
-          ),
-      )}
-    </Row>
-  );
-}
 
 function formatOptional(value: number | null, format: (value: number) => string): string | null {
   return value === null ? null : format(value);
@@ -96,7 +76,7 @@ export function RunningJobFigures({
       {progress.fraction !== null && (
         <ProgressBar label="Job progress" fraction={progress.fraction} tone={tone} />
       )}
-      <FigureRow
+      <FigureGrid
         figures={{
           Step: formatOptional(progress.step, formatNumber),
           Epoch: formatOptional(progress.epoch, formatNumber),
@@ -130,7 +110,7 @@ export function EndedJobFigures({ job }: { job: JobRecord }) {
   if (Object.values(figures).every((value) => value === null)) return null;
   return (
     <Card>
-      <FigureRow figures={figures} />
+      <FigureGrid figures={figures} />
     </Card>
   );
 }
@@ -138,6 +118,4 @@ export function EndedJobFigures({ job }: { job: JobRecord }) {
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   trailing: { alignItems: 'flex-end' },
-  figures: { alignItems: 'flex-start' },
-  figure: { flexGrow: 1, minWidth: 60, maxWidth: '100%' },
 });

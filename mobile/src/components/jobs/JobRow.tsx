@@ -94,7 +94,7 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
       progressText={progressText}
       status={status}
       statusTone={isActive(job) && !warning ? 'text' : tone}
-      progressLineCount={job.slurm ? 2 : 1}
+      progressLineCount={job.slurm || job.errorType !== null ? 2 : 1}
       {...describeSlurmRow(job, hourCycle, now)}
     />
   );

@@ -19,11 +19,12 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CodeBlock } from '../ui/CodeBlock';
+import { FigureGrid } from '../ui/FigureGrid';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { CardGrid } from './CardGrid';
 import { DatabaseSettingsSheet } from './DatabaseSettingsSheet';
-import { MetricGrid, StatusLabel, TitleRow, UsageRow } from './metricViews';
+import { StatusLabel, TitleRow, UsageRow } from './metricViews';
 import type { MonitorTabProps } from './monitorTabProps';
 import { DisconnectedView, StaleFrame } from './ReadingView';
 
@@ -38,8 +39,8 @@ function DatabaseMetrics({ status, rateLabel }: { status: DatabaseStatus; rateLa
     value === undefined ? undefined : formatNumber(value);
   return (
     <>
-      <MetricGrid
-        metrics={{
+      <FigureGrid
+        figures={{
           [rateLabel]: formatNumber(status.operationsPerSecond, true),
           'Cache hits': cacheHitPct === undefined ? undefined : formatPercent(cacheHitPct),
           Running: formatOptional(status.runningThreadCount),

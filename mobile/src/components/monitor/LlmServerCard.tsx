@@ -7,9 +7,10 @@ import type { Tone } from '../../theme/themes';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { FigureGrid } from '../ui/FigureGrid';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
-import { MetricGrid, StatusLabel, TitleRow, UsageRow } from './metricViews';
+import { StatusLabel, TitleRow, UsageRow } from './metricViews';
 
 const MAX_SHOWN_MODEL_COUNT = 20;
 
@@ -93,7 +94,7 @@ export function LlmServerCard({ server, onShowMenu }: { server: LlmServer; onSho
         </AppText>
       )}
       {metricTexts && Object.values(metricTexts).some(Boolean) && (
-        <MetricGrid metrics={metricTexts} />
+        <FigureGrid figures={metricTexts} />
       )}
       {metrics?.kvCachePct !== undefined && (
         <UsageRow

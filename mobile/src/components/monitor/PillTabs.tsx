@@ -69,7 +69,7 @@ export function PillTabs<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: space.md },
-  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 6 },
   pill: { paddingHorizontal: space.lg + 1, paddingVertical: 7, borderRadius: radius.pill },
   selected: { backgroundColor: applyOpacity(colors.primaryFill, 0.16) },
 }));

@@ -176,6 +176,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     marginHorizontal: space.lg,
+    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

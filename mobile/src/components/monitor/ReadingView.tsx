@@ -11,6 +11,7 @@ import { getErrorCode, type ErrorCode } from '../../types/errors';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CodeBlock } from '../ui/CodeBlock';
+import { Dimmed } from '../ui/Dimmed';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { LoadingView, StateView } from '../ui/StateView';
@@ -71,7 +72,9 @@ export function StaleFrame({ updatedAt, cause, children }: StaleFrameProps) {
           </AppText>
         </Row>
       )}
-      <View style={[styles.content, isStale && styles.stale]}>{children}</View>
+      <View style={styles.content}>
+        <Dimmed isDimmed={isStale}>{children}</Dimmed>
+      </View>
     </>
   );
 }
@@ -124,5 +127,4 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   noticeText: { flex: 1 },
   content: { flex: 1 },
-  stale: { opacity: 0.6 },
 });

@@ -84,7 +84,9 @@ export const UsageChart = memo(function UsageChart({ label, history, series }: U
   const startTime = endTime - durationMs;
   const touchTime = cursorFraction === null ? null : startTime + cursorFraction * durationMs;
   const shownSample = touchTime === null ? latest : findNearestSample(samples, touchTime);
-  const formatAxisTime = (time: number) => (latest ? formatTime(time, hourCycle) : '');
+  // Within a minute or two, both ends of the axis could show the same minute.
+  const axisUnit = durationMs < 120_000 ? 'second' : 'minute';
+  const formatAxisTime = (time: number) => (latest ? formatTime(time, hourCycle, axisUnit) : '');
 
   return (
     <Card style={styles.card}>
@@ -141,7 +143,7 @@ export const UsageChart = memo(function UsageChart({ label, history, series }: U
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.sm + 2 },
-  legend: { paddingVertical: space.xs },
+  legend: { rowGap: 0, paddingVertical: space.sm },
   ranges: { flexDirection: 'row', marginRight: -space.sm },
   rangeButton: {
     minWidth: MIN_TOUCH_SIZE,

@@ -2,25 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
-import { formatPercent, UNKNOWN_TEXT } from '../../services/telemetry/formatReadings';
+import { formatPercent } from '../../services/telemetry/formatReadings';
 import type { Tone } from '../../theme/themes';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
+import { describeFigure } from '../ui/FigureGrid';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 
 const HIGH_USAGE_PERCENT = 90;
 
-function describeMetric(label: string, text: string): string {
-  return `${label}: ${text === UNKNOWN_TEXT ? 'unknown' : text}`;
-}
-
 export function Gauge({ label, percent }: { label: string; percent: number | null }) {
   const { colors } = useTheme();
   const text = formatPercent(percent);
   return (
-    <View accessible role="img" aria-label={describeMetric(label, text)}>
+    <View accessible role="img" aria-label={describeFigure(label, text)}>
       <CircularProgress
         size={56}
         width={5}
@@ -66,7 +63,7 @@ export function TitleRow({
 }) {
   return (
     <Row>
-      <AppText isBold numberOfLines={1} style={styles.flexible}>
+      <AppText isBold numberOfLines={1} ellipsizeMode="middle" style={styles.flexible}>
         {title}
         {note !== undefined && (
           <AppText variant="caption" tone="muted" style={styles.note}>{`  ${note}`}</AppText>
@@ -79,7 +76,7 @@ export function TitleRow({
 
 export function PropertyRow({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
   return (
-    <Row accessible aria-label={describeMetric(label, value)}>
+    <Row accessible aria-label={describeFigure(label, value)}>
       <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.flexible}>
         {label}
       </AppText>
@@ -108,32 +105,6 @@ export function UsageRow({ label, value, percent, tone }: UsageRowProps) {
         tone={isHigh ? 'warning' : tone}
       />
     </Column>
-  );
-}
-
-/** Values under their labels. An undefined value is left out. */
-export function MetricGrid({ metrics }: { metrics: Record<string, string | undefined> }) {
-  return (
-    <Row isWrapping gap="md">
-      {Object.entries(metrics).map(
-        ([label, value]) =>
-          value !== undefined && (
-            <View
-              key={label}
-              accessible
-              aria-label={describeMetric(label, value)}
-              style={styles.metric}
-            >
-              <AppText variant="micro" tone="muted">
-                {label}
-              </AppText>
-              <AppText isMonospace isBold numberOfLines={1}>
-                {value}
-              </AppText>
-            </View>
-          ),
-      )}
-    </Row>
   );
 }
 
@@ -166,6 +137,5 @@ const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   status: { maxWidth: '60%' },
   note: { fontWeight: '400' },
-  metric: { width: '30%', minWidth: 72 },
   statusRow: { gap: 2, paddingHorizontal: space.md + 2, paddingVertical: space.md },
 });

@@ -5,7 +5,7 @@ import type { ProfileFormInput } from '../../services/profiles/profileForm';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
 import { Section } from '../ui/ListSection';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 
 export function AddressFields({ onHostBlur }: { onHostBlur(): void }) {
   const form = useFormContext<ProfileFormInput>();
@@ -24,9 +24,9 @@ export function AddressFields({ onHostBlur }: { onHostBlur(): void }) {
           onSubmitEditing={() => form.setFocus('username')}
         />
         <Row gap="md" style={styles.row}>
-          <Column isFlexible>
+          <View style={styles.username}>
             <FormTextField name="username" label="Username" isMonospace />
-          </Column>
+          </View>
           <View style={styles.port}>
             <FormTextField name="port" label="Port" inputMode="numeric" isMonospace />
           </View>
@@ -39,5 +39,6 @@ export function AddressFields({ onHostBlur }: { onHostBlur(): void }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  port: { width: 96 },
+  username: { flex: 3 },
+  port: { flex: 2 },
 });

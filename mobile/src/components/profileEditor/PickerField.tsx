@@ -1,56 +1,42 @@
-import { MIN_TOUCH_SIZE, radius, space } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Field, type FieldProps } from '../ui/Field';
 import { Icon } from '../ui/Icon';
-import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
-interface PickerFieldProps {
-  label: string;
+interface PickerFieldProps extends FieldProps {
   value: string;
-  error?: string;
   onPress(): void;
 }
 
-/** Looks like a `TextField`, and opens a sheet of choices. */
-export function PickerField({ label, value, error, onPress }: PickerFieldProps) {
-  const styles = useStyles();
+/** Opens a sheet of choices. */
+export function PickerField({ value, onPress, ...fieldProps }: PickerFieldProps) {
   return (
-    <Column gap="xs">
-      <AppText variant="caption" tone="muted" isBold>
-        {label}
-      </AppText>
+    <Field {...fieldProps}>
       <Touchable
-        label={`${label}, ${value}`}
+        label={`${fieldProps.label}, ${value}`}
         onPress={() => onPress()}
-        style={[styles.frame, error !== undefined && styles.invalid]}
+        style={styles.control}
       >
         <AppText numberOfLines={1} style={styles.value}>
           {value}
         </AppText>
         <Icon name="chevron-down" size={18} tone="muted" />
       </Touchable>
-      {error !== undefined && (
-        <AppText role="alert" variant="caption" tone="error">
-          {error}
-        </AppText>
-      )}
-    </Column>
+    </Field>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
+const styles = StyleSheet.create({
+  control: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: MIN_TOUCH_SIZE + 2,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.input,
-    backgroundColor: colors.background,
   },
-  invalid: { borderColor: colors.error },
   value: { flex: 1 },
-}));
+});

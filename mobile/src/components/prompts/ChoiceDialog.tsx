@@ -1,6 +1,7 @@
 import type { ChoiceRequest } from '../../types/prompt';
 import { AppDialog } from '../ui/AppDialog';
 import { AppText } from '../ui/AppText';
+import type { ButtonProps } from '../ui/Button';
 import { CodeBlock } from '../ui/CodeBlock';
 
 interface ChoiceDialogProps {
@@ -9,15 +10,20 @@ interface ChoiceDialogProps {
 }
 
 export function ChoiceDialog({ request, respond }: ChoiceDialogProps) {
+  const primaryChoice = request.choices.filter(({ isDestructive }) => !isDestructive).at(-1);
   return (
     <AppDialog
       title={request.title}
       onDismiss={() => respond(null)}
       actions={[
         { label: 'Cancel', variant: 'secondary', onPress: () => respond(null) },
-        ...request.choices.map(({ id, label, isDestructive }) => ({
+        ...request.choices.map(({ id, label, isDestructive }): ButtonProps => ({
           label,
-          variant: isDestructive ? ('destructive' as const) : ('primary' as const),
+          variant: isDestructive
+            ? 'destructive'
+            : id === primaryChoice?.id
+              ? 'primary'
+              : 'secondary',
           onPress: () => respond(id),
         })),
       ]}

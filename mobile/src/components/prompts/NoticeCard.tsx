@@ -16,7 +16,7 @@ export function NoticeCard({ notice: { text, tone = 'info', action } }: { notice
   return (
     <Row role="status" style={styles.notice}>
       <Icon name={NOTICE_ICONS[tone]} size={18} tone={tone} />
-      <AppText variant="caption" style={styles.text}>
+      <AppText variant="caption" numberOfLines={10} style={styles.text}>
         {text}
       </AppText>
       {action && (

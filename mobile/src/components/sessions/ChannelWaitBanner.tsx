@@ -1,5 +1,5 @@
 import { useSessionState } from '../../hooks/useSession';
-import { WarningBanner } from '../ui/WarningBanner';
+import { Banner } from '../ui/Banner';
 
 /** Shown while an action of the user waits for one of the connection's session channels. */
 export function ChannelWaitBanner({ profileId }: { profileId: string }) {
@@ -7,7 +7,7 @@ export function ChannelWaitBanner({ profileId }: { profileId: string }) {
   if (!isWaiting) return null;
 
   return (
-    <WarningBanner
+    <Banner
       icon="clock"
       title="Waiting for a free session"
       message="This server allows no more at once. Close a pane."

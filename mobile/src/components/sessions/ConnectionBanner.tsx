@@ -1,6 +1,4 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { useConnectionDetails } from '../../hooks/useConnectionDetails';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -9,14 +7,8 @@ import { useSignInHint } from '../../hooks/useSignInHint';
 import { useDeviceStore } from '../../hooks/useStores';
 import { describeError } from '../../services/describeError';
 import { isConnectionStep, type ServerSession } from '../../services/sessions/ServerSession';
-import { applyOpacity, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { Banner } from '../ui/Banner';
 import { LinkedText } from '../ui/LinkedText';
-import { Column } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
 import { hasKeyRemedy } from './ConnectionActions';
 import { ConnectionDetailsSheet } from './ConnectionDetailsSheet';
 import { STATUS_APPEARANCE } from './StatusPill';
@@ -31,7 +23,6 @@ function getLastLines(text: string): string {
 
 /** The connection is still open, and may recover. */
 function SilenceBanner({ session }: { session: ServerSession }) {
-  const { colors } = useTheme();
   const { prompts } = useRuntime();
   const isOnline = useDeviceStore((state) => state.isOnline);
   const isStarting =
@@ -52,34 +43,25 @@ function SilenceBanner({ session }: { session: ServerSession }) {
   }
 
   return (
-    <Animated.View
-      entering={FadeInUp.duration(180)}
-      role="status"
-      style={[styles.banner, { backgroundColor: applyOpacity(colors.warning, 0.12) }]}
-    >
-      <Icon name={isOnline ? 'clock' : 'wifi-off'} size={18} tone="warning" />
-      <Column style={styles.text}>
-        <AppText variant="caption" isBold>
-          {isOnline ? 'The server is not answering' : 'This device is offline'}
-        </AppText>
-        <AppText variant="micro">
-          {isStarting
-            ? 'Signed in. Waiting for it to start the session.'
-            : 'Waiting for the connection to recover.'}
-        </AppText>
-      </Column>
-      {isStarting ? (
-        <Button variant="plain" label="Cancel" onPress={() => session.disconnect()} />
-      ) : (
-        <Button variant="plain" label="Reconnect" onPress={reconnectSession} />
-      )}
-    </Animated.View>
+    <Banner
+      icon={isOnline ? 'clock' : 'wifi-off'}
+      title={isOnline ? 'The server is not answering' : 'This device is offline'}
+      message={
+        isStarting
+          ? 'Signed in. Waiting for it to start the session.'
+          : 'Waiting for the connection to recover.'
+      }
+      action={
+        isStarting
+          ? { label: 'Cancel', onPress: () => session.disconnect() }
+          : { label: 'Reconnect', onPress: reconnectSession }
+      }
+    />
   );
 }
 
 /** Reports the loss and return of a session that has been connected. */
 export function ConnectionBanner({ profileId }: { profileId: string }) {
-  const { colors } = useTheme();
   const session = useSessionServices(profileId)?.session;
   const status = useSessionState(profileId, (state) => state.status);
   const error = useSessionState(profileId, (state) => state.error);
@@ -108,69 +90,23 @@ export function ConnectionBanner({ profileId }: { profileId: string }) {
     ? `${description?.title}. Retrying automatically.`
     : description?.message;
   const title = isConnected ? 'Reconnected' : isConnecting ? `${label}…` : inactiveTitle;
-  const titleText = (
-    <AppText variant="caption" isBold>
-      {title}
-    </AppText>
-  );
+  const action = isConnecting
+    ? { label: 'Cancel', onPress: () => session.disconnect() }
+    : { label: 'Reconnect', onPress: () => session.connect() };
 
   return (
-    <Animated.View
-      entering={FadeInUp.duration(180)}
-      role="status"
-      style={[
-        styles.banner,
-        hasKeyRemedy(error) && styles.withoutButton,
-        { backgroundColor: applyOpacity(colors[tone], 0.12) },
-      ]}
-    >
-      <Icon
-        name={isConnected ? 'check-circle' : isConnecting ? 'refresh-cw' : 'wifi-off'}
-        size={18}
+    <>
+      <Banner
+        icon={isConnected ? 'check-circle' : isConnecting ? 'refresh-cw' : 'wifi-off'}
         tone={tone}
-      />
-      {error ? (
-        <Touchable
-          label={`${title}. ${detail} Details`}
-          onPress={() => showDetails(error)}
-          style={styles.text}
-        >
-          {titleText}
-          <AppText variant="micro">
-            {detail}{' '}
-            <AppText variant="micro" tone="primary" isBold>
-              Details
-            </AppText>
-          </AppText>
-        </Touchable>
-      ) : (
-        <Column style={styles.text}>
-          {titleText}
-          {isConnecting && banner !== '' && <LinkedText text={getLastLines(banner)} />}
-          {signInHint !== null && <AppText variant="micro">{signInHint}</AppText>}
-        </Column>
-      )}
-      {isConnecting && (
-        <Button variant="plain" label="Cancel" onPress={() => session.disconnect()} />
-      )}
-      {!isConnecting && !isConnected && !hasKeyRemedy(error) && (
-        <Button variant="plain" label="Reconnect" onPress={() => session.connect()} />
-      )}
+        title={title}
+        message={(error ? detail : signInHint) ?? undefined}
+        action={isConnecting || (!isConnected && !hasKeyRemedy(error)) ? action : undefined}
+        onShowDetails={error ? () => showDetails(error) : undefined}
+      >
+        {!error && isConnecting && banner !== '' && <LinkedText text={getLastLines(banner)} />}
+      </Banner>
       {shownAttempt && <ConnectionDetailsSheet attempt={shownAttempt} onDismiss={hideDetails} />}
-    </Animated.View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 200,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.lg,
-    overflow: 'hidden',
-  },
-  withoutButton: { paddingRight: space.lg },
-  text: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: space.xs },
-});

@@ -1,9 +1,13 @@
+import { useWindowWidth } from '../../hooks/useBreakpoint';
 import { useNow } from '../../hooks/useNow';
 import { useLatencyMs, useSessionState } from '../../hooks/useSession';
 import { formatDuration } from '../../services/formatValues';
 import type { SessionStatus } from '../../services/sessions/ServerSession';
 import type { Tone } from '../../theme/themes';
 import { Pill } from '../ui/Pill';
+
+// In a narrower header, the duration would take the room of the server's name.
+const MIN_DURATION_WINDOW_WIDTH = 360;
 
 export const STATUS_APPEARANCE: Record<SessionStatus, { label: string; tone: Tone }> = {
   idle: { label: 'Not connected', tone: 'muted' },
@@ -34,7 +38,12 @@ export function StatusPill({ profileId }: { profileId: string }) {
 
 function SilencePill({ silentSince }: { silentSince: number }) {
   const duration = formatDuration((useNow(1000) - silentSince) / 1000);
+  const hasRoom = useWindowWidth() >= MIN_DURATION_WINDOW_WIDTH;
   return (
-    <Pill label={`No reply ${duration}`} tone="warning" accessibilityLabel="Status: No reply" />
+    <Pill
+      label={hasRoom ? `No reply ${duration}` : 'No reply'}
+      tone="warning"
+      accessibilityLabel="Status: No reply"
+    />
   );
 }

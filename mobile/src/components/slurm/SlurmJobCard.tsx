@@ -11,9 +11,9 @@ import {
   formatJobGpus,
 } from '../../services/slurm/describeSlurmJob';
 import { getJobAppearance } from '../jobs/jobAppearance';
-import { FigureRow } from '../jobs/JobFigures';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
+import { FigureGrid } from '../ui/FigureGrid';
 
 interface SlurmJobProps {
   job: JobRecord;
@@ -50,7 +50,7 @@ export function SlurmJobCard({ job, slurm, now }: SlurmJobProps) {
   const { partition, nodeList, timeLimitSeconds, limitAt, taskCounts } = slurm;
   return (
     <Card>
-      <FigureRow
+      <FigureGrid
         figures={{
           Partition: partition,
           Nodes: nodeList || null,

@@ -2,6 +2,7 @@ import { formatDuration } from '../../services/formatValues';
 import { formatNearTime } from '../../services/jobs/formatJob';
 import { hasPosition } from '../../services/jobs/jobProgress';
 import type { JobRecord } from '../../services/jobs/jobRecord';
+import { JOB_STATE_LABELS } from '../../services/jobs/jobStatus';
 import {
   describeOverrun,
   describeSlurmEnd,
@@ -25,8 +26,10 @@ export function describeSlurmRow(job: JobRecord, hourCycle: HourCycle, now: numb
   const { slurm } = job;
   if (!slurm) return {};
   const { taskCounts, expectedStartAt } = slurm;
-  if (job.endedAt !== null)
-    return job.errorType === null ? { progressText: describeSlurmEnd(job, slurm) } : {};
+  if (job.endedAt !== null) {
+    const hasOwnError = job.errorType !== null && job.errorType !== JOB_STATE_LABELS[job.state];
+    return hasOwnError ? {} : { progressText: describeSlurmEnd(job, slurm) };
+  }
   if (job.state === 'waiting') {
     const status =
       expectedStartAt !== null && expectedStartAt > now

@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { playHaptic } from '../../hooks/playHaptic';
 import { useRuntime } from '../../hooks/useRuntime';
 import {
-  MAX_CONTENT_WIDTH,
+  CONTENT_COLUMN_STYLE,
   MIN_TOUCH_SIZE,
   radius,
   space,
@@ -168,9 +168,7 @@ export function SnippetList({ snippets, bottomPadding, onEdit }: SnippetListProp
 
 const useStyles = createThemedStyles((colors) => ({
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },

@@ -8,7 +8,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { formatCount } from '../../services/formatValues';
 import type { SshConfig } from '../../services/sshConfig/parseSshConfig';
 import { getKeyName } from '../../services/sshConfig/identityFiles';
-import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
+import { CONTENT_COLUMN_STYLE, space } from '../../theme/tokens';
 import { ImportKeySheet } from '../keys/ImportKeySheet';
 import { KeyChoiceSheet } from '../keys/KeyChoiceSheet';
 import { ActionBar } from '../ui/ActionBar';
@@ -20,7 +20,7 @@ import { ListSection } from '../ui/ListSection';
 import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 import { CertificateFileSection } from './CertificateFileSection';
-import { ConfigHostCard } from './ConfigHostCard';
+import { ConfigHostRow } from './ConfigHostRow';
 import { ConfigWarnings } from './ConfigWarnings';
 import { HostOfferRows } from './HostOfferRows';
 
@@ -119,32 +119,37 @@ export function ConfigReview({ config, includedFilesSection, onImported }: Confi
   );
 
   return (
-    <Column isFlexible style={styles.content}>
-      <FlashList
-        data={selection.entries}
-        keyExtractor={({ host }) => host.alias}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <ConfigHostCard
-              entry={item}
-              onToggle={() => selection.setHostSelected(item.host, !item.isSelected)}
-            />
-            {item.isSelected && (
-              <HostOfferRows
-                host={item.host}
-                offers={selection.getOffers(item.host)}
-                onChange={(offers) => selection.setOffers(item.host, offers)}
-              />
-            )}
-          </View>
-        )}
-      />
+    <Column isFlexible>
+      <Column isFlexible style={CONTENT_COLUMN_STYLE}>
+        <FlashList
+          data={selection.entries}
+          keyExtractor={({ host }) => host.alias}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              <ListSection>
+                <ConfigHostRow
+                  entry={item}
+                  onToggle={() => selection.setHostSelected(item.host, !item.isSelected)}
+                />
+                {item.isSelected &&
+                  (item.host.remoteCommand !== null || item.host.forwardsAgent) && (
+                    <HostOfferRows
+                      host={item.host}
+                      offers={selection.getOffers(item.host)}
+                      onChange={(offers) => selection.setOffers(item.host, offers)}
+                    />
+                  )}
+              </ListSection>
+            </View>
+          )}
+        />
+      </Column>
       <ActionBar>
         <Button
           label={selectedCount > 0 ? `Import ${formatCount(selectedCount, 'host')}` : 'Import'}
@@ -171,7 +176,6 @@ export function ConfigReview({ config, includedFilesSection, onImported }: Confi
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   list: { padding: space.lg },
   count: { flex: 1 },
   item: { paddingTop: space.sm },

@@ -6,8 +6,7 @@ import { formatLogin } from '../../services/profiles/formatAddress';
 import { getRouteKey } from '../../services/profiles/getRouteKey';
 import { disconnectSession } from '../../store/session/disconnectSession';
 import type { ServerProfile } from '../../types/profile';
-import { Button } from '../ui/Button';
-import { WarningBanner } from '../ui/WarningBanner';
+import { Banner } from '../ui/Banner';
 
 const formatChain = (chain: ServerProfile[]) => chain.map(formatLogin).join(' → ');
 
@@ -32,16 +31,11 @@ export function RouteChangeBanner({ profile }: { profile: ServerProfile }) {
   }
 
   return (
-    <WarningBanner
+    <Banner
       icon="shuffle"
       title="Address changed on another device"
       message={`This session is still on ${formatChain(pinnedChain)}`}
-    >
-      <Button
-        label="Switch"
-        variant="plain"
-        onPress={() => switchRoute(chain).catch(notices.showError)}
-      />
-    </WarningBanner>
+      action={{ label: 'Switch', onPress: () => switchRoute(chain).catch(notices.showError) }}
+    />
   );
 }

@@ -31,24 +31,20 @@ export function SyncStatusSection() {
   return (
     <>
       <ListSection title="Status">
-        <ListRow
-          {...getSyncAppearance(status)}
-          subtitle={describeStatus()}
-          accessory={
-            <Button
-              label="Sync now"
-              variant="plain"
-              isDisabled={phase === 'syncing'}
-              onPress={sync.syncNow}
-            />
-          }
-        />
+        <ListRow {...getSyncAppearance(status)} subtitle={describeStatus()} />
         <ListRow
           icon="cloud"
           title="Sync server"
           subtitle={url ?? ''}
           isSubtitleMonospace
           onPress={() => setIsEditingUrl(true)}
+        />
+        <Button
+          label="Sync now"
+          icon="refresh-cw"
+          variant="plain"
+          isDisabled={phase === 'syncing'}
+          onPress={sync.syncNow}
         />
       </ListSection>
       {getErrorCode(error) === 'syncCopyDeleted' && (

@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.button,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  primary: { backgroundColor: colors.primaryFill },
+  primary: { borderWidth: 1, borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.raised },
   destructive: {
     borderWidth: 1,

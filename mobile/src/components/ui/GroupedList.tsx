@@ -25,6 +25,8 @@ interface GroupedListProps {
   hasCardPerRow?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
+  /** The safe-area inset, for a list that reaches the bottom of the window. */
+  bottomInset?: number;
   isRefreshing?: boolean;
   /** Enables pull to refresh. */
   onRefresh?(): void;
@@ -63,6 +65,7 @@ export function GroupedList({
   hasCardPerRow,
   header,
   footer,
+  bottomInset = 0,
   isRefreshing = false,
   onRefresh,
 }: GroupedListProps) {
@@ -106,13 +109,12 @@ export function GroupedList({
       }
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottomInset + space.lg }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   heading: { gap: 2, paddingTop: space.md, paddingBottom: space.sm },
   separateCard: { paddingBottom: space.sm },
   emptyText: { padding: space.md + 2 },

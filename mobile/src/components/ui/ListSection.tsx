@@ -97,5 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  separator: { height: 1, marginLeft: space.lg, backgroundColor: colors.border },
+  separator: { height: 1, backgroundColor: colors.border },
 }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
+import { CONTENT_COLUMN_STYLE, space } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -38,8 +38,8 @@ export function ScreenHeader({ title, subtitle, leading, children }: ScreenHeade
       {leading ?? (
         <IconButton icon="chevron-left" label="Back" size={24} onPress={navigation.goBack} />
       )}
-      <Column isFlexible>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
+      <Column isFlexible style={styles.titles}>
+        <AppText role="heading" variant="heading" numberOfLines={1} ellipsizeMode="middle">
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -77,10 +77,9 @@ export function ScreenScrollView({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { minHeight: 52, paddingHorizontal: space.xs },
+  titles: { paddingVertical: space.xs + 2 },
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN_STYLE,
     gap: space.xxl,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
+import { CONTENT_COLUMN_STYLE, space } from '../../theme/tokens';
 import { Column } from './Stack';
 
 interface ScreenListProps<Item> {
@@ -40,7 +40,7 @@ export function ScreenList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  list: CONTENT_COLUMN_STYLE,
   content: { paddingHorizontal: space.lg, paddingTop: space.sm },
   header: { paddingBottom: space.sm },
   item: { paddingBottom: space.md },

@@ -56,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.button,
   },
   selected: { backgroundColor: colors.primaryFill },

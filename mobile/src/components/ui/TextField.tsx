@@ -1,19 +1,16 @@
 import { useState, type ComponentRef, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
-import { MIN_TOUCH_SIZE, MONOSPACE_FONT, radius, space, textVariants } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, MONOSPACE_FONT, space, textVariants } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
-import { AppText } from './AppText';
+import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { LITERAL_INPUT_PROPS } from './literalInput';
-import { Column } from './Stack';
 import { useTypedText } from './useTypedText';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
-  label: string;
-  error?: string;
-  hint?: string;
   isMonospace?: boolean;
   isSecret?: boolean;
 }
@@ -36,72 +33,46 @@ export function TextField({
   const textProps = useTypedText(inputProps);
 
   return (
-    <Column gap="xs">
-      <AppText variant="caption" tone="muted" isBold>
-        {label}
-      </AppText>
-      <View
-        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
-      >
-        <TextInput
-          aria-label={label}
-          {...LITERAL_INPUT_PROPS}
-          // A name or a title can be in any language.
-          {...(!isMonospace && !isSecret && { keyboardType: 'default' })}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={2}
-          {...inputProps}
-          {...textProps}
-          secureTextEntry={isSecret && !isRevealed}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            isMonospace && styles.monospace,
-            inputProps.multiline && styles.multiline,
-          ]}
+    <Field {...{ label, error, hint, isFocused }}>
+      <TextInput
+        aria-label={label}
+        {...LITERAL_INPUT_PROPS}
+        // A name or a title can be in any language.
+        {...(!isMonospace && !isSecret && { keyboardType: 'default' })}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={2}
+        {...inputProps}
+        {...textProps}
+        secureTextEntry={isSecret && !isRevealed}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isMonospace && styles.monospace,
+          inputProps.multiline && styles.multiline,
+        ]}
+      />
+      {isSecret && (
+        <IconButton
+          icon={isRevealed ? 'eye-off' : 'eye'}
+          label={isRevealed ? 'Hide text' : 'Show text'}
+          tone="muted"
+          size={18}
+          onPress={() => setIsRevealed(!isRevealed)}
         />
-        {isSecret && (
-          <IconButton
-            icon={isRevealed ? 'eye-off' : 'eye'}
-            label={isRevealed ? 'Hide text' : 'Show text'}
-            tone="muted"
-            size={18}
-            onPress={() => setIsRevealed(!isRevealed)}
-          />
-        )}
-      </View>
-      {(error ?? hint) !== undefined && (
-        <AppText
-          variant="caption"
-          tone={error ? 'error' : 'muted'}
-          role={error ? 'alert' : undefined}
-        >
-          {error ?? hint}
-        </AppText>
       )}
-    </Column>
+    </Field>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.input,
-    backgroundColor: colors.background,
-  },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,

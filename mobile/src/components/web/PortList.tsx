@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useListedPorts, useOpenPage, type ListedPort } from '../../hooks/useWebServices';
 import { requestPort } from '../../services/profiles/requestPort';
-import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
+import { CONTENT_COLUMN_STYLE, space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { GroupedList, type RowGroup } from '../ui/GroupedList';
 import { Column } from '../ui/Stack';
@@ -97,6 +97,6 @@ export function PortList({ profileId, scanErrorView }: PortListProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  list: CONTENT_COLUMN_STYLE,
   accessory: { paddingTop: space.md },
 });

@@ -63,7 +63,7 @@ export function WorkspaceRail({ profileId, tools, toolFrames, hasConnected }: Wo
         isDisabled={!hasConnected}
         onPress={() => windows.openPaneGroup(profileId, windowId)?.showSheet({ kind: 'snippets' })}
       />
-      <AlertBell profileId={profileId} />
+      <AlertBell profileId={profileId} idleTone="muted" />
       <View style={styles.spacer} />
       <IconButton
         icon="command"

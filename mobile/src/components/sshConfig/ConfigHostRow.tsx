@@ -7,13 +7,12 @@ import { getKeyName } from '../../services/sshConfig/identityFiles';
 import { getHops } from '../../services/sshConfig/planImport';
 import { space } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
-export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onToggle(): void }) {
+export function ConfigHostRow({ entry, onToggle }: { entry: ImportEntry; onToggle(): void }) {
   const { host, isSelected, duplicateNote, key } = entry;
   const isSelectable = host.failure === null && duplicateNote === null;
   const jumpAliases = host.jumpHost ? getHops(host.jumpHost).map(({ alias }) => alias) : [];
@@ -24,7 +23,7 @@ export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onTogg
   const statusIcon = host.failure ? 'slash' : 'check';
 
   const content = (
-    <Card style={styles.card}>
+    <Row gap="md" style={styles.row}>
       <Icon name={isSelectable ? checkIcon : statusIcon} tone={isSelected ? 'primary' : 'muted'} />
       <Column isFlexible gap="xs">
         <AppText isBold numberOfLines={1}>
@@ -56,7 +55,7 @@ export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onTogg
           </AppText>
         )}
       </Column>
-    </Card>
+    </Row>
   );
   if (!isSelectable) return content;
   return (
@@ -73,5 +72,5 @@ export function ConfigHostCard({ entry, onToggle }: { entry: ImportEntry; onTogg
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.md },
+  row: { alignItems: 'flex-start', padding: space.md + 2 },
 });
