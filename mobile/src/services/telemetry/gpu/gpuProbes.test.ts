@@ -157,6 +157,15 @@ test('rocm-smi leaves processes unassigned on a host with two GPUs', async () =>
   });
 });
 
+test.each([
+  ['ray::worker, 1, 1, 2048, 0, unknown', 'ray::worker 1'],
+  ['unknown, 1, 2048, 0, 0', null],
+])('reads the name in the rocm-smi process "%s"', async (entry, name) => {
+  const output = JSON.stringify({ card0: {}, system: { PID42: entry } });
+  const { gpus } = await parseReply(rocmSmiProbe, output);
+  expect(gpus[0].processes).toEqual([{ pid: 42, name, memUsed: 2048 }]);
+});
+
 test('rocm-smi is asked for the power limit and the driver', () => {
   expect(rocmSmiProbe.commands[0]).toMatch(/--showmaxpower.*--showdriverversion/);
 });

@@ -12,9 +12,11 @@ function parseProcesses(system: Record<string, string>): GpuProcess[] {
   return Object.entries(system).flatMap(([key, value]) => {
     if (!/^PID\d+$/.test(key)) return [];
     const cells = value.split(', ');
+    // rocm-smi also turns each space of a name into a comma. In a container it finds no name.
+    const name = cells.slice(0, -4).join(' ');
     return {
       pid: Number(key.slice(3)),
-      name: cells.slice(0, -4).join(', '),
+      name: name === 'unknown' ? null : name,
       memUsed: parseNumber(cells[cells.length - 3]),
     };
   });

@@ -6,12 +6,18 @@ import { LLM_KINDS, type LlmEndpoint, type LlmKind } from './llmKinds';
 const TRITON_METRICS_PORT = 8002;
 const KINDS = Object.keys(LLM_KINDS) as LlmKind[];
 
-type ServerProcess = Pick<ProcessDetails, 'pid' | 'uid' | 'command'>;
+type ServerProcess = Pick<ProcessDetails, 'pid' | 'parentPid' | 'uid' | 'command'>;
 
 /** Only the program counts: a training job can name an LLM server in its arguments. */
 function identifyCommand(command: string): LlmKind | undefined {
   const program = command.replace(/^\S*python[\d.]*( -[a-zA-Z]+)* /, '').replace(/^\S*\//, '');
   return KINDS.find((kind) => LLM_KINDS[kind].commandPattern.test(program));
+}
+
+/** Ollama and llama.cpp's router start a llama.cpp server for as long as a model is loaded. */
+function isModelRunner({ command, parentPid }: ServerProcess, processes: ServerProcess[]): boolean {
+  const parent = processes.find(({ pid }) => pid === parentPid);
+  return identifyCommand(command) === 'llamacpp' && !!parent && !!identifyCommand(parent.command);
 }
 
 function findPortOption(command: string, option: string): number | undefined {
@@ -91,7 +97,9 @@ export function findLlmEndpoints(
   );
   const hostSockets = sockets.filter(({ port }) => !publishedPorts.has(port));
   const endpoints = [
-    ...processes.flatMap((entry) => findProcessEndpoint(entry, hostSockets)),
+    ...processes
+      .filter((entry) => !isModelRunner(entry, processes))
+      .flatMap((entry) => findProcessEndpoint(entry, hostSockets)),
     ...containers.flatMap(findContainerEndpoint),
   ];
   return [...new Map(endpoints.map((endpoint) => [endpoint.port, endpoint])).values()];

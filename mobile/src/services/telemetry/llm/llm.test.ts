@@ -32,6 +32,11 @@ describe('discovery', () => {
     ['/venv/bin/python3 /venv/bin/vllm serve m --port 9000', ['vllm:9000']],
     ['python -u -m sglang.launch_server --port=9000', ['sglang:9000']],
     ['llama serve -m a.gguf --port 9000', ['llamacpp:9000']],
+    ['llama server -m a.gguf --port 9000', ['llamacpp:9000']],
+    ['python -m vllm.entrypoints.cli.main serve m --port 9000', ['vllm:9000']],
+    ['python -m vllm.entrypoints.openai.api_server --port 9000', ['vllm:9000']],
+    ['python -m vllm.entrypoints.launchers.api_server.entry --port 9000', ['vllm:9000']],
+    ['python -m vllm.entrypoints.cli.main bench serve --port 9000', []],
     ['vllm serve m --headless', []],
     ['python train.py --rollout vllm serve --port 9000', []],
     ['torchrun --rdzv-endpoint localhost:29500 train.py', []],
@@ -43,6 +48,25 @@ describe('discovery', () => {
     expect(findPorts('/usr/local/bin/ollama serve', [29500, 11434], null)).toEqual([
       'ollama:11434',
     ]);
+  });
+
+  test('finds an Ollama that was started as `ollama start`', () => {
+    expect(findPorts('ollama start', [11434])).toEqual(['ollama:11434']);
+  });
+
+  test.each([
+    ['ollama serve', '/usr/lib/ollama/llama-server --model a --port 41873'],
+    ['llama serve', '/usr/bin/llama serve-child --port 41873'],
+  ])('leaves out the server that "%s" starts for a model', (command, childCommand) => {
+    const processes = [
+      { pid: 7, parentPid: 1, command },
+      { pid: 8, parentPid: 7, command: childCommand },
+    ];
+    const sockets = [
+      { address: '', port: 9000, pid: 7 },
+      { address: '', port: 41873, pid: 8 },
+    ];
+    expect(findLlmEndpoints(processes, sockets, []).map(({ port }) => port)).toEqual([9000]);
   });
 
   test.each([9931, 8080])("finds another user's llama.cpp on its default port %d", (port) => {
@@ -111,6 +135,12 @@ describe('metrics', () => {
     expect(parseLlmMetrics(text, null, 0).runningCount).toBe(expected);
   });
 
+  test("does not add vLLM's parts by reason to their total", () => {
+    const text = `vllm:num_requests_waiting{engine="0"} 3
+vllm:num_requests_waiting_by_reason{engine="0",reason="capacity"} 3`;
+    expect(parseLlmMetrics(text, null, 0).queuedCount).toBe(3);
+  });
+
   const formatCounter = (value) =>
     `vllm:generation_tokens_total{model_name="a b"} ${value}\nvllm:generation_tokens_created 1.7e+09`;
 
@@ -156,6 +186,21 @@ describe('requests', () => {
     expect(
       await readServer(createHttpConnection({ '/health': [status, ''] }), 'llamacpp'),
     ).toMatchObject({ health });
+  });
+
+  const ollamaRoutes = { '/api/tags': [200, '{"models":[]}'], '/api/ps': [200, '{"models":[]}'] };
+
+  test("reads Ollama's metrics", async () => {
+    const text = 'ollama_requests_running 3\nollama_requests_total{status="200"} 9';
+    const connection = createHttpConnection({ ...ollamaRoutes, '/metrics': [200, text] });
+    expect((await readServer(connection, 'ollama')).metrics.runningCount).toBe(3);
+  });
+
+  test('reads an Ollama that has no /metrics as healthy', async () => {
+    expect(await readServer(createHttpConnection(ollamaRoutes), 'ollama')).toMatchObject({
+      health: 'healthy',
+      metrics: null,
+    });
   });
 
   test('asks for a key when llama.cpp refuses only /metrics', async () => {

@@ -19,7 +19,7 @@ interface LlmKindDefinition {
 export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
   ollama: {
     label: 'Ollama',
-    commandPattern: /^ollama serve\b/,
+    commandPattern: /^ollama (serve|start)\b/,
     imagePattern: /(^|\/)ollama\/ollama\b/,
     portOption: '--port',
     defaultPorts: [11434],
@@ -28,7 +28,8 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
   },
   vllm: {
     label: 'vLLM',
-    commandPattern: /^(vllm serve|vllm\.entrypoints\.openai\.api_server)\b/,
+    commandPattern:
+      /^vllm((\.entrypoints\.cli\.main)? serve|\.entrypoints\.(openai|launchers)\.api_server)\b/,
     imagePattern: /(^|\/)vllm-openai\b/,
     portOption: '--port',
     defaultPorts: [8000],
@@ -53,7 +54,7 @@ export const LLM_KINDS: Record<LlmKind, LlmKindDefinition> = {
   },
   llamacpp: {
     label: 'llama.cpp',
-    commandPattern: /^llama(-server| serve)\b/,
+    commandPattern: /^llama(-server| server?)\b/,
     imagePattern: /(^|\/)llama\.cpp:server/,
     portOption: '--port',
     defaultPorts: [9931, 8080],

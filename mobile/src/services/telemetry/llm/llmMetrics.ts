@@ -7,12 +7,14 @@ const SERIES_NAMES = {
     'sglang:num_running_reqs',
     'tgi_batch_current_size',
     'llamacpp:requests_processing',
+    'ollama_requests_running',
   ],
   queued: [
     'vllm:num_requests_waiting',
     'sglang:num_queue_reqs',
     'tgi_queue_size',
     'llamacpp:requests_deferred',
+    'ollama_requests_waiting',
     'nv_inference_pending_request_count',
   ],
   kvCache: [
@@ -29,21 +31,28 @@ const SERIES_NAMES = {
   ],
   liveOutputTokens: ['vllm:generation_tokens_total', 'sglang:realtime_tokens_total decode'],
   outputRate: ['sglang:gen_throughput'],
-  // These grow only when a request ends.
+  // These grow in one step per request: output tokens when it ends.
   promptTokens: [
     'sglang:prompt_tokens_total',
     'tgi_request_input_length_sum',
     'llamacpp:prompt_tokens_total',
+    'ollama_prompt_tokens_total',
   ],
   outputTokens: [
     'sglang:generation_tokens_total',
     'tgi_request_generated_tokens_sum',
     'llamacpp:tokens_predicted_total',
+    'ollama_completion_tokens_total',
   ],
-  firstTokenSum: ['vllm:time_to_first_token_seconds_sum', 'sglang:time_to_first_token_seconds_sum'],
+  firstTokenSum: [
+    'vllm:time_to_first_token_seconds_sum',
+    'sglang:time_to_first_token_seconds_sum',
+    'ollama_time_to_first_token_seconds_sum',
+  ],
   firstTokenCount: [
     'vllm:time_to_first_token_seconds_count',
     'sglang:time_to_first_token_seconds_count',
+    'ollama_time_to_first_token_seconds_count',
   ],
   requests: ['nv_inference_request_success'],
   failures: ['nv_inference_request_failure'],

@@ -99,7 +99,7 @@ export async function readLlmServer(
       return { ...createLlmServer(endpoint, health), kind, models: previous?.models ?? [] };
     }
     const { health, models } = await readModels(readPath, kind);
-    const hasMetrics = health !== 'notReady' && kind !== 'ollama' && endpoint.metricsPort !== null;
+    const hasMetrics = health !== 'notReady' && endpoint.metricsPort !== null;
     const response = hasMetrics
       ? await readPath('/metrics', endpoint.metricsPort ?? undefined).catch(() => null)
       : null;
@@ -108,7 +108,7 @@ export async function readLlmServer(
         ? parseLlmMetrics(response.body, previous?.metrics ?? null, Date.now())
         : null;
     const allModels = kind === 'triton' ? (metrics?.modelNames.map(createModel) ?? []) : models;
-    // llama.cpp guards its metrics with the API key, but not its health or its models.
+    // Older releases of llama.cpp guard their metrics with the API key, but not their models.
     const needsKey = kind === 'llamacpp' && response?.status === 401;
     return {
       ...endpoint,
