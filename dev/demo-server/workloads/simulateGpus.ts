@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { DemoHost } from '../demoHost';
 import type { SimulatedJob } from './simulateJobs';
 import { getVaryingValue, installTool, writeStateFile, type Simulation } from './toolFiles';
@@ -37,6 +39,9 @@ export async function simulateGpus(
   installTool(host, 'nvidia-smi', NVIDIA_SMI_SCRIPT);
   installTool(host, 'head', HEAD_SCRIPT);
 
+  // The app takes GPUs with one UUID for one GPU.
+  const uuidSuffix = createHash('sha256').update(host.hostName).digest('hex').slice(0, 12);
+
   function sampleGpu(index: number) {
     const pids = jobs.flatMap((candidate) => candidate.getPid(index) ?? []);
     const job = pids.length === 0 ? null : configuration.loads[index];
@@ -45,7 +50,7 @@ export async function simulateGpus(
     const memoryUsed = job?.memoryMebibytes ?? 4;
     const temperature = Math.round(getVaryingValue(33 + 0.37 * (job?.utilisation ?? 0), 2, index));
     const power = powerLimitWatts * (0.1 + 0.0081 * utilisation);
-    const uuid = `GPU-5e1f0c7${index.toString(16)}-83d2-4b6a-9c41-7a0d2e6f91b3`;
+    const uuid = `GPU-5e1f0c7${index.toString(16)}-83d2-4b6a-9c41-${uuidSuffix}`;
     const busId = `00000000:${(0x18 + 12 * index).toString(16).toUpperCase()}:00.0`;
     const throttleBits = `0x${(job ? (index === 1 ? '4' : '0') : '1').padStart(16, '0')}`;
     return {

@@ -2,7 +2,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AGE_REFRESH_INTERVAL_MS, useGpuServers } from '../../hooks/useGpuServers';
 import { useNow } from '../../hooks/useNow';
 import { useClusters } from '../../hooks/useSlurm';
+import { useProfileStore } from '../../hooks/useStores';
 import { formatCount } from '../../services/formatValues';
+import { countDistinctGpus } from '../../services/freeGpus/countDistinctGpus';
 import { isSnapshotRecent } from '../../services/freeGpus/gpuSnapshot';
 import { DEFAULT_GPU_FILTER } from '../../services/freeGpus/listFreeGpus';
 import { listDistinctClusters } from '../../services/slurm/listDistinctClusters';
@@ -13,18 +15,16 @@ export function FreeGpuSummary() {
   const navigation = useAppNavigation();
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const clusters = useClusters();
-  const servers = [
-    ...useGpuServers(DEFAULT_GPU_FILTER)
-      .filter(({ isRecent }) => isRecent)
-      .map(({ gpus, snapshot }) => ({ freeCount: gpus.length, totalCount: snapshot.gpus.length })),
+  const servers = useGpuServers(DEFAULT_GPU_FILTER).filter(({ isRecent }) => isRecent);
+  const counts = [
+    countDistinctGpus(servers, useProfileStore()),
     ...listDistinctClusters(clusters.map(({ snapshot }) => snapshot)).filter((snapshot) =>
       isSnapshotRecent(snapshot, now),
     ),
   ];
-  const freeCount = servers.reduce((sum, server) => sum + server.freeCount, 0);
-  const totalCount = servers.reduce((sum, server) => sum + server.totalCount, 0);
-  const formatSummary = (count: string) =>
-    servers.length > 0 ? `${count} free` : 'Find a free GPU';
+  const freeCount = counts.reduce((sum, count) => sum + count.freeCount, 0);
+  const totalCount = counts.reduce((sum, count) => sum + count.totalCount, 0);
+  const formatSummary = (count: string) => (totalCount > 0 ? `${count} free` : 'Find a free GPU');
   return (
     <SectionHeading
       title="Servers"
