@@ -136,9 +136,9 @@ describe('ssh_config import', () => {
     expect(await screen.findByRole('checkbox', { name: 'a' })).not.toBeChecked();
   });
 
-  test('refuses a file over 1 MB', async () => {
+  test('refuses a file over 1 MiB', async () => {
     await chooseConfig(null);
-    await expectText(/larger than 1 MB/);
+    await expectText(/larger than 1 MiB/);
   });
 
   test('gives two paths with one file name a key each', async () => {

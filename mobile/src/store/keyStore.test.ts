@@ -86,7 +86,7 @@ describe('import', () => {
       keyPair.private.replace(getBodyLine(keyPair.private), ''),
       'keyCorrupt',
     ],
-    ['text over 64 KB', 'a'.repeat(64_001), 'keyFileTooLarge'],
+    ['text over 64 KiB', 'a'.repeat(64 * 1024 + 1), 'keyFileTooLarge'],
     ['an Ed448 key', generateKeyPairSync('ed448').privateKey.export(pemEncoding), 'keyUnsupported'],
   ])('rejects %s', async (_name, text, code) => {
     await expect(runtime.keys.importKey('id', text)).rejects.toMatchObject({ code });

@@ -10,10 +10,10 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Column } from '../ui/Stack';
 
-// Decimal gigabytes: an idle "80 GB" card has 79.6 GiB available, and must pass 80.
-const MEMORY_OPTIONS = [0, 16, 24, 40, 80].map((gigabytes) => ({
-  value: gigabytes * 1e9,
-  label: gigabytes === 0 ? 'Any' : `${gigabytes} GB`,
+// Each is below what a common card has free: an idle "80 GB" H100 has 79.6 GiB.
+const MEMORY_OPTIONS = [0, 10, 20, 35, 75].map((gibibytes) => ({
+  value: gibibytes * 1024 ** 3,
+  label: gibibytes === 0 ? 'Any' : `${gibibytes} GiB`,
 }));
 
 function ScanProgress() {

@@ -6,7 +6,7 @@ import { StagedFile } from './StagedFile';
 import type { StagingArea } from './StagingArea';
 
 /** A larger file opens in the log viewer, and cannot be edited. */
-export const MAX_TEXT_BYTES = 128_000;
+export const MAX_TEXT_BYTES = 128 * 1024;
 
 export interface TextFile {
   /** Exactly as stored. */

@@ -1,7 +1,7 @@
 import { CodedError, type ErrorCode } from '../../types/errors';
 
-/** The largest key that OpenSSH creates, RSA with 16384 bits, takes 13 KB. */
-export const MAX_KEY_FILE_BYTES = 64_000;
+/** The largest key that OpenSSH creates, RSA with 16384 bits, takes 13 KiB. */
+export const MAX_KEY_FILE_BYTES = 64 * 1024;
 
 const BEGIN_MARKER = /-----BEGIN ((?:[A-Z]+ )?PRIVATE KEY)-----/;
 const ENCRYPTION_HEADER = /(Proc-Type|DEK-Info): *([\w,-]+)/g;

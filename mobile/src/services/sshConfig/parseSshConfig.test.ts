@@ -113,7 +113,7 @@ test('lists Include and Match exec as not imported', () => {
 });
 
 test.each([
-  ['text over 1 MB', '#'.repeat(1_000_001), 'configTooLarge'],
+  ['text over 1 MiB', '#'.repeat(1024 ** 2 + 1), 'configTooLarge'],
   ['UTF-16 text', 'H\0o\0s\0t\0', 'notPlainText'],
 ])('rejects %s', (_name, text, code) => {
   expect(() => parseSshConfig(text)).toThrow(expect.objectContaining({ code }));

@@ -4,7 +4,7 @@ import { capitalizeLocation, listSkippedLines } from './listSkippedLines';
 import { isAlias } from './matchPattern';
 import { readConfigBlocks, type IncludedFile } from './readConfigBlocks';
 
-export const MAX_CONFIG_BYTES = 1_000_000;
+export const MAX_CONFIG_BYTES = 1024 ** 2;
 
 export interface SshConfig {
   /** One entry for each alias, in the order of the file. Check `failure` before using one. */
@@ -19,7 +19,7 @@ export interface SshConfig {
 export function parseSshConfig(text: string, includedFiles: IncludedFile[] = []): SshConfig {
   const allText = [text, ...includedFiles.map((file) => file.text)].join('');
   if (allText.length > MAX_CONFIG_BYTES) {
-    throw new CodedError('configTooLarge', `ssh_config is over 1 MB: length=${allText.length}`);
+    throw new CodedError('configTooLarge', `ssh_config is over 1 MiB: length=${allText.length}`);
   }
   if (allText.includes('\0')) throw new CodedError('notPlainText', 'ssh_config is not UTF-8 text');
 

@@ -21,7 +21,7 @@ export const KEY_ERROR_TEXTS = {
   },
   keyFileTooLarge: {
     title: 'File too large',
-    message: 'This is larger than 64 KB, so it is not an SSH key.',
+    message: 'This is larger than 64 KiB, so it is not an SSH key.',
   },
   keyUnsupported: {
     title: 'Key not supported',

@@ -3,7 +3,7 @@ import type { ErrorTexts } from './errorText';
 export const SSH_CONFIG_ERROR_TEXTS = {
   configTooLarge: {
     title: 'File too large',
-    message: 'This is larger than 1 MB, so it is probably not an ssh_config file. Choose another.',
+    message: 'This is larger than 1 MiB, so it is probably not an ssh_config file. Choose another.',
   },
   notPlainText: {
     title: 'Not a text file',
