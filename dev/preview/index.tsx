@@ -10,8 +10,10 @@ import { createStandIns } from './createStandIns';
 import { enableFontScaling } from './enableFontScaling';
 import { PreviewDesktop } from './PreviewDesktop';
 
-// A phone draws no focus ring around a text field.
-const PHONE_STYLE = 'input, textarea { outline: none }';
+// A phone draws no focus ring around a text field. It also keeps the layout of a covered screen:
+// under `display: none` a FlashList measures its rows as 0 high, and mounts all of them.
+const PHONE_STYLE = `input, textarea { outline: none }
+[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden }`;
 
 async function saveDemoProfiles(
   { loaded, records, profiles }: AppRuntime,
