@@ -1,7 +1,7 @@
 import { CodedError } from '../../types/errors';
 import type { FileSystem } from '../../types/files';
 import type { LogSource } from '../../types/logSource';
-import { readRange, runWithHandle } from '../files/fileOperations';
+import { readRange, runWithReadHandle } from '../files/fileOperations';
 import type { Probe } from '../telemetry/engine/probe';
 import {
   createRangeProbe,
@@ -30,10 +30,8 @@ export function createFileLogReader(fileSystem: FileSystem, path: string): LogRe
         throw new CodedError('notRegularFile', `Log is not a file: kind=${status.kind}`);
       return status.size;
     },
-    readRange: async (offset, length) =>
-      runWithHandle(await fileSystem.openFile(path, 'read'), (handle) =>
-        readRange(handle, offset, length),
-      ),
+    readRange: (offset, length) =>
+      runWithReadHandle(fileSystem, path, (handle) => readRange(handle, offset, length)),
     findMatches: async (query, endOffset) =>
       scanLog(reader, query, endOffset ?? (await reader.getSize())),
   };
