@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 
@@ -6,6 +7,7 @@ import {
   ConflictResolver,
   getConflictKind,
 } from '../../mobile/src/services/transfers/ConflictResolver';
+import { findProgram } from '../support/findProgram';
 import { startFileFixture } from '../support/startFileFixture';
 import { transferNames } from '../support/transfers';
 import { waitUntil } from '../support/waitUntil';
@@ -18,6 +20,10 @@ const OWNER = IS_ROOT
 // Without its capabilities, root obeys permission bits too.
 const UNPRIVILEGED_SFTP_SERVER = `${IS_ROOT ? 'setpriv --inh-caps=-all --bounding-set=-all ' : ''}/usr/lib/openssh/sftp-server`;
 
+// user::rw- user:1234:r-- group::r-- mask::r-- other::---, as the kernel stores it.
+const ACCESS_LIST_HEX =
+  '0200000001000600ffffffff02000400d204000004000400ffffffff10000400ffffffff20000000ffffffff';
+
 let fixture;
 
 afterEach(() => fixture.stop());
@@ -26,6 +32,11 @@ async function startWithConfig(daemonOptions) {
   fixture = await startFileFixture(daemonOptions);
   fs.writeFileSync(fixture.getRemotePath('config'), 'old', { mode: 0o640 });
   return fixture.getRemotePath('config');
+}
+
+function runPython(statement, ...parameters) {
+  const pythonArguments = ['-c', `import os, sys; ${statement}`, ...parameters];
+  return execFileSync(findProgram('python3'), pythonArguments, { encoding: 'utf8' }).trim();
 }
 
 describe.each([
@@ -44,6 +55,22 @@ describe.each([
     fs.linkSync(await startWithConfig(), fixture.getRemotePath('link'));
     await writeNewContent('config');
     expect([fixture.readRemoteText('link'), fixture.listPartialFiles()]).toEqual(['new', []]);
+  });
+
+  test.each([
+    ['an extended attribute', 'user.checksum', 'c0ffee'],
+    ['an access control list', 'system.posix_acl_access', ACCESS_LIST_HEX],
+  ])('keeps %s', async (_kind, name, valueHex) => {
+    const configPath = await startWithConfig();
+    runPython(
+      'os.setxattr(*sys.argv[1:3], bytes.fromhex(sys.argv[3]))',
+      configPath,
+      name,
+      valueHex,
+    );
+    await writeNewContent('config');
+    expect(runPython('print(os.getxattr(*sys.argv[1:]).hex())', configPath, name)).toBe(valueHex);
+    expect(fixture.readRemoteText('config')).toBe('new');
   });
 
   test('writes through a symlink', async () => {

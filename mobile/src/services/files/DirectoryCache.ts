@@ -3,6 +3,13 @@ import { quoteShellArgument } from '../shell/quoteShellArgument';
 import { ignoreRefusal, isRemoteFileSystem } from './createRemoteFileSystem';
 import { getNumberedName } from './paths';
 
+// ls marks an access control list, and on macOS any attribute. On Linux no base tool lists the rest.
+const PRINT_USER_ATTRIBUTES = `import os, sys
+for entry in os.scandir(sys.argv[1]):
+    try: names = os.listxattr(entry.path, follow_symlinks=False)
+    except OSError: continue
+    if any(name.startswith("user.") for name in names): print(1); break`;
+
 /** Calls `load` once per path, and again only after it has failed. */
 function cacheByPath<Value>(load: (path: string) => Promise<Value>) {
   const promises = new Map<string, Promise<Value>>();
@@ -25,11 +32,13 @@ export class DirectoryCache {
     return new Map(entries.map((entry) => [entry.name, entry]));
   });
 
-  /** Whether any entry has an access control list, which SFTP cannot see. False if unknown. */
-  readonly hasAccessLists = cacheByPath(async (path) => {
+  /** Whether any entry has extended attributes, which SFTP cannot see. False if unknown. */
+  readonly hasExtendedAttributes = cacheByPath(async (path) => {
     if (!isRemoteFileSystem(this.fileSystem)) return false;
-    const script = `ls -lnAq ${quoteShellArgument(`${path}/`)} | grep -c '^..........[+@]'`;
-    return Number(await this.fileSystem.runScript(script, 'background').catch(ignoreRefusal)) > 0;
+    const directory = quoteShellArgument(`${path}/`);
+    const script = `if ls -lnAq ${directory} | grep -q '^..........[+@]'; then echo 1
+else python3 -IS -c ${quoteShellArgument(PRINT_USER_ATTRIBUTES)} ${directory}; fi`;
+    return (await this.fileSystem.runScript(script, 'background').catch(ignoreRefusal)) === '1';
   });
 
   // In lower case, because a disk can be case-insensitive.

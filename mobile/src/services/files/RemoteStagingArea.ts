@@ -133,11 +133,11 @@ export class RemoteStagingArea extends StagingArea<RemoteFileSystem> {
     if (!owner || mode === null) return true;
 
     const directory = getParentPath(targetPath);
-    const [entries, hasAccessLists] = await Promise.all([
+    const [entries, hasExtendedAttributes] = await Promise.all([
       directories.getEntries(directory).catch(ignoreRefusal),
-      directories.hasAccessLists(directory),
+      directories.hasExtendedAttributes(directory),
     ]);
-    if (!entries || hasAccessLists) return false;
+    if (!entries || hasExtendedAttributes) return false;
     if ((entries.get(getEntryName(targetPath))?.linkCount ?? 1) > 1) return false;
     await this.fileSystem.setAttributes(stagedPath, owner, mode).catch(ignoreRefusal);
     return hasSameAttributes(await this.fileSystem.getStatus(stagedPath), status);
