@@ -63,6 +63,12 @@ async function readInTerminal(request, variables) {
   return waitUntil(() => existsSync(resultPath) && readFileSync(resultPath, 'utf8').trim());
 }
 
+function startMonitor({ slurm }) {
+  const monitor = new JobGpuMonitor();
+  monitor.start(services.session.getConnection(), services.slurm.requireSetup(), slurm);
+  return monitor;
+}
+
 beforeAll(async () => {
   cluster = await startSlurmCluster();
   runtime = await createSshRuntime();
@@ -219,13 +225,53 @@ describe('free GPUs', () => {
   });
 });
 
-describe('inside a job', () => {
-  function startMonitor({ slurm }) {
-    const monitor = new JobGpuMonitor();
-    monitor.start(services.session.getConnection(), services.slurm.requireSetup(), slurm);
-    return monitor;
-  }
+describe('an interactive shell', () => {
+  let group, job;
+  const waitForStatus = (expected) =>
+    waitUntil(() => group.getFocusedPane().shell.store.getState().status === expected);
 
+  beforeEach(async () => {
+    const { setup, pools } = await readPartitions();
+    const request = createAllocationRequest(setup, pools[0], {
+      gpuCount: '1',
+      hours: 0.25,
+      account: '',
+    });
+    group = runtime.windows.openPaneGroup(profileId, 'main');
+    await group.openLaunch({ kind: 'script', ...request });
+    await waitUntil(async () => (await listSteps()).includes('bash'));
+    await waitForStatus('running');
+    const jobId = (await cluster.runCommand('squeue --noheader --format %i')).trim();
+    group
+      .getFocusedPane()
+      .sendInput(`python3 -c 'print(f"step {5 * 6}/200 | loss 0.5"); input()'\r`);
+    job = await waitForJob(jobId, ({ progress }) => progress.step === 30);
+  });
+  afterEach(async () => {
+    await cluster.cancelJobs();
+    await waitForStatus('exited');
+    await group.closePane();
+  });
+
+  test('has the curve of the command in its pane', async () => {
+    const { curves } = await readPoller(services.telemetry, services.jobs.getCurvePoller(job.id));
+    expect(curves).toMatchObject([{ name: 'loss', training: [{ x: 30, value: 0.5 }] }]);
+  });
+
+  test('lets the app read the GPUs of its node', async () => {
+    const monitor = startMonitor(job);
+    await waitUntil(() => monitor.store.getState().updatedAt ?? monitor.store.getState().error);
+    monitor.stop();
+    expect(monitor.store.getState()).toMatchObject({ error: null, value: [{ index: 0 }] });
+  });
+
+  test('has no progress once that command has ended', async () => {
+    group.getFocusedPane().sendInput('\r');
+    await waitForJob(job.origin.jobId, ({ progress }) => progress.step === null);
+  });
+});
+
+describe('inside a job', () => {
   test('opens a shell on its node', async () => {
     const job = await startJob('--gres=gpu:a100:1');
     const request = createJobShellRequest(services.slurm.requireSetup(), job.name, job.slurm);

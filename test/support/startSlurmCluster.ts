@@ -99,7 +99,8 @@ export async function startSlurmCluster(): Promise<SlurmCluster> {
   linkPrograms(directory);
   const daemon = await startGpuServer(
     directory,
-    {},
+    // nss_wrapper changes the host name for Slurm, but not for uname.
+    { uname: '[ "$1" = -n ] && echo localhost || exec /usr/bin/uname "$@"' },
     {
       environment: { ...clusterEnvironment, SLURM_CONF: '', PATH: `${directory}/system-bin` },
       hostsFile: path.join(directory, 'hosts'),

@@ -40,6 +40,7 @@ interface JobOutputCardProps {
 function describeMissingOutput({ isOwn, sources, endedAt, slurm }: JobRecord): string {
   if (!isOwn) return 'The output of another user’s job is not read.';
   if (slurm && sources.length === 0) return 'This job has no log file.';
+  if (slurm && sources[0]?.kind === 'tmux') return 'Its shell has no running command with output.';
   if (slurm && endedAt !== null) return 'Its log is gone, or Slurm no longer says where it is.';
   if (sources.length === 0)
     return 'Its output goes nowhere that the app can read. Run it in a persistent shell or tmux, or send its output to a file.';

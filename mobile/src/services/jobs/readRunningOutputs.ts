@@ -22,13 +22,16 @@ export async function readRunningOutputs(
   const outputs = requests.some(({ sources }) => sources.length > 0)
     ? await runner.runProbe(createJobOutputProbe(requests, machine.clockOffsetMs))
     : [];
-  for (const [index, { id, startedAt, progress, slurm }] of jobs.entries()) {
+  for (const [index, { id, startedAt, progress, slurm, sources }] of jobs.entries()) {
     const { text, changedAt } = outputs[index] ?? NO_OUTPUT;
     const now = Date.now();
     // Only the queue says that a Slurm job still runs.
     const seenChanges = slurm ? {} : { seenAt: now };
+    // An interactive job outlives each run in it, so an empty output ends that run's progress.
+    const isShellOutput = slurm !== null && sources[0]?.kind === 'tmux' && changedAt !== null;
+    const isEmpty = text.trim() === '' && !isShellOutput;
     // A log that has not changed since the job started holds only a previous run.
-    if (text.trim() === '' || (changedAt ?? now) < (startedAt ?? 0) - CLOCK_TOLERANCE_MS) {
+    if (isEmpty || (changedAt ?? now) < (startedAt ?? 0) - CLOCK_TOLERANCE_MS) {
       repository.updateJob(id, (job) => ({ ...job, ...seenChanges }));
       continue;
     }

@@ -7,6 +7,7 @@ import { readFinalOutputs } from '../jobs/readEndedJobs';
 import { summarizeJobOutput } from '../jobs/summarizeJobOutput';
 import type { ProbeRunner } from '../telemetry/engine/ProbeRunner';
 import { yieldToEventLoop } from '../yieldToEventLoop';
+import { addShellPanes } from './addShellPanes';
 import { findTask, groupJobLines, type JobLines } from './groupJobLines';
 import { createHistoryProbe, createQueueProbe } from './jobProbes';
 import { getJobState, hasEnded, type SlurmJob } from './slurmJob';
@@ -51,7 +52,7 @@ export class SlurmTracker {
     const queue = await runner.runProbe(createQueueProbe(setup, machine.clockOffsetMs));
     const history = await this.readHistory(runner, setup, machine, queue);
     // Accounting can lag behind, or hold a run that never got its end.
-    const lines = history.filter(hasEnded).concat(queue);
+    const lines = history.filter(hasEnded).concat(await addShellPanes(runner, machine, queue));
     this.linesByJobId = await groupJobLines(lines, this.linesByJobId);
     this.repository.recordMachine(machine);
 

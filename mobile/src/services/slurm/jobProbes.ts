@@ -19,7 +19,7 @@ export const QUEUE_FIELDS = [
   ...['JobID', 'ArrayJobID', 'ArrayTaskID', 'UserName', 'State', 'Reason', 'Partition'],
   ...['NodeList', 'BatchHost', 'NumNodes', 'NumTasks', 'tres-alloc', 'tres-per-job'],
   ...['tres-per-node', 'tres-per-task', 'StartTime', 'EndTime', 'TimeLimit', 'exit_code'],
-  ...['BatchFlag', 'Command', 'WorkDir', 'STDOUT', 'STDERR', 'Name'],
+  ...['AllocNodes', 'AllocSID', 'BatchFlag', 'Command', 'WorkDir', 'STDOUT', 'STDERR', 'Name'],
 ] as const;
 
 const HISTORY_FIELDS = [
@@ -66,6 +66,15 @@ function parseTaskIds(text = ''): string {
   return parseText(text).replace(/^\[|%\d+|\]$/g, '');
 }
 
+/** "gpu[01-03,07],cpu1" becomes "gpu01". */
+function parseFirstNode(nodeList: string): string {
+  return (
+    parseText(nodeList)
+      .replace(/\[(\d+)[^\]]*\]/g, '$1')
+      .split(',', 1)[0] ?? ''
+  );
+}
+
 /** The user's jobs, with those that ended in the last minutes. */
 export function createQueueProbe(setup: SlurmSetup, clockOffsetMs: number): Probe<SlurmJob[]> {
   const command = `squeue --all --noheader --user "$(id -u)" --states all --Format ${formatFieldList(QUEUE_FIELDS)}`;
@@ -85,7 +94,8 @@ export function createQueueProbe(setup: SlurmSetup, clockOffsetMs: number): Prob
         reason: parseText(row.Reason),
         partition: row.Partition,
         nodeList: parseText(row.NodeList),
-        batchHost: parseText(row.BatchHost),
+        // For an interactive job, squeue prints the login node here.
+        batchHost: row.BatchFlag === '0' ? parseFirstNode(row.NodeList) : parseText(row.BatchHost),
         startAt: parseTime(row.StartTime, clockOffsetMs),
         endAt: parseTime(row.EndTime, clockOffsetMs),
         timeLimitSeconds: parseDurationSeconds(row.TimeLimit),
@@ -93,6 +103,7 @@ export function createQueueProbe(setup: SlurmSetup, clockOffsetMs: number): Prob
         // Later versions append the script's arguments, which can hold tokens.
         command: parseText(row.Command).split(' ', 1)[0] ?? '',
         logPatterns: row.BatchFlag === '0' ? null : [parseText(row.STDOUT), parseText(row.STDERR)],
+        submitter: { hostName: row.AllocNodes, sessionId: Number(row.AllocSID) },
         ...parseExitStatus(row.exit_code),
         ...parseJobGpus(
           [row['tres-alloc'], 1],

@@ -1,3 +1,4 @@
+import type { LogSource } from '../../types/logSource';
 import type { JobState } from '../jobs/jobRecord';
 
 /** One line of squeue or sacct: a job, an array task, or several tasks that have not started. */
@@ -14,7 +15,7 @@ export interface SlurmJob {
   reason: string;
   partition: string;
   nodeList: string;
-  /** The node that runs the job's script. */
+  /** The node that runs the job's script, or the first node of an interactive job. */
   batchHost: string;
   gpuCount: number;
   gpuModel: string;
@@ -29,6 +30,10 @@ export interface SlurmJob {
   command: string;
   /** Of stdout and stderr, with patterns such as %j. Null for an interactive job. */
   logPatterns: string[] | null;
+  /** The login node, and the Unix session on it, that asked for the job. Accounting has none. */
+  submitter?: { hostName: string; sessionId: number };
+  /** The tmux pane that shows an interactive shell, while its job runs. */
+  pane?: LogSource;
 }
 
 const JOB_STATES: Partial<Record<string, JobState>> = {

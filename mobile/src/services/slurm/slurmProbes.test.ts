@@ -60,6 +60,11 @@ test.each([
   expect(listLogPaths(await parseJob(row))).toEqual(expected);
 });
 
+test('takes the first node of an interactive job, not its login node', async () => {
+  const row = { BatchFlag: 0, BatchHost: 'login1', NodeList: 'r[1-2]n[01,03-05],cpu1' };
+  expect((await parseJob(row)).batchHost).toBe('r1n01');
+});
+
 test('lists the first 1,000 of a million waiting tasks', async () => {
   const [group] = listArrayTasks([
     await parseJob({ ArrayTaskID: '1-1000000%8', State: 'PENDING' }),

@@ -11,6 +11,13 @@ import { getJobState, hasEnded, listLogPaths, type SlurmJob } from './slurmJob';
 // The offset between the clocks is measured again on each connection.
 const START_TOLERANCE_MS = 10_000;
 
+/** A pane counts only while the queue confirms it. sacct does not know the paths that squeue gave. */
+function listSources({ sources }: JobRecord, job: SlurmJob): JobRecord['sources'] {
+  if (job.pane) return [job.pane];
+  const files = sources.filter(({ kind }) => kind === 'file');
+  return files.length > 0 ? files : listLogPaths(job).map((path) => ({ kind: 'file', path }));
+}
+
 /** The record of a job or of one array task. A job that was requeued starts a new record. */
 export function syncSlurmRecord(previous: JobRecord | undefined, job: SlurmJob): JobRecord {
   const { rawJobId, slurmState, reason, partition, nodeList, batchHost } = job;
@@ -33,7 +40,6 @@ export function syncSlurmRecord(previous: JobRecord | undefined, job: SlurmJob):
         isOwn: true,
         seenAt: now,
       });
-  const sources = startedAt === null ? [] : listLogPaths(job);
   const endedAt = hasEnded(job) ? Math.min(now, job.endAt ?? now) : null;
   return {
     ...record,
@@ -42,9 +48,7 @@ export function syncSlurmRecord(previous: JobRecord | undefined, job: SlurmJob):
     seenAt: endedAt ?? now,
     endedAt,
     directory: job.directory || null,
-    // sacct does not know the paths that squeue gave.
-    sources:
-      record.sources.length > 0 ? record.sources : sources.map((path) => ({ kind: 'file', path })),
+    sources: startedAt === null ? record.sources : listSources(record, job),
     slurm: {
       ...{ rawJobId, slurmState, reason, partition, nodeList, batchHost },
       ...{ timeLimitSeconds, exitCode, signal },
@@ -114,6 +118,7 @@ export function markRecordEnded(record: JobRecord): JobRecord {
     ...record,
     state: counts?.failed ? 'failed' : state,
     endedAt: seenAt,
+    sources: record.sources.filter(({ kind }) => kind === 'file'),
     slurm: slurm && { ...slurm, taskCounts: counts ? { ...counts, waiting: 0, running: 0 } : null },
   };
 }
