@@ -1,21 +1,31 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createGpuTerminalRequest } from '../../mobile/src/services/freeGpus/createGpuTerminalRequest';
 import { closeSessions } from '../fakes/createFakeRuntime';
+import { PaneScreen } from '../support/PaneScreen';
 import { startOpenSsh } from '../support/startSshDaemon';
 import { connectLogin, createSshRuntime } from '../support/testRuntime';
 import { waitUntil } from '../support/waitUntil';
 
 const AUTO_ATTACH = '[ -z "$TMUX" ] && { tmux new-session -A -s login; exit; }';
 
-let runtime, daemon, group, terminals;
+// By shell: the file that it reads, and how that runs a command only in an interactive shell.
+const STARTUP_FILES = {
+  bash: ['.bash_profile', (command) => `case $- in *i*) ${command};; esac`],
+  zsh: ['.zshrc', (command) => command],
+  fish: ['.config/fish/config.fish', (command) => `status is-interactive; and ${command}`],
+  tcsh: ['.login', (command) => `if ($?prompt) ${command}`],
+};
 
-async function openGpuTerminal(startupText) {
-  writeFileSync(
-    path.join(daemon.homeDirectory, '.bash_profile'),
-    `case $- in *i*) ${startupText};; esac\n`,
-  );
+let runtime, daemon, group, terminals, screen;
+
+async function openGpuTerminal(startupCommand, shell = 'bash') {
+  daemon = await startOpenSsh({ shell });
+  const [fileName, formatStartupText] = STARTUP_FILES[shell];
+  const filePath = path.join(daemon.homeDirectory, fileName);
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(filePath, `${formatStartupText(startupCommand)}\n`);
   const { profileId } = await connectLogin(runtime, daemon.login);
   terminals = runtime.sessions.getServices(profileId).terminals;
   group = runtime.windows.openPaneGroup(profileId, 'main');
@@ -23,7 +33,12 @@ async function openGpuTerminal(startupText) {
     kind: 'script',
     ...createGpuTerminalRequest('nvidia-smi', [{ index: 3, uuid: 'GPU-3' }]),
   });
+  screen = new PaneScreen(group.getFocusedPane().shell);
 }
+
+/** What the pane says about the choice. */
+const readReport = () =>
+  waitUntil(() => /is set to GPU 3|does NOT use/.exec(screen.getText())?.[0]);
 
 async function typeLine(text) {
   await waitUntil(() => group.getFocusedPane().shell.store.getState().status === 'running');
@@ -39,7 +54,6 @@ function readResult() {
 
 beforeEach(async () => {
   runtime = await createSshRuntime();
-  daemon = await startOpenSsh();
 });
 afterEach(async () => {
   closeSessions(runtime);
@@ -67,3 +81,30 @@ test('keeps the chosen GPU in a session that the app creates', async () => {
   await typeLine(`[ "$TMUX" ] && ${PRINT_COMMAND}`);
   expect(await readResult()).toBe('GPU-3');
 });
+
+test.each([
+  ['zsh', 'export CUDA_VISIBLE_DEVICES=0'],
+  ['zsh', AUTO_ATTACH],
+  ['fish', 'set -gx CUDA_VISIBLE_DEVICES 0'],
+  ['tcsh', 'setenv EDITOR vi'],
+])('keeps the chosen GPU in %s, whose startup file runs `%s`', async (shell, startupCommand) => {
+  await openGpuTerminal(startupCommand, shell);
+  expect(await readReport()).toBe('is set to GPU 3');
+  await typeLine(PRINT_COMMAND);
+  expect(await readResult()).toBe('GPU-3');
+});
+
+test('still runs the startup files of zsh', async () => {
+  await openGpuTerminal('export PROJECT=llm', 'zsh');
+  await readReport();
+  await typeLine('printenv PROJECT >~/result');
+  expect(await readResult()).toBe('llm');
+});
+
+test.each(['setenv CUDA_VISIBLE_DEVICES 0', 'unsetenv CUDA_VISIBLE_DEVICES'])(
+  'says that the choice did not hold in tcsh, whose startup file runs `%s`',
+  async (startupCommand) => {
+    await openGpuTerminal(startupCommand, 'tcsh');
+    expect(await readReport()).toBe('does NOT use');
+  },
+);
