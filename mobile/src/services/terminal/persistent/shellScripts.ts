@@ -104,9 +104,9 @@ printf '\\n${HOST_PREFIX}%s\\n' "$(uname -n)"`;
 
 // A client with unwritten output outlives its connection. It would count as attached for ever, and
 // keep its server from exiting. This loop ends it once the SSH server's process is gone.
-// Each round costs the server a process, hence the long interval. The name guards against a reused pid.
+// `read` makes a system call per byte, hence `break`. The name guards against a reused pid.
 const CLIENT_WATCHER = `(
-  while sleep 30; do
+  while sleep 5; do
     name= parent=
     while read -r key value; do
       case $key in Name:) name=$value;; PPid:) parent=$value; break;; esac
