@@ -76,7 +76,7 @@ describe('real programs', () => {
       cwd: directory,
       env: {
         PATH: process.env.PATH,
-        HOME: directory,
+        HOME: daemon.homeDirectory,
         LANG: 'C.UTF-8',
         SHELL: findProgram('bash'),
         TMUX_TMPDIR: daemon.directory,
