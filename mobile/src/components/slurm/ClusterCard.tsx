@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/useGpuServers';
 import { useNow } from '../../hooks/useNow';
-import { useSessionServices } from '../../hooks/useSession';
-import { useSlurmSetup, useVisiblePolling, type Cluster } from '../../hooks/useSlurm';
+import type { Cluster } from '../../hooks/useSlurm';
 import { isSnapshotRecent } from '../../services/freeGpus/gpuSnapshot';
 import type { GpuPool } from '../../services/slurm/partitionProbe';
 import { space } from '../../theme/tokens';
@@ -26,8 +25,6 @@ interface ClusterCardProps {
 export function ClusterCard({ cluster, pools, hasMemoryFilter, onChoose }: ClusterCardProps) {
   const { profile, snapshot } = cluster;
   const isRecent = isSnapshotRecent(snapshot, useNow(AGE_REFRESH_INTERVAL_MS));
-  const partitions = useSessionServices(profile.id)?.slurm.partitions;
-  useVisiblePolling(useSlurmSetup(profile.id) ? partitions : undefined);
   return (
     <ListSection>
       <Column gap="xs" style={styles.header}>
