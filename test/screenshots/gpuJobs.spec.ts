@@ -51,7 +51,7 @@ test('free GPUs', async ({ page, startServer, openApp }) => {
   for (const index of [6, 7])
     await page.getByRole('checkbox', { name: `train-01 GPU ${index}` }).click();
   await captureWhenShown(page, 'Open terminal', 'gpus-selected');
-  await page.getByRole('radio', { name: '35 GiB' }).click();
+  await page.getByRole('radio', { name: '35' }).click();
   await page.getByRole('checkbox', { name: 'Include GPUs in use' }).click();
   await captureWhenShown(page, /^In use/, 'gpus-in-use');
   await pressButton(page, 'Open terminal');

@@ -179,7 +179,7 @@ describe('jobs and free GPUs', () => {
   test('filters the free GPUs by minimum memory', async () => {
     await openFreeGpus();
     expect(await screen.findAllByRole('checkbox', { name: /^train-01 GPU/ })).toHaveLength(2);
-    await pressControl('75 GiB', 'radio');
+    await pressControl('75', 'radio');
     expect(screen.getByRole('checkbox', { name: /^train-01 GPU/ })).toHaveAccessibleName(
       /GPU 1, Free/,
     );

@@ -13,7 +13,7 @@ import { Column } from '../ui/Stack';
 // Each is below what a common card has free: an idle "80 GB" H100 has 79.6 GiB.
 const MEMORY_OPTIONS = [0, 10, 20, 35, 75].map((gibibytes) => ({
   value: gibibytes * 1024 ** 3,
-  label: gibibytes === 0 ? 'Any' : `${gibibytes} GiB`,
+  label: gibibytes === 0 ? 'Any' : String(gibibytes),
 }));
 
 function ScanProgress() {
@@ -38,10 +38,10 @@ export function FreeGpuControls({ filter, onChange }: FreeGpuControlsProps) {
   return (
     <Column gap="xs" style={styles.controls}>
       <AppText variant="caption" tone="muted">
-        Minimum memory per GPU
+        Minimum GiB free per GPU
       </AppText>
       <SegmentedControl
-        label="Minimum memory per GPU"
+        label="Minimum GiB free per GPU"
         options={MEMORY_OPTIONS}
         value={filter.minFreeBytes}
         onChange={(minFreeBytes) => onChange({ ...filter, minFreeBytes })}

@@ -70,7 +70,7 @@ export function SyncStatusSection() {
       {oversizedCount > 0 && (
         <Callout
           tone="warning"
-          message={`${formatCount(oversizedCount, 'item')} over 48 KB cannot sync. Shorten the snippet or startup command.`}
+          message={`${formatCount(oversizedCount, 'item')} over 48 KiB cannot sync. Shorten the snippet or startup command.`}
         />
       )}
       {isEditingUrl && (
