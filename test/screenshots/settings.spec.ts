@@ -30,7 +30,7 @@ test('settings, sync and About', async ({ page, openApp }) => {
   await pressButton(page, /^About/);
   await captureScreen(page, 'about');
   await pressButton(page, 'Diagnostic log');
-  await captureScreen(page, 'diagnostic-log-empty');
+  await captureScreen(page, 'diagnostic-log-sync');
   await pressButton(page, 'Back');
   await pressButton(page, 'Open-source licences');
   await captureScreen(page, 'licences');

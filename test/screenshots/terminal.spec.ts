@@ -66,13 +66,19 @@ test('terminal panes', async ({ page, startServer, openApp }) => {
   await pressButton(page, 'Done');
 
   const finger = await createFinger(page);
-  const screen = (await (await getTerminalFrame(page)).locator('.xterm-screen').boundingBox())!;
-  await finger.pressUntil({ x: screen.x + 100, y: screen.y + 24 }, () =>
-    waitUntil(async () => (await getTerminalFrame(page)).evaluate('terminal.hasSelection()')),
-  );
-  await expect(page.getByRole('toolbar')).toBeVisible();
-  await captureScreen(page, 'terminal-selection', [390]);
+  const frame = await getTerminalFrame(page);
+  const getScreenBox = async () => (await frame.locator('.xterm-screen').boundingBox())!;
+  async function selectWord() {
+    const { x, y } = await getScreenBox();
+    await finger.pressUntil({ x: x + 100, y: y + 24 }, () =>
+      waitUntil(() => frame.evaluate('terminal.hasSelection()')),
+    );
+    await expect(page.getByRole('toolbar')).toBeVisible();
+  }
+  await captureScreen(page, 'terminal-selection', [390], selectWord);
+  await selectWord();
   await pressButton(page, 'Copy');
+  const screen = await getScreenBox();
   await finger.pressUntil({ x: screen.x + 160, y: screen.y + 120 }, () =>
     page.getByRole('dialog', { name: 'Link' }).waitFor(),
   );

@@ -42,12 +42,13 @@ async function applyAppearance(
 /**
  * Saves the current state as screenshots/<width>-<appearance>/<name>.png, for each of
  * `APPEARANCES`. A server screen changes layout at 700 points, so pass only widths of one layout
- * there.
+ * there. `restoreState` runs before each picture, for a state that a change of size ends.
  */
 export async function captureScreen(
   page: Page,
   name: string,
   widths: ViewportWidth[] = [320, 390],
+  restoreState?: () => Promise<void>,
 ): Promise<void> {
   const originalViewport = page.viewportSize() ?? VIEWPORTS[390];
   const devTools = await page.context().newCDPSession(page);
@@ -58,6 +59,7 @@ export async function captureScreen(
       await page.setViewportSize(VIEWPORTS[width]);
       await applyAppearance(page, devTools, appearance);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await restoreState?.();
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
     }
   }

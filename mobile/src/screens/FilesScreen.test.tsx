@@ -9,6 +9,7 @@ import {
   createFakeRuntime,
 } from '../../../test/fakes/createFakeRuntime';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+import { MAX_TEXT_BYTES } from '../services/files/textFiles';
 
 const HtmlView = ({ accessibilityLabel, onMessage }) => (
   <View {...{ accessibilityLabel, onMessage }} />
@@ -254,4 +255,11 @@ test('keeps the editor open with an edit that arrives during a save', async () =
   await waitFor(() =>
     expect(new TextDecoder().decode(remoteFiles.readBytes('/notes.txt'))).toBe('newer'),
   );
+});
+
+test('says why a file in the log viewer cannot be edited', async () => {
+  remoteFiles.writeBytes('/notes.txt', new TextEncoder().encode('line\n'.repeat(MAX_TEXT_BYTES)));
+  await openFiles();
+  for (const name of ['notes.txt', 'File actions', 'Edit']) await pressControl(name);
+  expect(await screen.findByText(/^Only files up to/)).toBeOnTheScreen();
 });

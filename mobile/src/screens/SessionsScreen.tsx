@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProfileList } from '../components/sessions/ProfileList';
 import { AppText } from '../components/ui/AppText';
@@ -23,7 +23,7 @@ function SessionsTitle() {
       role="heading"
       variant={isNarrow ? 'heading' : 'display'}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
       style={styles.title}
     >
       Sessions
@@ -59,6 +59,7 @@ function PhoneSessions({ onAddServer }: { onAddServer?(): void }) {
 }
 
 function TabletSessions({ onAddServer }: { onAddServer?(): void }) {
+  const minColumnWidth = MIN_GRID_COLUMN_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const gridWidth = useWindowWidth() - SIDEBAR_WIDTH;
   return (
     <View style={styles.columns}>
@@ -68,7 +69,7 @@ function TabletSessions({ onAddServer }: { onAddServer?(): void }) {
           <SessionsTitle />
           {onAddServer && <Button icon="plus" label="Add server" onPress={onAddServer} />}
         </Row>
-        <ProfileList columnCount={Math.max(1, Math.floor(gridWidth / MIN_GRID_COLUMN_WIDTH))} />
+        <ProfileList columnCount={Math.max(1, Math.floor(gridWidth / minColumnWidth))} />
       </Column>
     </View>
   );

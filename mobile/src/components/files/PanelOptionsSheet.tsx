@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { useRuntime } from '../../hooks/useRuntime';
 import { useFileSettingsStore } from '../../hooks/useStores';
 import { SORT_FIELDS } from '../../services/files/sortEntries';
@@ -12,6 +14,7 @@ import { Row } from '../ui/Stack';
 
 const SORT_LABELS = { name: 'Name', kind: 'Kind', size: 'Size', date: 'Date' };
 const SORT_OPTIONS = SORT_FIELDS.map((value) => ({ value, label: SORT_LABELS[value] }));
+const MIN_ACTION_WIDTH = 125;
 const ACTION_STYLE = {
   flexGrow: 1,
   flexBasis: '45%',
@@ -37,6 +40,7 @@ export function PanelOptionsSheet({
   const { notices, fileSettings } = useRuntime();
   const settings = useFileSettingsStore();
   const { sortOrder } = settings;
+  const { fontScale } = useWindowDimensions();
   const updateSettings = (changes: Partial<typeof settings>) =>
     fileSettings.updateSettings(changes).catch(notices.showError);
 
@@ -49,7 +53,7 @@ export function PanelOptionsSheet({
             label={label}
             icon={icon}
             variant="secondary"
-            style={ACTION_STYLE}
+            style={[ACTION_STYLE, { minWidth: MIN_ACTION_WIDTH * fontScale }]}
             onPress={() => {
               onDismiss();
               onPress();

@@ -79,6 +79,8 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
   const progressText =
     (isInServerList && !warning && formatLoss(job.progress)) ||
     describeProgress(serverJob, details);
+  // A line of output changes often, and would change the row's height with it.
+  const isOutputLine = !job.slurm && progressText === details.lastLines?.at(-1);
 
   return (
     <JobRowView
@@ -94,7 +96,7 @@ export function JobRow({ serverJob, isInServerList = false }: JobRowProps) {
       progressText={progressText}
       status={status}
       statusTone={isActive(job) && !warning ? 'text' : tone}
-      progressLineCount={job.slurm || job.errorType !== null ? 2 : 1}
+      progressLineCount={isOutputLine ? 1 : 2}
       {...describeSlurmRow(job, hourCycle, now)}
     />
   );

@@ -96,7 +96,7 @@ export function LogToolbar({ logWindow, search, isWrapped, onWrappedChange }: Lo
           onPress={() => void search.moveToMatch(1)}
         />
       </Row>
-      <Row gap="xs" isWrapping>
+      <Row gap="xs" isWrapping style={styles.chips}>
         {renderChip('Last error', () => jumpTo(() => search.findLastError()))}
         {renderChip('Start', () => jumpTo(() => logWindow.showOffset(0)))}
         {renderChip('End', () => jumpTo(() => logWindow.showEnd()))}
@@ -115,6 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   result: { paddingBottom: space.sm },
+  chips: { rowGap: 0 },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

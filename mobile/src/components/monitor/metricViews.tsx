@@ -77,10 +77,10 @@ export function TitleRow({
 export function PropertyRow({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
   return (
     <Row accessible aria-label={describeFigure(label, value)}>
-      <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.flexible}>
+      <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="caption" tone={tone} isMonospace>
+      <AppText variant="caption" tone={tone} isMonospace style={styles.value}>
         {value}
       </AppText>
     </Row>
@@ -134,6 +134,8 @@ export function StatusRow({ name, status, tone, lines }: StatusRowProps) {
 const styles = StyleSheet.create({
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   flexible: { flex: 1 },
+  label: { flex: 1, minWidth: '25%' },
+  value: { flexShrink: 1, textAlign: 'right' },
   shrinking: { flexShrink: 1 },
   status: { maxWidth: '60%' },
   note: { fontWeight: '400' },

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '../../theme/themes';
 import { radius, space } from '../../theme/tokens';
@@ -34,9 +36,12 @@ export function AppDialog({
   children,
 }: AppDialogProps) {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const marginBottom = space.lg + (isKeyboardVisible ? 0 : bottom);
   return (
     <Overlay placement="center" onDismiss={onDismiss} isScrimDismissible={false}>
-      <View role="dialog" aria-label={title} style={styles.dialog}>
+      <View role="dialog" aria-label={title} style={[styles.dialog, { marginBottom }]}>
         <OverlayScrollView contentContainerStyle={styles.content}>
           <Row gap="md">
             {icon && <Icon name={icon} size={24} tone={tone} />}
@@ -68,13 +73,12 @@ const useStyles = createThemedStyles((colors) => ({
     width: '92%',
     maxWidth: 420,
     flexShrink: 1,
-    marginBottom: space.lg,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.xl },
-  actions: { paddingHorizontal: space.xl, paddingBottom: space.xl },
-  action: { flexGrow: 1, minWidth: '40%' },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.sm },
+  actions: { padding: space.xl, paddingTop: space.md },
+  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 }));

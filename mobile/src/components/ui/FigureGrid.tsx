@@ -27,12 +27,12 @@ function estimateWidth([label, value]: [string, string]): number {
 /** Values under their labels, in equal columns. A null or undefined value is left out. */
 export function FigureGrid({ figures }: { figures: Record<string, string | null | undefined> }) {
   const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth - INITIAL_MARGIN);
+  const [width, setWidth] = useState(windowWidth - INITIAL_MARGIN + space.md);
   const entries = Object.entries(figures).filter(
     (entry): entry is [string, string] => typeof entry[1] === 'string',
   );
   if (entries.length === 0) return null;
-  const cellWidth = Math.max(...entries.map(estimateWidth)) * fontScale + space.sm;
+  const cellWidth = Math.max(...entries.map(estimateWidth)) * fontScale + space.md;
   const rowCount = Math.ceil(entries.length / Math.max(1, Math.floor(width / cellWidth)));
   // Four figures that miss one row make two rows of two, not three and one.
   const columnCount = Math.ceil(entries.length / rowCount);
@@ -58,6 +58,6 @@ export function FigureGrid({ figures }: { figures: Record<string, string | null 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginRight: -space.sm },
-  cell: { paddingRight: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginRight: -space.md },
+  cell: { paddingRight: space.md },
 });

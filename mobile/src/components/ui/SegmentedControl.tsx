@@ -51,11 +51,17 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radius.input, backgroundColor: colors.raised },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 3,
+  },
   segmentContent: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 2,
     paddingVertical: space.xs,
     borderRadius: radius.button,
   },

@@ -10,10 +10,7 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap, isFlexible, style, ...viewProps }: StackProps) {
   return (
-    <View
-      {...viewProps}
-      style={[gap && { gap: space[gap] }, isFlexible && styles.flexible, style]}
-    />
+    <View {...viewProps} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />
   );
 }
 
@@ -28,6 +25,10 @@ export function Row({
     <Column {...stackProps} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },

@@ -1,6 +1,7 @@
 import { FlatList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useSessionState } from '../../hooks/useSession';
 import { useListedPorts, useOpenPage } from '../../hooks/useWebServices';
 import { getServiceName } from '../../services/discovery/serviceKinds';
 import { MIN_TOUCH_SIZE, radius, space } from '../../theme/tokens';
@@ -10,14 +11,18 @@ import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { getServiceAppearance } from './serviceAppearance';
 
-/** One chip per web service. Hidden while the keyboard leaves the terminal few rows. */
+/** One chip per web service. Hidden while the keyboard or a connection banner needs the room. */
 export function ServiceChips({ profileId }: { profileId: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { services } = useListedPorts(profileId);
   const openPage = useOpenPage();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  if (services.length === 0 || isKeyboardVisible) return null;
+  const isReachable = useSessionState(
+    profileId,
+    ({ status, silentSince }) => status === 'connected' && silentSince === null,
+  );
+  if (services.length === 0 || !isReachable || isKeyboardVisible) return null;
 
   return (
     <FlatList
