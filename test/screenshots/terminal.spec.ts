@@ -69,6 +69,7 @@ test('terminal panes', async ({ page, startServer, openApp }) => {
   const frame = await getTerminalFrame(page);
   const getScreenBox = async () => (await frame.locator('.xterm-screen').boundingBox())!;
   async function selectWord() {
+    await frame.evaluate('terminal.clearSelection()');
     const { x, y } = await getScreenBox();
     await finger.pressUntil({ x: x + 100, y: y + 24 }, () =>
       waitUntil(() => frame.evaluate('terminal.hasSelection()')),

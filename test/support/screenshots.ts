@@ -66,4 +66,5 @@ export async function captureScreen(
   await applyAppearance(page, devTools, APPEARANCES.slate);
   await devTools.detach();
   await page.setViewportSize(originalViewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
