@@ -5,12 +5,13 @@ export const EXTEND_PATH_COMMAND =
   'export PATH="$PATH:/usr/local/bin:/usr/local/sbin:/usr/sbin:/sbin:/usr/local/nvidia/bin:/opt/rocm/bin:/snap/bin:/usr/lib/wsl/lib:$HOME/.local/bin"';
 
 // sshd drops the environment of a container's image, which its first process still has.
-// GKE mounts the driver under /usr/local/nvidia.
+// GKE mounts the driver under /usr/local/nvidia. Searching a missing directory slows every program.
 const ADD_CONTAINER_PATHS = String.raw`read_image_variable() { tr '\000' '\n' </proc/1/environ | sed -n "s/^$1=//p"; } 2>/dev/null
 if [ -r /proc/1/environ ]; then
   image_path=$(read_image_variable PATH); image_libraries=$(read_image_variable LD_LIBRARY_PATH)
 fi
-for directories in "$image_libraries" /usr/local/nvidia/lib64; do
+driver_libraries=/usr/local/nvidia/lib64; [ -d $driver_libraries ] || driver_libraries=
+for directories in "$image_libraries" "$driver_libraries"; do
   [ -n "$directories" ] && export LD_LIBRARY_PATH="$LD_LIBRARY_PATH${'${LD_LIBRARY_PATH:+:}'}$directories"
 done`;
 
