@@ -27,6 +27,14 @@ test('scrolls to a match that is not loaded', async ({ page }) => {
   await expect(page.getByText('step 120', { exact: true })).toBeInViewport();
 });
 
+test('keeps the search field focused while new output arrives', async ({ page }) => {
+  const searchField = page.getByRole('searchbox', { name: 'Search the whole log' });
+  await searchField.focus();
+  appendFileSync(logPath, `${'saving\n'.repeat(50)}saved checkpoint\n`);
+  await expect(page.getByText('saved checkpoint')).toBeInViewport();
+  await expect(searchField).toBeFocused();
+});
+
 test('stops following when scrolled back', async ({ page }) => {
   await page.getByText(/^step 5990 /).hover();
   await page.mouse.wheel(0, -800);

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import {
+  Keyboard,
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
+  useWindowDimensions,
   type NativeScrollEvent,
 } from 'react-native';
 import { useStore } from 'zustand';
@@ -100,7 +101,7 @@ export function LogList({ logWindow, search, rows, isWrapped }: LogListProps) {
           onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
           onStartReached={() => loadsOnScroll && !isFollowing && void logWindow.loadEarlier()}
           onEndReached={() => loadsOnScroll && void logWindow.loadLater()}
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             hasEarlier

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { useReading } from '../../hooks/useTelemetry';
@@ -107,7 +108,7 @@ function ProcessList({
           )}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           ListFooterComponent={
             <AppText variant="micro" tone="muted" style={styles.count}>
               {formatCount(rows.length, 'process', 'processes')} · 100% is one core

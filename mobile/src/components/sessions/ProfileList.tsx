@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation, useOpenServer } from '../../hooks/useAppNavigation';
@@ -90,7 +90,7 @@ export function ProfileList({ selectedProfileId, columnCount = 1 }: ProfileListP
         keyExtractor={({ id }) => id}
         extraData={selectedProfileId}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: space.lg - HALF_COLUMN_GAP,

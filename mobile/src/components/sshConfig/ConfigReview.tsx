@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '../../hooks/playHaptic';
 import { useConfigImport } from '../../hooks/useConfigImport';
@@ -125,7 +125,7 @@ export function ConfigReview({ config, includedFilesSection, onImported }: Confi
           data={selection.entries}
           keyExtractor={({ host }) => host.alias}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={header}
