@@ -77,16 +77,22 @@ export async function mergeJoinedDuplicates(
     return rescopedItems.filter(({ id }) => !duplicates.has(id));
   });
 
-  await profiles.updateProfiles((items) =>
-    items
+  if (syncedIds.size === 0) return;
+  await profiles.updateProfiles((items) => {
+    const duplicatesBySyncedId = new Map<string, ServerProfile[]>();
+    for (const item of items) {
+      const syncedId = syncedIds.get(item.id);
+      if (syncedId)
+        duplicatesBySyncedId.set(syncedId, [...(duplicatesBySyncedId.get(syncedId) ?? []), item]);
+    }
+    return items
       .filter(({ id }) => !syncedIds.has(id))
       .map((item) => {
         const jumpHostId = syncedIds.get(item.jumpHostId ?? '');
-        const localProfiles = items.filter(({ id }) => syncedIds.get(id) === item.id);
-        return localProfiles.reduce(
+        return (duplicatesBySyncedId.get(item.id) ?? []).reduce(
           combineProfiles,
           jumpHostId ? applyEdit(PROFILE_POLICY, item, { jumpHostId }) : item,
         );
-      }),
-  );
+      });
+  });
 }

@@ -81,6 +81,8 @@ async function applyPage(
     if (collection && item) remoteItems.get(collection)?.push(item);
   }
 
+  // A merge validates and saves the whole list, so that of a long page is a step of its own.
+  if (records.length > RECORDS_PER_STEP) await yieldToEventLoop();
   for (const [collection, items] of remoteItems)
     if (items.length > 0) await collection.mergeItems(items);
   await state.updateValue((value) => ({
