@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { getStateDirectory } from '../../dev/demo-server/workloads/toolFiles';
 import { openMonitor } from '../support/openMonitor';
 import {
   connectToServer,
@@ -28,7 +32,9 @@ test('a terminal opened from Free GPUs sees exactly the chosen GPU', async ({
   await pressButton(page, 'Open terminal');
   await expectTerminalText(page, 'CUDA_VISIBLE_DEVICES is set to GPU 7.');
   await runInTerminal(page, 'printenv CUDA_VISIBLE_DEVICES');
-  await expectTerminalText(page, /^GPU-5e1f0c77-83d2-4b6a-9c41-[0-9a-f]{12}$/m);
+  const gpuRows = readFileSync(path.join(getStateDirectory(gpuServer.host), 'gpus.csv'), 'utf8');
+  const expectedUuid = /^7, (GPU-[\w-]+),/m.exec(gpuRows)![1];
+  await expectTerminalText(page, new RegExp(`^${expectedUuid}$`, 'm'));
 });
 
 test('a job shows its progress and its curve', async ({ page, startServer, openApp }) => {
